@@ -1,0 +1,13 @@
+const { join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite's browser build loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+// A DOM component is cached with its absolute path, so checkouts must not share a cache.
+config.cacheStores = ({ FileStore }) => [
+  new FileStore({ root: join(__dirname, 'node_modules/.cache/metro') }),
+];
+
+module.exports = config;
