@@ -1,0 +1,58 @@
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+
+import type { Edit } from '@/domain/records/apply-edits';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Violation } from '@/domain/rules/violation';
+import type { Entity, FieldsOf, Payload } from '@/domain/schema/entities';
+
+/** Clock and id maker, passed in so that commands stay pure. */
+export interface Environment {
+  readonly newId: () => string;
+  readonly now: () => string;
+}
+
+/** Names an action whose edits alone would not tell a planner what they did. */
+export type ActionKind = 'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo';
+
+export interface Proposal {
+  readonly type: 'edits';
+  readonly kind: ActionKind;
+  readonly edits: readonly Edit[];
+}
+
+/** What every command can be refused for; `commit` checks these itself. */
+export type RuleRefusal =
+  | { readonly type: 'violation'; readonly violation: Violation }
+  | { readonly type: 'invalid'; readonly problem: string }
+  | { readonly type: 'readOnly' };
+
+/** Reads the plan and proposes one action, or stops with its own question or refusal. */
+export type Command<Stop = never> = (
+  records: PlanRecords,
+  environment: Environment,
+) => Proposal | Stop;
+
+export function propose(kind: ActionKind, edits: readonly Edit[]): Proposal {
+  return { type: 'edits', kind, edits };
+}
+
+export function upsert<E extends Entity>(
+  entity: E,
+  entityId: string,
+  payload: Partial<FieldsOf<E>> & { deleted?: false },
+): Edit {
+  return { entity, entityId, op: 'upsert', payload };
+}
+
+export function remove(entity: Entity, entityId: string): Edit {
+  return { entity, entityId, op: 'delete' };
+}
+
+/** The fields of `next` that differ from `shown`. Unset and null are the same. */
+export function changedFields<T extends object>(shown: object, next: T): Partial<T> {
+  return pickBy(
+    next,
+    (value, field) => value !== undefined && !isEqual(value, (shown as Payload)[field] ?? null),
+  );
+}

@@ -1,0 +1,36 @@
+import type { Polygon, Position } from '@/domain/schema/polygon';
+
+/** West, south, east, north. */
+export type Box = [number, number, number, number];
+
+export function boxAround(positions: readonly Position[]): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const position of positions) {
+    if (position[0] < box[0]) box[0] = position[0];
+    if (position[1] < box[1]) box[1] = position[1];
+    if (position[0] > box[2]) box[2] = position[0];
+    if (position[1] > box[3]) box[3] = position[1];
+  }
+  return box;
+}
+
+const boxes = new WeakMap<Polygon, Box>();
+
+export function boxOf(polygon: Polygon): Box {
+  let box = boxes.get(polygon);
+  if (!box) boxes.set(polygon, (box = boxAround(polygon.coordinates[0])));
+  return box;
+}
+
+export function boxAroundBoxes(all: readonly Box[]): Box {
+  return boxAround(
+    all.flatMap((box): Position[] => [
+      [box[0], box[1]],
+      [box[2], box[3]],
+    ]),
+  );
+}
+
+export function boxesMeet(a: Box, b: Box): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}

@@ -1,0 +1,112 @@
+import { boxesMeet, boxOf, type Box } from '@/domain/geometry/box';
+import {
+  ENTITY_NAMES,
+  parentOf,
+  type AnyRecord,
+  type Entity,
+  type Entry,
+  type RecordOf,
+} from '@/domain/schema/entities';
+import type { Stand } from '@/domain/schema/stand';
+
+/** Records by id, and the ids of each parent's children once someone has asked for them. */
+interface Table {
+  readonly byId: Map<string, AnyRecord>;
+  idsByParent?: Map<string, Set<string>>;
+}
+
+/**
+ * The records of one plan. Records are immutable; the collection is not, so that a save costs
+ * the same in any size of plan. `layer()` gives a draft that reads through to this one.
+ */
+export class PlanRecords {
+  private readonly tables = new Map<Entity, Table>();
+
+  constructor(
+    readonly planId: string,
+    private readonly base?: PlanRecords,
+  ) {}
+
+  layer(): PlanRecords {
+    return new PlanRecords(this.planId, this);
+  }
+
+  put(entity: Entity, record: AnyRecord): void {
+    let table = this.tables.get(entity);
+    if (!table) this.tables.set(entity, (table = { byId: new Map() }));
+    table.byId.set(record.id, record);
+    if (table.idsByParent) indexByParent(table.idsByParent, entity, record);
+  }
+
+  putAll(entries: Iterable<Entry>): void {
+    for (const { entity, record } of entries) this.put(entity, record);
+  }
+
+  /** The record, even when it is deleted. */
+  find<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
+    const own = this.tables.get(entity)?.byId.get(id) as RecordOf<E> | undefined;
+    return own ?? this.base?.find(entity, id);
+  }
+
+  get<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
+    const record = this.find(entity, id);
+    return record?.deleted ? undefined : record;
+  }
+
+  all<E extends Entity>(entity: E): RecordOf<E>[] {
+    return [...this.merged(entity).values()].filter((record) => !record.deleted) as RecordOf<E>[];
+  }
+
+  children<E extends Entity>(entity: E, parentId: string): RecordOf<E>[] {
+    const children: RecordOf<E>[] = [];
+    for (const id of this.candidateIds(entity, parentId)) {
+      const record = this.get(entity, id);
+      if (record && parentOf(entity, record)?.id === parentId) children.push(record);
+    }
+    return children;
+  }
+
+  childrenOfAnyKind(parentId: string): Entry[] {
+    return ENTITY_NAMES.flatMap((entity) =>
+      this.children(entity, parentId).map((record) => ({ entity, record })),
+    );
+  }
+
+  standsIn(box: Box): Stand[] {
+    return this.all('stand').filter((stand) => boxesMeet(box, boxOf(stand.geometry)));
+  }
+
+  /** What was put in this layer itself, deleted records included. */
+  ownEntries(): Entry[] {
+    return [...this.tables].flatMap(([entity, { byId }]) =>
+      [...byId.values()].map((record) => ({ entity, record })),
+    );
+  }
+
+  private merged(entity: Entity): ReadonlyMap<string, AnyRecord> {
+    const own = this.tables.get(entity)?.byId;
+    const below = this.base?.merged(entity);
+    if (!own || !below) return own ?? below ?? new Map();
+    const merged = new Map(below);
+    own.forEach((record, id) => merged.set(id, record));
+    return merged;
+  }
+
+  /** Ids that have had this parent in any layer; `children` drops those that moved on. */
+  private candidateIds(entity: Entity, parentId: string): Iterable<string> {
+    const below = this.base?.candidateIds(entity, parentId) ?? [];
+    const table = this.tables.get(entity);
+    if (!table) return below;
+    if (!table.idsByParent) {
+      const index = (table.idsByParent = new Map());
+      table.byId.forEach((record) => indexByParent(index, entity, record));
+    }
+    const own = table.idsByParent.get(parentId);
+    return own ? new Set([...below, ...own]) : below;
+  }
+}
+
+function indexByParent(index: Map<string, Set<string>>, entity: Entity, record: AnyRecord): void {
+  const parentId = parentOf(entity, record)?.id;
+  if (parentId) index.set(parentId, (index.get(parentId) ?? new Set<string>()).add(record.id));
+}

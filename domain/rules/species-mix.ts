@@ -1,0 +1,17 @@
+import { SPECIES, type Species } from '@/domain/schema/species';
+import type { SpeciesShare } from '@/domain/schema/stand';
+import { largestRemainder } from './largest-remainder';
+
+/**
+ * Whole percentages that total 100, from whole-number amounts per species. Species with no
+ * share are left out, so a zero total gives an empty mix.
+ */
+export function speciesMixOf(amounts: Partial<Record<Species, number>>): SpeciesShare[] {
+  const percents = largestRemainder(
+    SPECIES.map((species) => amounts[species] ?? 0),
+    100,
+  );
+  return SPECIES.map((species, index) => ({ species, percent: percents[index] })).filter(
+    (share) => share.percent > 0,
+  );
+}

@@ -1,0 +1,42 @@
+import sumBy from 'lodash/sumBy';
+
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Treatment } from '@/domain/schema/treatment';
+import type { Violation } from './violation';
+
+export function shareTotal(treatments: readonly Treatment[]): number {
+  return sumBy(treatments, 'areaSharePct');
+}
+
+/** The treatments among `others` that cannot stand beside one of this category. */
+export function excludedBy(
+  category: Treatment['category'],
+  others: readonly Treatment[],
+): Treatment[] {
+  return others.filter((other) => category === 'noAction' || other.category === 'noAction');
+}
+
+export function findTreatmentViolation(
+  before: PlanRecords,
+  after: PlanRecords,
+): Violation | undefined {
+  for (const { entity, record } of after.ownEntries()) {
+    const treatment = entity === 'treatment' && after.get(entity, record.id);
+    if (!treatment) continue;
+    const { id: entityId, standId, category } = treatment;
+    const onStand = after.children('treatment', standId);
+
+    const previous = before.get('treatment', entityId);
+    if (previous?.category !== category || previous.standId !== standId) {
+      const others = onStand.filter((other) => other.id !== entityId);
+      const otherIds = excludedBy(category, others).map((other) => other.id);
+      if (otherIds.length > 0) return { rule: 'noAction', entityId, standId, otherIds };
+    }
+
+    const totalPct = shareTotal(onStand);
+    if (totalPct > 100 && totalPct > shareTotal(before.children('treatment', standId))) {
+      return { rule: 'shareTotal', entityId, standId, totalPct };
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { idSchema, numberIn, type RecordMeta } from './common';
+import { RANGES } from './limits';
+
+// prettier-ignore
+export const LAND_USE_CLASSES = ['productiveForest', 'lowProductive', 'mire', 'rock', 'other'] as const;
+export type LandUseClass = (typeof LAND_USE_CLASSES)[number];
+
+export const landUseFieldsSchema = z.object({
+  standId: idSchema,
+  class: z.enum(LAND_USE_CLASSES),
+  areaHa: numberIn(RANGES.areaHa),
+});
+export type LandUseFields = z.infer<typeof landUseFieldsSchema>;
+export type LandUseArea = LandUseFields & RecordMeta;

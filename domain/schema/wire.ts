@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { Violation } from '@/domain/rules/violation';
+import { idSchema } from './common';
+import {
+  ENTITIES,
+  ENTITY_NAMES,
+  type AnyRecord,
+  type BundleKey,
+  type Entity,
+  type RecordOf,
+} from './entities';
+import { planSchema, type Plan } from './plan';
+
+const changeIdSchema = z.string().min(1).max(100);
+
+export const changeSchema = z.object({
+  entity: z.enum(ENTITY_NAMES),
+  entityId: idSchema,
+  op: z.enum(['upsert', 'delete']),
+  payload: z.record(z.string(), z.unknown()).nullish(),
+  baseVersion: z.number().int().min(0),
+  id: changeIdSchema.optional(),
+  groupId: changeIdSchema.optional(),
+  after: z.array(changeIdSchema).max(100).optional(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+/** Loose on purpose: fields and values from a newer server pass through untouched. */
+const serverRecordSchema = z.looseObject({
+  id: z.string(),
+  version: z.number(),
+  deleted: z.boolean(),
+});
+
+export const REFUSAL_REASONS = ['stale', 'rule', 'blocked', 'invalid', 'forbidden'] as const;
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+
+export interface Refusal {
+  readonly reason: RefusalReason;
+  /** In English, for programs and their logs. The app words `violation` itself. */
+  readonly message: string;
+  readonly violation?: Violation;
+}
+
+export const changeResultSchema = z.looseObject({
+  id: z.string().optional(),
+  status: z.enum(['ok', 'conflict']),
+  serverVersion: z.number(),
+  serverRecord: serverRecordSchema.nullable(),
+  reason: z.string().optional(),
+  message: z.string().optional(),
+  violation: z.looseObject({ rule: z.string() }).optional(),
+});
+
+export type ChangeResult = {
+  readonly id?: string;
+  /** For `ok`, the version that the change made; otherwise the current one. */
+  readonly serverVersion: number;
+  readonly serverRecord: AnyRecord | null;
+} & ({ readonly status: 'ok' } | ({ readonly status: 'conflict' } & Refusal));
+
+const recordListsShape = Object.fromEntries(
+  ENTITY_NAMES.map((entity) => [ENTITIES[entity].bundleKey, z.array(serverRecordSchema)]),
+) as Record<BundleKey, z.ZodArray<typeof serverRecordSchema>>;
+
+export const bundleSchema = z.looseObject({ plan: planSchema, ...recordListsShape });
+
+export type Bundle = { plan: Plan } & {
+  [E in Entity as (typeof ENTITIES)[E]['bundleKey']]: RecordOf<E>[];
+};

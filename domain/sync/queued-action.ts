@@ -1,0 +1,42 @@
+import type { ActionKind } from '@/domain/commands/command';
+import type { Payload } from '@/domain/schema/entities';
+import type { StandStatus } from '@/domain/schema/stand';
+import type { Change, Refusal } from '@/domain/schema/wire';
+
+export interface QueuedChange extends Omit<Change, 'groupId'> {
+  readonly id: string;
+  /** The values that the user saw in the changed fields; null for a new record. */
+  readonly before: Payload | null;
+  readonly refusal?: Refusal;
+}
+
+/** A pending action may have reached the server already, so it is never altered or dropped. */
+export type ActionState = 'pending' | 'conflict' | 'failed';
+
+/** One thing that the user did: one group on the wire, and one pending change on screen. */
+export interface QueuedAction {
+  readonly id: string;
+  /** The order of the queue. A counter, since clocks can be wrong. */
+  readonly seq: number;
+  readonly planId: string;
+  readonly kind: ActionKind;
+  readonly createdAt: string;
+  readonly state: ActionState;
+  readonly changes: readonly QueuedChange[];
+  /** The earlier status of each stand that the action touched, for undo. */
+  readonly statusesBefore: Readonly<Record<string, StandStatus>>;
+}
+
+export function wireChangesOf(action: QueuedAction): Change[] {
+  const groupId = action.changes.length > 1 ? action.id : undefined;
+  return action.changes.map(({ id, entity, entityId, op, payload, baseVersion, after }) => ({
+    id,
+    groupId,
+    entity,
+    entityId,
+    op,
+    payload,
+    baseVersion,
+    after,
+  }));
+}

@@ -1,0 +1,29 @@
+import { describeIssues } from '@/domain/schema/payload';
+import { changeSchema, type Change } from '@/domain/schema/wire';
+
+/** One item of a request: a change, or the reason why it is not one. */
+export interface Item {
+  readonly index: number;
+  readonly id?: string;
+  readonly change?: Change;
+  readonly problem?: string;
+}
+
+const textOf = (value: unknown): string | undefined =>
+  typeof value === 'string' ? value : undefined;
+
+/** Groups a request's items, in order. A malformed item still counts as part of its group. */
+export function readGroups(body: readonly unknown[]): Item[][] {
+  const groups = new Map<string | number, Item[]>();
+  body.forEach((raw, index) => {
+    const { id, groupId } = (raw ?? {}) as Record<string, unknown>;
+    const parsed = changeSchema.safeParse(raw);
+    const item: Item = parsed.success
+      ? { index, id: parsed.data.id, change: parsed.data }
+      : { index, id: textOf(id), problem: describeIssues(parsed.error) };
+    const key = textOf(groupId) ?? index;
+    if (groups.has(key)) groups.get(key)?.push(item);
+    else groups.set(key, [item]);
+  });
+  return [...groups.values()];
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import { upsert } from '@/domain/commands/command';
+import { localPlaneAt } from '@/domain/geometry/local-plane';
+import { applyEdits } from '@/domain/records/apply-edits';
+import { PlanRecords } from '@/domain/records/plan-records';
+
+export const NOW = '2027-05-03T08:00:00.000Z';
+export const environment = { newId: randomUUID, now: () => NOW };
+
+/** Test shapes are written in metres from a point in Bergslagen. */
+export const at = (x, y) => localPlaneAt([15, 60]).toDegrees([x, y]);
+
+export const polygon = (...rings) => ({
+  type: 'Polygon',
+  coordinates: rings.map((ring) => [...ring, ring[0]].map(([x, y]) => at(x, y))),
+});
+
+// prettier-ignore
+export const square = (x, y, side = 100) =>
+  polygon([[x, y], [x + side, y], [x + side, y + side], [x, y + side]]);
+
+export const treatment = (standId, fields = {}) => ({
+  standId,
+  category: 'thinning',
+  season: 'any',
+  priority: 2,
+  areaSharePct: 100,
+  ...fields,
+});
+
+/** A plan of one-hectare stands in a row, numbered from 1. */
+export function rowOfStands(count = 3) {
+  const id = randomUUID();
+  const standIds = Array.from({ length: count }, () => randomUUID());
+  const edits = standIds.flatMap((standId, index) => [
+    upsert('stand', standId, {
+      planId: id,
+      number: `${index + 1}`,
+      geometry: square(index * 100, 0),
+      ageYears: 45,
+      status: 'unvisited',
+    }),
+    upsert('landUseArea', randomUUID(), { standId, class: 'productiveForest', areaHa: 1 }),
+  ]);
+  const records = applyEdits(new PlanRecords(id), edits, NOW);
+  return {
+    id,
+    name: 'Test plan',
+    propertyDesignation: 'Test 1:1',
+    ownerRef: '',
+    standIds,
+    records,
+    entries: records.ownEntries(),
+  };
+}
