@@ -1,0 +1,14 @@
+import { resolve } from 'node:path';
+
+import { runCommand } from '@/server/run-command';
+
+import { checkEstateAreas } from './estate-areas';
+
+/** Each gets the data folder, prints what it found, and throws if that is not good enough. */
+const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [checkEstateAreas];
+
+runCommand(async () => {
+  const [folder] = process.argv.slice(2);
+  if (!folder) throw new Error('Name the data folder: npm run check:data -- FOLDER');
+  for (const check of CHECKS) await check(resolve(folder));
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import type { Command } from 'commander';
+
+import { accountIdOf } from '@/server/accounts/accounts';
+import { importGeoJson } from '@/server/import/import-geojson';
+import { assignPlan, createPlan } from '@/server/plans/plans';
+
+import { withDatabase } from './with-database';
+
+interface PlanOptions {
+  readonly name: string;
+  readonly property?: string;
+}
+
+export function addPlanCommands(program: Command): void {
+  const plan = program.command('plan').description('manage plans');
+  const newPlanCommand = (signature: string): Command =>
+    plan
+      .command(signature)
+      .requiredOption('--name <name>', "the plan's name")
+      .option('--property <designation>', 'the property designation');
+
+  newPlanCommand('create')
+    .description('make an empty plan and print its id')
+    .action(({ name, property }: PlanOptions) =>
+      withDatabase(async (db) =>
+        console.log(await createPlan(db, { name, propertyDesignation: property })),
+      ),
+    );
+
+  newPlanCommand('import <file>')
+    .description('make a plan from a GeoJSON file of stands and print its id')
+    .action(async (file: string, { name, property }: PlanOptions) => {
+      const id = randomUUID();
+      const entries = importGeoJson(new TextDecoder().decode(await readFile(file)), id);
+      await withDatabase(async (db) =>
+        console.log(await createPlan(db, { id, name, propertyDesignation: property, entries })),
+      );
+    });
+
+  plan
+    .command('assign <planId> <email>')
+    .description('give a planner a plan')
+    .action((planId: string, email: string) =>
+      withDatabase(async (db) => {
+        await assignPlan(db, planId, await accountIdOf(db, email));
+        console.log(`Assigned the plan to ${email}`);
+      }),
+    );
+}

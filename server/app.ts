@@ -1,0 +1,44 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { authRoutes, requireSignIn } from './routes/auth-routes';
+import type { ServerContext } from './routes/context';
+import { replyWithError } from './routes/errors';
+import { planRoutes } from './routes/plan-routes';
+import { syncRoutes } from './routes/sync-routes';
+import { serveWebApp } from './routes/web-app';
+
+export interface AppOptions {
+  /** The folder of the browser build; without it only the API is served. */
+  readonly webRoot?: string;
+}
+
+export async function buildApp(
+  context: ServerContext,
+  { webRoot }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({ logger: { level: 'warn' } });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+  app.decorateRequest('accountId', '');
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+  });
+
+  app.get('/health', async () => ({ status: 'ok' }));
+  await app.register(authRoutes, context);
+  await app.register(async (signedIn) => {
+    signedIn.addHook('onRequest', requireSignIn(context));
+    signedIn.addHook(
+      'onSend',
+      async (_request, reply) => void reply.header('cache-control', 'no-store'),
+    );
+    await signedIn.register(planRoutes, context);
+    await signedIn.register(syncRoutes, context);
+  });
+  await serveWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,19 @@
+import { PlanRecords } from '@/domain/records/plan-records';
+import { findViolation } from '@/domain/rules/find-violation';
+import { ENTITIES } from '@/domain/schema/entities';
+
+import { DEMO_ESTATES, inventPlan } from './invent-plan';
+
+it.each(DEMO_ESTATES)('$name keeps every schema and rule, and is the same each time', (estate) => {
+  const today = new Date();
+  const plan = inventPlan(estate, today);
+  const empty = new PlanRecords(plan.id);
+  const records = empty.layer();
+  records.putAll(plan.entries);
+
+  expect(records.all('stand')).toHaveLength(estate.standCount);
+  expect(findViolation(empty, records)).toBeUndefined();
+  for (const { entity, record } of plan.entries)
+    expect(ENTITIES[entity].fields.safeParse(record).error).toBeUndefined();
+  expect(inventPlan(estate, today)).toEqual(plan);
+});

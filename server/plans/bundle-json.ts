@@ -1,0 +1,40 @@
+import groupBy from 'lodash/groupBy';
+
+import { ENTITIES, ENTITY_NAMES } from '@/domain/schema/entities';
+import type { Database } from '@/server/storage/tables';
+
+import { findPlans } from './plans';
+
+export interface BundleRequest {
+  readonly planId: string;
+  /** Whose access to check; absent for the operator. */
+  readonly accountId?: string;
+  readonly since?: number;
+}
+
+/** A plan's bundle from one snapshot, joined from the stored JSON without parsing it. */
+export function readBundleJson(
+  db: Database,
+  { planId, accountId, since }: BundleRequest,
+): Promise<string | undefined> {
+  return db
+    .transaction()
+    .setAccessMode('read only')
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => {
+      const [plan] = await findPlans(trx, { planId, accountId });
+      if (!plan) return undefined;
+      const rows = await trx
+        .selectFrom('record')
+        .select(['entity', 'json'])
+        .where('plan_id', '=', planId)
+        .where((eb) => (since === undefined ? eb('deleted', '=', 0) : eb('stamp', '>', since)))
+        .execute();
+      const byEntity = groupBy(rows, 'entity');
+      const lists = ENTITY_NAMES.map(
+        (entity) =>
+          `"${ENTITIES[entity].bundleKey}":[${(byEntity[entity] ?? []).map((row) => row.json).join()}]`,
+      );
+      return `{"plan":${JSON.stringify(plan)},${lists.join()}}`;
+    });
+}

@@ -1,0 +1,87 @@
+import type { SyncStorage } from '@/domain/sync/server/sync-storage';
+
+import { inChunks } from './in-chunks';
+import { entryOf, writeRecords } from './records';
+import type { Database } from './tables';
+
+/** `trx` must be a write transaction. */
+export async function sqlSyncStorage(trx: Database, accountId: string): Promise<SyncStorage> {
+  const server = await trx.selectFrom('server').selectAll().executeTakeFirstOrThrow();
+  const records = trx.selectFrom('record').select(['plan_id', 'entity', 'json']);
+  const heldPlanIds = new Set<string>();
+  // Filtered here rather than in SQL, where it tempts the planner to scan whole plans.
+  const isHeld = (row: { plan_id: string }): boolean => heldPlanIds.has(row.plan_id);
+
+  return {
+    versionFloor: server.version_floor,
+
+    async holdPlans() {
+      const rows = await trx
+        .selectFrom('plan')
+        .innerJoin('assignment', 'assignment.plan_id', 'plan.id')
+        .where('account_id', '=', accountId)
+        .select(['plan.id', 'plan.version', 'assignment.active'])
+        .orderBy('plan.id')
+        .execute();
+      rows.forEach((row) => heldPlanIds.add(row.id));
+      return rows.map(({ id, version, active }) => ({ id, version, assigned: active === 1 }));
+    },
+
+    async findRecords(ids) {
+      const rows = await inChunks(ids, (part) => records.where('id', 'in', part).execute());
+      return rows.filter(isHeld).map(entryOf);
+    },
+
+    async findChildren(parentIds) {
+      const rows = await inChunks(parentIds, (part) =>
+        records.where('parent_id', 'in', part).where('deleted', '=', 0).execute(),
+      );
+      return rows.filter(isHeld).map(entryOf);
+    },
+
+    async findStands(planId, [west, south, east, north]) {
+      const rows = await records
+        .where((eb) => eb.and({ plan_id: planId, entity: 'stand', deleted: 0 }))
+        .where('west', '<=', east)
+        .where('east', '>=', west)
+        .where('south', '<=', north)
+        .where('north', '>=', south)
+        .execute();
+      return rows.filter(isHeld).map(entryOf);
+    },
+
+    async findReceipts(changeIds) {
+      const rows = await inChunks(changeIds, (part) =>
+        trx
+          .selectFrom('receipt')
+          .selectAll()
+          .where('account_id', '=', accountId)
+          .where('change_id', 'in', part)
+          .execute(),
+      );
+      return rows.map((row) => ({
+        changeId: row.change_id,
+        entity: row.entity,
+        entityId: row.entity_id,
+        version: row.version,
+        refusal: row.refusal ? JSON.parse(row.refusal) : undefined,
+      }));
+    },
+
+    async write({ entries, receipts, planVersions }) {
+      await writeRecords(trx, entries);
+      const receiptRows = receipts.map((receipt) => ({
+        account_id: accountId,
+        change_id: receipt.changeId,
+        entity: receipt.entity,
+        entity_id: receipt.entityId,
+        version: receipt.version,
+        refusal: receipt.refusal ? JSON.stringify(receipt.refusal) : null,
+      }));
+      await inChunks(receiptRows, (part) => trx.insertInto('receipt').values(part).execute());
+      for (const [planId, version] of planVersions) {
+        await trx.updateTable('plan').set({ version }).where('id', '=', planId).execute();
+      }
+    },
+  };
+}

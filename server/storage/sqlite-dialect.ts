@@ -1,0 +1,51 @@
+import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
+
+import {
+  CompiledQuery,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+
+function openFile(path: string): SqliteDatabase {
+  // The operator's commands write while the server runs, so a writer waits for its turn.
+  const database = new DatabaseSync(path, { timeout: 30_000 });
+  // FULL makes a commit durable before `ok` is sent.
+  database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.isTransaction;
+    },
+    prepare(text) {
+      const statement = database.prepare(text);
+      return {
+        reader: statement.columns().length > 0,
+        all: (values) => statement.all(...(values as SQLInputValue[])),
+        run: (values) => statement.run(...(values as SQLInputValue[])),
+        iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
+      };
+    },
+  };
+}
+
+/** Takes the write lock at the start: upgrading a read lock later fails instead of waiting. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+export function sqliteDialect(path: string): Dialect {
+  const config = { database: openFile(path) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+  });
+}

@@ -1,0 +1,50 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { addAccount } from '@/server/accounts/accounts';
+import { buildApp } from '@/server/app';
+import { assignPlan, createPlan } from '@/server/plans/plans';
+import { openDatabase } from '@/server/storage/open-database';
+import { createApiClient } from '@/services/api/api-client';
+
+export const PASSWORD = 'a long test password';
+
+/** The real server, on loopback, with a database of its own. */
+export async function startTestServer(options = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'forestry-test-'));
+  const db = await openDatabase({ dataDir });
+  const time = { offsetMs: 0 };
+  const app = await buildApp({ db, dataDir, clock: () => Date.now() + time.offsetMs }, options);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  async function signIn(email, password = PASSWORD) {
+    const client = createApiClient(url);
+    const holder = {
+      tokens: await client.logIn({ email, password }),
+      replace: async (tokens) => void (holder.tokens = tokens),
+    };
+    return { holder, userId: holder.tokens.userId, api: client.signedIn(holder) };
+  }
+
+  return {
+    url,
+    db,
+    dataDir,
+    time,
+    signIn,
+    addPlan: (plan) => createPlan(db, plan),
+    async addPlanner(email, planIds = []) {
+      const accountId = await addAccount(db, { email, password: PASSWORD });
+      for (const planId of planIds) await assignPlan(db, planId, accountId);
+      return signIn(email);
+    },
+    async stop() {
+      const closed = app.close();
+      app.server.closeAllConnections();
+      await closed;
+      await db.destroy();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
