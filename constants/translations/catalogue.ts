@@ -1,0 +1,46 @@
+import mapValues from 'lodash/mapValues';
+
+import { common } from './common';
+import { forms } from './forms';
+import { location } from './location';
+import { map } from './map';
+import { notes } from './notes';
+import { offlineMaps } from './offline-maps';
+import { plans } from './plans';
+import { plots } from './plots';
+import { points } from './points';
+import { privacy } from './privacy';
+import { refusals } from './refusals';
+import { settings } from './settings';
+import { signIn } from './sign-in';
+import { stands } from './stands';
+import { sync } from './sync';
+import { terms } from './terms';
+import { treatments } from './treatments';
+
+const SECTIONS = {
+  common,
+  forms,
+  location,
+  map,
+  notes,
+  offlineMaps,
+  plans,
+  plots,
+  points,
+  privacy,
+  refusals,
+  settings,
+  signIn,
+  stands,
+  sync,
+  terms,
+  treatments,
+};
+
+export type Language = 'en' | 'sv';
+export type Texts = { readonly [Name in keyof typeof SECTIONS]: (typeof SECTIONS)[Name]['en'] };
+
+const textsIn = (language: Language): Texts => mapValues(SECTIONS, language) as Texts;
+
+export const CATALOGUE: Record<Language, Texts> = { en: textsIn('en'), sv: textsIn('sv') };

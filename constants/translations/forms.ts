@@ -1,0 +1,33 @@
+import { bilingual } from './bilingual';
+
+export const forms = bilingual(
+  {
+    required: 'Fill this in',
+    tooLong: 'The text is too long',
+    wholeNumber: (min: string, max: string) => `Enter a whole number from ${min} to ${max}`,
+    number: (min: string, max: string) => `Enter a number from ${min} to ${max}`,
+    decimals: (count: number) =>
+      `, with at most ${count === 1 ? 'one decimal' : `${count} decimals`}`,
+    checkFields: 'Not saved. Check the marked fields.',
+    leaveTitle: 'Discard your changes?',
+    leaveMessage: 'They have not been saved.',
+    keepEditing: 'Keep editing',
+    unsavedWork: (title: string) => `Not saved: ${title}`,
+    resume: 'Continue',
+    draftNotKept: 'The device could not store your draft. Free some space.',
+  },
+  {
+    required: 'Fyll i det här',
+    tooLong: 'Texten är för lång',
+    wholeNumber: (min, max) => `Ange ett heltal från ${min} till ${max}`,
+    number: (min, max) => `Ange ett tal från ${min} till ${max}`,
+    decimals: (count) => `, med högst ${count === 1 ? 'en decimal' : `${count} decimaler`}`,
+    checkFields: 'Inte sparat. Kontrollera de markerade fälten.',
+    leaveTitle: 'Slänga dina ändringar?',
+    leaveMessage: 'De är inte sparade.',
+    keepEditing: 'Fortsätt ändra',
+    unsavedWork: (title) => `Inte sparat: ${title}`,
+    resume: 'Fortsätt',
+    draftNotKept: 'Enheten kunde inte spara ditt utkast. Frigör utrymme.',
+  },
+);

@@ -1,0 +1,43 @@
+import { bilingual } from './bilingual';
+
+export const plans = bilingual(
+  {
+    refresh: 'Refresh plans',
+    empty: 'No plans assigned yet',
+    emptyHint: 'Plans show here once your office has assigned them to you.',
+    stands: 'Stands',
+    lastSynced: 'Last synced',
+    unsynced: 'Unsynced',
+    download: 'Download for offline',
+    downloading: (size: string) => `Downloading… ${size}`,
+    waiting: 'Waiting for a connection',
+    open: (name: string) => `Open ${name}`,
+    onDevice: 'On device',
+    readOnly: 'Read-only',
+    unassigned: 'No longer assigned to you. It stays until its changes are dealt with under Sync.',
+    keptForQueue: 'Kept on the device until its changes have synced.',
+    removeTitle: 'Remove the plan from this device?',
+    removeMessage: 'You need a connection to get it back. Unsynced changes are kept.',
+    remove: 'Remove',
+  },
+  {
+    refresh: 'Uppdatera planer',
+    empty: 'Inga planer tilldelade än',
+    emptyHint: 'Planerna visas här när kontoret har tilldelat dig dem.',
+    stands: 'Avdelningar',
+    lastSynced: 'Senast synkad',
+    unsynced: 'Osynkat',
+    download: 'Hämta för offlinebruk',
+    downloading: (size) => `Hämtar… ${size}`,
+    waiting: 'Väntar på anslutning',
+    open: (name) => `Öppna ${name}`,
+    onDevice: 'På enheten',
+    readOnly: 'Skrivskyddad',
+    unassigned:
+      'Inte längre tilldelad dig. Den ligger kvar tills ändringarna har hanterats under Synk.',
+    keptForQueue: 'Ligger kvar på enheten tills ändringarna har synkats.',
+    removeTitle: 'Ta bort planen från enheten?',
+    removeMessage: 'Du behöver anslutning för att hämta den igen. Osynkade ändringar behålls.',
+    remove: 'Ta bort',
+  },
+);

@@ -1,0 +1,51 @@
+import { bilingual } from './bilingual';
+
+/** Why a save was refused. */
+export const refusals = bilingual(
+  {
+    outline: {
+      tooFewCorners: 'A stand needs at least 3 corners.',
+      tooManyCorners: 'The outline has more than 10,000 corners.',
+      notClosed: 'The outline is not closed.',
+      selfIntersection: 'The outline crosses or touches itself.',
+      holeOutside: 'A hole lies outside the stand or inside another hole.',
+      tooSmall: 'The outline covers less than 1 m².',
+      outsideSweden: 'The outline is not within Sweden.',
+    },
+    overlap: (number: string, hectares: string) =>
+      `It overlaps stand ${number} by ${hectares} ha. The limit is 0.01 ha.`,
+    noAction: '“No action” cannot be combined with another treatment on the same stand.',
+    shareTotal: (total: number) =>
+      `The stand’s treatments would cover ${total}% of it. The limit is 100%.`,
+    parentMissing: 'The stand or marker that it belongs to has been deleted.',
+    childrenRemain: 'Something has been added to it that you have not seen.',
+    otherRule: 'It breaks a rule on the server.',
+    readOnly: 'This plan is no longer assigned to you, so it cannot be changed.',
+    invalid: (problem: string) => `A value is not allowed (${problem}).`,
+    writeFailed: (problem: string) =>
+      `The device could not store this (${problem}). Free some space and try again.`,
+  },
+  {
+    outline: {
+      tooFewCorners: 'En avdelning behöver minst 3 hörn.',
+      tooManyCorners: 'Gränsen har fler än 10 000 hörn.',
+      notClosed: 'Gränsen är inte sluten.',
+      selfIntersection: 'Gränsen korsar eller nuddar sig själv.',
+      holeOutside: 'Ett hål ligger utanför avdelningen eller i ett annat hål.',
+      tooSmall: 'Ytan är mindre än 1 m².',
+      outsideSweden: 'Ytan ligger inte inom Sverige.',
+    },
+    overlap: (number, hectares) =>
+      `Den överlappar avdelning ${number} med ${hectares} ha. Högst 0,01 ha tillåts.`,
+    noAction: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd i samma avdelning.',
+    shareTotal: (total) =>
+      `Avdelningens åtgärder skulle täcka ${total} % av den. Högst 100 % tillåts.`,
+    parentMissing: 'Avdelningen eller markeringen som det hör till har tagits bort.',
+    childrenRemain: 'Något som du inte har sett har lagts till där.',
+    otherRule: 'Det bryter mot en regel på servern.',
+    readOnly: 'Planen är inte längre tilldelad dig och kan inte ändras.',
+    invalid: (problem) => `Ett värde är inte tillåtet (${problem}).`,
+    writeFailed: (problem) =>
+      `Enheten kunde inte spara (${problem}). Frigör utrymme och försök igen.`,
+  },
+);

@@ -1,0 +1,117 @@
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { z } from 'zod';
+
+import { apiErrorSchema, tokensSchema, type Credentials, type Tokens } from '@/domain/schema/auth';
+import { planSchema } from '@/domain/schema/plan';
+import {
+  bundleSchema,
+  changeResultSchema,
+  type Bundle,
+  type ChangeResult,
+} from '@/domain/schema/wire';
+
+import { ApiError } from './api-error';
+import type { PlanApi } from './plan-api';
+
+export const TIMEOUT_MS = 30_000;
+
+/** One user's tokens. A client made from it can never send as anyone else. */
+export interface TokenHolder {
+  readonly tokens: Tokens;
+  replace(tokens: Tokens): Promise<void>;
+}
+
+export interface SignedInApi extends PlanApi {
+  /** Any call with this user's Bearer token, refreshed once if it is refused. */
+  request(config: AxiosRequestConfig): Promise<AxiosResponse>;
+}
+
+export interface ApiClient {
+  logIn(credentials: Credentials): Promise<Tokens>;
+  logOut(refreshToken: string): Promise<void>;
+  signedIn(holder: TokenHolder): SignedInApi;
+}
+
+function apiErrorOf(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response) {
+    const timedOut = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code ?? '');
+    return new ApiError(timedOut ? 'timeout' : 'network');
+  }
+  const { status, data } = error.response;
+  const message = apiErrorSchema.safeParse(data).data?.message ?? `HTTP ${status}`;
+  const failures = { 401: 'unauthorized', 404: 'notFound', 429: 'rateLimited' } as const;
+  return new ApiError(failures[status as keyof typeof failures] ?? 'server', message);
+}
+
+function answerOf<T>(schema: z.ZodType<T>, { data }: AxiosResponse): T {
+  if (!schema.safeParse(data).success) throw new ApiError('badAnswer');
+  return data;
+}
+
+/** The app's one way out: a single axios instance, aimed at its own API. */
+export function createApiClient(baseURL: string): ApiClient {
+  const http = create({ baseURL, allowAbsoluteUrls: false, timeout: TIMEOUT_MS });
+  http.interceptors.response.use(undefined, (error) => Promise.reject(apiErrorOf(error)));
+
+  function signedIn(holder: TokenHolder): SignedInApi {
+    let refreshing: Promise<void> | undefined;
+    const refresh = async (): Promise<void> => {
+      const { refreshToken } = holder.tokens;
+      await holder.replace(
+        answerOf(tokensSchema, await http.post('/auth/refresh', { refreshToken })),
+      );
+    };
+    const send = (config: AxiosRequestConfig): Promise<AxiosResponse> =>
+      http.request({
+        ...config,
+        headers: { ...config.headers, Authorization: `Bearer ${holder.tokens.accessToken}` },
+      });
+
+    async function request(config: AxiosRequestConfig): Promise<AxiosResponse> {
+      const used = holder.tokens;
+      try {
+        return await send(config);
+      } catch (error) {
+        if (!(error instanceof ApiError && error.failure === 'unauthorized')) throw error;
+        if (used === holder.tokens)
+          await (refreshing ??= refresh().finally(() => (refreshing = undefined)));
+        return send(config);
+      }
+    }
+
+    return {
+      request,
+      listPlans: async () => answerOf(z.array(planSchema), await request({ url: '/plans' })),
+
+      async fetchBundle(planId, { since, onProgress } = {}) {
+        const response = await request({
+          url: `/plans/${planId}/bundle`,
+          params: { since },
+          onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
+        });
+        return answerOf(bundleSchema, response) as unknown as Bundle;
+      },
+
+      async postChanges(changes, { timeoutMs = TIMEOUT_MS } = {}) {
+        const response = await request({
+          method: 'POST',
+          url: '/sync',
+          data: changes,
+          timeout: timeoutMs,
+        });
+        const results = answerOf(z.array(changeResultSchema).length(changes.length), response);
+        if (results.some((result, index) => result.id !== changes[index].id))
+          throw new ApiError('badAnswer');
+        return results as ChangeResult[];
+      },
+    };
+  }
+
+  return {
+    signedIn,
+    logIn: async (credentials) =>
+      answerOf(tokensSchema, await http.post('/auth/login', credentials)),
+    logOut: async (refreshToken) => void (await http.post('/auth/logout', { refreshToken })),
+  };
+}

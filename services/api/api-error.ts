@@ -1,0 +1,20 @@
+export type ApiFailure =
+  | 'network'
+  | 'timeout'
+  /** The server itself refused the credentials or the refresh token. */
+  | 'unauthorized'
+  | 'rateLimited'
+  | 'notFound'
+  /** Any other status. */
+  | 'server'
+  /** Not what the API sends, such as a hotel network's sign-in page. */
+  | 'badAnswer';
+
+export class ApiError extends Error {
+  constructor(
+    readonly failure: ApiFailure,
+    message: string = failure,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,4 @@
+import { createApiClient } from './api-client';
+import { API_URL } from './api-url';
+
+export const api = createApiClient(API_URL);

@@ -1,0 +1,17 @@
+import type { Plan } from '@/domain/schema/plan';
+import type { Bundle, Change, ChangeResult } from '@/domain/schema/wire';
+
+export interface BundleOptions {
+  readonly since?: number;
+  readonly onProgress?: (receivedBytes: number) => void;
+}
+
+/** The three calls of sync. The real client and the in-memory stand-in both provide them. */
+export interface PlanApi {
+  listPlans(): Promise<Plan[]>;
+  fetchBundle(planId: string, options?: BundleOptions): Promise<Bundle>;
+  postChanges(
+    changes: readonly Change[],
+    options?: { timeoutMs?: number },
+  ): Promise<ChangeResult[]>;
+}

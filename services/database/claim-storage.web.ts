@@ -1,0 +1,17 @@
+const LOCK = 'forestry-database';
+/** A reloaded page lets go of the lock within moments; only a longer wait means another tab. */
+const PATIENCE_MS = 1000;
+
+/** Waits until no other tab has the database, then keeps it for the life of this page. */
+export function claimStorage(onWaiting: () => void): Promise<void> {
+  if (!window.isSecureContext) throw new Error('The browser stores data only for an HTTPS address');
+  void navigator.storage.persist();
+  const waiting = setTimeout(onWaiting, PATIENCE_MS);
+  return new Promise((claimed) => {
+    void navigator.locks.request(LOCK, () => {
+      clearTimeout(waiting);
+      claimed();
+      return new Promise<never>(() => undefined);
+    });
+  });
+}

@@ -1,0 +1,24 @@
+import type { Kysely } from 'kysely';
+
+import type { Entity } from '@/domain/schema/entities';
+
+/** Every row belongs to one user, and every query names that user. */
+export interface Tables {
+  plan: { user_id: string; id: string; json: string };
+  /** The last server copy of each record. */
+  record: {
+    user_id: string;
+    plan_id: string;
+    entity: Entity;
+    id: string;
+    version: number;
+    foreign_version: number;
+    json: string;
+  };
+  /** The queue. */
+  action: { user_id: string; seq: number; json: string };
+  /** What is never synced, such as settings and drafts. */
+  item: { user_id: string; kind: string; key: string; json: string };
+}
+
+export type Database = Kysely<Tables>;

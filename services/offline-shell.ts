@@ -1,0 +1,2 @@
+/** A phone build holds its own code, so there is nothing to cache. */
+export function cacheAppShell(): void {}

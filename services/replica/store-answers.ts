@@ -1,0 +1,111 @@
+import groupBy from 'lodash/groupBy';
+
+import type { LocalPlan, Plan } from '@/domain/schema/plan';
+import type { Bundle, ChangeResult } from '@/domain/schema/wire';
+import { copyEntriesOf, entriesKeptForQueue } from '@/domain/sync/bundle';
+import type { QueuedAction } from '@/domain/sync/queued-action';
+import { settle } from '@/domain/sync/settle';
+
+import type { Replica } from './replica';
+
+const NOT_DOWNLOADED = { cursor: null, downloadedAt: null, lastSyncedAt: null } as const;
+
+export function isUpToDate({ plan, cursor }: LocalPlan): boolean {
+  return cursor?.epoch === plan.epoch && cursor.version === plan.version;
+}
+
+export function storeResults(
+  replica: Replica,
+  sent: readonly QueuedAction[],
+  results: readonly ChangeResult[],
+): Promise<void> {
+  const byChangeId = new Map(results.map((result) => [result.id ?? '', result]));
+  return replica.exclusively(async (access) => {
+    for (const [planId, actions] of Object.entries(groupBy(sent, 'planId'))) {
+      const { entries, applied, refused } = settle(await access.view(planId), actions, byChangeId);
+      await access.write({
+        copies: [{ planId, entries }],
+        removedActions: applied,
+        actions: refused,
+      });
+    }
+  });
+}
+
+/** A plan that is no longer assigned stays, read-only, until its queue is empty. */
+export function storePlanList(
+  replica: Replica,
+  assigned: readonly Plan[],
+  now: string,
+): Promise<void> {
+  return replica.exclusively(({ write }) => {
+    const listed = assigned.map((plan): LocalPlan => {
+      const local = {
+        wanted: false,
+        ...NOT_DOWNLOADED,
+        ...replica.plan(plan.id),
+        plan,
+        assigned: true,
+      };
+      return isUpToDate(local) ? { ...local, lastSyncedAt: now } : local;
+    });
+    const unassigned = replica.plans
+      .filter((local) => !assigned.some((plan) => plan.id === local.plan.id))
+      .map((local) => ({ ...local, assigned: false }));
+    return write({ plans: [...listed, ...unassigned] });
+  });
+}
+
+/** Frees plans that are switched off or unassigned, once they hold no queued work. */
+export function dropUnusedPlans(replica: Replica): Promise<void> {
+  return replica.exclusively(async ({ write }) => {
+    for (const local of replica.plans) {
+      const planId = local.plan.id;
+      const unused = !local.assigned || (!local.wanted && local.cursor);
+      if (!unused || replica.queueOf(planId).length > 0) continue;
+      const copies = [{ planId, entries: [], whole: true }];
+      await write(
+        local.assigned
+          ? { copies, plans: [{ ...local, ...NOT_DOWNLOADED }] }
+          : { copies, removedPlanIds: [planId] },
+      );
+    }
+  });
+}
+
+export async function setPlanWanted(
+  replica: Replica,
+  planId: string,
+  wanted: boolean,
+): Promise<void> {
+  await replica.exclusively(async ({ write }) => {
+    const local = replica.plan(planId);
+    if (local) await write({ plans: [{ ...local, wanted }] });
+  });
+  await dropUnusedPlans(replica);
+}
+
+/** Replaces only the server copy, so a download can never erase an edit. */
+export function storeBundle(
+  replica: Replica,
+  bundle: Bundle,
+  whole: boolean,
+  now: string,
+): Promise<void> {
+  const { plan } = bundle;
+  return replica.exclusively(async (access) => {
+    const local = replica.plan(plan.id);
+    // The plan may have been switched off while the bundle was on its way.
+    if (!local || (!local.cursor && !(whole && local.wanted))) return;
+    const view = await access.view(plan.id);
+    const incoming = copyEntriesOf(bundle, view);
+    const kept = whole ? entriesKeptForQueue(incoming, view, replica.queueOf(plan.id)) : [];
+    const cursor = { epoch: plan.epoch, version: plan.version };
+    await access.write({
+      copies: [{ planId: plan.id, entries: [...incoming, ...kept], whole }],
+      plans: [
+        { ...local, plan, cursor, downloadedAt: local.downloadedAt ?? now, lastSyncedAt: now },
+      ],
+    });
+  });
+}

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const readSecret = (key: string): Promise<string | null> =>
+  SecureStore.getItemAsync(key, OPTIONS);
+export const writeSecret = (key: string, value: string): Promise<void> =>
+  SecureStore.setItemAsync(key, value, OPTIONS);
+export const removeSecret = (key: string): Promise<void> =>
+  SecureStore.deleteItemAsync(key, OPTIONS);

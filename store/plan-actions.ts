@@ -1,0 +1,24 @@
+import { setPlanWanted } from '@/services/replica/store-answers';
+
+import { usePlanStore } from './PlanStore';
+import { selectStand } from './SelectionStore';
+import { changeSetting } from './SettingsStore';
+import { workspace } from './workspace';
+
+export function syncNow(): Promise<void> {
+  return workspace().runner.syncNow();
+}
+
+export async function keepPlanOffline(planId: string, wanted: boolean): Promise<void> {
+  await setPlanWanted(workspace().replica, planId, wanted);
+  if (wanted) await syncNow();
+}
+
+export async function openPlan(planId: string): Promise<void> {
+  if (usePlanStore.getState().view.planId === planId) return;
+  const view = await workspace().replica.view(planId);
+  selectStand(null);
+  usePlanStore.setState({ view });
+  // Only a convenience for the next start, so a full disk must not keep the plan shut.
+  await changeSetting('openPlanId', planId).catch(() => undefined);
+}

@@ -1,0 +1,114 @@
+import type { Credentials } from '@/domain/schema/auth';
+import { api } from '@/services/api/api';
+import type { TokenHolder } from '@/services/api/api-client';
+import { watchConnection } from '@/services/connection';
+import { openDatabase } from '@/services/database/open-database';
+import type { Database } from '@/services/database/tables';
+import { environment } from '@/services/environment';
+import { cacheAppShell } from '@/services/offline-shell';
+import { Replica } from '@/services/replica/replica';
+import {
+  clearSession,
+  readSession,
+  writeSession,
+  type Session,
+} from '@/services/session/cached-session';
+import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
+import { onWakeUp } from '@/services/sync/wake-ups';
+
+import { useConnectionStore } from './ConnectionStore';
+import { loadDrafts } from './DraftStore';
+import { loadLanguage } from './LanguageStore';
+import { openPlan } from './plan-actions';
+import { usePlanStore } from './PlanStore';
+import { useSessionStore } from './SessionStore';
+import { loadSettings, useSettingsStore } from './SettingsStore';
+import { useSyncStore } from './SyncStore';
+import { showToast } from './ToastStore';
+import { setWorkspace } from './workspace';
+
+let db: Database;
+let active: { readonly holder: TokenHolder; readonly cleanUps: (() => void)[] } | null = null;
+
+function tokenHolderFor({ email, tokens }: Session): TokenHolder {
+  const holder = {
+    tokens,
+    async replace(next: Session['tokens']) {
+      if (active?.holder === holder) await writeSession({ email, tokens: next });
+      holder.tokens = next;
+    },
+  };
+  return holder;
+}
+
+async function enter(session: Session): Promise<void> {
+  const { userId } = session.tokens;
+  const holder = tokenHolderFor(session);
+  const signedInApi = api.signedIn(holder);
+  const replica = await Replica.open(db, userId);
+  const runner = new SyncRunner({
+    replica,
+    api: signedInApi,
+    now: environment.now,
+    onStatus(status) {
+      useSyncStore.setState(status);
+      if (status.problem?.failure === 'unauthorized') void leave({ expired: true });
+    },
+  });
+  setWorkspace({ db, userId, api: signedInApi, replica, runner });
+
+  const publish = (): void => usePlanStore.setState({ plans: replica.plans, queue: replica.queue });
+  usePlanStore.setState(usePlanStore.getInitialState());
+  useSyncStore.setState(IDLE);
+  publish();
+  await Promise.all([loadSettings(), loadDrafts()]);
+  const { openPlanId } = useSettingsStore.getState();
+  if (openPlanId) await openPlan(openPlanId);
+
+  const cleanUps = [
+    replica.subscribe(publish),
+    onWakeUp(() => void runner.syncNow()),
+    () => runner.stop(),
+  ];
+  active = { holder, cleanUps };
+  useSessionStore.setState({ phase: 'signedIn', email: session.email, expired: false });
+  void runner.syncNow();
+}
+
+/** The user's plans, queue and drafts stay on the device. */
+async function leave({ expired }: { expired: boolean }): Promise<void> {
+  active?.cleanUps.forEach((cleanUp) => cleanUp());
+  active = null;
+  showToast(null);
+  await clearSession();
+  useSessionStore.setState({ phase: 'signedOut', expired, ...(expired ? {} : { email: '' }) });
+  setWorkspace(null);
+}
+
+export async function startApp(): Promise<void> {
+  try {
+    cacheAppShell();
+    watchConnection((connected) => useConnectionStore.setState({ connected }));
+    await loadLanguage();
+    db = await openDatabase(() => useSessionStore.setState({ phase: 'waitingForOtherTab' }));
+    const session = await readSession();
+    if (session) await enter(session);
+    else useSessionStore.setState({ phase: 'signedOut' });
+  } catch (error) {
+    useSessionStore.setState({ phase: 'storageFailed', storageProblem: (error as Error).message });
+  }
+}
+
+/** Rejects with an ApiError, having changed nothing, if the server refuses or cannot be reached. */
+export async function signIn(credentials: Credentials): Promise<void> {
+  const session = { email: credentials.email, tokens: await api.logIn(credentials) };
+  await writeSession(session);
+  await enter(session);
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = active?.holder.tokens.refreshToken;
+  await leave({ expired: false });
+  // Signing out must work offline too, where the server cannot be told.
+  if (refreshToken) api.logOut(refreshToken).catch(() => undefined);
+}

@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import round from 'lodash/round';
+
+import type { Language } from '@/constants/translations/catalogue';
+
+export const UNKNOWN = '–';
+const NO_BREAK_SPACE = '\u00a0';
+
+export interface Format {
+  /** With `decimals`, exactly that many; without, as many as it has. */
+  number(value: number | null | undefined, decimals?: number): string;
+  /** A large whole number, with its thousands set apart. */
+  count(value: number): string;
+  /** In the unit that Settings asks for. */
+  area(squareMetres: number): string;
+  /** Always in hectares with two decimals. */
+  hectares(areaHa: number): string;
+  bytes(count: number): string;
+  time(timestamp: string): string;
+  date(timestamp: string): string;
+  /** The time today, and the date on other days. */
+  moment(timestamp: string | null): string;
+}
+
+export function createFormat(language: Language, unitsHa: boolean): Format {
+  const format: Format = {
+    number(value, decimals) {
+      if (value === null || value === undefined) return UNKNOWN;
+      const text =
+        decimals === undefined ? String(value) : round(value, decimals).toFixed(decimals);
+      return language === 'sv' ? text.replace('.', ',') : text;
+    },
+    count: (value) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
+    area: (squareMetres) =>
+      unitsHa ? format.hectares(squareMetres / 10_000) : `${format.count(squareMetres)} m²`,
+    hectares: (areaHa) => `${format.number(areaHa, 2)} ha`,
+    bytes: (count) =>
+      count < 1e6 ? `${format.count(count / 1e3)} kB` : `${format.number(count / 1e6, 1)} MB`,
+    time: (timestamp) => dayjs(timestamp).format('HH:mm'),
+    date: (timestamp) => dayjs(timestamp).format('YYYY-MM-DD'),
+    moment(timestamp) {
+      if (!timestamp) return UNKNOWN;
+      return dayjs(timestamp).isSame(dayjs(), 'day')
+        ? format.time(timestamp)
+        : format.date(timestamp);
+    },
+  };
+  return format;
+}

@@ -1,0 +1,48 @@
+import { nameOf } from '@/constants/translations/bilingual';
+import type { Texts } from '@/constants/translations/catalogue';
+import type { RuleRefusal } from '@/domain/commands/command';
+import type { Violation } from '@/domain/rules/violation';
+
+import type { Format } from './create-format';
+
+export type SaveRefusal = RuleRefusal | { readonly type: 'writeFailed'; readonly problem: string };
+
+export function wordViolation(violation: Violation, { refusals }: Texts, format: Format): string {
+  switch (violation.rule) {
+    case 'outline':
+      return nameOf(refusals.outline, violation.fault);
+    case 'overlap': {
+      // Just past the limit, two decimals would read as the limit itself.
+      const decimals = violation.overlapHa < 0.015 ? 4 : 2;
+      return refusals.overlap(violation.otherNumber, format.number(violation.overlapHa, decimals));
+    }
+    case 'shareTotal':
+      return refusals.shareTotal(violation.totalPct);
+    case 'noAction':
+    case 'parentMissing':
+    case 'childrenRemain':
+      return refusals[violation.rule];
+    default:
+      return refusals.otherRule;
+  }
+}
+
+/** The reason in the user's words, or undefined if the outcome is not one of these refusals. */
+export function describeRefusal(
+  outcome: { type: string },
+  texts: Texts,
+  format: Format,
+): string | undefined {
+  const refusal = outcome as SaveRefusal;
+  switch (refusal.type) {
+    case 'violation':
+      return wordViolation(refusal.violation, texts, format);
+    case 'readOnly':
+      return texts.refusals.readOnly;
+    case 'invalid':
+    case 'writeFailed':
+      return texts.refusals[refusal.type](refusal.problem);
+    default:
+      return undefined;
+  }
+}
