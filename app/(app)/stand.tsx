@@ -1,0 +1,1 @@
+export { StandFormScreen as default } from '@/components/screens/StandFormScreen';

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppShell } from '@/components/Layout/AppShell';
+import { useSession } from '@/hooks/useSession';
+
+export default function RootLayout(): ReactElement {
+  const signedIn = useSession((session) => session.phase === 'signedIn');
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </AppShell>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/Button/Touchable';
+import { AppText } from '@/components/Text/AppText';
+import { colors, radii, spacing } from '@/constants/theme';
+
+interface Props {
+  readonly label: string;
+  readonly value: string;
+  readonly unit?: string;
+  readonly small?: boolean;
+  readonly onPress?: () => void;
+}
+
+/** A grey label-over-value tile. Tiles share a wrapping `Inline` row between them. */
+export function FigureTile({ label, value, unit, small, onPress }: Props): ReactElement {
+  const content = (
+    <>
+      <AppText variant="secondary">{label}</AppText>
+      <AppText variant={small ? 'strong' : 'figure'}>
+        {value}
+        {unit && <AppText variant="secondary"> {unit}</AppText>}
+      </AppText>
+    </>
+  );
+  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={`${label} ${value} ${unit ?? ''}`.trim()}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: '28%',
+    backgroundColor: colors.page,
+    borderRadius: radii.input,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 8,
+  },
+});

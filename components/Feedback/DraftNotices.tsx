@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button/Button';
+import { Inline } from '@/components/Layout/Inline';
+import { discardDraft, useDrafts } from '@/hooks/useDrafts';
+import { ask } from '@/hooks/useFeedback';
+import { openPlan } from '@/hooks/usePlans';
+import { useTexts } from '@/hooks/useTexts';
+import type { Draft } from '@/types/draft.types';
+
+import { Notice } from './Notice';
+
+/** Offers again the work that a kill or a reload cut short. */
+export function DraftNotices({ exceptKey }: { readonly exceptKey?: string }): ReactElement {
+  const { common, forms } = useTexts();
+  const drafts = useDrafts().filter((draft) => draft.key !== exceptKey);
+
+  async function resume(draft: Draft): Promise<void> {
+    await openPlan(draft.planId);
+    router.navigate(draft.href);
+  }
+
+  async function discard(draft: Draft): Promise<void> {
+    const question = {
+      title: forms.leaveTitle,
+      items: [draft.title],
+      confirmLabel: common.discard,
+      destructive: true,
+    };
+    if (await ask(question)) await discardDraft(draft.key);
+  }
+
+  return (
+    <>
+      {drafts.map((draft) => (
+        <Notice key={draft.key} tone="warning" text={forms.unsavedWork(draft.title)}>
+          <Inline style={{ justifyContent: 'space-between' }}>
+            <Button tone="dangerText" label={common.discard} onPress={() => discard(draft)} />
+            <Button label={forms.resume} onPress={() => resume(draft)} />
+          </Inline>
+        </Notice>
+      ))}
+    </>
+  );
+}

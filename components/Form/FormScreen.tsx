@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button/Button';
+import { Notice } from '@/components/Feedback/Notice';
+import { Inline } from '@/components/Layout/Inline';
+import { Screen } from '@/components/Layout/Screen';
+import { goBack } from '@/hooks/useLeaveGuard';
+import { useTexts } from '@/hooks/useTexts';
+
+interface Props<Values> {
+  readonly title: string;
+  readonly form: UseFormReturn<FieldValues, unknown, Values>;
+  readonly problem?: string;
+  readonly onSave: () => unknown;
+  /** Without it, the red action is Cancel. */
+  readonly onDelete?: () => unknown;
+  /** Between the red action and Save. */
+  readonly extraAction?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A form's page: its fields find the form through context, and its footer stays in reach. */
+export function FormScreen<Values>({
+  title,
+  form,
+  problem,
+  onSave,
+  onDelete,
+  extraAction,
+  children,
+}: Props<Values>): ReactElement {
+  const { common } = useTexts();
+  const footer = (
+    <>
+      {problem && <Notice text={problem} />}
+      <Inline style={styles.buttons}>
+        <Button
+          tone="dangerText"
+          label={onDelete ? common.delete : common.cancel}
+          onPress={onDelete ?? goBack}
+          style={styles.red}
+        />
+        {extraAction}
+        <Button label={common.save} onPress={onSave} style={!extraAction && styles.wide} />
+      </Inline>
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen subPage title={title} footer={footer}>
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: 'flex-end' },
+  red: { marginRight: 'auto' },
+  wide: { minWidth: 160 },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/Button/RoundButton';
+import { AppText } from '@/components/Text/AppText';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { goBack } from '@/hooks/useLeaveGuard';
+import { useTexts } from '@/hooks/useTexts';
+
+export interface ScreenProps {
+  readonly title: string;
+  /** A sub-page has a back chevron and no tab bar below it. */
+  readonly subPage?: boolean;
+  readonly action?: ReactNode;
+  /** Stays above the keyboard. */
+  readonly footer?: ReactNode;
+  /** Off for a screen that brings its own list; give that list `screenContent`. */
+  readonly scrolls?: boolean;
+  readonly refreshControl?: ScrollViewProps['refreshControl'];
+  readonly children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subPage,
+  action,
+  footer,
+  scrolls = true,
+  refreshControl,
+  children,
+}: ScreenProps): ReactElement {
+  const texts = useTexts();
+  return (
+    <SafeAreaView style={styles.page} edges={subPage ? undefined : ['top', 'left', 'right']}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.column, styles.header]}>
+          <View style={styles.side}>
+            {subPage && (
+              <RoundButton icon="chevron-back" label={texts.common.back} onPress={goBack} />
+            )}
+          </View>
+          <AppText variant={subPage ? 'section' : 'title'} role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <View style={styles.side}>{action}</View>
+        </View>
+        {scrolls ? (
+          <ScrollView
+            contentContainerStyle={screenContent}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footerBar}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.tight },
+  side: { minWidth: sizes.target, minHeight: sizes.target },
+  title: { flex: 1, textAlign: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    padding: spacing.formGutter,
+    paddingTop: spacing.tight,
+  },
+  footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: { gap: spacing.gap, paddingHorizontal: spacing.formGutter, paddingVertical: spacing.gap },
+});
+
+export const screenContent = [styles.column, styles.content];

@@ -1,0 +1,1 @@
+export { NativeMap as MapEngine } from './native/NativeMap';

@@ -1,0 +1,1 @@
+export { default as MapEngine } from './leaflet/LeafletMap';

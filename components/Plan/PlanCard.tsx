@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { Touchable } from '@/components/Button/Touchable';
+import { Card } from '@/components/Card/Card';
+import { FigureTile } from '@/components/Card/FigureTile';
+import { Pill } from '@/components/Card/Pill';
+import { SwitchRow } from '@/components/Card/SwitchRow';
+import { Notice } from '@/components/Feedback/Notice';
+import { Inline } from '@/components/Layout/Inline';
+import { AppText } from '@/components/Text/AppText';
+import { Icon } from '@/components/Text/Icon';
+import { colors, spacing } from '@/constants/theme';
+import type { LocalPlan } from '@/domain/schema/plan';
+import { ask } from '@/hooks/useFeedback';
+import { keepPlanOffline, openPlan, useQueueLength } from '@/hooks/usePlans';
+import { useSyncStatus } from '@/hooks/useSync';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+
+export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement {
+  const texts = useTexts().plans;
+  const format = useFormat();
+  const { plan, wanted, assigned, cursor } = local;
+  const queued = useQueueLength(plan.id);
+  const download = useSyncStatus((status) =>
+    status.download?.planId === plan.id ? status.download : null,
+  );
+  const running = useSyncStatus((status) => status.running);
+
+  async function open(): Promise<void> {
+    if (!cursor) return keepPlanOffline(plan.id, true);
+    await openPlan(plan.id);
+    router.navigate('/map');
+  }
+
+  async function toggle(on: boolean): Promise<void> {
+    const question = {
+      title: texts.removeTitle,
+      message: texts.removeMessage,
+      confirmLabel: texts.remove,
+      destructive: true,
+    };
+    if (on || !cursor || (await ask(question))) await keepPlanOffline(plan.id, on);
+  }
+
+  return (
+    <Card role="group" aria-label={plan.name}>
+      <Touchable
+        aria-label={cursor ? texts.open(plan.name) : `${texts.download}: ${plan.name}`}
+        onPress={open}
+        style={styles.summary}
+      >
+        <View style={styles.heading}>
+          <View style={styles.names}>
+            <AppText variant="card">{plan.name}</AppText>
+            <AppText variant="secondary">{plan.propertyDesignation}</AppText>
+          </View>
+          {cursor && (
+            <Pill
+              label={assigned ? texts.onDevice : texts.readOnly}
+              color={assigned ? colors.success : colors.warning}
+            />
+          )}
+          <Icon
+            name={cursor ? 'chevron-forward' : 'cloud-download-outline'}
+            color={colors.mutedText}
+          />
+        </View>
+        <Inline>
+          <FigureTile small label={texts.stands} value={format.count(plan.standCount)} />
+          <FigureTile small label={texts.lastSynced} value={format.moment(local.lastSyncedAt)} />
+          <FigureTile small label={texts.unsynced} value={format.count(queued)} />
+        </Inline>
+      </Touchable>
+      {assigned ? (
+        <SwitchRow label={texts.download} value={wanted} onChange={toggle} />
+      ) : (
+        <Notice tone="warning" text={texts.unassigned} />
+      )}
+      {assigned && !wanted && cursor && <AppText variant="secondary">{texts.keptForQueue}</AppText>}
+      {wanted && !cursor && (
+        <View style={styles.progress}>
+          <View>
+            {running && (
+              <ProgressBar indeterminate aria-label={texts.download} style={styles.bar} />
+            )}
+          </View>
+          <AppText variant="secondary">
+            {running
+              ? texts.downloading(format.bytes(download?.receivedBytes ?? 0))
+              : texts.waiting}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.gap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  names: { flex: 1, gap: 2 },
+  progress: { gap: spacing.tight },
+  bar: { height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/Button/Touchable';
+import { AppText } from '@/components/Text/AppText';
+import { Icon } from '@/components/Text/Icon';
+import { statusIcons } from '@/constants/icons';
+import { colors, radii, sizes, statusColors } from '@/constants/theme';
+import { setStandStatus } from '@/domain/commands/edit-stand';
+import { STAND_STATUSES, type Stand } from '@/domain/schema/stand';
+import { useSave } from '@/hooks/useSave';
+import { useTexts } from '@/hooks/useTexts';
+
+/** One tap saves. */
+export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
+  const { terms } = useTexts();
+  const save = useSave();
+  return (
+    <View role="radiogroup" aria-label={terms.fields.status} style={styles.row}>
+      {STAND_STATUSES.map((status) => {
+        const checked = stand.status === status;
+        const color = statusColors[status];
+        const label = terms.statuses[status];
+        const message = `${terms.standNamed(stand.number)}: ${label}`;
+        return (
+          <Touchable
+            key={status}
+            role="radio"
+            aria-checked={checked}
+            aria-label={label}
+            onPress={() => save(setStandStatus(stand.id, status), { message })}
+            style={styles.choice}
+          >
+            <View
+              style={[styles.circle, { borderColor: color }, checked && { backgroundColor: color }]}
+            >
+              <Icon name={statusIcons[status]} color={checked ? colors.onDark : color} />
+            </View>
+            <AppText
+              variant={checked ? 'label' : 'secondary'}
+              color={checked ? colors.text : undefined}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  choice: { flex: 1, alignItems: 'center', gap: 4 },
+  circle: {
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,97 @@
+import { PASSWORD } from '@/server/testing/test-server';
+
+import { expect, test } from './support/fixtures';
+
+test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are none', async ({
+  planner,
+  page,
+  server,
+  newPlanner,
+}) => {
+  await planner.signIn();
+  await expect(page.getByRole('group', { name: 'Tjäderåsen' })).toContainText(
+    /Exempelby 1:4.*Stands80/,
+  );
+  await expect(page.getByRole('group', { name: 'Lillmossen' })).toBeVisible();
+
+  await server.addPlanner('new@example.com');
+  const newcomer = await newPlanner();
+  await newcomer.signIn('new@example.com', PASSWORD);
+  await expect(newcomer.page.getByText('No plans assigned yet')).toBeVisible();
+});
+
+test('edits made offline survive reloads and reach the server by themselves', async ({
+  planner,
+  page,
+  demo,
+}) => {
+  const stand = await demo.stand('2');
+  await planner.signIn();
+  await planner.openPlan(demo.plan.name);
+  await planner.goOffline();
+  await page.reload();
+
+  await planner.tapStand(stand);
+  await planner.tap(/^Age/);
+  await page.getByLabel('Age (years)').fill('131');
+  await planner.tap('Save');
+  await planner.tap('Needs review', 'radio');
+  await planner.expectBanner('Offline – 2 changes pending');
+
+  await page.reload();
+  await planner.expectBanner('Offline – 2 changes pending');
+  await planner.goOnline();
+  await planner.expectBanner(/^Synced \d\d:\d\d$/);
+  expect(await demo.stand('2')).toMatchObject({ ageYears: 131, status: 'needsReview' });
+});
+
+test('a refused or unreachable sign-in says why, and keeps what was typed', async ({
+  planner,
+  page,
+}) => {
+  await planner.signIn('planner@demo.example', 'wrong');
+  await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password');
+
+  await page.context().route('**/auth/login', (route) => route.abort());
+  await planner.tap('Sign in');
+  await expect(page.getByRole('alert')).toContainText('The server could not be reached');
+  await expect(page.getByLabel('E-mail')).toHaveValue('planner@demo.example');
+
+  await planner.goOffline();
+  await page.reload();
+  await expect(page.getByText('Connect to sign in the first time', { exact: true })).toBeVisible();
+});
+
+test('a half-filled form asks before it is left, and is offered again after a kill', async ({
+  planner,
+  page,
+  demo,
+}) => {
+  await planner.signIn();
+  await planner.openPlan(demo.plan.name);
+  await planner.tapStand(await demo.stand('2'));
+  await planner.tap(/^Mean height/);
+  await page.getByLabel('Mean height (m)').pressSequentially('12,5');
+  await planner.tap('Back');
+  await planner.tap('Keep editing');
+
+  await page.goto('/');
+  await planner.tap('Continue');
+  await planner.tap('Save');
+  await expect.poll(async () => (await demo.stand('2')).meanHeightM).toBe(12.5);
+  await expect(page.getByText(/^Not saved/)).toHaveCount(0);
+});
+
+test('a second tab says why it waits, and takes over when the first closes', async ({
+  planner,
+  page,
+  context,
+}) => {
+  await planner.signIn();
+  await expect(page.getByText('Lillmossen')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await page.close();
+  await expect(second.getByText('Lillmossen')).toBeVisible();
+});

@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+
+import { innerPoint } from '@/domain/geometry/inner-point';
+import { DEMO_EMAILS, DEMO_PASSWORD } from '@/server/demo/demo-accounts';
+
+const mercatorY = (lat) => Math.asinh(Math.tan((lat * Math.PI) / 180));
+
+/** What a planner does with the app, in either language where it only gets them started. */
+export function plannerOn(page) {
+  const map = page.getByTestId('map');
+  const planner = {
+    page,
+    /** Every tap made through this object, for tests that count them. */
+    taps: 0,
+
+    async tap(name, role = 'button') {
+      planner.taps += 1;
+      await page.getByRole(role, { name, exact: true }).click();
+    },
+
+    async signIn(email = DEMO_EMAILS[0], password = DEMO_PASSWORD) {
+      if (page.url() === 'about:blank') await page.goto('/');
+      await page.getByLabel(/^(E-mail|E-post)$/).fill(email);
+      await page.getByLabel(/^(Password|Lösenord)$/).fill(password);
+      await planner.tap(/^(Sign in|Logga in)$/);
+    },
+
+    async openPlan(name) {
+      await page.getByRole('group', { name }).getByRole('switch').click();
+      await planner.tap(new RegExp(`^(Open|Öppna) ${name}$`));
+      await expect(map).toHaveAttribute('data-box', /,/);
+    },
+
+    async pixelOf([lon, lat]) {
+      await expect(map).toHaveAttribute('data-box', /,/);
+      const [west, south, east, north] = (await map.getAttribute('data-box'))
+        .split(',')
+        .map(Number);
+      const { x, y, width, height } = await map.boundingBox();
+      return {
+        x: x + (width * (lon - west)) / (east - west),
+        y:
+          y +
+          (height * (mercatorY(north) - mercatorY(lat))) / (mercatorY(north) - mercatorY(south)),
+      };
+    },
+
+    async tapMap(position) {
+      planner.taps += 1;
+      const { x, y } = await planner.pixelOf(position);
+      await page.mouse.click(x, y);
+    },
+
+    tapStand: (stand) => planner.tapMap(innerPoint(stand.geometry)),
+
+    /** Waits until the app itself is cached, so that a reload works. */
+    async goOffline() {
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await page.context().setOffline(true);
+    },
+
+    goOnline: () => page.context().setOffline(false),
+
+    expectBanner: (name) => expect(page.getByRole('button', { name })).toBeVisible(),
+  };
+  return planner;
+}

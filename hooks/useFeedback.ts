@@ -1,0 +1,2 @@
+export { ask, useQuestionStore as useQuestion } from '@/store/QuestionStore';
+export { showToast, useToastStore as useToast } from '@/store/ToastStore';

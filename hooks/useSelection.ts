@@ -1,0 +1,1 @@
+export { selectStand, useSelectionStore as useSelection } from '@/store/SelectionStore';

@@ -1,0 +1,1 @@
+export { changeSetting, useSettingsStore as useSettings } from '@/store/SettingsStore';
