@@ -61,7 +61,8 @@ export default function LeafletMap({
     return () => void created.remove();
   }, []);
 
-  const [west, south, east, north] = target.box;
+  const [west, south, east, north] =
+    'box' in target ? target.box : [...target.centre, ...target.centre];
   useEffect(
     () =>
       void map.current?.fitBounds(

@@ -9,7 +9,8 @@ import type { MapEngineProps } from '@/types/map-scene.types';
 const latLngOf = ([longitude, latitude]: Position): LatLng => ({ latitude, longitude });
 
 export function NativeMap({ stands, target, onTap }: MapEngineProps): ReactElement {
-  const [west, south, east, north] = target.box;
+  const [west, south, east, north] =
+    'box' in target ? target.box : [...target.centre, ...target.centre];
   return (
     <MapView
       testID="map"
