@@ -1,3 +1,4 @@
+import type { MarkerType } from '@/domain/schema/marker';
 import type { StandStatus } from '@/domain/schema/stand';
 import type { Species } from '@/domain/schema/species';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
@@ -70,6 +71,24 @@ export const speciesColors: Record<Species, string> = {
   contorta: '#BE185D',
   larch: '#0F766E',
 };
+
+/** Each carries a white sign. */
+export const markerColors: Record<MarkerType, string> = {
+  point: '#1D6FD1',
+  hazard: '#B91C1C',
+  culturalSite: '#7C3AED',
+  road: '#6B4423',
+  other: '#52525B',
+};
+
+/** Map habit gives each theme its own ink. */
+export const symbolInks = {
+  heritage: '#B91C1C',
+  nature: '#15803D',
+  water: '#1D6FD1',
+  ground: '#6B4423',
+  built: '#18181B',
+} as const;
 
 export const fonts = {
   regular: 'Inter_400Regular',

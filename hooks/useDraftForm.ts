@@ -40,6 +40,8 @@ export interface DraftForm<Values extends FieldValues> {
     command: Command<Stop>,
     message?: string,
   ): Promise<CommitOutcome | Stop>;
+  /** For what stays on the device: stores it, and closes the form if that worked. */
+  store(write: () => Promise<void>): Promise<void>;
 }
 
 type FormDraft<Values> = Draft<{ initial: DefaultValues<Values>; values: FieldValues }>;
@@ -116,5 +118,9 @@ export function useDraftForm<Values extends FieldValues>(
       if (isSaved(outcome)) leave();
       return outcome;
     },
+    store: (write) =>
+      write()
+        .then(() => discardDraft(key))
+        .then(leave, (error: Error) => setProblem(texts.refusals.writeFailed(error.message))),
   };
 }

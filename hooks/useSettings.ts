@@ -1,1 +1,25 @@
-export { changeSetting, useSettingsStore as useSettings } from '@/store/SettingsStore';
+import type { NoteTemplate } from '@/domain/schema/note';
+import { environment } from '@/services/environment';
+import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
+
+export { APP_VERSION } from '@/services/app-version';
+export { API_URL } from '@/services/api/api-url';
+export { changeSetting, useSettingsStore as useSettings };
+
+const templatesExcept = (id: string): NoteTemplate[] =>
+  useSettingsStore.getState().noteTemplates.filter((template) => template.id !== id);
+
+export function saveTemplate(
+  values: Omit<NoteTemplate, 'id'>,
+  id = environment.newId(),
+): Promise<void> {
+  const templates = [...templatesExcept(id), { ...values, id }];
+  return changeSetting(
+    'noteTemplates',
+    templates.sort((a, b) => a.title.localeCompare(b.title, 'sv')),
+  );
+}
+
+export function deleteTemplate(id: string): Promise<void> {
+  return changeSetting('noteTemplates', templatesExcept(id));
+}

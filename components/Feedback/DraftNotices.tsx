@@ -17,7 +17,7 @@ export function DraftNotices({ exceptKey }: { readonly exceptKey?: string }): Re
   const drafts = useDrafts().filter((draft) => draft.key !== exceptKey);
 
   async function resume(draft: Draft): Promise<void> {
-    await openPlan(draft.planId);
+    if (draft.planId) await openPlan(draft.planId);
     router.navigate(draft.href);
   }
 

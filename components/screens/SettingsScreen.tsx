@@ -1,25 +1,22 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card/Card';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
-import { Chips } from '@/components/Input/Chips';
-import { Labelled } from '@/components/Input/Labelled';
 import { Screen } from '@/components/Layout/Screen';
+import { DisplaySettings } from '@/components/Settings/DisplaySettings';
+import { TemplateList } from '@/components/Settings/TemplateList';
+import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
 import { ask } from '@/hooks/useFeedback';
 import { useQueueLength } from '@/hooks/usePlans';
 import { signOut, useSession } from '@/hooks/useSession';
-import { chooseLanguage, useLanguage, useTexts } from '@/hooks/useTexts';
-
-const LANGUAGES = [
-  { value: 'sv', label: 'Svenska' },
-  { value: 'en', label: 'English' },
-] as const;
+import { APP_VERSION } from '@/hooks/useSettings';
+import { useTexts } from '@/hooks/useTexts';
 
 export function SettingsScreen(): ReactElement {
-  const { settings: texts, common } = useTexts();
-  const language = useLanguage();
+  const { settings: texts, common, privacy } = useTexts();
   const email = useSession((session) => session.email);
   const queued = useQueueLength();
 
@@ -35,16 +32,20 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title={common.tabs.settings}>
-      <Card>
-        <Labelled label={texts.language}>
-          <Chips
-            label={texts.language}
-            choices={LANGUAGES}
-            selected={[language]}
-            onPress={chooseLanguage}
-          />
-        </Labelled>
-      </Card>
+      <TemplateList />
+      <DisplaySettings />
+      <Group>
+        <Row
+          icon="map-outline"
+          label={texts.offlineMaps}
+          onPress={() => router.push('/offline-maps')}
+        />
+        <Row
+          icon="shield-checkmark-outline"
+          label={privacy.title}
+          onPress={() => router.push('/privacy')}
+        />
+      </Group>
       <Group>
         <Row
           icon="log-out-outline"
@@ -55,6 +56,13 @@ export function SettingsScreen(): ReactElement {
           onPress={confirmSignOut}
         />
       </Group>
+      <AppText variant="secondary" style={styles.version}>
+        {texts.version(APP_VERSION.version, APP_VERSION.build)}
+      </AppText>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  version: { textAlign: 'center' },
+});

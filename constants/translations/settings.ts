@@ -2,14 +2,26 @@ import { bilingual } from './bilingual';
 
 export const settings = bilingual(
   {
+    display: 'Display',
     language: 'Language',
+    units: 'Area unit',
+    hectares: 'Hectares',
+    squareMetres: 'Square metres',
+    offlineMaps: 'Offline maps',
+    version: (version: string, build: string) => `Version ${version} (build ${build})`,
     signOut: 'Sign out',
     signOutTitle: 'Sign out with unsynced changes?',
     signOutMessage: (count: number) =>
       `${count} changes have not reached the server. They stay on this device until you sign in again.`,
   },
   {
+    display: 'Visning',
     language: 'Språk',
+    units: 'Arealenhet',
+    hectares: 'Hektar',
+    squareMetres: 'Kvadratmeter',
+    offlineMaps: 'Offlinekartor',
+    version: (version, build) => `Version ${version} (bygge ${build})`,
     signOut: 'Logga ut',
     signOutTitle: 'Logga ut med osynkade ändringar?',
     signOutMessage: (count) =>

@@ -1,0 +1,1 @@
+export { MarkerFormScreen as default } from '@/components/screens/MarkerFormScreen';

@@ -1,0 +1,1 @@
+export { PlanNotesScreen as default } from '@/components/screens/PlanNotesScreen';

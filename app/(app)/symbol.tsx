@@ -1,0 +1,1 @@
+export { SymbolFormScreen as default } from '@/components/screens/SymbolFormScreen';

@@ -1,0 +1,1 @@
+export { TemplateFormScreen as default } from '@/components/screens/TemplateFormScreen';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card/Card';
+import { Screen } from '@/components/Layout/Screen';
+import { AppText } from '@/components/Text/AppText';
+import { colors } from '@/constants/theme';
+import { API_URL } from '@/hooks/useSettings';
+import { useTexts } from '@/hooks/useTexts';
+
+export function PrivacyScreen(): ReactElement {
+  const { title, sections, server } = useTexts().privacy;
+  return (
+    <Screen subPage title={title}>
+      {[...sections, { heading: server, text: API_URL }].map(({ heading, text }) => (
+        <Card key={heading}>
+          <AppText variant="card" role="heading">
+            {heading}
+          </AppText>
+          <AppText color={colors.secondaryText}>{text}</AppText>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

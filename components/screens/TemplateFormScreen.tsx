@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card/Card';
+import { FormScreen } from '@/components/Form/FormScreen';
+import { TextField } from '@/components/Form/TextField';
+import { noteTemplateSchema } from '@/domain/schema/note';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { ask } from '@/hooks/useFeedback';
+import { deleteTemplate, saveTemplate, useSettings } from '@/hooks/useSettings';
+import { useTexts } from '@/hooks/useTexts';
+
+const schema = noteTemplateSchema.omit({ id: true });
+
+export function TemplateFormScreen(): ReactElement {
+  const { notes, common } = useTexts();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const existing = useSettings((settings) =>
+    settings.noteTemplates.find((template) => template.id === id),
+  );
+  const { form, problem, submit, store } = useDraftForm({
+    href: id ? `/template?id=${id}` : '/template',
+    title: notes.template,
+    schema,
+    initial: { title: existing?.title ?? '', body: existing?.body ?? '' },
+    recordIds: [],
+  });
+
+  async function onDelete(templateId: string): Promise<void> {
+    const question = {
+      title: notes.deleteTemplateTitle,
+      message: notes.deleteTemplateMessage,
+      confirmLabel: common.delete,
+      destructive: true,
+    };
+    if (await ask(question)) await store(() => deleteTemplate(templateId));
+  }
+
+  return (
+    <FormScreen
+      title={notes.template}
+      form={form}
+      problem={problem}
+      onSave={submit((values) => store(() => saveTemplate(values, id)))}
+      onDelete={existing && (() => onDelete(existing.id))}
+    >
+      <Card>
+        <TextField name="title" label={notes.templateTitle} autoFocus={!existing} />
+        <TextField name="body" label={notes.templateBody} multiline numberOfLines={6} />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { RecordOf } from '@/domain/schema/entities';
+import type { Position } from '@/domain/schema/polygon';
+
+import { useRecords } from './useRecords';
+
+export interface PointRoute<Point> {
+  /** The address's query, which tells one form's draft from another's. */
+  readonly query: string;
+  readonly position: Position;
+  readonly existing?: Point;
+}
+
+/** The marker or symbol that a form's address names: one by `id`, or a new one at `lon` and `lat`. */
+export function usePointRoute<E extends 'marker' | 'planSymbol'>(
+  entity: E,
+): PointRoute<RecordOf<E>> | undefined {
+  const { id, lon, lat } = useLocalSearchParams<{ id?: string; lon?: string; lat?: string }>();
+  const existing = useRecords((records) => (id ? records.find(entity, id) : undefined));
+  if (existing) return { query: `id=${id}`, position: [existing.lon, existing.lat], existing };
+  const position: Position = [Number(lon), Number(lat)];
+  return position.every(Number.isFinite) ? { query: `lon=${lon}&lat=${lat}`, position } : undefined;
+}
