@@ -1,7 +1,9 @@
+import { messageOf } from './user-error';
+
 /** Runs a program so that a failure is one plain message and a non-zero exit. */
 export function runCommand(main: () => Promise<unknown>): void {
-  main().catch((error: Error) => {
-    console.error(`error: ${error.message}`);
-    process.exit(1);
-  });
+  // Exits only once all is written, since a pipe takes a long refusal in pieces.
+  main().catch((error) =>
+    process.stderr.write(`error: ${messageOf(error)}\n`, () => process.exit(1)),
+  );
 }

@@ -3,6 +3,8 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '@/domain/schema/auth';
 import type { Database, Tables } from '@/server/storage/tables';
 
+import { holdAccount } from './accounts';
+
 export const ACCESS_TOKEN_LIFETIME_MS = 60 * 60 * 1000;
 
 // Tokens are random and stored hashed, so there is no signing secret to guard or to leak.
@@ -32,6 +34,14 @@ function findToken(db: Database, kind: Tables['token']['kind'], token: string) {
     .executeTakeFirst();
 }
 
+/** Looks again once the account is held, since whoever held it before may have ended the token. */
+async function holdRefreshToken(trx: Database, refreshToken: string) {
+  const seen = await findToken(trx, 'refresh', refreshToken);
+  if (!seen) return undefined;
+  await holdAccount(trx, seen.account_id);
+  return findToken(trx, 'refresh', refreshToken);
+}
+
 export function startSignIn(db: Database, accountId: string, now: number): Promise<Tokens> {
   return issue(db, { account_id: accountId, sign_in_id: randomUUID(), parent_hash: null }, now);
 }
@@ -43,7 +53,7 @@ export function refreshSignIn(
   now: number,
 ): Promise<Tokens | undefined> {
   return db.transaction().execute(async (trx) => {
-    const used = await findToken(trx, 'refresh', refreshToken);
+    const used = await holdRefreshToken(trx, refreshToken);
     if (!used) return undefined;
     const { hash, account_id, sign_in_id } = used;
     await trx
@@ -57,8 +67,10 @@ export function refreshSignIn(
 }
 
 export async function endSignIn(db: Database, refreshToken: string): Promise<void> {
-  const token = await findToken(db, 'refresh', refreshToken);
-  if (token) await db.deleteFrom('token').where('sign_in_id', '=', token.sign_in_id).execute();
+  await db.transaction().execute(async (trx) => {
+    const token = await holdRefreshToken(trx, refreshToken);
+    if (token) await trx.deleteFrom('token').where('sign_in_id', '=', token.sign_in_id).execute();
+  });
 }
 
 export async function accountOfAccessToken(

@@ -2,12 +2,14 @@ import { Command } from 'commander';
 
 import { runCommand } from '@/server/run-command';
 
+import { addBackupCommands } from './backup-commands';
 import { addPlanCommands } from './plan-commands';
 import { addUserCommands } from './user-commands';
 
 const program = new Command('admin').description(
-  'Operator commands. They read DATA_DIR as the server does.',
+  'Operator commands. They read DATA_DIR and DATABASE_URL as the server does.',
 );
 addUserCommands(program);
 addPlanCommands(program);
+addBackupCommands(program);
 runCommand(() => program.parseAsync());

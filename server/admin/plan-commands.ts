@@ -2,10 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Command } from 'commander';
+import groupBy from 'lodash/groupBy';
 
 import { accountIdOf } from '@/server/accounts/accounts';
 import { importGeoJson } from '@/server/import/import-geojson';
-import { assignPlan, createPlan } from '@/server/plans/plans';
+import {
+  assignPlan,
+  createPlan,
+  findPlans,
+  listAssignments,
+  unassignPlan,
+} from '@/server/plans/plans';
 
 import { withDatabase } from './with-database';
 
@@ -47,6 +54,29 @@ export function addPlanCommands(program: Command): void {
       withDatabase(async (db) => {
         await assignPlan(db, planId, await accountIdOf(db, email));
         console.log(`Assigned the plan to ${email}`);
+      }),
+    );
+
+  plan
+    .command('unassign <planId> <email>')
+    .description('take a plan from a planner')
+    .action((planId: string, email: string) =>
+      withDatabase(async (db) => {
+        const had = await unassignPlan(db, planId, await accountIdOf(db, email));
+        console.log(had ? `Took the plan from ${email}` : `The plan was not assigned to ${email}`);
+      }),
+    );
+
+  plan
+    .command('list')
+    .description('list the plans: id, name, property, stands and planners')
+    .action(() =>
+      withDatabase(async (db) => {
+        const planners = groupBy(await listAssignments(db), 'planId');
+        for (const { id, name, propertyDesignation, standCount } of await findPlans(db, {})) {
+          const emails = planners[id]?.map(({ email }) => email).join(', ') ?? 'unassigned';
+          console.log([id, name, propertyDesignation, `${standCount} stands`, emails].join('\t'));
+        }
       }),
     );
 }

@@ -1,6 +1,13 @@
 import type { Command } from 'commander';
 
-import { addAccount } from '@/server/accounts/accounts';
+import {
+  accountIdOf,
+  addAccount,
+  disableAccount,
+  enableAccount,
+  listAccounts,
+  setPassword,
+} from '@/server/accounts/accounts';
 
 import { readPassword } from './read-password';
 import { withDatabase } from './with-database';
@@ -15,6 +22,47 @@ export function addUserCommands(program: Command): void {
       withDatabase(async (db) => {
         await addAccount(db, { email, password: await readPassword() });
         console.log(`Added ${email}`);
+      }),
+    );
+
+  user
+    .command('password <email>')
+    .description("set a new password, and sign the planner's devices out")
+    .action((email: string) =>
+      withDatabase(async (db) => {
+        await setPassword(db, await accountIdOf(db, email), await readPassword());
+        console.log(`Changed the password of ${email} and signed their devices out`);
+      }),
+    );
+
+  user
+    .command('disable <email>')
+    .description('keep a planner from signing in, and sign their devices out')
+    .action((email: string) =>
+      withDatabase(async (db) => {
+        await disableAccount(db, await accountIdOf(db, email));
+        console.log(`Disabled ${email} and signed their devices out`);
+      }),
+    );
+
+  user
+    .command('enable <email>')
+    .description('let a disabled planner sign in again')
+    .action((email: string) =>
+      withDatabase(async (db) => {
+        await enableAccount(db, await accountIdOf(db, email));
+        console.log(`Enabled ${email}`);
+      }),
+    );
+
+  user
+    .command('list')
+    .description('list the planners')
+    .action(() =>
+      withDatabase(async (db) => {
+        for (const { email, disabled } of await listAccounts(db)) {
+          console.log(`${email}\t${disabled ? 'disabled' : 'active'}`);
+        }
       }),
     );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Entry } from '@/domain/schema/entities';
+import { LIMITS } from '@/domain/schema/limits';
 import type { Plan } from '@/domain/schema/plan';
 import { writeRecords } from '@/server/storage/records';
 import type { Database } from '@/server/storage/tables';
@@ -14,30 +15,56 @@ export interface NewPlan {
   readonly entries?: readonly Entry[];
 }
 
-/** Stores a plan with all its records, or nothing. */
+const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
+
+/** Clears away what killed imports left behind. */
+async function dropAbandonedPlans(db: Database): Promise<void> {
+  const abandoned = await db
+    .selectFrom('plan')
+    .select('id')
+    .where('unfinished_since', '<', Date.now() - ABANDONED_AFTER_MS)
+    .execute();
+  for (const { id } of abandoned) {
+    await db.deleteFrom('record').where('plan_id', '=', id).execute();
+    await db.deleteFrom('plan').where('id', '=', id).execute();
+  }
+}
+
+/**
+ * Stores a plan, which shows with all its records or not at all. They are committed a few
+ * hundred at a time, since one long transaction would keep a running server from writing.
+ */
 export async function createPlan(db: Database, plan: NewPlan): Promise<string> {
   const { id = randomUUID(), propertyDesignation = '', ownerRef = '', entries = [] } = plan;
   const name = plan.name.trim();
   if (!name) throw new UserError('A plan needs a name');
-  await db.transaction().execute(async (trx) => {
-    const { version_floor: version } = await trx
-      .selectFrom('server')
-      .selectAll()
-      .executeTakeFirstOrThrow();
-    await trx
-      .insertInto('plan')
-      .values({ id, name, property_designation: propertyDesignation, owner_ref: ownerRef, version })
-      .execute();
-    await writeRecords(
-      trx,
-      entries.map(({ entity, record }) => ({
-        entity,
-        record: { ...record, version },
-        planId: id,
-        stamp: version,
-      })),
-    );
-  });
+  if ([name, propertyDesignation, ownerRef].some((text) => text.length > LIMITS.labelLength)) {
+    throw new UserError(`A plan's name and property may have ${LIMITS.labelLength} characters`);
+  }
+  await dropAbandonedPlans(db);
+  const server = await db.selectFrom('server').select('version_floor').executeTakeFirstOrThrow();
+  const version = server.version_floor;
+  await db
+    .insertInto('plan')
+    .values({
+      id,
+      name,
+      property_designation: propertyDesignation,
+      owner_ref: ownerRef,
+      version,
+      unfinished_since: Date.now(),
+    })
+    .execute();
+  await writeRecords(
+    db,
+    entries.map(({ entity, record }) => ({
+      entity,
+      record: { ...record, version },
+      planId: id,
+      stamp: version,
+    })),
+  );
+  await db.updateTable('plan').set({ unfinished_since: null }).where('id', '=', id).execute();
   return id;
 }
 
@@ -63,6 +90,7 @@ export async function findPlans(
         .as('standCount'),
       'epoch',
     ])
+    .where('unfinished_since', 'is', null)
     .orderBy('name')
     .orderBy('plan.id');
   if (filter.planId !== undefined) query = query.where('plan.id', '=', filter.planId);
@@ -91,5 +119,30 @@ export async function assignPlan(db: Database, planId: string, accountId: string
     .onConflict((conflict) =>
       conflict.columns(['account_id', 'plan_id']).doUpdateSet({ active: 1 }),
     )
+    .execute();
+}
+
+/** False if the planner did not have the plan. */
+export async function unassignPlan(
+  db: Database,
+  planId: string,
+  accountId: string,
+): Promise<boolean> {
+  await requirePlan(db, planId);
+  const { numUpdatedRows } = await db
+    .updateTable('assignment')
+    .set({ active: 0 })
+    .where((eb) => eb.and({ plan_id: planId, account_id: accountId, active: 1 }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export function listAssignments(db: Database): Promise<{ planId: string; email: string }[]> {
+  return db
+    .selectFrom('assignment')
+    .innerJoin('account', 'account.id', 'assignment.account_id')
+    .where('active', '=', 1)
+    .select(['plan_id as planId', 'email'])
+    .orderBy('email')
     .execute();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { PostgresAdapter, sql } from 'kysely';
 
 import type { Database } from './tables';
 
@@ -14,7 +14,8 @@ const statements =
 const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
   async (db) => {
     await statements(
-      `create table server (epoch text not null, version_floor bigint not null)`,
+      `create table server (
+        epoch text not null, version_floor bigint not null, is_backup integer not null default 0)`,
       `create table account (
         id text primary key, email text not null unique, password_hash text not null,
         disabled integer not null default 0)`,
@@ -24,7 +25,7 @@ const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
       `create index token_sign_in on token (sign_in_id)`,
       `create table plan (
         id text primary key, name text not null, property_designation text not null,
-        owner_ref text not null, version bigint not null)`,
+        owner_ref text not null, version bigint not null, unfinished_since bigint)`,
       `create table assignment (
         account_id text not null references account, plan_id text not null references plan,
         active integer not null, primary key (account_id, plan_id))`,
@@ -48,6 +49,10 @@ const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
 /** All in one transaction, which Kysely's own migrator does not use on SQLite. */
 export async function migrate(db: Database): Promise<void> {
   await db.transaction().execute(async (trx) => {
+    // Processes that start together take turns. On SQLite the transaction sees to that.
+    if (trx.getExecutor().adapter instanceof PostgresAdapter) {
+      await sql`select pg_advisory_xact_lock(hashtext('forestry migrations'))`.execute(trx);
+    }
     await sql`create table if not exists migration (number integer primary key)`.execute(trx);
     const { rows: applied } = await sql`select number from migration`.execute(trx);
     if (applied.length > MIGRATIONS.length) {

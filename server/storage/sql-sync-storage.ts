@@ -1,8 +1,13 @@
 import type { SyncStorage } from '@/domain/sync/server/sync-storage';
+import { holdAccount } from '@/server/accounts/accounts';
 
 import { inChunks } from './in-chunks';
 import { entryOf, writeRecords } from './records';
 import type { Database } from './tables';
+
+// A change's id is any text, but no database keeps a NUL or half a surrogate pair as it came.
+const escaped = (changeId: string): string => JSON.stringify(changeId).slice(1, -1);
+const unescaped = (stored: string): string => JSON.parse(`"${stored}"`);
 
 /** `trx` must be a write transaction. */
 export async function sqlSyncStorage(trx: Database, accountId: string): Promise<SyncStorage> {
@@ -16,12 +21,15 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
     versionFloor: server.version_floor,
 
     async holdPlans() {
+      // A repeated request must find the first one's receipts, even if the user has no plan.
+      await holdAccount(trx, accountId);
       const rows = await trx
         .selectFrom('plan')
         .innerJoin('assignment', 'assignment.plan_id', 'plan.id')
         .where('account_id', '=', accountId)
         .select(['plan.id', 'plan.version', 'assignment.active'])
         .orderBy('plan.id')
+        .forNoKeyUpdate('plan')
         .execute();
       rows.forEach((row) => heldPlanIds.add(row.id));
       return rows.map(({ id, version, active }) => ({ id, version, assigned: active === 1 }));
@@ -56,11 +64,11 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
           .selectFrom('receipt')
           .selectAll()
           .where('account_id', '=', accountId)
-          .where('change_id', 'in', part)
+          .where('change_id', 'in', part.map(escaped))
           .execute(),
       );
       return rows.map((row) => ({
-        changeId: row.change_id,
+        changeId: unescaped(row.change_id),
         entity: row.entity,
         entityId: row.entity_id,
         version: row.version,
@@ -72,7 +80,7 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
       await writeRecords(trx, entries);
       const receiptRows = receipts.map((receipt) => ({
         account_id: accountId,
-        change_id: receipt.changeId,
+        change_id: escaped(receipt.changeId),
         entity: receipt.entity,
         entity_id: receipt.entityId,
         version: receipt.version,

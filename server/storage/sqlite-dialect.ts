@@ -4,8 +4,10 @@ import {
   CompiledQuery,
   SqliteDialect,
   SqliteDriver,
+  SqliteQueryCompiler,
   type DatabaseConnection,
   type Dialect,
+  type SelectModifierNode,
   type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
@@ -43,9 +45,17 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
+/** A write transaction holds the whole file, so the row locks that PostgreSQL needs are left out. */
+class NoRowLocksCompiler extends SqliteQueryCompiler {
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+}
+
 export function sqliteDialect(path: string): Dialect {
   const config = { database: openFile(path) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
+    createQueryCompiler: () => new NoRowLocksCompiler(),
   });
 }

@@ -7,7 +7,12 @@ type Flag = 0 | 1;
 
 export interface Tables {
   /** One row. */
-  server: { epoch: string; version_floor: number };
+  server: {
+    epoch: string;
+    version_floor: number;
+    /** Set in a backup until it is first opened. */
+    is_backup: Generated<Flag>;
+  };
   account: { id: string; email: string; password_hash: string; disabled: Generated<Flag> };
   token: {
     hash: string;
@@ -24,6 +29,8 @@ export interface Tables {
     property_designation: string;
     owner_ref: string;
     version: number;
+    /** Set while its records are being written. Until then the plan is shown to nobody. */
+    unfinished_since: number | null;
   };
   /** An ended assignment stays, so that its planner is told so rather than "no such record". */
   assignment: { account_id: string; plan_id: string; active: Flag };

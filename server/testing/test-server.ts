@@ -1,19 +1,18 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { addAccount } from '@/server/accounts/accounts';
 import { buildApp } from '@/server/app';
 import { assignPlan, createPlan } from '@/server/plans/plans';
 import { openDatabase } from '@/server/storage/open-database';
 import { createApiClient } from '@/services/api/api-client';
 
+import { testStorage } from './test-storage';
+
 export const PASSWORD = 'a long test password';
 
 /** The real server, on loopback, with a database of its own. */
 export async function startTestServer(options = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'forestry-test-'));
-  const db = await openDatabase({ dataDir });
+  const storage = await testStorage();
+  const { dataDir } = storage;
+  const db = await openDatabase(storage);
   const time = { offsetMs: 0 };
   const app = await buildApp({ db, dataDir, clock: () => Date.now() + time.offsetMs }, options);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -31,6 +30,7 @@ export async function startTestServer(options = {}) {
     url,
     db,
     dataDir,
+    storage,
     time,
     signIn,
     addPlan: (plan) => createPlan(db, plan),
@@ -44,7 +44,7 @@ export async function startTestServer(options = {}) {
       app.server.closeAllConnections();
       await closed;
       await db.destroy();
-      rmSync(dataDir, { recursive: true, force: true });
+      await storage.remove();
     },
   };
 }
