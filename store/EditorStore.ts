@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+
+import { CATALOGUE, type Texts } from '@/constants/translations/catalogue';
+import type { Editor } from '@/domain/editor/editor';
+import { hasWork, standIdsOf } from '@/domain/editor/tool';
+import type { Seen } from '@/domain/sync/local-view';
+import type { Draft } from '@/types/draft.types';
+
+import { discardDraft, keepDraft, useDraftStore } from './DraftStore';
+import { useLanguageStore } from './LanguageStore';
+import { usePlanStore } from './PlanStore';
+import { showToast } from './ToastStore';
+
+/** Every step rewrites the draft, and one step can hold thousands of corners. */
+const STEPS_IN_DRAFT = 8;
+
+interface EditorState {
+  readonly planId: string;
+  /** Null when no tool is open. */
+  readonly editor: Editor | null;
+  readonly seen: Seen;
+}
+
+export const useEditorStore = create<EditorState>(() => ({ planId: '', editor: null, seen: {} }));
+
+export const editorDraftKey = (planId: string): string => `/map?plan=${planId}`;
+
+export const currentTexts = (): Texts => CATALOGUE[useLanguageStore.getState().language];
+
+function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
+  const { tool, past, moveNeighbours } = editor;
+  const { tools } = currentTexts().map;
+  return {
+    key: editorDraftKey(planId),
+    planId,
+    title: tools[tool.kind === 'pick' ? tool.next : tool.kind],
+    href: '/map',
+    seen,
+    content: { tool, past: past.slice(-STEPS_IN_DRAFT), future: [], moveNeighbours },
+  };
+}
+
+/** Shows the editor, or with null closes it, and keeps the draft on disk in step. */
+export function setEditor(editor: Editor | null): void {
+  const { view } = usePlanStore.getState();
+  const before = useEditorStore.getState();
+  // A stand keeps the version at which it was first read, so that a colleague's later edit conflicts.
+  const seen = editor ? { ...view.seen(standIdsOf(editor.tool)), ...before.seen } : {};
+  useEditorStore.setState({ planId: view.planId, editor, seen });
+  if (editor?.tool === before.editor?.tool) return;
+
+  const stored =
+    editor && hasWork(editor.tool)
+      ? keepDraft(draftOf(view.planId, editor, seen))
+      : discardDraft(editorDraftKey(view.planId));
+  stored.catch(() => showToast({ text: currentTexts().forms.draftNotKept }));
+}
+
+/** Takes up the open plan's unsaved work, if it has any that the editor does not hold yet. */
+export function restoreEditor(): void {
+  const { planId } = usePlanStore.getState().view;
+  if (useEditorStore.getState().planId === planId) return;
+  const draft = useDraftStore.getState().drafts[editorDraftKey(planId)] as
+    Draft<Editor> | undefined;
+  useEditorStore.setState({ planId, editor: draft?.content ?? null, seen: draft?.seen ?? {} });
+}
