@@ -1,0 +1,105 @@
+import compact from 'lodash/compact';
+import memoize from 'lodash/memoize';
+
+import type { Box } from '@/domain/geometry/box';
+import type { MapPackage } from '@/domain/schema/map-package';
+import type { Plan } from '@/domain/schema/plan';
+import { inventedMapOf } from '@/server/demo/invent-map';
+import { findPlans } from '@/server/plans/plans';
+import type { ServerContext } from '@/server/routes/context';
+
+import { importStamp, openImported } from './imported-source';
+import { naturalEarth } from './natural-earth/natural-earth';
+import { overview } from './overview';
+import { countyArea, planArea } from './tile-area';
+import { makePackage, type TilePackage } from './tile-package';
+import type { TileSource } from './tile-source';
+
+type County = ReturnType<typeof naturalEarth<'county'>>[number];
+type MaybePackage = Promise<TilePackage | undefined>;
+
+const countyPackageId = ({ properties }: County): string => `county-${properties.code}`;
+const planPackageId = (plan: Plan): string => `plan-${plan.id}`;
+const areaOf = memoize(({ geometry }: County) => countyArea(geometry.coordinates));
+
+/** Makes packages when they are asked for, from today's tiles and today's stands. */
+export class MapCatalogue {
+  private readonly made = new Map<string, { basis: string; result: MaybePackage }>();
+  private imported: { stamp: string; source?: TileSource } = { stamp: '' };
+
+  constructor(private readonly context: Pick<ServerContext, 'db' | 'dataDir'>) {}
+
+  /** The account's plans' packages, then the counties by name. */
+  async list(accountId: string): Promise<MapPackage[]> {
+    const packages: (TilePackage | undefined)[] = [];
+    for (const plan of await findPlans(this.context.db, { accountId }))
+      packages.push(await this.planPackage(plan));
+    for (const county of countiesByName()) packages.push(await this.countyPackage(county));
+    return compact(packages).map(({ listing }) => listing);
+  }
+
+  async find(id: string, accountId: string): MaybePackage {
+    const county = naturalEarth('county').find((each) => countyPackageId(each) === id);
+    if (county) return this.countyPackage(county);
+    const plans = await findPlans(this.context.db, { accountId });
+    const plan = plans.find((each) => planPackageId(each) === id);
+    return plan && this.planPackage(plan);
+  }
+
+  private countyPackage(county: County): MaybePackage {
+    const identity = { id: countyPackageId(county), name: county.properties.name };
+    return this.remember(identity.id, [], (imported) =>
+      makePackage(identity, areaOf(county), compact([overview(), imported])),
+    );
+  }
+
+  /** From the best source that has tiles there. A plan without stands has no package. */
+  private planPackage(plan: Plan): MaybePackage {
+    const identity = { id: planPackageId(plan), name: plan.name, planId: plan.id };
+    return this.remember(identity.id, [plan.epoch, plan.version, plan.name], async (imported) => {
+      const boxes = await this.standBoxes(plan.id);
+      if (boxes.length === 0) return undefined;
+      const area = planArea(boxes);
+      for (const source of compact([imported, inventedMapOf(plan.id), overview()])) {
+        const made = await makePackage(identity, area, [source]);
+        if (made) return made;
+      }
+    });
+  }
+
+  private async standBoxes(planId: string): Promise<Box[]> {
+    const rows = await this.context.db
+      .selectFrom('record')
+      .select(['west', 'south', 'east', 'north'])
+      .where((eb) => eb.and({ plan_id: planId, entity: 'stand', deleted: 0 }))
+      .execute();
+    return rows.map(({ west, south, east, north }) => [west, south, east, north] as Box);
+  }
+
+  /** Makes the package again only if its inputs have changed, or there has been an import. */
+  private remember(
+    id: string,
+    inputs: readonly unknown[],
+    make: (imported: TileSource | undefined) => MaybePackage,
+  ): MaybePackage {
+    const { dataDir } = this.context;
+    const stamp = importStamp(dataDir);
+    if (stamp !== this.imported.stamp) {
+      this.imported = { stamp, source: stamp ? openImported(dataDir) : undefined };
+      this.made.clear();
+    }
+    const basis = JSON.stringify(inputs);
+    const known = this.made.get(id);
+    if (known?.basis === basis) return known.result;
+    const result = make(this.imported.source);
+    this.made.set(id, { basis, result });
+    result.catch(() => this.made.delete(id));
+    return result;
+  }
+}
+
+function countiesByName(): County[] {
+  return naturalEarth('county').sort((a, b) =>
+    a.properties.name.localeCompare(b.properties.name, 'sv'),
+  );
+}

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import once from 'lodash/once';
+
+import type { Box } from '@/domain/geometry/box';
+import type { Position } from '@/domain/schema/polygon';
+
+interface Feature<Properties, Coordinates> {
+  readonly properties: Properties;
+  readonly geometry: { readonly coordinates: Coordinates };
+}
+
+interface Features {
+  county: Feature<{ code: string; name: string }, Position[][][]>;
+  town: Feature<{ name: string; population: number }, Position>;
+  abroad: Feature<object, Position[][][]>;
+  lake: Feature<object, Position[][][]>;
+  river: Feature<object, Position[][]>;
+  railway: Feature<object, Position[][]>;
+  road: Feature<object, Position[][]>;
+  highway: Feature<object, Position[][]>;
+}
+
+/** Sweden with its surroundings: all that the data holds. */
+export const SWEDEN_BOX: Box = [9, 54.8, 25.5, 69.5];
+
+const readFeatures = once(
+  (): Feature<{ kind: string }, unknown>[] =>
+    JSON.parse(readFileSync(join(__dirname, 'sweden.geojson'), 'utf8')).features,
+);
+
+export function naturalEarth<Kind extends keyof Features>(kind: Kind): Features[Kind][] {
+  return readFeatures().filter(({ properties }) => properties.kind === kind) as Features[Kind][];
+}
