@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
@@ -10,11 +9,14 @@ import { Pill } from '@/components/Card/Pill';
 import { SwitchRow } from '@/components/Card/SwitchRow';
 import { Notice } from '@/components/Feedback/Notice';
 import { Inline } from '@/components/Layout/Inline';
+import { DownloadBar } from '@/components/OfflineMaps/DownloadBar';
+import { MapPackageRow } from '@/components/OfflineMaps/MapPackageRow';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, spacing } from '@/constants/theme';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { ask } from '@/hooks/useFeedback';
+import { useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { keepPlanOffline, openPlan, useQueueLength } from '@/hooks/usePlans';
 import { useSyncStatus } from '@/hooks/useSync';
 import { useFormat, useTexts } from '@/hooks/useTexts';
@@ -28,6 +30,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
     status.download?.planId === plan.id ? status.download : null,
   );
   const running = useSyncStatus((status) => status.running);
+  const map = useOfferedMaps().find(({ planId }) => planId === plan.id);
 
   async function open(): Promise<void> {
     if (!cursor) return keepPlanOffline(plan.id, true);
@@ -82,11 +85,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
       {assigned && !wanted && cursor && <AppText variant="secondary">{texts.keptForQueue}</AppText>}
       {wanted && !cursor && (
         <View style={styles.progress}>
-          <View>
-            {running && (
-              <ProgressBar indeterminate aria-label={texts.download} style={styles.bar} />
-            )}
-          </View>
+          {running && <DownloadBar label={texts.download} />}
           <AppText variant="secondary">
             {running
               ? texts.downloading(format.bytes(download?.receivedBytes ?? 0))
@@ -94,6 +93,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
           </AppText>
         </View>
       )}
+      {map && <MapPackageRow mapPackage={map} onPlanCard />}
     </Card>
   );
 }
@@ -103,5 +103,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
   names: { flex: 1, gap: 2 },
   progress: { gap: spacing.tight },
-  bar: { height: 6, borderRadius: 3 },
 });

@@ -1,24 +1,39 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { RoundButton } from '@/components/Button/RoundButton';
+import { Group } from '@/components/Card/Group';
+import { Row } from '@/components/Card/Row';
 import { DraftNotices } from '@/components/Feedback/DraftNotices';
 import { EmptyState } from '@/components/Feedback/EmptyState';
+import { SearchField } from '@/components/Input/SearchField';
 import { Screen } from '@/components/Layout/Screen';
 import { PlanCard } from '@/components/Plan/PlanCard';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
+import { refreshMaps } from '@/hooks/useOfflineMaps';
 import { usePlans } from '@/hooks/usePlans';
 import { syncNow, useSyncStatus } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
+import { matchesSearch } from '@/utils/matches-search';
+
+/** Fewer than this fit in a flick of the thumb. */
+const MANY_PLANS = 5;
 
 export function PlanListScreen(): ReactElement {
   const texts = useTexts();
   const plans = usePlans();
   const asked = useSyncStatus((status) => !!(status.finishedAt ?? status.problem));
   const [refreshing, setRefreshing] = useState(false);
+  const [search, setSearch] = useState('');
+  const searchable = plans.length >= MANY_PLANS || search !== '';
+  const found = plans.filter(({ plan }) =>
+    matchesSearch(search, plan.name, plan.propertyDesignation),
+  );
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
+    refreshMaps();
     await syncNow();
     setRefreshing(false);
   }
@@ -38,7 +53,16 @@ export function PlanListScreen(): ReactElement {
     >
       <SyncProblemNotice />
       <DraftNotices />
-      {plans.map((local) => (
+      <Group>
+        <Row
+          icon="map-outline"
+          label={texts.offlineMaps.title}
+          detail={texts.offlineMaps.hint}
+          onPress={() => router.push('/offline-maps')}
+        />
+      </Group>
+      {searchable && <SearchField label={texts.plans.search} value={search} onChange={setSearch} />}
+      {found.map((local) => (
         <PlanCard key={local.plan.id} local={local} />
       ))}
       {plans.length === 0 && asked && (
@@ -46,6 +70,13 @@ export function PlanListScreen(): ReactElement {
           icon="albums-outline"
           title={texts.plans.empty}
           message={texts.plans.emptyHint}
+        />
+      )}
+      {plans.length > 0 && found.length === 0 && (
+        <EmptyState
+          icon="search-outline"
+          title={texts.plans.noMatch}
+          message={texts.plans.noMatchHint}
         />
       )}
     </Screen>

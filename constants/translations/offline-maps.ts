@@ -1,3 +1,77 @@
 import { bilingual } from './bilingual';
 
-export const offlineMaps = bilingual({}, {});
+export const offlineMaps = bilingual(
+  {
+    title: 'Offline maps',
+    hint: 'Maps of whole counties',
+    search: 'Search maps',
+    noMatch: 'No map has that name',
+    noMatchHint: 'Try the name of a county or a plan.',
+    noList: 'No list of maps yet',
+    noListHint: 'The list shows here once the server has been reached.',
+    lastList: 'The server cannot be reached. Downloads go on by themselves when it can.',
+    planMaps: 'Around your plans',
+    counties: 'Counties',
+    planMap: 'Map',
+    states: {
+      notDownloaded: 'Not downloaded',
+      downloading: 'Downloading',
+      paused: 'Paused',
+      ready: 'Downloaded',
+      failed: 'Stopped',
+    },
+    waiting: 'Waiting for a connection',
+    outdated: 'Update available',
+    problems: {
+      lowStorage:
+        'Not enough storage. The download stopped to leave room for your edits. Free some space, then resume.',
+      storage: 'The map could not be stored. Free some space, then resume.',
+      damaged: 'The server sent a damaged map. Try again, and tell your office if it lasts.',
+    },
+    download: (name: string) => `Download ${name}`,
+    pause: (name: string) => `Pause ${name}`,
+    resume: (name: string) => `Resume ${name}`,
+    update: (name: string) => `Update ${name}`,
+    delete: (name: string) => `Delete ${name}`,
+    deleteTitle: (name: string) => `Delete the map of ${name}?`,
+    deleteMessage: 'You need a connection to get it back. Plans and edits are kept.',
+    missing: "Download this area's map",
+  },
+  {
+    title: 'Offlinekartor',
+    hint: 'Kartor över hela län',
+    search: 'Sök karta',
+    noMatch: 'Ingen karta heter så',
+    noMatchHint: 'Prova namnet på ett län eller en plan.',
+    noList: 'Ingen kartlista än',
+    noListHint: 'Listan visas här när servern har gått att nå.',
+    lastList: 'Servern går inte att nå. Hämtningar fortsätter av sig själva när den svarar.',
+    planMaps: 'Kring dina planer',
+    counties: 'Län',
+    planMap: 'Karta',
+    states: {
+      notDownloaded: 'Inte hämtad',
+      downloading: 'Hämtar',
+      paused: 'Pausad',
+      ready: 'Hämtad',
+      failed: 'Stoppad',
+    },
+    waiting: 'Väntar på anslutning',
+    outdated: 'Uppdatering finns',
+    problems: {
+      lowStorage:
+        'För lite lagringsutrymme. Hämtningen stoppades för att dina ändringar ska få plats. Frigör utrymme och fortsätt.',
+      storage: 'Kartan gick inte att spara. Frigör utrymme och fortsätt.',
+      damaged:
+        'Servern skickade en skadad karta. Försök igen, och hör av dig till kontoret om felet kvarstår.',
+    },
+    download: (name) => `Hämta ${name}`,
+    pause: (name) => `Pausa ${name}`,
+    resume: (name) => `Fortsätt hämta ${name}`,
+    update: (name) => `Uppdatera ${name}`,
+    delete: (name) => `Ta bort ${name}`,
+    deleteTitle: (name) => `Ta bort kartan över ${name}?`,
+    deleteMessage: 'Du behöver anslutning för att hämta den igen. Planer och ändringar behålls.',
+    missing: 'Hämta områdets karta',
+  },
+);

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button/Button';
+import { radii, softShadow } from '@/constants/theme';
+import type { MapPackage } from '@/domain/schema/map-package';
+import type { Position } from '@/domain/schema/polygon';
+import { bestPackageFor, covers } from '@/domain/tiles/package-coverage';
+import {
+  downloadMap,
+  useCompleteMaps,
+  useMapProgress,
+  useMapStatus,
+  useOfferedMaps,
+} from '@/hooks/useOfflineMaps';
+import { useTexts } from '@/hooks/useTexts';
+
+import { describeProgress } from './describe-progress';
+
+const openOfflineMaps = (): void => router.push('/offline-maps');
+
+/** Shows only where no stored package covers the place. */
+export function MissingMapPrompt({ centre }: { readonly centre: Position }): ReactElement | null {
+  const texts = useTexts().offlineMaps;
+  const loaded = useMapStatus((status) => status.loaded);
+  const complete = useCompleteMaps();
+  const offered = bestPackageFor(useOfferedMaps(), centre);
+
+  if (!loaded || complete.some((mapPackage) => covers(mapPackage, centre))) return null;
+  if (offered) return <PackagePrompt mapPackage={offered} />;
+  return <PromptButton label={texts.missing} onPress={openOfflineMaps} />;
+}
+
+function PackagePrompt({ mapPackage }: { readonly mapPackage: MapPackage }): ReactElement {
+  const texts = useTexts().offlineMaps;
+  const progress = useMapProgress(mapPackage);
+  if (progress.state === 'downloading' || progress.state === 'failed') {
+    const label = `${texts.planMap}: ${describeProgress(texts, progress)}`;
+    return <PromptButton label={label} onPress={openOfflineMaps} />;
+  }
+  return <PromptButton label={texts.missing} onPress={() => downloadMap(mapPackage)} />;
+}
+
+function PromptButton(props: {
+  readonly label: string;
+  readonly onPress: () => unknown;
+}): ReactElement {
+  return <Button {...props} tone="tinted" icon="download-outline" style={styles.prompt} />;
+}
+
+const styles = StyleSheet.create({
+  prompt: { alignSelf: 'center', borderRadius: radii.round, ...softShadow },
+});

@@ -1,0 +1,49 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import type { MapPackage, MapPackageState } from '@/domain/schema/map-package';
+import { stateOf, type Download } from '@/domain/tiles/stored-map';
+import { useMapStore } from '@/store/MapStore';
+
+export { deleteMap, downloadMap, pauseMap, refreshMaps } from '@/store/map-actions';
+export { useMapStore as useMapStatus };
+
+export interface MapProgress {
+  readonly state: MapPackageState;
+  readonly progressPct: number;
+  readonly halt: Download['halt'];
+  /** It goes on by itself when the server can be reached. */
+  readonly waiting: boolean;
+  /** The stored tiles still work, but the server has newer ones. */
+  readonly outdated: boolean;
+}
+
+export function useMapProgress({ id, revision }: MapPackage): MapProgress {
+  return useMapStore(
+    useShallow(({ stored, arriving, problem }) => {
+      const { complete, download } = stored[id] ?? {};
+      const state = stateOf(stored[id]);
+      const bytes = Math.max(download?.storedBytes ?? 0, arriving?.id === id ? arriving.bytes : 0);
+      return {
+        state,
+        progressPct: download ? Math.floor((100 * bytes) / download.of.sizeBytes) : 0,
+        halt: download?.halt ?? null,
+        waiting: state === 'downloading' && problem === 'connection',
+        outdated: state === 'ready' && complete?.revision !== revision,
+      };
+    }),
+  );
+}
+
+/** The counties, and the packages of the plans on this device. */
+export function useOfferedMaps(): MapPackage[] {
+  return useMapStore(
+    useShallow(({ listed, stored }) => listed.filter(({ id, planId }) => !planId || id in stored)),
+  );
+}
+
+/** The packages whose tiles are all on the device. */
+export function useCompleteMaps(): MapPackage[] {
+  return useMapStore(
+    useShallow(({ stored }) => Object.values(stored).flatMap(({ complete }) => complete ?? [])),
+  );
+}

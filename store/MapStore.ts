@@ -1,0 +1,8 @@
+import { create } from 'zustand';
+
+import { NO_MAPS, type MapStatus } from '@/services/tiles/map-downloader';
+
+export const useMapStore = create<MapStatus & { readonly userId: string }>(() => ({
+  ...NO_MAPS,
+  userId: '',
+}));
