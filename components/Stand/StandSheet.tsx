@@ -1,65 +1,124 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RoundButton } from '@/components/Button/RoundButton';
-import { Card } from '@/components/Card/Card';
-import { FigureTile } from '@/components/Card/FigureTile';
-import { Inline } from '@/components/Layout/Inline';
-import { AppText } from '@/components/Text/AppText';
-import { STAND_FIGURES } from '@/constants/stand-figures';
-import { softShadow, spacing } from '@/constants/theme';
-import { areaM2 } from '@/domain/geometry/area';
+import { Touchable } from '@/components/Button/Touchable';
+import { colors, radii, softShadow, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
+import { useBackButton } from '@/hooks/useBackButton';
 import { selectStand } from '@/hooks/useSelection';
-import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useTexts } from '@/hooks/useTexts';
 
-import { StatusRow } from './StatusRow';
+import { StandDetail } from './StandDetail';
+import { StandHeader } from './StandHeader';
+import { StandSummary } from './StandSummary';
+import { useSheetDrag } from './useSheetDrag';
 
-export function StandSheet({ stand }: { readonly stand: Stand }): ReactElement {
-  const { terms, common } = useTexts();
-  const format = useFormat();
+/** The most of the map's height that the resting sheet takes; a longer summary scrolls. */
+const RESTING_SHARE = 0.62;
+/** On a phone held sideways, the sheet stands at the left instead. */
+const SIDE_WIDTH = 360;
+
+interface Props {
+  readonly stand: Stand;
+  /** How much of the map the resting sheet hides, from the bottom and from the left. */
+  readonly onHeight?: (height: number) => void;
+  readonly onWidth?: (width: number) => void;
+}
+
+const close = (): void => selectStand(null);
+
+/** Lies over the view that holds it: the stand's summary, which pulls up into its whole detail. */
+export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
+  const { terms, stands } = useTexts();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [room, setRoom] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+
+  const sideways = window.width > window.height;
+  const fullHeight = Math.max(0, room - insets.top - spacing.tight);
+  const wantedHeight = headerHeight + summaryHeight;
+  const restingHeight = Math.min(wantedHeight, sideways ? fullHeight : fullHeight * RESTING_SHARE);
+  const { height, expanded, dragging, drags, setExpanded, newPan } = useSheetDrag({
+    restingHeight,
+    fullHeight,
+    onDismiss: close,
+  });
+  const animatedHeight = useAnimatedStyle(() => ({ height: height.get() }));
+  const scrolls = expanded || wantedHeight > restingHeight;
+
+  const hiddenHeight = sideways ? 0 : restingHeight;
+  const hiddenWidth = sideways ? insets.left + SIDE_WIDTH : 0;
+  useEffect(() => void onHeight?.(hiddenHeight), [onHeight, hiddenHeight]);
+  useEffect(() => void onWidth?.(hiddenWidth), [onWidth, hiddenWidth]);
+  useBackButton(expanded ? () => setExpanded(false) : close);
+
+  // In a browser, a drag that began on a button ends in a click on it. Keying the buttons by
+  // `drags` replaces them before that click comes.
+  const handle = (
+    <Touchable
+      aria-label={expanded ? stands.hideDetail : stands.showDetail}
+      aria-expanded={expanded}
+      onPress={() => setExpanded(!expanded)}
+      style={[StyleSheet.absoluteFill, styles.handle]}
+    >
+      <View style={styles.grip} />
+    </Touchable>
+  );
+
   return (
-    <Card style={styles.sheet}>
-      <View style={styles.header}>
-        <AppText variant="title" role="heading">
-          {terms.standNamed(stand.number)}
-        </AppText>
-        <AppText style={styles.area}>{format.area(areaM2(stand.geometry))}</AppText>
-        <RoundButton
-          look="grey"
-          icon="close"
-          label={common.close}
-          onPress={() => selectStand(null)}
-        />
-      </View>
-      <StatusRow stand={stand} />
-      <Inline>
-        {STAND_FIGURES.map(({ field }) => (
-          <FigureTile
-            key={field}
-            label={terms.fields[field]}
-            value={format.number(stand[field])}
-            unit={terms.units[field]}
-            onPress={() => router.push(`/stand?id=${stand.id}&focus=${field}`)}
-          />
-        ))}
-      </Inline>
-    </Card>
+    <View
+      style={[StyleSheet.absoluteFill, styles.room]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
+      <Animated.View
+        role="region"
+        aria-label={terms.standNamed(stand.number)}
+        style={[
+          styles.sheet,
+          sideways && { width: SIDE_WIDTH, marginLeft: insets.left },
+          animatedHeight,
+        ]}
+      >
+        <GestureDetector gesture={newPan().withTestId('stand-sheet-drag')}>
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            <StandHeader key={drags} stand={stand} handle={handle} />
+          </View>
+        </GestureDetector>
+        <GestureDetector gesture={newPan().enabled(!scrolls)}>
+          <View style={styles.body}>
+            <ScrollView key={`${stand.id} ${expanded} ${drags}`} scrollEnabled={scrolls}>
+              <View
+                onLayout={({ nativeEvent }) =>
+                  !expanded && setSummaryHeight(nativeEvent.layout.height)
+                }
+              >
+                <StandSummary stand={stand} brief={!expanded} />
+              </View>
+              {(expanded || dragging) && <StandDetail stand={stand} />}
+            </ScrollView>
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  room: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    width: '100%',
-    maxWidth: 440,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.page,
     ...softShadow,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  area: { flex: 1 },
+  handle: { alignItems: 'center', paddingTop: spacing.tight },
+  grip: { width: 44, height: 5, borderRadius: radii.round, backgroundColor: colors.mutedText },
+  body: { flex: 1 },
 });

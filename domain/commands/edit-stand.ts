@@ -1,5 +1,13 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+
+import { speciesMixOf } from '@/domain/rules/species-mix';
+import type { LandUseFields } from '@/domain/schema/land-use';
+import type { LandUseRow } from '@/domain/schema/land-use-form';
 import type { StandFields, StandStatus } from '@/domain/schema/stand';
-import { propose, upsert, type Command } from './command';
+import { sharesIn, type StandFormValues } from '@/domain/schema/stand-form';
+
+import { changedFields, propose, remove, upsert, type Command } from './command';
 
 export type StandValues = Omit<StandFields, 'planId' | 'geometry'>;
 
@@ -9,4 +17,39 @@ export function editStand(standId: string, values: Partial<StandValues>): Comman
 
 export function setStandStatus(standId: string, status: StandStatus): Command {
   return editStand(standId, { status });
+}
+
+/** Saves what differs from what the form first showed. A changed mix is scaled to total 100. */
+export function saveStandForm(
+  standId: string,
+  { percents: shownPercents, ...shown }: StandFormValues,
+  { percents, ...values }: StandFormValues,
+): Command {
+  const changed = changedFields(shown, values) as Partial<StandValues>;
+  if (changed.siteIndex === '') changed.siteIndex = null;
+  if (!isEqual(sharesIn(shownPercents), sharesIn(percents)))
+    changed.speciesMix = speciesMixOf(sharesIn(percents));
+  return editStand(standId, changed);
+}
+
+/** Adds, changes and removes rows as one action. A row that the form never showed is left alone. */
+export function saveLandUse(
+  standId: string,
+  shown: readonly LandUseRow[],
+  rows: readonly LandUseRow[],
+): Command {
+  return (_, { newId }) => {
+    const removals = shown.flatMap(({ recordId }) =>
+      !recordId || rows.some((row) => row.recordId === recordId)
+        ? []
+        : [remove('landUseArea', recordId)],
+    );
+    const upserts = rows.flatMap(({ recordId, ...typed }) => {
+      const fields = typed as Omit<LandUseFields, 'standId'>;
+      if (!recordId) return [upsert('landUseArea', newId(), { standId, ...fields })];
+      const changed = changedFields(shown.find((row) => row.recordId === recordId) ?? {}, fields);
+      return isEmpty(changed) ? [] : [upsert('landUseArea', recordId, changed)];
+    });
+    return propose('edit', [...removals, ...upserts]);
+  };
 }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
 import { idSchema, numberIn, type RecordMeta } from './common';
@@ -14,3 +15,8 @@ export const landUseFieldsSchema = z.object({
 });
 export type LandUseFields = z.infer<typeof landUseFieldsSchema>;
 export type LandUseArea = LandUseFields & RecordMeta;
+
+/** Productive forest first, as plans list them. */
+export function byLandUseClass(rows: readonly LandUseArea[]): LandUseArea[] {
+  return sortBy(rows, [(row) => LAND_USE_CLASSES.indexOf(row.class), 'id']);
+}

@@ -1,0 +1,1 @@
+export { StandLandUseScreen as default } from '@/components/screens/StandLandUseScreen';

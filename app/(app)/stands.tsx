@@ -1,0 +1,1 @@
+export { StandListScreen as default } from '@/components/screens/StandListScreen';

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button/Button';
+import { Inline } from '@/components/Layout/Inline';
+import { newNoteHref } from '@/components/Note/NoteList';
+import { useTexts } from '@/hooks/useTexts';
+
+/** Three fit across the narrowest phone; larger text makes them wrap. */
+const BUTTON_WIDTH = 96;
+
+export function AddButtons({ standId }: { readonly standId: string }): ReactElement {
+  const { stands } = useTexts();
+  const { fontScale } = useWindowDimensions();
+  const links = [
+    { label: stands.addTreatment, href: `/treatment?standId=${standId}` },
+    { label: stands.addPlot, href: `/plot?standId=${standId}` },
+    { label: stands.addNote, href: newNoteHref({ targetType: 'stand', targetId: standId }) },
+  ];
+  return (
+    <Inline>
+      {links.map(({ label, href }) => (
+        <Button
+          key={href}
+          tone="tinted"
+          label={label}
+          onPress={() => router.push(href)}
+          style={[styles.button, { flexBasis: BUTTON_WIDTH * fontScale }]}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: 4 },
+});

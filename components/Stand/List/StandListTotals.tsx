@@ -1,0 +1,81 @@
+import sum from 'lodash/sum';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { Card } from '@/components/Card/Card';
+import { FigureTile } from '@/components/Card/FigureTile';
+import { Inline } from '@/components/Layout/Inline';
+import { AppText } from '@/components/Text/AppText';
+import { radii } from '@/constants/theme';
+import { nameOf } from '@/constants/translations/bilingual';
+import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import { doneCountOf, totalsOf } from '@/domain/stand-list/stand-totals';
+import { useSettings } from '@/hooks/useSettings';
+import { useStandFilter } from '@/hooks/useStandList';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+
+interface Props {
+  readonly all: readonly ListedStand[];
+  readonly found: readonly ListedStand[];
+}
+
+/** The whole plan's progress, and the totals of the stands that are listed. */
+export function StandListTotals({ all, found }: Props): ReactElement {
+  const { terms, stands } = useTexts();
+  const format = useFormat();
+  const unitsHa = useSettings((settings) => settings.unitsHa);
+  const filter = useStandFilter();
+  const totals = useMemo(() => totalsOf(found, unitsHa), [found, unitsHa]);
+  const doneCount = doneCountOf(all);
+  const chosen = [
+    ...filter.categories.map((category) => nameOf(terms.categories, category)),
+    ...filter.seasons.map((season) => nameOf(terms.seasons, season)),
+    ...filter.years.map((year) => year ?? stands.noYear),
+  ];
+
+  return (
+    <Card>
+      {chosen.length > 0 && (
+        <View role="status" style={styles.treated}>
+          <AppText variant="label">{chosen.join(' · ')}</AppText>
+          <AppText variant="card">
+            {stands.treated(format.area(sum([...totals.treatedM2.values()])))}
+          </AppText>
+          {[...totals.treatedM2].map(([category, covered]) => (
+            <Inline key={category} style={styles.line}>
+              <AppText>{nameOf(terms.categories, category)}</AppText>
+              <AppText variant="strong">{format.area(covered)}</AppText>
+            </Inline>
+          ))}
+        </View>
+      )}
+      <Inline>
+        <FigureTile small label={stands.standCount} value={format.count(found.length)} />
+        <FigureTile small label={stands.totalArea} value={format.area(totals.areaM2)} />
+        <FigureTile
+          small
+          label={stands.totalVolume}
+          value={format.count(totals.volumeM3)}
+          unit={stands.volumeUnit}
+        />
+      </Inline>
+      {totals.unknownVolumeCount > 0 && (
+        <AppText variant="secondary">{stands.volumeMissing(totals.unknownVolumeCount)}</AppText>
+      )}
+      <Inline style={styles.line}>
+        <AppText variant="strong">{stands.progress(doneCount, all.length)}</AppText>
+        <View style={styles.track} aria-hidden>
+          <ProgressBar progress={doneCount / all.length} style={styles.bar} />
+        </View>
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  treated: { gap: 4 },
+  line: { alignItems: 'center', justifyContent: 'space-between' },
+  track: { flexGrow: 1, minWidth: 80, height: 8 },
+  bar: { height: 8, borderRadius: radii.round },
+});

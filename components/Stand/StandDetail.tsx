@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NoteList } from '@/components/Note/NoteList';
+import { spacing } from '@/constants/theme';
+import type { Stand } from '@/domain/schema/stand';
+
+import { LandUseGroup } from './LandUseGroup';
+import { SpeciesMixGroup } from './SpeciesMixGroup';
+
+/** Everything about a stand that its summary leaves out. */
+export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <SpeciesMixGroup stand={stand} />
+      <NoteList targetType="stand" targetId={stand.id} />
+      <LandUseGroup stand={stand} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { gap: spacing.gap, padding: spacing.card, paddingTop: spacing.tight },
+});

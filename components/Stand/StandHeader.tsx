@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/Button/RoundButton';
+import { Inline } from '@/components/Layout/Inline';
+import { AppText } from '@/components/Text/AppText';
+import { colors, spacing } from '@/constants/theme';
+import { areaM2 } from '@/domain/geometry/area';
+import { byUrgency } from '@/domain/rules/urgent-treatment';
+import type { Stand } from '@/domain/schema/stand';
+import { useChildren } from '@/hooks/useRecords';
+import { selectStand } from '@/hooks/useSelection';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+
+import { openStandForm } from './stand-links';
+import { UrgentTreatment } from './UrgentTreatment';
+
+interface Props {
+  readonly stand: Stand;
+  /** Fills the header behind its words and buttons, and takes the taps on the words. */
+  readonly handle?: ReactNode;
+}
+
+export function StandHeader({ stand, handle }: Props): ReactElement {
+  const { terms, common, stands } = useTexts();
+  const format = useFormat();
+  const treatments = useChildren('treatment', stand.id);
+  return (
+    <View style={styles.header}>
+      {handle}
+      <View style={styles.words}>
+        <Inline style={styles.title}>
+          <AppText variant="title" role="heading" numberOfLines={2} style={styles.number}>
+            {terms.standNamed(stand.number)}
+          </AppText>
+          <AppText>{format.area(areaM2(stand.geometry))}</AppText>
+        </Inline>
+        <UrgentTreatment treatments={byUrgency(treatments)} />
+      </View>
+      <RoundButton
+        look="grey"
+        icon="pencil-outline"
+        label={stands.edit}
+        onPress={() => openStandForm(stand.id)}
+      />
+      <RoundButton
+        look="grey"
+        icon="close"
+        label={common.close}
+        onPress={() => selectStand(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
+    paddingHorizontal: spacing.card,
+    paddingTop: 18,
+    paddingBottom: spacing.tight,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, gap: 2, pointerEvents: 'none' },
+  title: { alignItems: 'baseline', columnGap: spacing.gap, rowGap: 0 },
+  number: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+import type { Stand } from '@/domain/schema/stand';
+
+import { AddButtons } from './AddButtons';
+import { StandFigures } from './StandFigures';
+import { StatusRow } from './StatusRow';
+
+interface Props {
+  readonly stand: Stand;
+  /** For the resting sheet: only the main figures, and add buttons in place of the lists. */
+  readonly brief?: boolean;
+}
+
+export function StandSummary({ stand, brief }: Props): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <StatusRow stand={stand} />
+      <StandFigures stand={stand} mainOnly={brief} />
+      {brief && <AddButtons standId={stand.id} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: 8,
+    paddingHorizontal: spacing.card,
+    paddingTop: 2,
+    paddingBottom: spacing.gap,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/Text/AppText';
+import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
+import { nameOf } from '@/constants/translations/bilingual';
+import type { Treatment } from '@/domain/schema/treatment';
+import { useTexts } from '@/hooks/useTexts';
+
+interface Props {
+  /** The most urgent first. */
+  readonly treatments: readonly Treatment[];
+}
+
+/** One line on the treatment that colours a stand. */
+export function UrgentTreatment({ treatments }: Props): ReactElement {
+  const { terms, stands } = useTexts();
+  if (treatments.length === 0) return <AppText variant="secondary">{stands.noTreatment}</AppText>;
+
+  const [{ category, season, plannedYear, areaSharePct }, ...others] = treatments;
+  const facts = [
+    nameOf(terms.categories, category),
+    plannedYear,
+    season !== 'any' && nameOf(terms.seasons, season),
+    areaSharePct < 100 && `${areaSharePct}\u00a0%`,
+    others.length > 0 && stands.moreTreatments(others.length),
+  ];
+  return (
+    <View style={styles.line}>
+      <View
+        style={[styles.dot, { backgroundColor: treatmentColors[category] ?? colors.mutedText }]}
+      />
+      <AppText variant="label" color={colors.secondaryText} style={styles.text}>
+        {facts.filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  dot: { width: 12, height: 12, borderRadius: radii.round },
+  text: { flexShrink: 1 },
+});

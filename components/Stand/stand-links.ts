@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+import type { StandValues } from '@/domain/commands/edit-stand';
+
+/** Opens the stand's form, with the cursor in `focus`. */
+export function openStandForm(standId: string, focus?: keyof StandValues): void {
+  router.push({ pathname: '/stand', params: { id: standId, ...(focus && { focus }) } });
+}

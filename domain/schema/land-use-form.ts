@@ -1,0 +1,60 @@
+import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
+import { z } from 'zod';
+
+import {
+  byLandUseClass,
+  LAND_USE_CLASSES,
+  landUseFieldsSchema,
+  type LandUseArea,
+} from './land-use';
+import type { Stand } from './stand';
+import { choiceSchema } from './stand-form';
+
+const rowSchema = z.object({
+  /** Null for a row that is added. */
+  recordId: z.string().nullable(),
+  class: choiceSchema,
+  areaHa: landUseFieldsSchema.shape.areaHa,
+});
+export type LandUseRow = z.infer<typeof rowSchema>;
+
+export const landUseFormSchema = z.object({ rows: z.array(rowSchema) });
+
+/** While it is typed, an area may be empty or no number. */
+type TypedRow = Omit<LandUseRow, 'areaHa'> & { readonly areaHa: unknown };
+
+export function rowsOf(stored: readonly LandUseArea[]): LandUseRow[] {
+  return byLandUseClass(stored).map((row) => ({
+    recordId: row.id,
+    class: row.class,
+    areaHa: row.areaHa,
+  }));
+}
+
+export function totalHaOf(rows: readonly TypedRow[]): number {
+  return round(
+    sumBy(rows, ({ areaHa }) => (typeof areaHa === 'number' ? areaHa : 0)),
+    2,
+  );
+}
+
+/** What the other rows leave of the stand for the one at `index`; undefined if that is nothing. */
+export function fittingAreaHa(
+  stand: Stand,
+  rows: readonly TypedRow[],
+  index: number,
+): number | undefined {
+  const rest = round(stand.areaHa - totalHaOf(rows.filter((_, other) => other !== index)), 2);
+  return rest > 0 ? rest : undefined;
+}
+
+/** A row of the first unused class, with the area that is left. */
+export function newRowBeside(stand: Stand, rows: readonly TypedRow[]): TypedRow {
+  const unused = LAND_USE_CLASSES.find((each) => rows.every((row) => row.class !== each));
+  return {
+    recordId: null,
+    class: unused ?? 'other',
+    areaHa: fittingAreaHa(stand, rows, rows.length) ?? null,
+  };
+}

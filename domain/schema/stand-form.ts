@@ -1,0 +1,56 @@
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
+import sum from 'lodash/sum';
+import { z } from 'zod';
+
+import { numberIn } from './common';
+import { RANGES } from './limits';
+import { SPECIES, type Species } from './species';
+import { standFieldsSchema, type SpeciesShare, type Stand } from './stand';
+
+/**
+ * A class from a newer server must not hold up the rest of a form, so choices are plain text
+ * here. `commit` checks those that were changed.
+ */
+export const choiceSchema = z.string();
+
+export const standFormSchema = standFieldsSchema
+  .omit({ planId: true, geometry: true, status: true, speciesMix: true })
+  .extend({
+    cuttingClass: choiceSchema.nullable(),
+    goalClass: choiceSchema.nullable(),
+    percents: z.record(z.string(), numberIn(RANGES.percent).nullable()),
+  });
+export type StandFormValues = z.infer<typeof standFormSchema>;
+
+/** A species mix as the form holds it: one field for each species, empty or half typed at times. */
+export type Percents = Readonly<Record<string, unknown>>;
+
+export function percentsOf(mix: readonly SpeciesShare[]): StandFormValues['percents'] {
+  return Object.fromEntries([
+    ...SPECIES.map((species) => [species, null]),
+    ...mix.map(({ species, percent }) => [species, percent]),
+  ]);
+}
+
+export function formValuesOf(stand: Stand): StandFormValues {
+  const fields = mapValues(
+    standFormSchema.shape,
+    (_, field) => stand[field as keyof Stand] ?? null,
+  );
+  return { ...fields, percents: percentsOf(stand.speciesMix ?? []) } as StandFormValues;
+}
+
+/** The species that have a share. */
+export function sharesIn(percents: Percents): Partial<Record<Species, number>> {
+  return pickBy(percents, (percent) => typeof percent === 'number' && percent > 0);
+}
+
+export function totalOf(percents: Percents): number {
+  return sum(Object.values(sharesIn(percents)));
+}
+
+/** An empty mix is unknown, which is allowed. */
+export function needsScaling(percents: Percents): boolean {
+  return ![0, 100].includes(totalOf(percents));
+}

@@ -1,0 +1,89 @@
+import groupBy from 'lodash/groupBy';
+
+import { byUrgency } from '@/domain/rules/urgent-treatment';
+import type { Stand, StandStatus } from '@/domain/schema/stand';
+import type { Season, Treatment, TreatmentCategory } from '@/domain/schema/treatment';
+
+import { byStandNumber, plainText } from './stand-number';
+
+export interface ListedStand {
+  readonly stand: Stand;
+  /** The most urgent first. */
+  readonly treatments: readonly Treatment[];
+}
+
+/** An empty list allows every value. */
+export interface StandFilter {
+  readonly search: string;
+  readonly statuses: readonly StandStatus[];
+  readonly categories: readonly TreatmentCategory[];
+  readonly seasons: readonly Season[];
+  /** Null stands for treatments with no planned year. */
+  readonly years: readonly (number | null)[];
+}
+
+export const NO_FILTER: StandFilter = {
+  search: '',
+  statuses: [],
+  categories: [],
+  seasons: [],
+  years: [],
+};
+
+export function listStands(
+  stands: readonly Stand[],
+  treatments: readonly Treatment[],
+): ListedStand[] {
+  const byStand = groupBy(treatments, 'standId');
+  return byStandNumber(stands).map((stand) => ({
+    stand,
+    treatments: byUrgency(byStand[stand.id] ?? []),
+  }));
+}
+
+function treatmentChoiceCount({ categories, seasons, years }: StandFilter): number {
+  return categories.length + seasons.length + years.length;
+}
+
+export function narrowsList(filter: StandFilter): boolean {
+  return !!plainText(filter.search) || filter.statuses.length + treatmentChoiceCount(filter) > 0;
+}
+
+function allows<Value>(chosen: readonly Value[], value: Value): boolean {
+  return chosen.length === 0 || chosen.includes(value);
+}
+
+function matchesSearch(stand: Stand, search: string): boolean {
+  const codes = [stand.siteIndex, stand.cuttingClass, stand.goalClass];
+  return (
+    plainText(stand.number).includes(search) || codes.some((code) => code?.toLowerCase() === search)
+  );
+}
+
+function matchesTreatment(treatment: Treatment, filter: StandFilter): boolean {
+  // "No action" is no work for any season or year, so it is listed only when asked for by name.
+  if (treatment.category === 'noAction' && filter.categories.length === 0) return false;
+  return (
+    allows(filter.categories, treatment.category) &&
+    allows(filter.seasons, treatment.season) &&
+    allows(filter.years, treatment.plannedYear ?? null)
+  );
+}
+
+/**
+ * Category, season and year must be met by one and the same treatment. When any of them is
+ * chosen, each stand keeps only the treatments that meet them.
+ */
+export function filterStands(listed: readonly ListedStand[], filter: StandFilter): ListedStand[] {
+  const search = plainText(filter.search);
+  const found = listed.filter(
+    ({ stand }) => allows(filter.statuses, stand.status) && matchesSearch(stand, search),
+  );
+  if (treatmentChoiceCount(filter) === 0) return found;
+  return found
+    .map(({ stand, treatments }) => ({
+      stand,
+      treatments: treatments.filter((treatment) => matchesTreatment(treatment, filter)),
+    }))
+    .filter(({ treatments }) => treatments.length > 0);
+}

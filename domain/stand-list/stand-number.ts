@@ -1,0 +1,26 @@
+import sortBy from 'lodash/sortBy';
+
+interface Numbered {
+  readonly id: string;
+  readonly number: string;
+}
+
+const DIGITS_COMPARED = 12;
+
+/** Case and spaces do not tell two stand numbers apart. */
+export function plainText(text: string): string {
+  return text.replace(/\s/g, '').toLowerCase();
+}
+
+/** 2, 10, 16, 16b, 100. Keys are made once each, since `Intl.Collator` is slow on Hermes. */
+export function byStandNumber<T extends Numbered>(stands: readonly T[]): T[] {
+  const sortKey = ({ number }: T): string =>
+    plainText(number.replace(/\d+/g, (digits) => digits.padStart(DIGITS_COMPARED, '0')));
+  return sortBy(stands, [sortKey, 'id']);
+}
+
+/** Real plans repeat numbers, so this only ever leads to a warning. */
+export function isNumberRepeated(stands: readonly Numbered[], { id, number }: Numbered): boolean {
+  const wanted = plainText(number);
+  return stands.some((other) => other.id !== id && plainText(other.number) === wanted);
+}

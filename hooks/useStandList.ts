@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { filterStands, listStands, type ListedStand } from '@/domain/stand-list/filter-stands';
+import { useStandFilterStore } from '@/store/StandFilterStore';
+
+import { useRecords } from './useRecords';
+
+export { changeStandFilter, useStandFilterStore as useStandFilter } from '@/store/StandFilterStore';
+
+/** The open plan's stands in order, and those of them that the filter lets through. */
+export function useStandList(): { all: ListedStand[]; found: ListedStand[] } {
+  const stands = useRecords((records) => records.all('stand'));
+  const treatments = useRecords((records) => records.all('treatment'));
+  const filter = useStandFilterStore();
+  const all = useMemo(() => listStands(stands, treatments), [stands, treatments]);
+  const found = useMemo(() => filterStands(all, filter), [all, filter]);
+  return { all, found };
+}
