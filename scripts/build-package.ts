@@ -1,0 +1,16 @@
+import { build } from 'esbuild';
+
+/** Bundles the two commands of the package, so that they run with no TypeScript loader. */
+void build({
+  entryPoints: { server: 'server/serve.ts', admin: 'server/admin/main.ts' },
+  // Beside dist/web, which the server finds as ../dist/web, just as it does from server/.
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node24',
+  external: ['@napi-rs/canvas', 'pg-native'],
+  banner: { js: '#!/usr/bin/env node' },
+  // An installed command starts in its user's folder, whichever npm script may have called it.
+  define: { 'process.env.INIT_CWD': 'undefined' },
+  logLevel: 'error',
+});
