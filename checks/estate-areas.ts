@@ -1,27 +1,69 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import omit from 'lodash/omit';
 import round from 'lodash/round';
 
+import { localPlaneAt } from '@/domain/geometry/local-plane';
+import { PlanRecords } from '@/domain/records/plan-records';
 import type { Stand } from '@/domain/schema/stand';
-import { importGeoJson } from '@/server/import/import-geojson';
+import { exportGeoJson } from '@/server/export/export-geojson';
+import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
+import { readGeoJson } from '@/server/import/read-geojson';
+import { readSource } from '@/server/import/read-source';
 
-export function checkEstateAreas(folder: string): void {
-  const entries = importGeoJson(
-    readFileSync(join(folder, 'estate/estate.geojson'), 'utf8'),
-    randomUUID(),
-  );
-  const imported = entries
-    .filter(({ entity }) => entity === 'stand')
-    .map(({ record }) => record as Stand);
-  const rows = readFileSync(join(folder, 'estate/areas.csv'), 'utf8').trim().split('\n').slice(1);
+const MAX_CORNER_GAP_M = 0.01;
+
+function checkAreas(stands: readonly Stand[], referenceFile: string): void {
+  const rows = readFileSync(referenceFile, 'utf8').trim().split('\n').slice(1);
   assert.deepEqual(
-    imported.map((stand) => [stand.number, stand.areaHa]),
+    stands.map((stand) => [stand.number, stand.areaHa]),
     rows
       .map((row) => row.split(','))
       .map(([number, areaM2]) => [number, round(Number(areaM2) / 10_000, 2)]),
   );
-  console.log(`Estate: all ${imported.length} imported areas equal the reference to two decimals`);
+  console.log(`Estate: all ${stands.length} imported areas equal the reference to two decimals`);
+}
+
+function checkShapefile(stands: readonly Stand[], fromShapefile: readonly Stand[]): void {
+  const valuesOf = (stand: Stand): object => ({
+    ...omit(stand, 'id', 'planId', 'updatedAt', 'geometry'),
+    corners: stand.geometry.coordinates.map((ring) => ring.length),
+  });
+  assert.deepEqual(fromShapefile.map(valuesOf), stands.map(valuesOf));
+  const [corners, others] = [stands, fromShapefile].map((all) =>
+    all.flatMap((stand) => stand.geometry.coordinates.flat()),
+  );
+  const worstM = corners.reduce(
+    (worst, corner, index) =>
+      Math.max(worst, Math.hypot(...localPlaneAt(corner).toMetres(others[index]))),
+    0,
+  );
+  assert.ok(worstM <= MAX_CORNER_GAP_M, `A Shapefile corner is ${worstM} m off`);
+  console.log(
+    `Estate: the Shapefile gives the same values, and ${corners.length} corners within ${(worstM * 1000).toFixed(1)} mm`,
+  );
+}
+
+function checkRoundTrip({ id, entries }: ImportedPlan): void {
+  const records = new PlanRecords(id);
+  records.putAll(entries);
+  const stands = standsAmong(entries);
+  const names = { name: 'Estate', propertyDesignation: '', ownerRef: '' };
+  const plan = { id, ...names, version: 1, standCount: stands.length, epoch: '' };
+  const again = importPlan(readGeoJson(Buffer.from(exportGeoJson({ plan, records, stands }))));
+  const [before, after] = [entries, again.entries].map((all) =>
+    all.map(({ record }) => omit(record, 'id', 'planId', 'standId')),
+  );
+  assert.deepEqual(after, before);
+  console.log(`Estate: all ${entries.length} records are equal after an export and an import`);
+}
+
+export async function checkEstateAreas(folder: string): Promise<void> {
+  const estate = importPlan(await readSource(join(folder, 'estate/estate.geojson')));
+  const shapefile = importPlan(await readSource(join(folder, 'estate/estate-sweref99tm.zip')));
+  checkAreas(standsAmong(estate.entries), join(folder, 'estate/areas.csv'));
+  checkShapefile(standsAmong(estate.entries), standsAmong(shapefile.entries));
+  checkRoundTrip(estate);
 }

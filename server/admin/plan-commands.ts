@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
 import type { Command } from 'commander';
 import groupBy from 'lodash/groupBy';
 
 import { accountIdOf } from '@/server/accounts/accounts';
-import { importGeoJson } from '@/server/import/import-geojson';
+import { userPath } from '@/server/config';
+import { FIELDS } from '@/server/import/columns';
 import {
   assignPlan,
   createPlan,
@@ -14,12 +12,8 @@ import {
   unassignPlan,
 } from '@/server/plans/plans';
 
+import { exportFile, importFile, type PlanOptions } from './plan-files';
 import { withDatabase } from './with-database';
-
-interface PlanOptions {
-  readonly name: string;
-  readonly property?: string;
-}
 
 export function addPlanCommands(program: Command): void {
   const plan = program.command('plan').description('manage plans');
@@ -37,15 +31,25 @@ export function addPlanCommands(program: Command): void {
       ),
     );
 
-  newPlanCommand('import <file>')
-    .description('make a plan from a GeoJSON file of stands and print its id')
-    .action(async (file: string, { name, property }: PlanOptions) => {
-      const id = randomUUID();
-      const entries = importGeoJson(new TextDecoder().decode(await readFile(file)), id);
-      await withDatabase(async (db) =>
-        console.log(await createPlan(db, { id, name, propertyDesignation: property, entries })),
-      );
-    });
+  newPlanCommand('import')
+    .description('make a plan from GeoJSON or a zipped Shapefile, and print its id')
+    .argument('<file>', 'a .geojson, .json or .zip file', userPath)
+    .option(
+      '--column <field=COLUMN>',
+      `the column that holds a field; "field=" leaves it out. Repeat for more. Fields: ${FIELDS.join(', ')}`,
+      (choice: string, earlier: string[] = []) => [...earlier, choice],
+    )
+    .option(
+      '--encoding <name>',
+      "the text's encoding, such as windows-1252, if the file does not say",
+    )
+    .action(importFile);
+
+  plan
+    .command('export <planId>')
+    .description('write all of a plan as GeoJSON, or its stand table as CSV')
+    .requiredOption('--out <file>', 'a .geojson or .csv file', userPath)
+    .action((planId: string, { out }: { out: string }) => exportFile(planId, out));
 
   plan
     .command('assign <planId> <email>')

@@ -105,9 +105,12 @@ export async function findPlans(
   return query.execute();
 }
 
+export const noSuchPlan = (planId: string): UserError =>
+  new UserError(`There is no plan with the id ${planId}`);
+
 export async function requirePlan(db: Database, planId: string): Promise<Plan> {
   const [plan] = await findPlans(db, { planId });
-  if (!plan) throw new UserError(`There is no plan with the id ${planId}`);
+  if (!plan) throw noSuchPlan(planId);
   return plan;
 }
 

@@ -9,8 +9,8 @@ import { testStorage } from './test-storage';
 export const PASSWORD = 'a long test password';
 
 /** The real server, on loopback, with a database of its own. */
-export async function startTestServer(options = {}) {
-  const storage = await testStorage();
+export async function startTestServer(options = {}, givenStorage) {
+  const storage = givenStorage ?? (await testStorage());
   const { dataDir } = storage;
   const db = await openDatabase(storage);
   const time = { offsetMs: 0 };

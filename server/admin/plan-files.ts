@@ -1,0 +1,85 @@
+import { writeFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+
+import { SingleBar } from 'cli-progress';
+import sumBy from 'lodash/sumBy';
+
+import { exportCsv } from '@/server/export/export-csv';
+import { exportGeoJson } from '@/server/export/export-geojson';
+import { loadPlan } from '@/server/export/load-plan';
+import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
+import { readSource } from '@/server/import/read-source';
+import type { Source } from '@/server/import/source';
+import { createPlan } from '@/server/plans/plans';
+import { UserError } from '@/server/user-error';
+
+import { withDatabase } from './with-database';
+
+export interface PlanOptions {
+  readonly name: string;
+  readonly property?: string;
+  readonly column?: readonly string[];
+  readonly encoding?: string;
+}
+
+/** Smaller files are done before a bar could be read. */
+const FEATURES_WORTH_A_BAR = 1000;
+
+function importWithProgress(source: Source, columnChoices?: readonly string[]): ImportedPlan {
+  if (source.features.length < FEATURES_WORTH_A_BAR) return importPlan(source, { columnChoices });
+  const bar = new SingleBar({ format: '{stage} [{bar}] {value}/{total}', noTTYOutput: true });
+  const onStage = (stage: string, steps: number): (() => void) => {
+    bar.stop();
+    bar.start(steps, 0, { stage });
+    return () => bar.increment();
+  };
+  try {
+    return importPlan(source, { columnChoices, onStage });
+  } finally {
+    bar.stop();
+  }
+}
+
+function report({ columns, ignoredColumns, warnings, entries }: ImportedPlan): string[] {
+  const used = Object.entries(columns).flatMap(([field, column]) => {
+    if (!column) return [];
+    return column === field ? field : `${column} as ${field}`;
+  });
+  const stands = standsAmong(entries);
+  return [
+    `Columns used: ${used.join(', ') || 'all, since the file is an exported plan'}`,
+    `Columns ignored: ${ignoredColumns.join(', ') || 'none'}`,
+    ...warnings,
+    `Imported ${stands.length} stands, ${sumBy(stands, 'areaHa').toFixed(2)} ha, as the plan`,
+  ];
+}
+
+export async function importFile(file: string, options: PlanOptions): Promise<void> {
+  const source = await readSource(file, options.encoding);
+  await withDatabase(async (db) => {
+    const imported = importWithProgress(source, options.column);
+    const id = await createPlan(db, {
+      id: imported.id,
+      entries: imported.entries,
+      name: options.name,
+      propertyDesignation: options.property ?? source.plan?.propertyDesignation,
+      ownerRef: source.plan?.ownerRef,
+    });
+    console.log([...report(imported), id].join('\n'));
+  });
+}
+
+const FORMATS = new Map([
+  ['.geojson', exportGeoJson],
+  ['.csv', exportCsv],
+]);
+
+export async function exportFile(planId: string, file: string): Promise<void> {
+  const format = FORMATS.get(extname(file).toLowerCase());
+  if (!format) throw new UserError('The file after --out must end in .geojson or .csv');
+  await withDatabase(async (db) => {
+    const loaded = await loadPlan(db, planId);
+    await writeFile(file, format(loaded));
+    console.log(`Wrote ${loaded.stands.length} stands to ${file}`);
+  });
+}

@@ -1,0 +1,89 @@
+import { stringify } from 'csv-stringify/sync';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import type { PlanRecords } from '@/domain/records/plan-records';
+import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
+import { SPECIES } from '@/domain/schema/species';
+import type { Stand } from '@/domain/schema/stand';
+import type { Treatment } from '@/domain/schema/treatment';
+
+import type { LoadedPlan } from './load-plan';
+
+type Cell = string | number | null | undefined;
+type Column = readonly [heading: string, cellOf: (stand: Stand, records: PlanRecords) => Cell];
+
+// prettier-ignore
+const STAND_FIELDS = [
+  'status', 'siteIndex', 'ageYears', 'meanHeightM', 'volumeM3ha',
+  'basalAreaM2', 'meanDiameterCm', 'stemsPerHa', 'cuttingClass', 'goalClass',
+] as const;
+
+const hectares = (area: number): string => area.toFixed(2).replace('.', ',');
+
+function describeTreatment({
+  category,
+  plannedYear,
+  season,
+  priority,
+  areaSharePct,
+  comment,
+}: Treatment): string {
+  return compact([
+    category,
+    plannedYear,
+    season,
+    `priority ${priority}`,
+    `${areaSharePct}%`,
+    comment,
+  ]).join(', ');
+}
+
+const COLUMNS: readonly Column[] = [
+  ['number', (stand) => stand.number],
+  ['areaHa', (stand) => hectares(stand.areaHa)],
+  ...STAND_FIELDS.map((field): Column => [field, (stand) => stand[field]]),
+  ...SPECIES.map((species): Column => [
+    species,
+    ({ speciesMix }) =>
+      speciesMix?.length
+        ? (speciesMix.find((share) => share.species === species)?.percent ?? 0)
+        : null,
+  ]),
+  ...LAND_USE_CLASSES.map((landUse): Column => [
+    `${landUse}Ha`,
+    ({ id }, records) => {
+      const rows = records.children('landUseArea', id).filter((row) => row.class === landUse);
+      return hectares(sumBy(rows, 'areaHa'));
+    },
+  ]),
+  [
+    'treatments',
+    ({ id }, records) =>
+      sortBy(records.children('treatment', id), 'priority', 'plannedYear')
+        .map(describeTreatment)
+        .join(' | '),
+  ],
+  [
+    'notes',
+    ({ id }, records) =>
+      sortBy(records.children('note', id), 'createdAt')
+        .map((note) => note.text)
+        .join(' | '),
+  ],
+];
+
+/** The stand table as Swedish Excel opens it: a byte-order mark, semicolons and decimal commas. */
+export function exportCsv({ records, stands }: LoadedPlan): string {
+  const rows = stands.map((stand) => COLUMNS.map(([, cellOf]) => cellOf(stand, records)));
+  return stringify([COLUMNS.map(([heading]) => heading), ...rows], {
+    bom: true,
+    delimiter: ';',
+    record_delimiter: 'windows',
+    // Otherwise a lone line feed goes unquoted, and the rest of that text starts a row of its own.
+    quoted_match: /[\r\n]/,
+    escape_formulas: true,
+    cast: { number: (value) => String(value).replace('.', ',') },
+  });
+}

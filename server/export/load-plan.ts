@@ -1,0 +1,26 @@
+import { PlanRecords } from '@/domain/records/plan-records';
+import type { Plan } from '@/domain/schema/plan';
+import type { Stand } from '@/domain/schema/stand';
+import type { Bundle } from '@/domain/schema/wire';
+import { entriesOf } from '@/domain/sync/bundle';
+import { readBundleJson } from '@/server/plans/bundle-json';
+import { noSuchPlan } from '@/server/plans/plans';
+import type { Database } from '@/server/storage/tables';
+
+export interface LoadedPlan {
+  readonly plan: Plan;
+  readonly records: PlanRecords;
+  /** In the order of their numbers. */
+  readonly stands: readonly Stand[];
+}
+
+export async function loadPlan(db: Database, planId: string): Promise<LoadedPlan> {
+  const json = await readBundleJson(db, { planId });
+  if (!json) throw noSuchPlan(planId);
+  const bundle: Bundle = JSON.parse(json);
+  const records = new PlanRecords(planId);
+  records.putAll(entriesOf(bundle));
+  const { compare } = new Intl.Collator('sv', { numeric: true });
+  const stands = bundle.stands.sort((a, b) => compare(a.number, b.number));
+  return { plan: bundle.plan, records, stands };
+}

@@ -1,0 +1,29 @@
+import RBush from 'rbush';
+
+import { boxOf } from '@/domain/geometry/box';
+import { overlapOf } from '@/domain/geometry/overlap';
+import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
+import type { Stand } from '@/domain/schema/stand';
+
+/** For each stand that overlaps others by more than the app allows, one of those overlaps in words. */
+export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<string, string> {
+  const items = stands.map((stand, index) => {
+    const [minX, minY, maxX, maxY] = boxOf(stand.geometry);
+    return { minX, minY, maxX, maxY, stand, index };
+  });
+  const tree = new RBush<(typeof items)[number]>().load(items);
+  const found = new Map<string, string>();
+  for (const item of items) {
+    const { stand } = item;
+    for (const { stand: other, index } of tree.search(item)) {
+      if (index <= item.index || (found.has(stand.id) && found.has(other.id))) continue;
+      const areaM2 = overlapOf(stand.geometry, other.geometry)?.areaM2 ?? 0;
+      if (areaM2 <= MAX_OVERLAP_M2) continue;
+      const hectares = (areaM2 / 10_000).toFixed(3);
+      found.set(stand.id, `It overlaps stand ${other.number} by ${hectares} ha`);
+      found.set(other.id, `It overlaps stand ${stand.number} by ${hectares} ha`);
+    }
+    onStep();
+  }
+  return found;
+}

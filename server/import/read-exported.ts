@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+
+import omit from 'lodash/omit';
+import omitBy from 'lodash/omitBy';
+import { z } from 'zod';
+
+import { applyEdits } from '@/domain/records/apply-edits';
+import { PlanRecords } from '@/domain/records/plan-records';
+import { findTreatmentViolation } from '@/domain/rules/treatment-rules';
+import { describeViolation } from '@/domain/rules/violation';
+import { timestampSchema } from '@/domain/schema/common';
+import { ENTITIES, type Entity, type ParentRef } from '@/domain/schema/entities';
+import { parsePayload } from '@/domain/schema/payload';
+import { NESTED, PLACED } from '@/server/export/layout';
+
+import { readOutlines, readPoint } from './outlines';
+import type { ReadContext, Reading } from './reading';
+import type { Properties, SourceFeature } from './source';
+
+const listSchema = z.array(z.record(z.string(), z.unknown())).nullish();
+const NOT_FIELDS = ['entity', ...NESTED.map((entity) => ENTITIES[entity].bundleKey)];
+
+interface Draft {
+  readonly entity: Entity;
+  readonly id: string;
+  readonly fields: Properties;
+}
+
+export interface ExportContext extends ReadContext {
+  /** The new id of each stand, by its id in the file. */
+  readonly standIds: ReadonlyMap<unknown, string>;
+}
+
+/** The kind of record that a feature is, if `plan export` wrote it. */
+export function exportedEntityOf({ properties }: SourceFeature): Entity | undefined {
+  return PLACED.find((entity) => entity === properties.entity);
+}
+
+function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | string {
+  const drafts: Draft[] = [];
+  for (const entity of NESTED) {
+    const { bundleKey } = ENTITIES[entity];
+    const list = listSchema.safeParse(properties[bundleKey]);
+    if (!list.success) return `${bundleKey} is not a list of records`;
+    if (list.data?.length && parent.entity !== 'stand' && entity !== 'note') {
+      return `Only a stand can have ${bundleKey}`;
+    }
+    const link =
+      entity === 'note'
+        ? { targetType: parent.entity, targetId: parent.id }
+        : { standId: parent.id };
+    for (const fields of list.data ?? []) {
+      drafts.push({ entity, id: randomUUID(), fields: { ...fields, ...link } });
+    }
+  }
+  return drafts;
+}
+
+/** Holds the drafts to the schemas and rules that a sync would, and keeps their dates. */
+function readDrafts(drafts: readonly Draft[], { planId, now }: ReadContext): Reading {
+  const empty = new PlanRecords(planId);
+  const records = empty.layer();
+  const problems: string[] = [];
+  for (const { entity, id, fields } of drafts) {
+    // A GIS that saves the file gives every feature every column.
+    const own = omitBy(
+      omit(fields, NOT_FIELDS),
+      (value, name) => value === null && !(name in ENTITIES[entity].fields.shape),
+    );
+    const parsed = parsePayload(entity, own);
+    if ('problem' in parsed) {
+      problems.push(`${entity} ${parsed.problem}`);
+    } else {
+      const edit = { entity, entityId: id, op: 'upsert', payload: parsed.payload } as const;
+      const updatedAt = timestampSchema.catch(now).parse(fields.updatedAt);
+      records.putAll(applyEdits(empty, [edit], updatedAt).ownEntries());
+    }
+  }
+  const violation = findTreatmentViolation(empty, records);
+  if (violation) problems.push(describeViolation(violation));
+  return { entries: records.ownEntries(), problems };
+}
+
+function placeOf(
+  entity: Entity,
+  geometry: unknown,
+  { toDegrees }: ReadContext,
+): Properties | string {
+  if (entity !== 'stand') {
+    const point = readPoint(geometry, toDegrees);
+    return typeof point === 'string' ? point : { lon: point[0], lat: point[1] };
+  }
+  const outlines = readOutlines(geometry, toDegrees);
+  if (typeof outlines === 'string') return outlines;
+  return outlines.length === 1 ? { geometry: outlines[0] } : 'An exported stand must have one part';
+}
+
+/** One record of an exported plan, with those listed in it. */
+export function readExportedFeature(
+  { properties, geometry }: SourceFeature,
+  { entity, id }: Pick<Draft, 'entity' | 'id'>,
+  context: ExportContext,
+): Reading {
+  const place = placeOf(entity, geometry, context);
+  if (typeof place === 'string') return { problems: [place] };
+  const fields: Record<string, unknown> = { ...properties, ...place };
+  if ('planId' in ENTITIES[entity].fields.shape) fields.planId = context.planId;
+  if (properties.standId) {
+    fields.standId = context.standIds.get(properties.standId);
+    if (!fields.standId) return { problems: ['Its stand is not in the file'] };
+  }
+  const holdsRecords = entity === 'stand' || entity === 'marker';
+  const nested = holdsRecords ? nestedDrafts(properties, { entity, id }) : [];
+  if (typeof nested === 'string') return { problems: [nested] };
+  return readDrafts([{ entity, id, fields }, ...nested], context);
+}
+
+export function readPlanNotes(plan: Properties, context: ReadContext): Reading {
+  const notes = nestedDrafts(plan, { entity: 'plan', id: context.planId });
+  return typeof notes === 'string' ? { problems: [notes] } : readDrafts(notes, context);
+}
