@@ -2,26 +2,34 @@ import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { mapRoutes } from './maps/map-routes';
+import { privateLog, type LogStream } from './private-log';
 import { authRoutes, requireSignIn } from './routes/auth-routes';
 import type { ServerContext } from './routes/context';
 import { replyWithError } from './routes/errors';
 import { planRoutes } from './routes/plan-routes';
+import { addSecurityHeaders } from './routes/security-headers';
 import { syncRoutes } from './routes/sync-routes';
 import { serveWebApp } from './routes/web-app';
 
 export interface AppOptions {
   /** The folder of the browser build; without it only the API is served. */
   readonly webRoot?: string;
+  /** Which proxies may name the client's address, for the limit on failed sign-ins. */
+  readonly trustProxy?: boolean | string;
+  /** Standard output by default. */
+  readonly logStream?: LogStream;
 }
 
 export async function buildApp(
   context: ServerContext,
-  { webRoot }: AppOptions = {},
+  { webRoot, trustProxy, logStream }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: 'warn' } });
+  const app = Fastify({ logger: privateLog(logStream), trustProxy });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
   app.decorateRequest('accountId', '');
+  await addSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
@@ -38,6 +46,7 @@ export async function buildApp(
     );
     await signedIn.register(planRoutes, context);
     await signedIn.register(syncRoutes, context);
+    await signedIn.register(mapRoutes, context);
   });
   await serveWebApp(app, webRoot);
   return app;

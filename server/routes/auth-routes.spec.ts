@@ -80,3 +80,40 @@ it.each([
     body: { message: expect.stringMatching(cause) },
   });
 });
+
+it.each(['a@example.com', 'nobody@example.com'])(
+  'stops guessing at %s after ten failures, even when sent at once',
+  async (email) => {
+    const guesses = await Promise.all(
+      Array.from({ length: 13 }, () => post('/auth/login', { email, password: 'wrong' })),
+    );
+    expect(guesses.filter(({ status }) => status === 401)).toHaveLength(10);
+    expect(await post('/auth/login', { email, password: PASSWORD })).toMatchObject({
+      status: 429,
+      body: { error: 'rateLimited' },
+    });
+    expect(await planner.api.listPlans()).toEqual([]);
+    expect((await server.addPlanner('other@example.com')).userId).toBeDefined();
+  },
+);
+
+it('refuses a request past the limits, and names the limit', async () => {
+  expect((await post('/sync', Array(10_001).fill({}))).body.message).toMatch(
+    /at most 10000 changes/,
+  );
+  expect(await post('/auth/login', { email: 'a'.repeat(9000) })).toMatchObject({
+    status: 413,
+    body: { message: expect.stringMatching(/8192 bytes/) },
+  });
+});
+
+it('answers a deeply nested payload as one bad change', async () => {
+  const plan = rowOfStands();
+  planner = await server.addPlanner('b@example.com', [await server.addPlan(plan)]);
+  const nested = '{"a":'.repeat(50_000) + '1' + '}'.repeat(50_000);
+  const change = `{"entity":"stand","entityId":"${plan.standIds[0]}","op":"upsert","baseVersion":1,"payload":${nested}}`;
+  expect(await post('/sync', `[${change}]`)).toMatchObject({
+    status: 200,
+    body: [{ reason: 'invalid' }],
+  });
+});

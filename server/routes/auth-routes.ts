@@ -11,6 +11,7 @@ import {
 
 import type { Routes, ServerContext } from './context';
 import { HttpError } from './errors';
+import { signInLimit } from './sign-in-limit';
 
 const BODY_LIMIT = 8 * 1024;
 
@@ -28,11 +29,13 @@ export function requireSignIn({
 }
 
 export const authRoutes: Routes = async (app, { db, clock }) => {
+  const limited = await signInLimit(app);
+
   app.post(
     '/auth/login',
     { bodyLimit: BODY_LIMIT, schema: { body: credentialsSchema } },
-    async ({ body }) => {
-      const accountId = await authenticate(db, body);
+    async (request, reply) => {
+      const accountId = await limited(request, reply, () => authenticate(db, request.body));
       if (!accountId) throw new HttpError(401, 'unauthorized', 'Wrong e-mail or password');
       return startSignIn(db, accountId, clock());
     },

@@ -18,10 +18,14 @@ export function replyWithError(
 ): FastifyReply {
   const status = error.statusCode ?? 500;
   if (status >= 500) {
-    request.log.error({ err: error }, 'request failed');
+    request.log.error({ err: error, req: request }, 'request failed');
     return reply
       .code(500)
       .send({ error: 'internal', message: 'The server could not finish the request' });
+  }
+  if (status === 413) {
+    const message = `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes`;
+    return reply.code(status).send({ error: 'tooLarge', message });
   }
   const code = error instanceof HttpError ? error.code : 'badRequest';
   return reply.code(status).send({ error: code, message: error.message });
