@@ -1,6 +1,31 @@
+// Lets this file import the project's own TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
-import { version } from './package.json';
+import { buildNumber, version } from './package.json';
+import { withAndroidPrivacy } from './plugins/with-android-privacy';
+import { withIosBackupExclusion } from './plugins/with-ios-backup-exclusion';
+import { requireSecureUrl } from './utils/require-secure-url';
+
+const {
+  EXPO_PUBLIC_API_URL,
+  GOOGLE_MAPS_API_KEY,
+  NODE_ENV,
+  APP_ID = 'org.forestryplanning.field',
+} = process.env;
+if (NODE_ENV === 'production' && EXPO_PUBLIC_API_URL) requireSecureUrl(EXPO_PUBLIC_API_URL);
+
+const ICON_GROUND = '#18181B';
+const LOCATION_PURPOSE = {
+  en: 'Shows where you are on the map, and places the corners, plots and markers that you add.',
+  sv: 'Visar var du är i kartan och placerar de hörn, provytor och markeringar som du lägger till.',
+};
+
+const usesApi = (category: string, reason: string) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: [reason],
+});
 
 const config: ExpoConfig = {
   name: 'Forestry Planning Field',
@@ -8,11 +33,72 @@ const config: ExpoConfig = {
   scheme: 'forestryfield',
   version,
   icon: './assets/images/icon.png',
-  userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'org.forestryplanning.field', supportsTablet: true },
-  android: { package: 'org.forestryplanning.field' },
+  orientation: 'default',
+  updates: { enabled: false },
+  locales: {
+    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
+    sv: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.sv } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    userInterfaceStyle: 'light',
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        usesApi('UserDefaults', 'CA92.1'),
+        usesApi('FileTimestamp', 'C617.1'),
+        usesApi('DiskSpace', 'E174.1'),
+        usesApi('SystemBootTime', '35F9.1'),
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: buildNumber,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: ICON_GROUND,
+    },
+    permissions: ['ACCESS_NETWORK_STATE'],
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'ACCESS_WIFI_STATE',
+      // Asked for by the library behind expo-secure-store's optional fingerprint prompt.
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single', favicon: './assets/images/icon.png' },
-  plugins: ['expo-router'],
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: ICON_GROUND },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'sv'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE.en,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+  extra: { build: buildNumber, googleMaps: !!GOOGLE_MAPS_API_KEY },
 };
 
-export default config;
+export default withIosBackupExclusion(withAndroidPrivacy(config));

@@ -2,6 +2,8 @@ const { join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildNumber, version } = require('./package.json');
+
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's browser build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
@@ -9,5 +11,7 @@ config.resolver.assetExts.push('wasm');
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: join(__dirname, 'node_modules/.cache/metro') }),
 ];
+// The browser build has these written into a cached module of expo-constants.
+config.cacheVersion = `${version}+${buildNumber}`;
 
 module.exports = config;
