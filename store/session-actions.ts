@@ -19,6 +19,7 @@ import { onWakeUp } from '@/services/sync/wake-ups';
 import { useConnectionStore } from './ConnectionStore';
 import { loadDrafts } from './DraftStore';
 import { loadLanguage } from './LanguageStore';
+import { startMapDownloads } from './map-actions';
 import { openPlan } from './plan-actions';
 import { usePlanStore } from './PlanStore';
 import { useSessionStore } from './SessionStore';
@@ -69,6 +70,7 @@ async function enter(session: Session): Promise<void> {
     replica.subscribe(publish),
     onWakeUp(() => void runner.syncNow()),
     () => runner.stop(),
+    startMapDownloads(),
   ];
   active = { holder, cleanUps };
   useSessionStore.setState({ phase: 'signedIn', email: session.email, expired: false });

@@ -15,6 +15,8 @@ interface Props {
   readonly unit?: string;
   /** For a field in a row that already shows its name. */
   readonly hideLabel?: boolean;
+  /** Shows 3.40 rather than 3.4. */
+  readonly fixedDecimals?: boolean;
   readonly autoFocus?: boolean;
   readonly onSubmit?: () => unknown;
   readonly style?: StyleProp<ViewStyle>;
@@ -34,6 +36,7 @@ export function NumberField({
   range,
   unit,
   hideLabel,
+  fixedDecimals,
   autoFocus,
   onSubmit,
   style,
@@ -47,7 +50,8 @@ export function NumberField({
   } = useController({ name });
   // What was typed is shown for as long as it means the form's value, so "12," is not cut to "12".
   const [typed, setTyped] = useState<string>();
-  const formatted = typeof value === 'number' ? format.number(value) : (value ?? '');
+  const decimals = fixedDecimals ? range.decimals : undefined;
+  const formatted = typeof value === 'number' ? format.number(value, decimals) : (value ?? '');
   const text = typed !== undefined && valueOf(typed) === value ? typed : formatted;
 
   const bounds = [format.number(range.min), format.number(range.max)] as const;
