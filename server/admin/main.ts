@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { addMapCommands } from '@/server/maps/map-commands';
 import { runCommand } from '@/server/run-command';
 
 import { addBackupCommands } from './backup-commands';
@@ -11,5 +12,6 @@ const program = new Command('admin').description(
 );
 addUserCommands(program);
 addPlanCommands(program);
+addMapCommands(program);
 addBackupCommands(program);
 runCommand(() => program.parseAsync());

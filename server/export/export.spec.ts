@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { upsert } from '@/domain/commands/command';
+import { applyEdits } from '@/domain/records/apply-edits';
+import { at, NOW, rowOfStands, square, treatment } from '@/domain/testing/fixtures';
+import { importPlan } from '@/server/import/import-plan';
+import { readGeoJson } from '@/server/import/read-geojson';
+import { createPlan } from '@/server/plans/plans';
+import { comparablePlan } from '@/server/testing/comparable-plan';
+import { startTestServer } from '@/server/testing/test-server';
+
+import { exportCsv } from './export-csv';
+import { exportGeoJson } from './export-geojson';
+import { loadPlan } from './load-plan';
+
+let server, loaded;
+beforeAll(async () => {
+  const plan = rowOfStands();
+  const {
+    id: planId,
+    standIds: [standId, second, third],
+  } = plan;
+  const [lon, lat] = at(50, 50);
+  const markerId = randomUUID();
+  const add = (entity, fields) => upsert(entity, randomUUID(), fields);
+  const note = (targetType, targetId, text) => add('note', { targetType, targetId, text });
+  const edits = [
+    upsert('stand', standId, { meanHeightM: 12.5, speciesMix: [{ species: 'oak', percent: 100 }] }),
+    upsert('stand', second, { number: '=1+1', siteIndex: null, newerField: 'kept' }),
+    upsert('stand', third, { geometry: square(150, 0), status: 'done' }),
+    add('landUseArea', { standId, class: 'mire', areaHa: 0.2 }),
+    add('treatment', treatment(standId, { season: 'frozenGround', plannedYear: 2030 })),
+    add('samplePlot', { standId, lon, lat, radiusM: 10, takenAt: NOW, basalAreas: [] }),
+    upsert('marker', markerId, { planId, standId, lon, lat, type: 'hazard' }),
+    add('marker', { planId, standId: null, lon, lat, type: 'road' }),
+    add('planSymbol', { planId, lon, lat, symbolCode: 'spring', rotationDeg: 90 }),
+    note('plan', planId, 'Ring ägaren'),
+    note('marker', markerId, 'Brant'),
+    note('stand', standId, '@blöt; "svacka"\n=2+2'),
+  ];
+  plan.records.putAll(applyEdits(plan.records, edits, NOW).ownEntries());
+  server = await startTestServer();
+  await server.addPlan({ ...plan, ownerRef: 'K-17', entries: plan.records.ownEntries() });
+  loaded = await loadPlan(server.db, planId);
+});
+afterAll(() => server.stop());
+
+it('exports GeoJSON that imports again as an equal plan with new ids', async () => {
+  const source = readGeoJson(Buffer.from(exportGeoJson(loaded)));
+  const { id, entries } = importPlan(source);
+  const again = await loadPlan(
+    server.db,
+    await createPlan(server.db, { ...source.plan, id, entries }),
+  );
+  expect(entries).toHaveLength(loaded.records.ownEntries().length);
+  expect(comparablePlan(again)).toEqual(comparablePlan(loaded));
+  expect(again.records.find('stand', loaded.stands[0].id)).toBeUndefined();
+});
+
+it('refuses an exported plan that was edited into breaking the rules', () => {
+  const file = JSON.parse(exportGeoJson(loaded));
+  const { properties } = file.features.find((each) => each.properties.number === '1');
+  properties.treatments.push({ ...properties.treatments[0], category: 'noAction' });
+  properties.id = 'changed';
+  expect(() => importPlan(readGeoJson(Buffer.from(JSON.stringify(file))))).toThrow(
+    /\(stand 1\): "No action".*\n.*Its stand is not in the file/,
+  );
+});
+
+it('exports a table for Swedish Excel in which no text starts a formula', () => {
+  const [headings, ...rows] = exportCsv(loaded).split('\r\n');
+  expect(headings).toMatch(/^\uFEFFnumber;areaHa;status;siteIndex;ageYears;meanHeightM;/);
+  expect(rows[0]).toMatch(/^'=1\+1;1,00;/);
+  expect(rows[1]).toBe(
+    `1;1,00;inProgress;;45;12,5;;;;;;;0;0;0;100;0;0;0;0;1,00;0,00;0,20;0,00;0,00;thinning, 2030, frozenGround, priority 2, 100%;"'@blöt; ""svacka""\n=2+2"`,
+  );
+});
