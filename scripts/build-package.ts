@@ -1,7 +1,10 @@
-import { build } from 'esbuild';
+import { copyFileSync, globSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
-/** Bundles the two commands of the package, so that they run with no TypeScript loader. */
-void build({
+import { buildSync } from 'esbuild';
+
+// The package's two commands are bundled, so that they run with no TypeScript loader.
+buildSync({
   entryPoints: { server: 'server/serve.ts', admin: 'server/admin/main.ts' },
   // Beside dist/web, which the server finds as ../dist/web, just as it does from server/.
   outdir: 'dist',
@@ -14,3 +17,7 @@ void build({
   define: { 'process.env.INIT_CWD': 'undefined' },
   logLevel: 'error',
 });
+
+// The server reads its map data from beside its code.
+for (const file of globSync('server/**/*.geojson'))
+  copyFileSync(file, join('dist', basename(file)));
