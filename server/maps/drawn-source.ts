@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 
 import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
@@ -138,10 +139,15 @@ export function drawnSource({ box, background, shapes, labels, ...rest }: Drawin
     ...rest,
     read,
     async list({ z, x, top, bottom }) {
-      const tiles: ListedTile[] = [];
-      for (const y of range(top, bottom + 1))
-        if (boxesMeet(box, boxOfTile({ z, x, y }))) tiles.push(await listed({ z, x, y }));
-      return tiles;
+      const tiles = range(top, bottom + 1)
+        .map((y) => ({ z, x, y }))
+        .filter((tile) => boxesMeet(box, boxOfTile(tile)));
+      const encoding: Promise<ListedTile>[] = [];
+      for (const tile of tiles) {
+        encoding.push(listed(tile));
+        await nextTurn();
+      }
+      return Promise.all(encoding);
     },
   };
 }

@@ -16,6 +16,7 @@ import { makePackage, type TilePackage } from './tile-package';
 import type { TileSource } from './tile-source';
 
 type County = ReturnType<typeof naturalEarth<'county'>>[number];
+type Storage = Pick<ServerContext, 'db' | 'dataDir'>;
 type MaybePackage = Promise<TilePackage | undefined>;
 
 const countyPackageId = ({ properties }: County): string => `county-${properties.code}`;
@@ -27,7 +28,7 @@ export class MapCatalogue {
   private readonly made = new Map<string, { basis: string; result: MaybePackage }>();
   private imported: { stamp: string; source?: TileSource } = { stamp: '' };
 
-  constructor(private readonly context: Pick<ServerContext, 'db' | 'dataDir'>) {}
+  constructor(private readonly context: Storage) {}
 
   /** The account's plans' packages, then the counties by name. */
   async list(accountId: string): Promise<MapPackage[]> {
@@ -44,6 +45,12 @@ export class MapCatalogue {
     const plans = await findPlans(this.context.db, { accountId });
     const plan = plans.find((each) => planPackageId(each) === id);
     return plan && this.planPackage(plan);
+  }
+
+  async drawAhead(): Promise<void> {
+    for (const plan of await findPlans(this.context.db, {}))
+      if (inventedMapOf(plan.id)) await this.planPackage(plan);
+    for (const county of naturalEarth('county')) await this.countyPackage(county);
   }
 
   private countyPackage(county: County): MaybePackage {
@@ -96,6 +103,12 @@ export class MapCatalogue {
     result.catch(() => this.made.delete(id));
     return result;
   }
+}
+
+/** The whole process shares drawn tiles, so this spares the first planner the wait for them. */
+export function drawMapsAhead(context: Storage): void {
+  // A fault comes back, and is logged, when somebody asks for the maps.
+  new MapCatalogue(context).drawAhead().catch(() => undefined);
 }
 
 function countiesByName(): County[] {

@@ -1,7 +1,8 @@
 import { SingleBar } from 'cli-progress';
 import type { Command } from 'commander';
+import throttle from 'lodash/throttle';
 
-import { readConfig } from '@/server/config';
+import { readConfig, userPath } from '@/server/config';
 
 import { importMbtiles } from './import-mbtiles';
 
@@ -9,8 +10,9 @@ export function addMapCommands(program: Command): void {
   program
     .command('maps')
     .description('manage offline maps')
-    .command('import <file>')
-    .description('make the map packages from an MBTiles file of raster tiles, replacing the last')
+    .command('import')
+    .argument('<file>', 'an .mbtiles file of PNG, JPEG or WebP tiles', userPath)
+    .description('make the map packages from your own tiles, replacing the last import')
     .option('--attribution <text>', "the credit shown on the map (default: the file's own)")
     .action((file: string, { attribution }: { attribution?: string }) => {
       const bar = new SingleBar({
@@ -18,8 +20,13 @@ export function addMapCommands(program: Command): void {
         noTTYOutput: true,
         stopOnComplete: true,
       });
-      const onProgress = (done: number, total: number): void =>
-        done === 1 ? bar.start(total, done) : bar.update(done);
+      // The import never lets timers run, and the bar needs them when it writes to a log.
+      const render = throttle(() => bar.render(), 2_000, { trailing: false });
+      const onProgress = (done: number, total: number): void => {
+        if (done === 1) bar.start(total, 0);
+        bar.update(done);
+        if (bar.isActive) render();
+      };
       try {
         const { dataDir } = readConfig(process.env);
         const { kept, skipped } = importMbtiles(file, dataDir, { attribution, onProgress });

@@ -1,10 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import once from 'lodash/once';
-
 import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
+
+import sweden from './sweden.json';
 
 interface Feature<Properties, Coordinates> {
   readonly properties: Properties;
@@ -25,11 +22,7 @@ interface Features {
 /** Sweden with its surroundings: all that the data holds. */
 export const SWEDEN_BOX: Box = [9, 54.8, 25.5, 69.5];
 
-const readFeatures = once(
-  (): Feature<{ kind: string }, unknown>[] =>
-    JSON.parse(readFileSync(join(__dirname, 'sweden.geojson'), 'utf8')).features,
-);
-
 export function naturalEarth<Kind extends keyof Features>(kind: Kind): Features[Kind][] {
-  return readFeatures().filter(({ properties }) => properties.kind === kind) as Features[Kind][];
+  const features: Feature<{ kind: string }, unknown>[] = sweden.features;
+  return features.filter(({ properties }) => properties.kind === kind) as Features[Kind][];
 }
