@@ -18,7 +18,7 @@ const boxes = new WeakMap<Polygon, Box>();
 
 export function boxOf(polygon: Polygon): Box {
   let box = boxes.get(polygon);
-  if (!box) boxes.set(polygon, (box = boxAround(polygon.coordinates[0])));
+  if (!box) boxes.set(polygon, (box = boxAround(polygon.coordinates[0] ?? [])));
   return box;
 }
 
@@ -33,4 +33,19 @@ export function boxAroundBoxes(all: readonly Box[]): Box {
 
 export function boxesMeet(a: Box, b: Box): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+export function boxHolds(box: Box, position: Position): boolean {
+  return (
+    box[0] <= position[0] && position[0] <= box[2] && box[1] <= position[1] && position[1] <= box[3]
+  );
+}
+
+/** What two boxes that meet have in common. */
+export function commonBox(a: Box, b: Box): Box {
+  return [Math.max(a[0], b[0]), Math.max(a[1], b[1]), Math.min(a[2], b[2]), Math.min(a[3], b[3])];
+}
+
+export function centreOf(box: Box): Position {
+  return [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
 }

@@ -1,30 +1,65 @@
-import { boxOf } from '@/domain/geometry/box';
+import { boxesMeet, boxOf } from '@/domain/geometry/box';
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
-import { overlapOf } from '@/domain/geometry/overlap';
+import { overlapM2, overlapWithinM2, placeOfOverlap } from '@/domain/geometry/overlap';
 import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Polygon } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
 import type { Violation } from './violation';
 
 export const MAX_OVERLAP_M2 = 100;
+/** What new corners along an old overlap may add to it by rounding. */
+const ROUNDING_M2 = 1;
 
-function findOverlap(stand: Stand, before: PlanRecords, after: PlanRecords): Violation | undefined {
-  const previous = before.get('stand', stand.id);
-  for (const other of after.standsIn(boxOf(stand.geometry))) {
-    if (other.id === stand.id) continue;
-    const overlap = overlapOf(stand.geometry, other.geometry);
-    if (!overlap || overlap.areaM2 <= MAX_OVERLAP_M2) continue;
+/**
+ * The overlap that two stands did not get from this group: what they had before, or else what
+ * came with ground from the `replaced` stands, as in a split or a merge.
+ */
+function inheritedM2(
+  stand: Stand,
+  other: Stand,
+  replaced: readonly Stand[],
+  before: PlanRecords,
+): number {
+  const [was, otherWas] = [stand, other].map(({ id }) => before.get('stand', id));
+  const sources = replaced.filter(({ geometry }) =>
+    boxesMeet(boxOf(geometry), boxOf(stand.geometry)),
+  );
+  const otherIsUnchanged = otherWas?.geometry === other.geometry;
+  const pairs = sources.flatMap((source, index) =>
+    (otherIsUnchanged ? [other] : sources.slice(index + 1)).map(
+      ({ geometry }): [Polygon, Polygon] => [source.geometry, geometry],
+    ),
+  );
+  return Math.max(
+    was && otherWas ? overlapM2(was.geometry, otherWas.geometry) : 0,
+    overlapWithinM2(stand.geometry, other.geometry, pairs),
+  );
+}
 
-    const otherBefore = before.get('stand', other.id);
-    const inherited = previous && otherBefore && overlapOf(previous.geometry, otherBefore.geometry);
-    if (inherited && overlap.areaM2 <= inherited.areaM2 + 1) continue;
-    return {
-      rule: 'overlap',
-      entityId: stand.id,
-      otherId: other.id,
-      otherNumber: other.number,
-      overlapHa: overlap.areaM2 / 10_000,
-      at: overlap.at,
-    };
+function findOverlap(
+  reshaped: readonly Stand[],
+  replaced: readonly Stand[],
+  before: PlanRecords,
+  after: PlanRecords,
+): Violation | undefined {
+  const checked = new Set<string>();
+  for (const stand of reshaped) {
+    checked.add(stand.id);
+    for (const other of after.standsIn(boxOf(stand.geometry))) {
+      if (checked.has(other.id)) continue;
+      const areaM2 = overlapM2(stand.geometry, other.geometry);
+      if (areaM2 <= MAX_OVERLAP_M2) continue;
+      const inherited = inheritedM2(stand, other, replaced, before);
+      if (inherited > MAX_OVERLAP_M2 && areaM2 <= inherited + ROUNDING_M2) continue;
+      return {
+        rule: 'overlap',
+        entityId: stand.id,
+        otherId: other.id,
+        otherNumber: other.number,
+        overlapHa: areaM2 / 10_000,
+        at: placeOfOverlap(stand.geometry, other.geometry),
+      };
+    }
   }
   return undefined;
 }
@@ -33,18 +68,17 @@ export function findOutlineViolation(
   before: PlanRecords,
   after: PlanRecords,
 ): Violation | undefined {
-  const reshaped = after
+  const changedIds = after
     .ownEntries()
-    .flatMap(({ entity, record }) => (entity === 'stand' && after.get(entity, record.id)) || [])
-    .filter((stand) => stand.geometry !== before.get('stand', stand.id)?.geometry);
+    .flatMap(({ entity, record }) => (entity === 'stand' ? record.id : []))
+    .filter((id) => after.get('stand', id)?.geometry !== before.get('stand', id)?.geometry);
+  const [replaced, reshaped] = [before, after].map((records) =>
+    changedIds.flatMap((id) => records.get('stand', id) ?? []),
+  );
 
   for (const stand of reshaped) {
     const found = findOutlineFault(stand.geometry);
     if (found) return { rule: 'outline', entityId: stand.id, ...found };
   }
-  for (const stand of reshaped) {
-    const violation = findOverlap(stand, before, after);
-    if (violation) return violation;
-  }
-  return undefined;
+  return findOverlap(reshaped, replaced, before, after);
 }
