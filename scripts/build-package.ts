@@ -1,6 +1,3 @@
-import { copyFileSync, globSync } from 'node:fs';
-import { basename, join } from 'node:path';
-
 import { buildSync } from 'esbuild';
 
 // The package's two commands are bundled, so that they run with no TypeScript loader.
@@ -17,7 +14,3 @@ buildSync({
   define: { 'process.env.INIT_CWD': 'undefined' },
   logLevel: 'error',
 });
-
-// The server reads its map data from beside its code.
-for (const file of globSync('server/**/*.geojson'))
-  copyFileSync(file, join('dist', basename(file)));

@@ -1,9 +1,11 @@
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers';
 
 import once from 'lodash/once';
 
 import { buildApp } from './app';
 import type { Config } from './config';
+import { drawMapsAhead } from './maps/map-catalogue';
 import type { Database } from './storage/tables';
 
 const WEB_ROOT = join(__dirname, '..', 'dist', 'web');
@@ -23,5 +25,7 @@ export async function runServer(
     void app.close();
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
-  return app.listen({ host, port });
+  const address = await app.listen({ host, port });
+  drawMapsAhead({ db, dataDir });
+  return address;
 }

@@ -43,9 +43,9 @@ function numberCell({ min, max, decimals = MOST_DECIMALS }: NumberRange) {
     .transform((value) => round(value, decimals));
 }
 
-function choiceCell<Value extends string>(
+function choiceCell<const Value extends string>(
   values: readonly Value[],
-  otherNames: Readonly<Record<string, Value>> = {},
+  otherNames: Readonly<Record<string, NoInfer<Value>>> = {},
 ) {
   const names = [...values.map((value) => [value, value]), ...Object.entries(otherNames)];
   const byName = new Map(names.map(([name, value]) => [plain(name), value]));
