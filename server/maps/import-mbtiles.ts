@@ -10,8 +10,7 @@ import { boxOfTile } from '@/domain/tiles/tile-grid';
 import { UserError } from '@/server/user-error';
 
 import { IMPORTED_TABLES, importedPath } from './imported-source';
-import { SWEDEN_BOX } from './natural-earth/natural-earth';
-import { OVERVIEW_MAX_ZOOM } from './overview';
+import { OVERVIEW_MAX_ZOOM, SWEDEN_BOX } from './overview-limits';
 import { openMbtiles, type Mbtiles } from './read-mbtiles';
 
 const MIN_ZOOM = OVERVIEW_MAX_ZOOM + 1;

@@ -1,11 +1,9 @@
 import once from 'lodash/once';
 
 import { drawnSource, type Shape } from './drawn-source';
-import { naturalEarth, SWEDEN_BOX } from './natural-earth/natural-earth';
+import { naturalEarth } from './natural-earth/natural-earth';
+import { OVERVIEW_MAX_ZOOM, SWEDEN_BOX } from './overview-limits';
 import type { TileSource } from './tile-source';
-
-/** The data can be a kilometre off, which at this zoom is three pixels. */
-export const OVERVIEW_MAX_ZOOM = 8;
 
 const WATER = '#BFDDF2';
 const SHORE = '#7FB2D9';

@@ -1,4 +1,3 @@
-import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 
 import sweden from './sweden.json';
@@ -18,9 +17,6 @@ interface Features {
   road: Feature<object, Position[][]>;
   highway: Feature<object, Position[][]>;
 }
-
-/** Sweden with its surroundings: all that the data holds. */
-export const SWEDEN_BOX: Box = [9, 54.8, 25.5, 69.5];
 
 export function naturalEarth<Kind extends keyof Features>(kind: Kind): Features[Kind][] {
   const features: Feature<{ kind: string }, unknown>[] = sweden.features;
