@@ -24,7 +24,7 @@ export function LandUseGroup({ stand }: { readonly stand: Stand }): ReactElement
         />
       ))}
       <Row
-        icon="pencil-outline"
+        icon="create-outline"
         color={colors.accentText}
         label={stands.editLandUse}
         onPress={() => router.push(`/stand-land-use?id=${stand.id}`)}

@@ -7,6 +7,7 @@ import type { Stand } from '@/domain/schema/stand';
 
 import { LandUseGroup } from './LandUseGroup';
 import { SpeciesMixGroup } from './SpeciesMixGroup';
+import { StandActions } from './StandActions';
 
 /** Everything about a stand that its summary leaves out. */
 export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement {
@@ -15,6 +16,7 @@ export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement 
       <SpeciesMixGroup stand={stand} />
       <NoteList targetType="stand" targetId={stand.id} />
       <LandUseGroup stand={stand} />
+      <StandActions stand={stand} />
     </View>
   );
 }

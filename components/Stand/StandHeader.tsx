@@ -39,7 +39,7 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
       </View>
       <RoundButton
         look="grey"
-        icon="pencil-outline"
+        icon="create-outline"
         label={stands.edit}
         onPress={() => openStandForm(stand.id)}
       />

@@ -5,6 +5,7 @@ import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
 import { AddButtons } from './AddButtons';
+import { LandUseWarning } from './LandUseWarning';
 import { StandFigures } from './StandFigures';
 import { StatusRow } from './StatusRow';
 
@@ -17,6 +18,7 @@ interface Props {
 export function StandSummary({ stand, brief }: Props): ReactElement {
   return (
     <View style={styles.summary}>
+      <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
       <StandFigures stand={stand} mainOnly={brief} />
       {brief && <AddButtons standId={stand.id} />}

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Feedback/Notice';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { LandUseRowFields } from '@/components/Stand/Form/LandUseRowFields';
 import { saveLandUse } from '@/domain/commands/edit-stand';
+import { landUseMismatch } from '@/domain/rules/land-use';
 import {
   fittingAreaHa,
   landUseFormSchema,
@@ -41,14 +42,9 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   );
 
   const areas = [format.hectares(totalHaOf(rows)), format.hectares(stand.areaHa)] as const;
-  const addsUp = Math.abs(totalHaOf(rows) - stand.areaHa) < 0.015;
+  const addsUp = landUseMismatch(stand, [{ areaHa: totalHaOf(rows) }]) === undefined;
   return (
     <FormScreen title={title} form={form} problem={problem} onSave={onSave}>
-      {addsUp ? (
-        <Notice tone="info" text={stands.landUseTotal(...areas)} />
-      ) : (
-        <Notice tone="warning" text={stands.landUseOff(...areas)} />
-      )}
       {fields.map(({ id }, index) => (
         <LandUseRowFields
           key={id}
@@ -61,6 +57,11 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
           onRemove={() => remove(index)}
         />
       ))}
+      {addsUp ? (
+        <Notice tone="info" text={stands.landUseTotal(...areas)} />
+      ) : (
+        <Notice tone="warning" text={stands.landUseOff(...areas)} />
+      )}
       <Button
         tone="tinted"
         icon="add"

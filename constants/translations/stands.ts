@@ -12,14 +12,10 @@ export const stands = bilingual(
     moreTreatments: (count: number) => `+${count} more`,
     notRecorded: 'Not recorded',
 
-    outline: 'Outline',
-    reshape: 'Edit geometry',
-    split: 'Split stand',
-    merge: 'Merge with a neighbour',
     delete: 'Delete stand',
     deleteTitle: (number: string) => `Delete stand ${number}?`,
-    deleteMessage: (area: string) => `Its ${area} and its figures leave the plan.`,
-    deletedWithIt: 'These go with it:',
+    markersStay: 'Its markers stay on the map.',
+    deletedWithIt: 'These are deleted with the stand:',
     deleted: (number: string) => `Stand ${number} deleted`,
 
     numberRepeated: (number: string) =>
@@ -45,8 +41,8 @@ export const stands = bilingual(
 
     list: 'Stand list',
     search: 'Search stands',
-    searchHint: 'Number, site index or class',
     treatmentFilter: 'Filter by treatment',
+    showStands: (count: number) => `Show ${count} ${count === 1 ? 'stand' : 'stands'}`,
     noYear: 'No year',
     clearFilters: 'Clear filters',
     progress: (done: number, all: number) => `${done} of ${all} done`,
@@ -73,14 +69,10 @@ export const stands = bilingual(
     moreTreatments: (count) => `+${count} till`,
     notRecorded: 'Uppgift saknas',
 
-    outline: 'Gräns',
-    reshape: 'Ändra gräns',
-    split: 'Dela avdelning',
-    merge: 'Slå ihop med en granne',
     delete: 'Ta bort avdelning',
     deleteTitle: (number) => `Ta bort avdelning ${number}?`,
-    deleteMessage: (area) => `Dess ${area} och dess uppgifter försvinner ur planen.`,
-    deletedWithIt: 'Det här tas också bort:',
+    markersStay: 'Dess markeringar ligger kvar på kartan.',
+    deletedWithIt: 'Det här tas bort med avdelningen:',
     deleted: (number) => `Avdelning ${number} borttagen`,
 
     numberRepeated: (number) => `En annan avdelning har också nummer ${number}. Du kan spara ändå.`,
@@ -104,8 +96,8 @@ export const stands = bilingual(
 
     list: 'Avdelningslista',
     search: 'Sök avdelning',
-    searchHint: 'Nummer, ståndortsindex eller klass',
     treatmentFilter: 'Filtrera på åtgärd',
+    showStands: (count) => `Visa ${count} ${count === 1 ? 'avdelning' : 'avdelningar'}`,
     noYear: 'Utan år',
     clearFilters: 'Rensa filter',
     progress: (done, all) => `${done} av ${all} klara`,

@@ -2,51 +2,41 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
-import { Input } from '@/components/Input/Input';
+import { SearchField } from '@/components/Input/SearchField';
 import { Inline } from '@/components/Layout/Inline';
-import { colors } from '@/constants/theme';
-import { STAND_STATUSES } from '@/domain/schema/stand';
 import { narrowsList, NO_FILTER, type ListedStand } from '@/domain/stand-list/filter-stands';
 import { changeStandFilter, useStandFilter } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
 
-import { FilterChips } from './FilterChips';
+import { StatusFilter } from './StatusFilter';
 import { TreatmentFilters } from './TreatmentFilters';
 
-export function StandFilters({ all }: { readonly all: readonly ListedStand[] }): ReactElement {
-  const { terms, stands } = useTexts();
+interface Props {
+  readonly all: readonly ListedStand[];
+  readonly foundCount: number;
+}
+
+export function StandFilters({ all, foundCount }: Props): ReactElement {
+  const { stands } = useTexts();
   const filter = useStandFilter();
   const [open, setOpen] = useState(false);
-  const hasTreatments = all.some(({ treatments }) => treatments.length > 0);
   return (
     <>
-      <Input
-        aria-label={stands.search}
-        placeholder={stands.searchHint}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <SearchField
+        label={stands.search}
         value={filter.search}
-        onChangeText={(search) => changeStandFilter({ search })}
-        style={styles.search}
+        onChange={(search) => changeStandFilter({ search })}
       />
-      <FilterChips
-        criterion="statuses"
-        label={terms.fields.status}
-        values={STAND_STATUSES}
-        nameOfValue={(status) => terms.statuses[status]}
-      />
+      <StatusFilter all={all} />
       <Inline>
-        {hasTreatments && (
-          <Button
-            tone="tinted"
-            icon={open ? 'chevron-up' : 'funnel-outline'}
-            label={stands.treatmentFilter}
-            aria-expanded={open}
-            onPress={() => setOpen(!open)}
-            style={styles.toggle}
-          />
-        )}
+        <Button
+          tone={open ? 'primary' : 'tinted'}
+          icon={open ? 'chevron-up' : 'funnel-outline'}
+          label={open ? stands.showStands(foundCount) : stands.treatmentFilter}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+          style={styles.toggle}
+        />
         {narrowsList(filter) && (
           <Button
             tone="grey"
@@ -61,6 +51,5 @@ export function StandFilters({ all }: { readonly all: readonly ListedStand[] }):
 }
 
 const styles = StyleSheet.create({
-  search: { backgroundColor: colors.card },
   toggle: { flexGrow: 1 },
 });

@@ -32,7 +32,7 @@ export function StandList({ onChoose }: Props): ReactElement {
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <StandFilters all={all} />
+          <StandFilters all={all} foundCount={found.length} />
           {found.length > 0 && <StandListTotals all={all} found={found} />}
         </View>
       }

@@ -15,6 +15,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { useStandFilter } from '@/hooks/useStandList';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 
+import { criteriaOf } from './criteria';
+
 interface Props {
   readonly all: readonly ListedStand[];
   readonly found: readonly ListedStand[];
@@ -22,17 +24,14 @@ interface Props {
 
 /** The whole plan's progress, and the totals of the stands that are listed. */
 export function StandListTotals({ all, found }: Props): ReactElement {
-  const { terms, stands } = useTexts();
+  const texts = useTexts();
+  const { terms, stands } = texts;
   const format = useFormat();
   const unitsHa = useSettings((settings) => settings.unitsHa);
   const filter = useStandFilter();
   const totals = useMemo(() => totalsOf(found, unitsHa), [found, unitsHa]);
   const doneCount = doneCountOf(all);
-  const chosen = [
-    ...filter.categories.map((category) => nameOf(terms.categories, category)),
-    ...filter.seasons.map((season) => nameOf(terms.seasons, season)),
-    ...filter.years.map((year) => year ?? stands.noYear),
-  ];
+  const chosen = criteriaOf(texts).flatMap(({ key, nameOfValue }) => filter[key].map(nameOfValue));
 
   return (
     <Card>

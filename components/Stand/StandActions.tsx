@@ -1,0 +1,76 @@
+import truncate from 'lodash/truncate';
+import type { ReactElement } from 'react';
+
+import { Group } from '@/components/Card/Group';
+import { Row } from '@/components/Card/Row';
+import { colors } from '@/constants/theme';
+import { nameOf } from '@/constants/translations/bilingual';
+import { deleteStand, whatGoesWith } from '@/domain/commands/delete-stand';
+import type { Stand } from '@/domain/schema/stand';
+import { ask } from '@/hooks/useFeedback';
+import { startTool } from '@/hooks/useMapTool';
+import { currentRecords } from '@/hooks/useRecords';
+import { isSaved, useSave } from '@/hooks/useSave';
+import { selectStand } from '@/hooks/useSelection';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+
+const TOOLS = [
+  { kind: 'reshape', icon: 'analytics-outline' },
+  { kind: 'split', icon: 'cut-outline' },
+  { kind: 'merge', icon: 'git-merge-outline' },
+] as const;
+
+export function StandActions({ stand }: { readonly stand: Stand }): ReactElement {
+  const { terms, stands, common, map } = useTexts();
+  const format = useFormat();
+  const save = useSave();
+
+  async function confirmAndDelete(): Promise<void> {
+    const going = whatGoesWith(currentRecords(), stand.id);
+    const { entities } = terms;
+    const items = [
+      ...going.landUseAreas.map(
+        (row) => `${entities.landUseArea}: ${nameOf(terms.landUse, row.class)}`,
+      ),
+      ...going.treatments.map(
+        ({ category }) => `${entities.treatment}: ${nameOf(terms.categories, category)}`,
+      ),
+      ...going.samplePlots.map(({ takenAt }) => `${entities.samplePlot}: ${format.date(takenAt)}`),
+      ...going.notes.map(({ text }) => `${entities.note}: ${truncate(text, { length: 50 })}`),
+    ];
+    const sentences = [
+      going.markers.length > 0 && stands.markersStay,
+      items.length > 0 && stands.deletedWithIt,
+    ];
+    const confirmed = await ask({
+      title: stands.deleteTitle(stand.number),
+      message: sentences.filter(Boolean).join(' ') || undefined,
+      items,
+      confirmLabel: common.delete,
+      destructive: true,
+    });
+    if (!confirmed) return;
+    const outcome = await save(deleteStand(stand.id), { message: stands.deleted(stand.number) });
+    if (isSaved(outcome)) selectStand(null);
+  }
+
+  return (
+    <Group heading={terms.fields.geometry}>
+      {TOOLS.map(({ kind, icon }) => (
+        <Row
+          key={kind}
+          icon={icon}
+          label={map.tools[kind]}
+          onPress={() => startTool({ kind, standId: stand.id })}
+        />
+      ))}
+      <Row
+        icon="trash-outline"
+        color={colors.destructive}
+        label={stands.delete}
+        trailing={null}
+        onPress={confirmAndDelete}
+      />
+    </Group>
+  );
+}
