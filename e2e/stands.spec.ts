@@ -163,7 +163,10 @@ test('land use that misses the area warns, and one tap mends it', async ({
   await planner.tap('Edit land use');
   await expect(page.getByLabel('Rock (ha)')).toHaveValue('0.50');
   await planner.tap('Remove Rock');
-  await page.getByRole('button', { name: /^Give this row the rest/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Give this row the rest/ })
+    .first()
+    .click();
   await planner.tap('Save');
   await expect.poll(rows).not.toContainEqual(expect.objectContaining({ class: 'rock' }));
   expect(await totalHa()).toBe(stand.areaHa.toFixed(2));
@@ -186,7 +189,9 @@ test('deleting lists what goes with the stand, and can be cancelled or undone', 
   await planner.tap('Save');
   await planner.tap('Show all details');
   await planner.tap('Delete stand');
-  await expect(page.getByRole('alertdialog')).toContainText(/Delete stand 2\?.*Land use.*Wet corner/);
+  await expect(page.getByRole('alertdialog')).toContainText(
+    /Delete stand 2\?.*Land use.*Wet corner/,
+  );
   await planner.tap('Cancel');
   await expect.poll(onServer).toBe(2);
 

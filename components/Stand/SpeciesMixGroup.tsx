@@ -10,10 +10,15 @@ import { openStandForm } from './stand-links';
 
 export function SpeciesMixGroup({ stand }: { readonly stand: Stand }): ReactElement {
   const { terms, stands } = useTexts();
-  const shares = (stand.speciesMix ?? []).map(({ species, percent }) => `${nameOf(terms.species, species)} ${percent}\u00a0%`);
+  const shares = (stand.speciesMix ?? []).map(
+    ({ species, percent }) => `${nameOf(terms.species, species)} ${percent}\u00a0%`,
+  );
   return (
     <Group heading={terms.fields.speciesMix}>
-      <Row label={shares.join(' · ') || stands.notRecorded} onPress={() => openStandForm(stand.id, 'speciesMix')} />
+      <Row
+        label={shares.join(' · ') || stands.notRecorded}
+        onPress={() => openStandForm(stand.id, 'speciesMix')}
+      />
     </Group>
   );
 }

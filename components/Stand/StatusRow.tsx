@@ -51,8 +51,8 @@ export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  choice: { flex: 1, alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  choice: { flexGrow: 1, minWidth: '20%', maxWidth: '100%', alignItems: 'center', gap: 4 },
   circle: {
     width: sizes.target,
     height: sizes.target,

@@ -23,7 +23,10 @@ describe('the stand form', () => {
 
   it("sends only what was changed, and leaves a newer server's class alone", () => {
     expect(sent({})).toEqual({});
-    expect(sent({ meanHeightM: 12.5, ageYears: null })).toEqual({ meanHeightM: 12.5, ageYears: null });
+    expect(sent({ meanHeightM: 12.5, ageYears: null })).toEqual({
+      meanHeightM: 12.5,
+      ageYears: null,
+    });
     expect(sent(mix({ oak: 0 }))).toEqual({});
   });
 

@@ -1,6 +1,7 @@
 import round from 'lodash/round';
-import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
+
+import { totalHa } from '@/domain/rules/land-use';
 
 import {
   byLandUseClass,
@@ -33,10 +34,7 @@ export function rowsOf(stored: readonly LandUseArea[]): LandUseRow[] {
 }
 
 export function totalHaOf(rows: readonly TypedRow[]): number {
-  return round(
-    sumBy(rows, ({ areaHa }) => (typeof areaHa === 'number' ? areaHa : 0)),
-    2,
-  );
+  return totalHa(rows.filter((row): row is LandUseRow => typeof row.areaHa === 'number'));
 }
 
 /** What the other rows leave of the stand for the one at `index`; undefined if that is nothing. */

@@ -12,7 +12,10 @@ export function filterChoices(
   filter: StandFilter,
 ): Pick<StandFilter, 'categories' | 'seasons' | 'years'> {
   const treatments = listed.flatMap((each) => each.treatments);
-  const categories = union(treatments.map(({ category }) => category), filter.categories);
+  const categories = union(
+    treatments.map(({ category }) => category),
+    filter.categories,
+  );
   const seasons = treatments.map(({ season }) => season);
   const years = treatments.map(({ plannedYear }) => plannedYear ?? null);
   return {

@@ -23,7 +23,13 @@ const listed = listStands(
   ],
   [
     treatment('2', { season: 'frozenGround', plannedYear: 2028, areaSharePct: 30 }),
-    treatment('2', { category: 'planting', season: 'spring', plannedYear: 2029, areaSharePct: 50, priority: 1 }),
+    treatment('2', {
+      category: 'planting',
+      season: 'spring',
+      plannedYear: 2029,
+      areaSharePct: 50,
+      priority: 1,
+    }),
     treatment('16b', { category: 'finalFelling', season: 'frozenGround', plannedYear: 2028 }),
     treatment('16', { category: 'noAction' }),
   ],

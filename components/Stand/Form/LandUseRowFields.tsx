@@ -43,6 +43,7 @@ export function LandUseRowFields({
           name={`rows.${index}.areaHa`}
           label={name}
           unit="ha"
+          fixedDecimals
           range={RANGES.areaHa}
           style={styles.area}
         />
