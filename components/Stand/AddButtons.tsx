@@ -11,12 +11,12 @@ import { useTexts } from '@/hooks/useTexts';
 const BUTTON_WIDTH = 96;
 
 export function AddButtons({ standId }: { readonly standId: string }): ReactElement {
-  const { stands } = useTexts();
+  const { treatments, plots, notes } = useTexts();
   const { fontScale } = useWindowDimensions();
   const links = [
-    { label: stands.addTreatment, href: `/treatment?standId=${standId}` },
-    { label: stands.addPlot, href: `/plot?standId=${standId}` },
-    { label: stands.addNote, href: newNoteHref({ targetType: 'stand', targetId: standId }) },
+    { label: treatments.add, href: `/treatment?standId=${standId}` },
+    { label: plots.add, href: `/plot?standId=${standId}` },
+    { label: notes.add, href: newNoteHref({ targetType: 'stand', targetId: standId }) },
   ];
   return (
     <Inline>
@@ -25,7 +25,7 @@ export function AddButtons({ standId }: { readonly standId: string }): ReactElem
           key={href}
           tone="tinted"
           label={label}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
           style={[styles.button, { flexBasis: BUTTON_WIDTH * fontScale }]}
         />
       ))}

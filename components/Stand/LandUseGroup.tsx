@@ -27,7 +27,8 @@ export function LandUseGroup({ stand }: { readonly stand: Stand }): ReactElement
         icon="create-outline"
         color={colors.accentText}
         label={stands.editLandUse}
-        onPress={() => router.push(`/stand-land-use?id=${stand.id}`)}
+        trailing={null}
+        onPress={() => router.navigate(`/stand-land-use?id=${stand.id}`)}
       />
     </Group>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
-import { nameOf } from '@/constants/translations/bilingual';
+import { SpeciesBar } from '@/components/Plot/SpeciesBar';
+import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -10,15 +12,26 @@ import { openStandForm } from './stand-links';
 
 export function SpeciesMixGroup({ stand }: { readonly stand: Stand }): ReactElement {
   const { terms, stands } = useTexts();
-  const shares = (stand.speciesMix ?? []).map(
-    ({ species, percent }) => `${nameOf(terms.species, species)} ${percent}\u00a0%`,
-  );
   return (
     <Group heading={terms.fields.speciesMix}>
+      {stand.speciesMix?.length ? (
+        <View style={styles.bar}>
+          <SpeciesBar mix={stand.speciesMix} />
+        </View>
+      ) : (
+        <Row label={stands.notRecorded} color={colors.mutedText} />
+      )}
       <Row
-        label={shares.join(' · ') || stands.notRecorded}
+        icon="create-outline"
+        color={colors.accentText}
+        label={stands.editMix}
+        trailing={null}
         onPress={() => openStandForm(stand.id, 'speciesMix')}
       />
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.card, paddingBottom: spacing.gap },
+});

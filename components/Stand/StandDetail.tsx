@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoteList } from '@/components/Note/NoteList';
+import { PlotList } from '@/components/Plot/PlotList';
+import { TreatmentList } from '@/components/Treatment/TreatmentList';
 import { spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -14,6 +16,8 @@ export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement 
   return (
     <View style={styles.detail}>
       <SpeciesMixGroup stand={stand} />
+      <TreatmentList standId={stand.id} />
+      <PlotList standId={stand.id} />
       <NoteList targetType="stand" targetId={stand.id} />
       <LandUseGroup stand={stand} />
       <StandActions stand={stand} />

@@ -30,7 +30,13 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
       {handle}
       <View style={styles.words}>
         <Inline style={styles.title}>
-          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.number}>
+          <AppText
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.number}
+          >
             {terms.standNamed(stand.number)}
           </AppText>
           <AppText>{format.area(areaM2(stand.geometry))}</AppText>

@@ -5,9 +5,6 @@ export const stands = bilingual(
     showDetail: 'Show all details',
     hideDetail: 'Show less',
     edit: 'Edit stand',
-    addTreatment: 'Add treatment',
-    addPlot: 'Add sample plot',
-    addNote: 'Add note',
     noTreatment: 'No treatment proposed',
     moreTreatments: (count: number) => `+${count} more`,
     notRecorded: 'Not recorded',
@@ -21,6 +18,7 @@ export const stands = bilingual(
     numberRepeated: (number: string) =>
       `Another stand is also numbered ${number}. You can still save.`,
     siteIndexExample: 'e.g. T24',
+    editMix: 'Edit species mix',
     mixTotal: (total: number) => `Total ${total}%`,
     mixUnknown: 'Leave all empty if the mix is unknown.',
     mixOff: (total: number) =>
@@ -62,9 +60,6 @@ export const stands = bilingual(
     showDetail: 'Visa alla uppgifter',
     hideDetail: 'Visa mindre',
     edit: 'Ändra avdelning',
-    addTreatment: 'Lägg till åtgärd',
-    addPlot: 'Lägg till provyta',
-    addNote: 'Lägg till anteckning',
     noTreatment: 'Inget åtgärdsförslag',
     moreTreatments: (count) => `+${count} till`,
     notRecorded: 'Uppgift saknas',
@@ -77,6 +72,7 @@ export const stands = bilingual(
 
     numberRepeated: (number) => `En annan avdelning har också nummer ${number}. Du kan spara ändå.`,
     siteIndexExample: 't.ex. T24',
+    editMix: 'Ändra trädslagsblandning',
     mixTotal: (total) => `Summa ${total} %`,
     mixUnknown: 'Lämna alla tomma om blandningen är okänd.',
     mixOff: (total) =>
