@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 
 import once from 'lodash/once';
 
@@ -21,7 +21,7 @@ export async function runServer(
   app.addHook('onClose', () => db.destroy());
   // Both npm and the terminal may pass a signal on, so a repeat must not end the process.
   const stop = once(() => {
-    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    void setTimeout(GRACE_MS, null, { ref: false }).then(() => app.server.closeAllConnections());
     void app.close();
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);

@@ -1,7 +1,7 @@
 import RBush from 'rbush';
 
 import { boxOf } from '@/domain/geometry/box';
-import { overlapOf } from '@/domain/geometry/overlap';
+import { overlapM2 } from '@/domain/geometry/overlap';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -17,7 +17,7 @@ export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<
     const { stand } = item;
     for (const { stand: other, index } of tree.search(item)) {
       if (index <= item.index || (found.has(stand.id) && found.has(other.id))) continue;
-      const areaM2 = overlapOf(stand.geometry, other.geometry)?.areaM2 ?? 0;
+      const areaM2 = overlapM2(stand.geometry, other.geometry);
       if (areaM2 <= MAX_OVERLAP_M2) continue;
       const hectares = (areaM2 / 10_000).toFixed(3);
       found.set(stand.id, `It overlaps stand ${other.number} by ${hectares} ha`);

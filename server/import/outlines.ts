@@ -1,4 +1,3 @@
-import { isPositiveD } from 'clipper2-ts';
 import { z } from 'zod';
 
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
@@ -48,16 +47,4 @@ export function readPoint(geometry: unknown, toDegrees: ToDegrees): Position | s
   if (!point.success) return describeMismatch(geometry, 'Point');
   const [x, y] = point.data.coordinates;
   return toDegrees([x, y]);
-}
-
-/** Anticlockwise with clockwise holes, as GeoJSON prefers; a Shapefile has it the other way. */
-export function rewound({ coordinates }: Polygon): Polygon {
-  return {
-    type: 'Polygon',
-    coordinates: coordinates.map((ring, index) => {
-      const [originX, originY] = ring[0];
-      const anticlockwise = isPositiveD(ring.map(([x, y]) => ({ x: x - originX, y: y - originY })));
-      return anticlockwise === (index === 0) ? ring : [...ring].reverse();
-    }),
-  };
 }

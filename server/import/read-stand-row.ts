@@ -10,6 +10,7 @@ import truncate from 'lodash/truncate';
 
 import { upsert } from '@/domain/commands/command';
 import { areaHa } from '@/domain/geometry/area';
+import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
 import { applyEdits } from '@/domain/records/apply-edits';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { speciesMixOf } from '@/domain/rules/species-mix';
@@ -17,7 +18,7 @@ import { SPECIES } from '@/domain/schema/species';
 
 import { cellsSchema, isEmptyCell } from './cells';
 import type { Columns, Field } from './columns';
-import { readOutlines, rewound } from './outlines';
+import { readOutlines } from './outlines';
 import type { ReadContext, Reading } from './reading';
 import type { SourceFeature } from './source';
 
@@ -52,7 +53,9 @@ export function readStandRow(
   const shares = pick(fields, SPECIES);
   const speciesMix =
     fields.speciesMix ?? speciesMixOf(mapValues(shares, (share = 0) => Math.round(share * 100)));
-  const edits = outlines.map(rewound).flatMap((outline) => {
+  const edits = outlines.flatMap((part) => {
+    // GeoJSON prefers its rings this way round, and a Shapefile the other.
+    const outline = polygonOf(insideOnTheLeft(part));
     const standId = randomUUID();
     return [
       upsert('stand', standId, {
