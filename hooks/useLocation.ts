@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
+import { useEffect, useState } from 'react';
 
-import { isFresh, type Fix } from '@/domain/rules/gps-fix';
+import { FRESH_FOR_MS, isFresh, type Fix } from '@/domain/rules/gps-fix';
 import { holdLocation, useLocationStore } from '@/store/LocationStore';
 import type { LocationState } from '@/types/location.types';
 
@@ -22,4 +23,28 @@ export function useLocationPermission(): LocationState['permission'] {
 export function freshFix(): Fix | null {
   const { fix } = useLocationStore.getState();
   return isFresh(fix, Date.now()) ? fix : null;
+}
+
+/** The first fresh fix after mounting. It stays as it is when the planner walks on. */
+export function useFirstFix(): Fix | null {
+  useFocusEffect(holdLocation);
+  const [first, setFirst] = useState(freshFix);
+  useEffect(
+    () =>
+      first ? undefined : useLocationStore.subscribe(() => setFirst((kept) => kept ?? freshFix())),
+    [first],
+  );
+  return first;
+}
+
+/** The latest fix, until it grows too old. */
+export function useFreshFix(): Fix | null {
+  const { fix } = useLocation();
+  const [expired, setExpired] = useState(() => (freshFix() ? null : fix));
+  useEffect(() => {
+    if (!fix) return undefined;
+    const timer = setTimeout(() => setExpired(fix), fix.takenAtMs + FRESH_FOR_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [fix]);
+  return fix === expired ? null : fix;
 }

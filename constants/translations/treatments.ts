@@ -11,6 +11,7 @@ export const treatments = bilingual(
     removeMessage: '“No action” cannot be combined with another treatment. Saving removes:',
     removeAndSave: 'Remove and save',
     wholeStand: '“No action” covers the whole stand.',
+    commonShares: 'Common shares',
     otherShares: 'The stand’s other treatments',
     total: (totalPct: number) => `Together ${totalPct}% of the stand`,
     tooMuch: (totalPct: number) =>
@@ -31,6 +32,7 @@ export const treatments = bilingual(
     removeMessage: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd. Detta tas bort:',
     removeAndSave: 'Ta bort och spara',
     wholeStand: '”Ingen åtgärd” gäller hela avdelningen.',
+    commonShares: 'Vanliga andelar',
     otherShares: 'Avdelningens andra åtgärder',
     total: (totalPct) => `Tillsammans ${totalPct} % av avdelningen`,
     tooMuch: (totalPct) =>

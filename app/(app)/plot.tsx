@@ -1,0 +1,1 @@
+export { PlotFormScreen as default } from '@/components/screens/PlotFormScreen';

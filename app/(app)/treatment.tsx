@@ -1,0 +1,1 @@
+export { TreatmentFormScreen as default } from '@/components/screens/TreatmentFormScreen';

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/Button/RoundButton';
+import { NumberField } from '@/components/Form/NumberField';
+import { AppText } from '@/components/Text/AppText';
+import { colors, radii, spacing, typeScale } from '@/constants/theme';
+import { nameOf } from '@/constants/translations/bilingual';
+import { countTree } from '@/domain/rules/relascope';
+import { RANGES } from '@/domain/schema/limits';
+import type { Species } from '@/domain/schema/species';
+import { useTexts } from '@/hooks/useTexts';
+import { UNKNOWN } from '@/utils/create-format';
+import { speciesColor } from '@/utils/describe-species';
+
+import { SpeciesDot } from './SpeciesDot';
+
+interface Props {
+  readonly species: Species;
+  /** Undefined when there is nothing to take a share of. */
+  readonly percent: number | undefined;
+  readonly factor: number;
+  readonly onRemove: () => unknown;
+}
+
+export function CountRow({ species, percent, factor, onRemove }: Props): ReactElement {
+  const { terms, plots } = useTexts();
+  const { getValues, setValue } = useFormContext();
+  const field = `counts.${species}`;
+  const shown = useWatch({ name: field });
+  const name = nameOf(terms.species, species);
+
+  const counted = (value: number | string | null, trees: 1 | -1): number | undefined =>
+    typeof value === 'string' ? undefined : countTree(value ?? 0, trees, factor);
+
+  function count(trees: 1 | -1): void {
+    // From the form itself: a quick second tap may come before the first is drawn.
+    const next = counted(getValues(field), trees);
+    if (next !== undefined) setValue(field, next, { shouldValidate: true });
+  }
+
+  return (
+    <View role="group" aria-label={name}>
+      <View style={styles.naming}>
+        <SpeciesDot species={species} />
+        <AppText variant="card" style={styles.name}>
+          {name}
+        </AppText>
+        <RoundButton
+          icon="close"
+          color={colors.mutedText}
+          label={plots.removeSpecies(name)}
+          onPress={onRemove}
+        />
+        <AppText variant="section" style={styles.percent}>
+          {percent === undefined ? UNKNOWN : plots.percent(percent)}
+        </AppText>
+      </View>
+      <View style={styles.counting}>
+        <RoundButton
+          icon="remove"
+          label={plots.countDown(name)}
+          disabled={counted(shown, -1) === undefined}
+          onPress={() => count(-1)}
+          style={[styles.button, styles.down]}
+        />
+        <NumberField
+          hideLabel
+          name={field}
+          label={name}
+          unit={terms.units.basalAreaM2}
+          range={RANGES.plotBasalAreaM2}
+          style={styles.field}
+          inputStyle={styles.input}
+        />
+        <RoundButton
+          icon="add"
+          color={colors.onDark}
+          label={plots.countUp(name)}
+          disabled={counted(shown, 1) === undefined}
+          onPress={() => count(1)}
+          style={[styles.button, styles.up, { backgroundColor: speciesColor(species) }]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const HEIGHT = 64;
+
+const styles = StyleSheet.create({
+  naming: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.tight },
+  name: { flexShrink: 1, marginLeft: spacing.tight },
+  percent: { marginLeft: 'auto' },
+  counting: { flexDirection: 'row', gap: spacing.tight },
+  button: { height: HEIGHT, borderRadius: radii.button },
+  down: { width: '20%', backgroundColor: colors.divider },
+  up: { width: '38%' },
+  field: { flex: 1 },
+  input: { ...typeScale.figure, minHeight: HEIGHT, textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Card } from '@/components/Card/Card';
+import { DateInput } from '@/components/Date/DateInput';
+import { NumberField } from '@/components/Form/NumberField';
+import { TextField } from '@/components/Form/TextField';
+import { Labelled } from '@/components/Input/Labelled';
+import { RANGES } from '@/domain/schema/limits';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+
+const EARLIEST_DAY = new Date(1900, 0, 1);
+
+export function DetailsCard(): ReactElement {
+  const { fields, units } = useTexts().terms;
+  const format = useFormat();
+  const {
+    field: { value: takenAt, onChange },
+  } = useController({ name: 'takenAt' });
+
+  // The time of day stays, since it orders the stand's plots.
+  function moveTo(day: Date): void {
+    const moved = new Date(takenAt);
+    moved.setFullYear(day.getFullYear(), day.getMonth(), day.getDate());
+    onChange(moved.toISOString());
+  }
+
+  return (
+    <Card>
+      <NumberField
+        name="radiusM"
+        label={fields.radiusM}
+        unit={units.radiusM}
+        range={RANGES.radiusM}
+      />
+      <Labelled label={fields.takenAt}>
+        <DateInput
+          label={fields.takenAt}
+          text={format.date(takenAt)}
+          value={new Date(takenAt)}
+          minimumDate={EARLIEST_DAY}
+          maximumDate={dayjs().endOf('day').toDate()}
+          onChange={moveTo}
+        />
+      </Labelled>
+      <TextField name="note" label={fields.note} multiline />
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
+import { LocationPrompt } from '@/components/Location/LocationPrompt';
+import { AppText } from '@/components/Text/AppText';
+import { useFreshFix, useLocationPermission } from '@/hooks/useLocation';
+import { useTexts } from '@/hooks/useTexts';
+
+import { placeOf, plotFormSchema, type Place } from './plot-form';
+import { PlotMap } from './PlotMap';
+import type { PlotSite } from './usePlotSite';
+
+/** Shows the accuracy that a new fix would have, so the planner can wait for a better one. */
+function RetakeButton({ onPlace }: { readonly onPlace: (place: Place) => void }): ReactElement {
+  const { location, plots } = useTexts();
+  const denied = useLocationPermission() === 'denied';
+  const fix = useFreshFix();
+  const label = `${location.useMyPosition} ${plots.accuracy(fix?.accuracyM ?? null)}`.trim();
+  return (
+    <Button
+      tone="tinted"
+      icon="locate-outline"
+      label={label}
+      busy={!fix && !denied}
+      disabled={!fix}
+      onPress={() => fix && onPlace(placeOf(fix))}
+    />
+  );
+}
+
+export function SiteCard({ site }: { readonly site: PlotSite }): ReactElement {
+  const { plots, terms } = useTexts();
+  const { setValue } = useFormContext();
+  const radiusM = plotFormSchema.shape.radiusM.safeParse(useWatch({ name: 'radiusM' })).data;
+  const { stand, standHere } = site;
+  const setPlace = (place: Place): void => setValue('place', place);
+
+  return (
+    <Card>
+      <AppText variant="label">
+        {terms.fields.position} · {plots.mapHint}
+      </AppText>
+      <PlotMap
+        site={site}
+        radiusM={radiusM}
+        onTap={(position) => setPlace({ source: 'map', position })}
+      />
+      {standHere && standHere.id !== stand?.id && (
+        <Button
+          tone="accent"
+          label={plots.moveTo(standHere.number)}
+          onPress={() => setValue('standId', standHere.id)}
+        />
+      )}
+      <RetakeButton onPlace={setPlace} />
+      <LocationPrompt />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useEffect, useMemo } from 'react';
+import type { FieldValues, UseFormSetValue } from 'react-hook-form';
+
+import { contains } from '@/domain/geometry/contains';
+import { standAt } from '@/domain/geometry/stand-at';
+import type { Stand } from '@/domain/schema/stand';
+import { useFirstFix } from '@/hooks/useLocation';
+import { useRecords } from '@/hooks/useRecords';
+
+import { placeOf, type Place, type PlotFormValues } from './plot-form';
+
+export interface PlotSite {
+  readonly place: Place | null;
+  /** The stand that the plot will be saved in. A colleague may have deleted it. */
+  readonly stand: Stand | undefined;
+  /** The stand that it lies in. */
+  readonly standHere: Stand | undefined;
+}
+
+/**
+ * The plot's place and stand. The first fix joins the form only once the planner has `begun`:
+ * alone it is no unsaved work, but a half-counted plot must keep it through a kill.
+ */
+export function usePlotSite(
+  { place: chosen, standId }: PlotFormValues,
+  begun: boolean,
+  setValue: UseFormSetValue<FieldValues>,
+): PlotSite {
+  const fix = useFirstFix();
+  const place = useMemo(() => chosen ?? (fix && placeOf(fix)), [chosen, fix]);
+  useEffect(() => {
+    if (begun && place && !chosen) setValue('place', place);
+  }, [begun, place, chosen, setValue]);
+
+  const named = useRecords((records) => (standId ? records.find('stand', standId) : undefined));
+  const standHere = useRecords((records) => {
+    if (!place) return undefined;
+    // On a shared border, both stands hold the position.
+    const inNamed = named && !named.deleted && contains(named.geometry, place.position);
+    return inNamed ? named : standAt(records, place.position);
+  });
+  return { place, stand: named ?? standHere, standHere };
+}

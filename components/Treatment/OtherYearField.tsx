@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { DateInput } from '@/components/Date/DateInput';
+import { RANGES } from '@/domain/schema/limits';
+import { useTexts } from '@/hooks/useTexts';
+
+export function OtherYearField(): ReactElement {
+  const { terms, treatments } = useTexts();
+  const {
+    field: { value, onChange },
+  } = useController({ name: 'plannedYear' });
+  return (
+    <DateInput
+      startOnYear
+      label={terms.fields.plannedYear}
+      text={treatments.otherYear}
+      value={new Date(value ?? new Date().getFullYear(), 0, 1)}
+      minimumDate={new Date(RANGES.plannedYear.min, 0, 1)}
+      maximumDate={new Date(RANGES.plannedYear.max, 11, 31)}
+      onChange={(date) => onChange(date.getFullYear())}
+    />
+  );
+}

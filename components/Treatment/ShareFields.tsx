@@ -1,0 +1,68 @@
+import sum from 'lodash/sum';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { Notice } from '@/components/Feedback/Notice';
+import { NumberField } from '@/components/Form/NumberField';
+import { Chips } from '@/components/Input/Chips';
+import { AppText } from '@/components/Text/AppText';
+import { shareHolders } from '@/domain/rules/treatment-shares';
+import { RANGES } from '@/domain/schema/limits';
+import type { Treatment } from '@/domain/schema/treatment';
+import { useTexts } from '@/hooks/useTexts';
+import { nameTreatment } from '@/utils/describe-treatment';
+
+const COMMON_SHARES = [25, 50, 75, 100];
+
+/** This treatment's share, and those of the others on the stand, which can be lowered with it. */
+export function ShareFields({ others }: { readonly others: readonly Treatment[] }): ReactElement {
+  const texts = useTexts();
+  const { terms, treatments, plots } = texts;
+  const { setValue } = useFormContext();
+  const [category, ownShare, otherShares] = useWatch({
+    name: ['category', 'areaSharePct', 'otherShares'],
+  });
+  if (category === 'noAction') return <Notice tone="info" text={treatments.wholeStand} />;
+
+  const holders = shareHolders(others);
+  const shares = [ownShare, ...holders.map((each) => otherShares[each.id] ?? each.areaSharePct)];
+  const totalPct = sum(shares.filter(Number.isInteger));
+  const shareField = { unit: terms.units.areaSharePct, range: RANGES.areaSharePct };
+
+  return (
+    <>
+      <NumberField name="areaSharePct" label={terms.fields.areaSharePct} {...shareField} />
+      <Chips
+        label={treatments.commonShares}
+        choices={COMMON_SHARES.map((value) => ({ value, label: plots.percent(value) }))}
+        selected={[ownShare]}
+        onPress={(share) => setValue('areaSharePct', share, { shouldValidate: true })}
+      />
+      {holders.length > 0 && (
+        <>
+          <AppText variant="heading">{treatments.otherShares}</AppText>
+          {holders.map((other) =>
+            other.id in otherShares ? (
+              <NumberField
+                key={other.id}
+                name={`otherShares.${other.id}`}
+                label={nameTreatment(other, texts)}
+                {...shareField}
+              />
+            ) : (
+              // It arrived after the form opened.
+              <AppText key={other.id}>
+                {nameTreatment(other, texts)}: {plots.percent(other.areaSharePct)}
+              </AppText>
+            ),
+          )}
+          {totalPct > 100 ? (
+            <Notice tone="warning" text={treatments.tooMuch(totalPct)} />
+          ) : (
+            <AppText variant="secondary">{treatments.total(totalPct)}</AppText>
+          )}
+        </>
+      )}
+    </>
+  );
+}

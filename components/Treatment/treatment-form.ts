@@ -1,0 +1,44 @@
+import type { FieldValues } from 'react-hook-form';
+import { z } from 'zod';
+
+import { shareHolders, startingShare } from '@/domain/rules/treatment-shares';
+import {
+  treatmentFieldsSchema,
+  type Season,
+  type Treatment,
+  type TreatmentCategory,
+} from '@/domain/schema/treatment';
+
+const fieldsSchema = treatmentFieldsSchema.omit({ standId: true }).extend({
+  // Open, so that a value from a newer server can stay as it is. `commit` checks what changes.
+  category: z.custom<TreatmentCategory>((value) => typeof value === 'string'),
+  season: z.custom<Season>((value) => typeof value === 'string'),
+  priority: z.custom<Treatment['priority']>((value) => typeof value === 'number'),
+  otherShares: z.record(z.string(), treatmentFieldsSchema.shape.areaSharePct),
+});
+export type TreatmentFormValues = z.infer<typeof fieldsSchema>;
+
+/** "No action" hides the share fields, so what they hold must not stop the save. */
+export const treatmentFormSchema = z
+  .looseObject({})
+  .transform((values): unknown =>
+    values.category === 'noAction' ? { ...values, areaSharePct: 100, otherShares: {} } : values,
+  )
+  .pipe(fieldsSchema as z.ZodType<TreatmentFormValues>);
+
+export function initialTreatmentValues(
+  treatment: Treatment | undefined,
+  others: readonly Treatment[],
+): FieldValues {
+  return {
+    category: treatment?.category ?? null,
+    season: treatment?.season ?? 'any',
+    plannedYear: treatment?.plannedYear ?? null,
+    priority: treatment?.priority ?? 2,
+    areaSharePct: treatment?.areaSharePct ?? startingShare(others),
+    comment: treatment?.comment ?? null,
+    otherShares: Object.fromEntries(
+      shareHolders(others).map((other) => [other.id, other.areaSharePct]),
+    ),
+  };
+}

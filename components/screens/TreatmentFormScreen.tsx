@@ -1,0 +1,124 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card/Card';
+import { ChoiceField } from '@/components/Form/ChoiceField';
+import { FormScreen } from '@/components/Form/FormScreen';
+import { TextField } from '@/components/Form/TextField';
+import { askTreatmentQuestion } from '@/components/Treatment/ask-treatment-question';
+import { PlannedYearField } from '@/components/Treatment/PlannedYearField';
+import { ShareFields } from '@/components/Treatment/ShareFields';
+import {
+  initialTreatmentValues,
+  treatmentFormSchema,
+  type TreatmentFormValues,
+} from '@/components/Treatment/treatment-form';
+import { treatmentIcons } from '@/constants/icons';
+import { treatmentColors } from '@/constants/theme';
+import { changedFields } from '@/domain/commands/command';
+import {
+  deleteTreatment,
+  saveTreatment,
+  type TreatmentInput,
+} from '@/domain/commands/save-treatment';
+import type { Shares } from '@/domain/rules/treatment-shares';
+import { byUrgency } from '@/domain/rules/urgent-treatment';
+import type { Stand } from '@/domain/schema/stand';
+import {
+  PRIORITIES,
+  SEASONS,
+  TREATMENT_CATEGORIES,
+  type Treatment,
+} from '@/domain/schema/treatment';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useChildren, useRecords } from '@/hooks/useRecords';
+import { useTexts } from '@/hooks/useTexts';
+
+import { GoneScreen } from './GoneScreen';
+
+interface Props {
+  readonly stand: Stand;
+  readonly treatment?: Treatment;
+}
+
+function TreatmentForm({ stand, treatment }: Props): ReactElement {
+  const texts = useTexts();
+  const { terms, treatments, common } = texts;
+  const onStand = useChildren('treatment', stand.id);
+  const others = byUrgency(onStand.filter((other) => other.id !== treatment?.id));
+  const title = `${terms.entities.treatment} · ${terms.standNamed(stand.number)}`;
+  const { form, initial, problem, submit, save } = useDraftForm<TreatmentFormValues>({
+    href: treatment ? `/treatment?id=${treatment.id}` : `/treatment?standId=${stand.id}`,
+    title,
+    schema: treatmentFormSchema,
+    initial: initialTreatmentValues(treatment, others),
+    recordIds: onStand.map((each) => each.id),
+  });
+
+  async function saveOrAsk(input: TreatmentInput): Promise<void> {
+    const outcome = await save(saveTreatment(input));
+    if (outcome.type !== 'removeOthers' && outcome.type !== 'lowerShares') return;
+    const agreed = await askTreatmentQuestion(outcome, input, texts);
+    if (agreed) await saveOrAsk(agreed);
+  }
+
+  const onSave = submit(({ otherShares, ...values }) =>
+    saveOrAsk({
+      ...(treatment
+        ? { id: treatment.id, values: changedFields(initial, values) }
+        : { values: { ...values, standId: stand.id } }),
+      otherShares: changedFields(initial.otherShares ?? {}, otherShares) as Shares,
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      problem={problem}
+      onSave={onSave}
+      onDelete={treatment && (() => save(deleteTreatment(treatment.id), common.deleted))}
+    >
+      <Card>
+        <ChoiceField
+          name="category"
+          label={terms.fields.category}
+          choices={TREATMENT_CATEGORIES.map((value) => ({
+            value,
+            label: terms.categories[value],
+            icon: treatmentIcons[value],
+            color: treatmentColors[value],
+          }))}
+        />
+        <ChoiceField
+          name="season"
+          label={terms.fields.season}
+          choices={SEASONS.map((value) => ({ value, label: terms.seasons[value] }))}
+        />
+      </Card>
+      <Card>
+        <PlannedYearField />
+        <ChoiceField
+          name="priority"
+          label={terms.fields.priority}
+          choices={PRIORITIES.map((value) => ({ value, label: treatments.priorities[value] }))}
+        />
+      </Card>
+      <Card>
+        <ShareFields others={others} />
+      </Card>
+      <Card>
+        <TextField name="comment" label={terms.fields.comment} multiline />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function TreatmentFormScreen(): ReactElement {
+  const { id, standId } = useLocalSearchParams<{ id?: string; standId?: string }>();
+  // Deleted too: a colleague's deletion must not take a half-filled form away.
+  const treatment = useRecords((records) => (id ? records.find('treatment', id) : undefined));
+  const stand = useRecords((records) => records.find('stand', treatment?.standId ?? standId ?? ''));
+  if (!stand) return <GoneScreen />;
+  return <TreatmentForm key={id ?? standId} stand={stand} treatment={treatment} />;
+}
