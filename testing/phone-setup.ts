@@ -12,6 +12,7 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('expo-location', () => jest.requireActual('./fake-location'));
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { Screen } from '@/components/Layout/Screen';
+import { DefaultSpeciesSetting } from '@/components/Plot/DefaultSpeciesSetting';
 import { DisplaySettings } from '@/components/Settings/DisplaySettings';
 import { TemplateList } from '@/components/Settings/TemplateList';
 import { AppText } from '@/components/Text/AppText';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title={common.tabs.settings}>
+      <DefaultSpeciesSetting />
       <TemplateList />
       <DisplaySettings />
       <Group>
