@@ -4,6 +4,7 @@ import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 
 import { Input } from '@/components/Input/Input';
 import { Labelled } from '@/components/Input/Labelled';
+import { SELECT_ON_FOCUS } from '@/components/Input/select-on-focus';
 import { parseTypedNumber } from '@/domain/rules/typed-number';
 import type { NumberRange } from '@/domain/schema/limits';
 import { useFormat, useTexts } from '@/hooks/useTexts';
@@ -67,7 +68,7 @@ export function NumberField({
         ref={ref}
         aria-label={fullLabel}
         inputMode={range.decimals === 0 ? 'numeric' : 'decimal'}
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         autoFocus={autoFocus}
         invalid={!!error}
         value={text}
