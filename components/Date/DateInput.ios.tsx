@@ -16,7 +16,6 @@ export function DateInput(props: DateInputProps): ReactElement {
       <DateButton label={label} text={text} onPress={() => setOpen(!open)} />
       {open && (
         <DateTimePicker
-          testID="date-wheels"
           display="spinner"
           themeVariant="light"
           locale={language}

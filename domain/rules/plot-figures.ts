@@ -1,12 +1,12 @@
-import sortBy from 'lodash/sortBy';
-import sum from 'lodash/sum';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
-import uniq from 'lodash/uniq';
+import union from 'lodash/union';
 
 import type { BasalArea } from '@/domain/schema/sample-plot';
-import { SPECIES, type Species } from '@/domain/schema/species';
+import { SPECIES } from '@/domain/schema/species';
 import type { SpeciesShare } from '@/domain/schema/stand';
-import { largestRemainder } from './largest-remainder';
+import { speciesMixOf } from './species-mix';
 
 /** What plots tell about a stand, under the names of the stand's own fields. */
 export interface PlotFigures {
@@ -15,9 +15,8 @@ export interface PlotFigures {
   readonly basalAreaM2: number;
 }
 
-/** The spec's order. A species from a newer server comes last. */
-function inSpeciesOrder(species: readonly Species[]): Species[] {
-  return sortBy(species, (each) => (SPECIES.includes(each) ? SPECIES.indexOf(each) : Infinity));
+function tenthsOf(rows: readonly BasalArea[]): number {
+  return sumBy(rows, (row) => Math.round(row.basalAreaM2 * 10));
 }
 
 /**
@@ -26,15 +25,14 @@ function inSpeciesOrder(species: readonly Species[]): Species[] {
  */
 export function figuresOf(...plots: readonly (readonly BasalArea[])[]): PlotFigures {
   const rows = plots.flat();
-  const present = inSpeciesOrder(uniq(rows.map((row) => row.species)));
-  const tenths = present.map((species) =>
-    sumBy(rows, (row) => (row.species === species ? Math.round(row.basalAreaM2 * 10) : 0)),
+  const tenths = mapValues(groupBy(rows, 'species'), tenthsOf);
+  // A species from a newer server comes last.
+  const order = union(
+    SPECIES,
+    rows.map((row) => row.species),
   );
-  const percents = largestRemainder(tenths, 100);
   return {
-    speciesMix: present
-      .map((species, index) => ({ species, percent: percents[index] }))
-      .filter((share) => share.percent > 0),
-    basalAreaM2: Math.round(sum(tenths) / Math.max(plots.length, 1)) / 10,
+    speciesMix: speciesMixOf(tenths, order),
+    basalAreaM2: Math.round(tenthsOf(rows) / Math.max(plots.length, 1)) / 10,
   };
 }

@@ -4,14 +4,18 @@ import { largestRemainder } from './largest-remainder';
 
 /**
  * Whole percentages that total 100, from whole-number amounts per species. Species with no
- * share are left out, so a zero total gives an empty mix.
+ * share are left out, so a zero total gives an empty mix. Of equal remainders, the one
+ * that is earlier in `order` gets the extra point.
  */
-export function speciesMixOf(amounts: Partial<Record<Species, number>>): SpeciesShare[] {
+export function speciesMixOf(
+  amounts: Partial<Record<Species, number>>,
+  order: readonly Species[] = SPECIES,
+): SpeciesShare[] {
   const percents = largestRemainder(
-    SPECIES.map((species) => amounts[species] ?? 0),
+    order.map((species) => amounts[species] ?? 0),
     100,
   );
-  return SPECIES.map((species, index) => ({ species, percent: percents[index] })).filter(
-    (share) => share.percent > 0,
-  );
+  return order
+    .map((species, index) => ({ species, percent: percents[index] }))
+    .filter((share) => share.percent > 0);
 }
