@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,10 +26,13 @@ interface Props {
 
 export function CountRow({ species, percent, factor, onRemove }: Props): ReactElement {
   const { terms, plots } = useTexts();
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue, trigger } = useFormContext();
   const field = `counts.${species}`;
   const shown = useWatch({ name: field });
   const name = nameOf(terms.species, species);
+
+  // A bad value leaves the total at once, so its message cannot wait for the field to be left.
+  useEffect(() => void trigger(field), [trigger, field, shown]);
 
   const counted = (value: number | string | null, trees: 1 | -1): number | undefined =>
     typeof value === 'string' ? undefined : countTree(value ?? 0, trees, factor);
@@ -37,7 +40,7 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
   function count(trees: 1 | -1): void {
     // From the form itself: a quick second tap may come before the first is drawn.
     const next = counted(getValues(field), trees);
-    if (next !== undefined) setValue(field, next, { shouldValidate: true });
+    if (next !== undefined) setValue(field, next);
   }
 
   return (

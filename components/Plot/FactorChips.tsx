@@ -27,9 +27,7 @@ export function FactorChips({ rows }: { readonly rows: readonly BasalArea[] }): 
     };
     if (!rows.some((row) => row.basalAreaM2 > 0) || !(await ask(question))) return;
     for (const { species, basalAreaM2 } of rows) {
-      setValue(`counts.${species}`, withFactor(basalAreaM2, factor, next), {
-        shouldValidate: true,
-      });
+      setValue(`counts.${species}`, withFactor(basalAreaM2, factor, next));
     }
   }
 

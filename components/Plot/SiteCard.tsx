@@ -34,7 +34,7 @@ export function SiteCard({ site }: { readonly site: PlotSite }): ReactElement {
   const { plots, terms } = useTexts();
   const { setValue } = useFormContext();
   const radiusM = plotFormSchema.shape.radiusM.safeParse(useWatch({ name: 'radiusM' })).data;
-  const { stand, standHere } = site;
+  const { otherStand } = site;
   const setPlace = (place: Place): void => setValue('place', place);
 
   return (
@@ -47,11 +47,11 @@ export function SiteCard({ site }: { readonly site: PlotSite }): ReactElement {
         radiusM={radiusM}
         onTap={(position) => setPlace({ source: 'map', position })}
       />
-      {standHere && standHere.id !== stand?.id && (
+      {otherStand && (
         <Button
           tone="accent"
-          label={plots.moveTo(standHere.number)}
-          onPress={() => setValue('standId', standHere.id)}
+          label={plots.moveTo(otherStand.number)}
+          onPress={() => setValue('standId', otherStand.id)}
         />
       )}
       <RetakeButton onPlace={setPlace} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -15,7 +17,8 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
   const texts = useTexts();
   const { plots, location } = texts;
   const denied = useLocationPermission() === 'denied';
-  const { place } = site;
+  const { place, otherStand } = site;
+  const { setValue } = useFormContext();
 
   function headline(): string {
     if (!place) return denied ? plots.noPosition : location.waiting;
@@ -44,6 +47,13 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
           </AppText>
         ))}
       </View>
+      {otherStand && (
+        <Button
+          label={plots.pickStand(otherStand.number)}
+          onPress={() => setValue('standId', otherStand.id)}
+          style={styles.offer}
+        />
+      )}
     </View>
   );
 }
@@ -59,5 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   warns: { backgroundColor: colors.warningTint },
+  offer: { maxWidth: '30%', paddingHorizontal: spacing.tight, marginRight: -spacing.tight },
   words: { flex: 1 },
 });

@@ -13,6 +13,8 @@ export interface PlotSite {
   readonly place: Place | null;
   /** The stand that the plot will be saved in. A colleague may have deleted it. */
   readonly stand: Stand | undefined;
+  /** The stand that it lies in, when that is another. */
+  readonly otherStand: Stand | undefined;
   /** The stand that it lies in. */
   readonly standHere: Stand | undefined;
 }
@@ -39,5 +41,6 @@ export function usePlotSite(
     const inNamed = named && !named.deleted && contains(named.geometry, place.position);
     return inNamed ? named : standAt(records, place.position);
   });
-  return { place, stand: named ?? standHere, standHere };
+  const stand = named ?? standHere;
+  return { place, stand, standHere, otherStand: standHere === stand ? undefined : standHere };
 }

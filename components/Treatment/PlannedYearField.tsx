@@ -11,7 +11,7 @@ import { useTexts } from '@/hooks/useTexts';
 
 import { OtherYearField } from './OtherYearField';
 
-const YEARS_OFFERED = 5;
+const YEARS_OFFERED = 4;
 
 /** The coming years, and the chosen one if it is another. A second tap clears the choice. */
 export function PlannedYearField(): ReactElement {

@@ -6,6 +6,7 @@ import { ChoiceField } from '@/components/Form/ChoiceField';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
 import { askTreatmentQuestion } from '@/components/Treatment/ask-treatment-question';
+import { CategoryField } from '@/components/Treatment/CategoryField';
 import { PlannedYearField } from '@/components/Treatment/PlannedYearField';
 import { ShareFields } from '@/components/Treatment/ShareFields';
 import {
@@ -13,8 +14,6 @@ import {
   treatmentFormSchema,
   type TreatmentFormValues,
 } from '@/components/Treatment/treatment-form';
-import { treatmentIcons } from '@/constants/icons';
-import { treatmentColors } from '@/constants/theme';
 import { changedFields } from '@/domain/commands/command';
 import {
   deleteTreatment,
@@ -24,12 +23,7 @@ import {
 import type { Shares } from '@/domain/rules/treatment-shares';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Stand } from '@/domain/schema/stand';
-import {
-  PRIORITIES,
-  SEASONS,
-  TREATMENT_CATEGORIES,
-  type Treatment,
-} from '@/domain/schema/treatment';
+import { PRIORITIES, SEASONS, type Treatment } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useChildren, useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
@@ -80,16 +74,7 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
       onDelete={treatment && (() => save(deleteTreatment(treatment.id), common.deleted))}
     >
       <Card>
-        <ChoiceField
-          name="category"
-          label={terms.fields.category}
-          choices={TREATMENT_CATEGORIES.map((value) => ({
-            value,
-            label: terms.categories[value],
-            icon: treatmentIcons[value],
-            color: treatmentColors[value],
-          }))}
-        />
+        <CategoryField />
         <ChoiceField
           name="season"
           label={terms.fields.season}

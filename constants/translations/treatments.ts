@@ -4,6 +4,7 @@ export const treatments = bilingual(
   {
     heading: 'Treatments',
     add: 'Add treatment',
+    chooseCategory: 'Choose a category',
     otherYear: 'Other year',
     priorities: { 1: '1 High', 2: '2 Normal', 3: '3 Low' },
     removeOthersTitle: 'Remove the other treatments?',
@@ -25,6 +26,7 @@ export const treatments = bilingual(
   {
     heading: 'Åtgärder',
     add: 'Lägg till åtgärd',
+    chooseCategory: 'Välj en kategori',
     otherYear: 'Annat år',
     priorities: { 1: '1 Hög', 2: '2 Normal', 3: '3 Låg' },
     removeOthersTitle: 'Ta bort de andra åtgärderna?',

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Touchable } from '@/components/Button/Touchable';
+import { Labelled } from '@/components/Input/Labelled';
+import { Inline } from '@/components/Layout/Inline';
+import { AppText } from '@/components/Text/AppText';
+import { Icon } from '@/components/Text/Icon';
+import { treatmentIcons } from '@/constants/icons';
+import { colors, radii, treatmentColors } from '@/constants/theme';
+import { TREATMENT_CATEGORIES } from '@/domain/schema/treatment';
+import { useTexts } from '@/hooks/useTexts';
+
+/** Two fit across a phone; larger text makes it one. */
+const TILE_WIDTH = 145;
+
+/** Equal tiles, so that a thumb finds each category in the same place in either language. */
+export function CategoryField(): ReactElement {
+  const { terms, treatments } = useTexts();
+  const { fontScale } = useWindowDimensions();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ name: 'category' });
+  return (
+    <Labelled label={terms.fields.category} error={error && treatments.chooseCategory}>
+      <Inline role="radiogroup" aria-label={terms.fields.category}>
+        {TREATMENT_CATEGORIES.map((category) => {
+          const checked = category === value;
+          const color = treatmentColors[category];
+          return (
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={checked}
+              aria-label={terms.categories[category]}
+              onPress={() => onChange(category)}
+              style={[
+                styles.tile,
+                { flexBasis: TILE_WIDTH * fontScale },
+                checked && { backgroundColor: color, borderColor: color },
+              ]}
+            >
+              <Icon name={treatmentIcons[category]} color={checked ? colors.onDark : color} />
+              <AppText
+                variant="label"
+                color={checked ? colors.onDark : colors.text}
+                style={styles.label}
+              >
+                {terms.categories[category]}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Inline>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 60,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.field,
+  },
+  label: { textAlign: 'center' },
+});
