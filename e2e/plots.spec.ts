@@ -17,6 +17,13 @@ async function startPlot(server, planner, seed?) {
   return plan;
 }
 
+async function typeKeys(page, species, text) {
+  await field(page, species).clear();
+  // The field selects its text in the task after it gets focus.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await field(page, species).pressSequentially(text);
+}
+
 async function fillRows(page, ...values) {
   for (const [index, species] of ['Pine', 'Spruce', 'Birch'].entries()) {
     await field(page, species).fill(values[index]);
@@ -117,16 +124,14 @@ test.describe('with GPS in stand 1', () => {
         const plan = await startPlot(server, planner);
         await expect(page.getByText('GPS ±5 m')).toBeVisible();
         await page.getByRole('textbox', { name: note }).fill('Windthrow');
-        await field(page, pine).pressSequentially('12,5');
+        await typeKeys(page, pine, '12,5');
         for (const bad of ['80,1', '-1', '1,2,3']) {
-          await field(page, spruce).clear();
-          await field(page, spruce).pressSequentially(bad);
+          await typeKeys(page, spruce, bad);
           await planner.tap(save);
           await expect(group(page, spruce)).toContainText(refusal);
           await expect(field(page, spruce)).toHaveValue(bad);
         }
-        await field(page, spruce).clear();
-        await field(page, spruce).pressSequentially('12.5');
+        await typeKeys(page, spruce, '12.5');
         await planner.tap(save);
         await plan
           .expectOnServer('samplePlots')
@@ -147,7 +152,8 @@ test.describe('with GPS in stand 1', () => {
     const plan = await startPlot(server, planner);
     await expect(page.getByText('Accuracy is worse than 20 m.')).toBeVisible();
     await expect(page.getByText('The plot lies outside stand 1.')).toBeVisible();
-    await planner.tap('Move to stand 2');
+    await expect(page.getByRole('button', { name: 'Move to stand 2' })).toBeVisible();
+    await planner.tap('Use stand 2');
 
     await context.setGeolocation(gpsAt(160, 50, 20));
     await planner.tap('Use my position ±20 m');

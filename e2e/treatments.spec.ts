@@ -134,5 +134,6 @@ test('an edit of a treatment that a colleague deletes meanwhile is kept as a con
 
   await expect(page.getByLabel('Comment')).toHaveValue('Wet in the south');
   await planner.tap('Save');
-  await planner.expectBanner(/conflict/i);
+  await planner.tap(/^Sync/, 'tab');
+  await expect(page.getByRole('button', { name: 'Use server' })).toBeVisible();
 });
