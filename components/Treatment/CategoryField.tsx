@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 60,
+    paddingHorizontal: 2,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.input,

@@ -12,7 +12,7 @@ const open = (href) => act(async () => router.navigate(href));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function pickDate(name, date) {
-  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const dialog = jest.spyOn(DateTimePickerAndroid, 'open');
   await press(name);
   const picker =
     Platform.OS === 'ios'

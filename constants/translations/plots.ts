@@ -67,7 +67,7 @@ export const plots = bilingual(
     noPosition: 'Ingen position: platsåtkomst är av',
     orTapMap: 'Du kan placera provytan på kartan nedan.',
     mapHint: 'tryck på kartan för att placera provytan',
-    poorAccuracy: (limit) => `Noggrannheten är sämre än ${limit} m.`,
+    poorAccuracy: (limit) => `Osäkerheten är över ${limit}\u00a0m.`,
     unknownAccuracy: 'Noggrannheten är okänd.',
     inNoStand: 'Provytan ligger inte i någon avdelning.',
     standMissing: 'Provytan behöver en avdelning. Tryck på en i kartan.',
