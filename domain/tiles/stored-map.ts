@@ -31,6 +31,10 @@ export function halted(stored: StoredMap, halt: Download['halt']): StoredMap {
   return { ...stored, download: stored.download && { ...stored.download, halt } };
 }
 
+export function deleted(stored: StoredMap): StoredMap {
+  return { ...stored, complete: null, download: null };
+}
+
 export function advanced(stored: StoredMap, download: Download, length: number): StoredMap {
   const storedBytes = download.storedBytes + length;
   return storedBytes < download.of.sizeBytes

@@ -5,6 +5,7 @@ import union from 'lodash/union';
 import type { MapPackage } from '@/domain/schema/map-package';
 import {
   advanced,
+  deleted,
   halted,
   reconciled,
   started,
@@ -72,28 +73,32 @@ export class MapDownloader {
   /** Follows the plans, asks for the list and downloads. Resolves, never rejects, when idle. */
   async refresh(): Promise<void> {
     this.listIsStale = true;
-    await this.change(() => this.reconcile()).catch(() => this.report({ problem: 'storage' }));
+    await this.reported(this.change(() => this.reconcile()));
     await this.run();
   }
 
   /** Starts, resumes or updates a package. Resolves when that is recorded. */
   async start(listed: MapPackage): Promise<void> {
-    await this.update(listed.id, (stored) => started(stored, listed));
+    await this.reported(this.update(listed.id, (stored) => started(stored, listed)));
     void this.run();
   }
 
   pause(id: string): Promise<void> {
-    return this.update(id, (stored) => stored && halted(stored, 'paused'));
+    return this.reported(this.update(id, (stored) => stored && halted(stored, 'paused')));
   }
 
   remove(id: string): Promise<void> {
-    return this.update(id, (stored) => stored && { ...stored, complete: null, download: null });
+    return this.reported(this.update(id, (stored) => stored && deleted(stored)));
   }
 
   stop(): void {
     this.stopped = true;
     clearTimeout(this.retryTimer);
     this.request?.controller.abort();
+  }
+
+  private reported(change: Promise<void>): Promise<void> {
+    return change.catch(() => this.report({ problem: 'storage' }));
   }
 
   private run(): Promise<void> {
@@ -111,7 +116,7 @@ export class MapDownloader {
       }
     } catch (error) {
       this.report({ problem: error instanceof ApiError ? 'connection' : 'storage' });
-      if (!this.stopped && this.nextDownload())
+      if (!this.stopped && (this.nextDownload() || this.lacksPlanMap()))
         this.retryTimer = setTimeout(() => void this.refresh(), RETRY_MS);
     }
   }
@@ -121,6 +126,11 @@ export class MapDownloader {
       download?.halt === null ? [download] : [],
     );
     return sortBy(running, ({ of }) => !of.planId)[0];
+  }
+
+  private lacksPlanMap(): boolean {
+    const known = Object.values(this.library.stored).map(({ planId }) => planId);
+    return this.dependencies.planIds().some((planId) => !known.includes(planId));
   }
 
   private async fetchList(): Promise<void> {
