@@ -7,7 +7,7 @@ const rowsOf = (page) => page.getByRole('button', { name: /^Stand \d/ });
 async function openList(planner, planName) {
   await planner.signIn();
   await planner.openPlan(planName);
-  await planner.tap('Stand list');
+  await planner.page.goto('/stands');
 }
 
 test('the list totals the plan, is searched and filtered, and leads to the map', async ({

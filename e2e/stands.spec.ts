@@ -107,8 +107,8 @@ test('every field is edited in one form, with help where it goes wrong', async (
   await expect(page.getByText('Another stand is also numbered 3')).toBeVisible();
   await retype(page, 'Site index', 't 24');
   await retype(page, 'Stems (per ha)', '1 200');
-  await retype(page, 'Age (years)', '1,2,3');
   await planner.tap('E3', 'radio');
+  await retype(page, 'Age (years)', '1,2,3');
   await retype(page, 'Pine (%)', '60');
   await retype(page, 'Spruce (%)', '30');
   await page.getByLabel('Birch (%)').clear();
