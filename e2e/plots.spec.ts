@@ -19,8 +19,6 @@ async function startPlot(server, planner, seed?) {
 
 async function typeKeys(page, species, text) {
   await field(page, species).clear();
-  // The field selects its text in the task after it gets focus.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await field(page, species).pressSequentially(text);
 }
 
