@@ -38,5 +38,5 @@ export async function startServerProcess(environment) {
     child.kill('SIGTERM');
     return (await exited)[0];
   }
-  return { url, stop };
+  return { url, pid: child.pid, stop };
 }
