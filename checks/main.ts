@@ -3,9 +3,15 @@ import { resolve } from 'node:path';
 import { runCommand } from '@/server/run-command';
 
 import { checkEstateAreas } from './estate-areas';
+import { checkEstateEdits } from './estate-edits';
+import { checkSwedishOutlines } from './swedish-outlines';
 
 /** Each gets the data folder, prints what it found, and throws if that is not good enough. */
-const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [checkEstateAreas];
+const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
+  checkEstateAreas,
+  checkSwedishOutlines,
+  checkEstateEdits,
+];
 
 runCommand(async () => {
   const [folder] = process.argv.slice(2);

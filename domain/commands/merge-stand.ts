@@ -7,7 +7,7 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { landUseMismatch, scaledToHa, totalHa } from '@/domain/rules/land-use';
 import { mergedValues } from '@/domain/rules/merged-values';
 import type { Stand } from '@/domain/schema/stand';
-import { propose, remove, upsert, type Command, type RuleRefusal } from './command';
+import { changedFields, propose, remove, upsert, type Command, type RuleRefusal } from './command';
 import { standGone } from './stand-gone';
 
 export interface MergeRefusal {
@@ -38,7 +38,7 @@ export function mergeStands(keptId: string, otherId: string): Command<MergeRefus
     if (!geometry) return { type: 'notMerged', reason: 'noSharedBorder' };
 
     return propose('merge', [
-      upsert('stand', keptId, { ...mergedValues(kept, other), geometry }),
+      upsert('stand', keptId, { ...changedFields(kept, mergedValues(kept, other)), geometry }),
       ...addedLandUse(records, [kept, other], areaHa(geometry)),
       ...(['samplePlot', 'marker'] as const).flatMap((entity) =>
         records.children(entity, otherId).map(({ id }) => upsert(entity, id, { standId: keptId })),
