@@ -73,7 +73,8 @@ export function useDraftForm<Values extends FieldValues>(
   const form = useForm<FieldValues, unknown, Values>({
     resolver: zodResolver(options.schema),
     defaultValues: content.values,
-    mode: 'onTouched',
+    // Not on blur: a message that appears then moves the very control that is being tapped.
+    mode: 'onChange',
   });
 
   useEffect(

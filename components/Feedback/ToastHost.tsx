@@ -28,6 +28,7 @@ export function ToastHost(): ReactElement | null {
       opacity={1}
       shadow={false}
       hideOnPress={false}
+      onPress={() => showToast(null)}
       containerStyle={styles.toast}
     >
       <View style={styles.line}>
