@@ -8,6 +8,10 @@ export const sync = bilingual(
     needAttention: (count: number) => `${count} changes need your attention`,
     synced: (time: string) => `Synced ${time}`,
     syncing: 'Syncing…',
+    states: { conflict: 'Conflict', failed: 'Failed' },
+    standInConflict: 'Your change here conflicts with the server’s version.',
+    standFailed: 'The server did not accept your change here.',
+    resolve: 'Resolve',
     nothingPending: 'Nothing is waiting to sync',
     nothingPendingHint: 'Changes that you make without coverage show here.',
     failures: {
@@ -29,6 +33,10 @@ export const sync = bilingual(
     needAttention: (count) => `${count} ${count === 1 ? 'ändring' : 'ändringar'} behöver ditt val`,
     synced: (time) => `Synkad ${time}`,
     syncing: 'Synkar…',
+    states: { conflict: 'Konflikt', failed: 'Misslyckades' },
+    standInConflict: 'Din ändring här krockar med serverns version.',
+    standFailed: 'Servern godtog inte din ändring här.',
+    resolve: 'Lös',
     nothingPending: 'Inget väntar på synk',
     nothingPendingHint: 'Ändringar som du gör utan täckning visas här.',
     failures: {

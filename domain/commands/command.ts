@@ -13,7 +13,8 @@ export interface Environment {
 }
 
 /** Names an action whose edits alone would not tell a planner what they did. */
-export type ActionKind = 'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo';
+export type ActionKind =
+  'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo' | 'keepMine';
 
 export interface Proposal {
   readonly type: 'edits';

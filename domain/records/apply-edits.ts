@@ -1,6 +1,6 @@
 import { areaHa } from '@/domain/geometry/area';
 import { standsReopenedBy } from '@/domain/rules/status';
-import type { AnyRecord, Entity, Payload } from '@/domain/schema/entities';
+import { parentOf, type AnyRecord, type Entity, type Payload } from '@/domain/schema/entities';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { PlanRecords } from './plan-records';
 
@@ -22,9 +22,27 @@ function editedRecord(before: AnyRecord | undefined, edit: Edit, now: string): A
     record.status ??= 'unvisited';
     if (edit.payload?.geometry) record.areaHa = areaHa(record.geometry as Polygon);
   }
+  if (!record.deleted) delete record.deletedWith;
   if (edit.entity === 'note') record.createdAt ??= now;
   if (edit.entity === 'treatment' && record.category === 'noAction') record.areaSharePct = 100;
   return record as AnyRecord;
+}
+
+/** The id of the parent that a deleted record went with, so that both can be restored together. */
+export function deletedWith(record: AnyRecord): string | undefined {
+  return (record as Payload).deletedWith as string | undefined;
+}
+
+function markDeletedTogether(edits: readonly Edit[], after: PlanRecords): void {
+  const deletions = edits.filter((edit) => edit.op === 'delete');
+  if (deletions.length < 2) return;
+  const deletedIds = new Set(deletions.map((edit) => edit.entityId));
+  for (const { entity, entityId } of deletions) {
+    const record = after.find(entity, entityId);
+    const parentId = record?.deleted && parentOf(entity, record)?.id;
+    if (parentId && deletedIds.has(parentId))
+      after.put(entity, Object.assign({}, record, { deletedWith: parentId }));
+  }
 }
 
 /**
@@ -36,6 +54,7 @@ export function applyEdits(records: PlanRecords, edits: readonly Edit[], now: st
   for (const edit of edits) {
     after.put(edit.entity, editedRecord(after.find(edit.entity, edit.entityId), edit, now));
   }
+  markDeletedTogether(edits, after);
   for (const stand of standsReopenedBy(edits, records, after)) after.put('stand', stand);
   return after;
 }

@@ -67,9 +67,34 @@ export class PlanRecords {
   }
 
   childrenOfAnyKind(parentId: string): Entry[] {
+    return this.childEntries(parentId).filter(({ record }) => !record.deleted);
+  }
+
+  /** Every record, deleted ones included. */
+  entries(): Entry[] {
     return ENTITY_NAMES.flatMap((entity) =>
-      this.children(entity, parentId).map((record) => ({ entity, record })),
+      [...this.merged(entity).values()].map((record) => ({ entity, record })),
     );
+  }
+
+  /** Every record that has this parent, deleted ones included. */
+  childEntries(parentId: string): Entry[] {
+    return ENTITY_NAMES.flatMap((entity) =>
+      [...this.candidateIds(entity, parentId)].flatMap((id) => {
+        const record = this.find(entity, id);
+        return record && parentOf(entity, record)?.id === parentId ? [{ entity, record }] : [];
+      }),
+    );
+  }
+
+  /** The record's marker and stand, nearest first, even when they are deleted. */
+  ancestors(entity: Entity, id: string): Entry[] {
+    const parent = parentOf(entity, this.find(entity, id) ?? {});
+    if (!parent || parent.entity === 'plan') return [];
+    const record = this.find(parent.entity, parent.id);
+    return record
+      ? [{ entity: parent.entity, record }, ...this.ancestors(parent.entity, parent.id)]
+      : [];
   }
 
   standsIn(box: Box): Stand[] {

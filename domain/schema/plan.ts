@@ -23,6 +23,8 @@ export interface LocalPlan {
   readonly wanted: boolean;
   /** The plan version of the last stored bundle; null until one is stored. */
   readonly cursor: { readonly epoch: string; readonly version: number } | null;
+  /** True from a refusal until the next pull, which brings what the refusal was about. */
+  readonly awaitsPull?: boolean;
   readonly downloadedAt: string | null;
   readonly lastSyncedAt: string | null;
 }

@@ -14,10 +14,11 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import type { Violation } from '@/domain/rules/violation';
 import { parentOf, type Payload } from '@/domain/schema/entities';
-import { parsePayload } from '@/domain/schema/payload';
+import { parsePayload, writableFields } from '@/domain/schema/payload';
 import type { StandStatus } from '@/domain/schema/stand';
+import type { Refusal } from '@/domain/schema/wire';
 import type { LocalView, Seen } from './local-view';
-import type { QueuedAction, QueuedChange } from './queued-action';
+import { BLOCKED, withRefusal, type QueuedAction, type QueuedChange } from './queued-action';
 
 export type BuiltAction =
   | { readonly type: 'saved'; readonly action: QueuedAction }
@@ -30,6 +31,8 @@ interface Options {
   readonly environment: Environment;
 }
 
+const OVERTAKEN: Refusal = { reason: 'stale', message: 'The record changed before it was saved' };
+
 function onePerRecord(edits: readonly Edit[]): Edit[] {
   return Object.values(groupBy(edits, 'entityId')).map(
     (same) =>
@@ -40,16 +43,21 @@ function onePerRecord(edits: readonly Edit[]): Edit[] {
   );
 }
 
-/** The edit cut down to what it changes; undefined if that is nothing. */
-function effectOf(
-  edit: Edit,
-  records: PlanRecords,
-  alone: boolean,
-): Edit | RuleRefusal | undefined {
-  const shown = records.find(edit.entity, edit.entityId);
-  if (edit.op === 'delete') return shown && !shown.deleted ? edit : undefined;
+/** Whether the edit restores a record that the server has lost, and so must create it anew. */
+function recreates({ entity, entityId, payload }: Edit, view: LocalView): boolean {
+  const lost = view.copy.find(entity, entityId)?.version === 0 && !view.creationOf(entityId);
+  return lost && payload?.deleted === false;
+}
 
-  const fields = shown ? changedFields(shown, edit.payload ?? {}) : { ...edit.payload };
+/** The edit cut down to what it changes; undefined if that is nothing. */
+function effectOf(edit: Edit, view: LocalView, alone: boolean): Edit | RuleRefusal | undefined {
+  const held = view.records.find(edit.entity, edit.entityId);
+  if (edit.op === 'delete') return held && !held.deleted ? edit : undefined;
+
+  const shown = recreates(edit, view) ? undefined : held;
+  const fields = shown
+    ? changedFields(shown, edit.payload ?? {})
+    : { ...writableFields(edit.entity, held ?? {}), ...edit.payload };
   // An unchanged status still matters beside other edits: it overrules the automatic one.
   const overrulesStatus = edit.entity === 'stand' && !(alone && isEmpty(fields));
   if (overrulesStatus && edit.payload?.status) fields.status = edit.payload.status;
@@ -67,7 +75,9 @@ function isColleaguesDeletion(violation: Violation, view: LocalView): boolean {
 
 function chained(edit: Edit, view: LocalView, after: PlanRecords, options: Options): QueuedChange {
   const { entity, entityId } = edit;
-  const shown = view.records.find(entity, entityId) as Payload | undefined;
+  const shown = recreates(edit, view)
+    ? undefined
+    : (view.records.find(entity, entityId) as Payload | undefined);
   const seenVersion = options.seen?.[entityId];
   const overtaken = seenVersion !== undefined && seenVersion !== view.foreignVersionOf(entityId);
   const parent = parentOf(entity, after.find(entity, entityId) ?? {});
@@ -75,6 +85,9 @@ function chained(edit: Edit, view: LocalView, after: PlanRecords, options: Optio
     overtaken ? undefined : view.lastChangeTo(entityId),
     parent && view.creationOf(parent.id),
   ].filter((change) => change !== undefined);
+  // What the server is sure to refuse waits here unsent.
+  const stale = overtaken || (shown?.deleted && edit.payload?.deleted !== false);
+  const blocked = buildsOn.some((change) => change.refusal) ? BLOCKED : undefined;
 
   return {
     ...edit,
@@ -82,10 +95,7 @@ function chained(edit: Edit, view: LocalView, after: PlanRecords, options: Optio
     baseVersion: overtaken ? seenVersion : (view.copy.find(entity, entityId)?.version ?? 0),
     after: buildsOn.length > 0 ? uniq(buildsOn.map((change) => change.id)) : undefined,
     before: shown ? mapValues(edit.payload, (_, field) => shown[field] ?? null) : null,
-    // What builds on a refused change is sure to be refused, so it waits here unsent.
-    refusal: buildsOn.some((change) => change.refusal)
-      ? { reason: 'blocked', message: 'It builds on a change that was refused' }
-      : undefined,
+    refusal: stale ? OVERTAKEN : blocked,
   };
 }
 
@@ -102,7 +112,7 @@ export function buildAction(view: LocalView, proposal: Proposal, options: Option
   const proposed = onePerRecord(proposal.edits);
   const edits: Edit[] = [];
   for (const edit of proposed) {
-    const effect = effectOf(edit, view.records, proposed.length === 1);
+    const effect = effectOf(edit, view, proposed.length === 1);
     if (effect && 'type' in effect) return effect;
     if (effect) edits.push(effect);
   }
@@ -114,14 +124,15 @@ export function buildAction(view: LocalView, proposal: Proposal, options: Option
   if (violation && !isColleaguesDeletion(violation, view)) return { type: 'violation', violation };
 
   const changes = edits.map((edit) => chained(edit, view, after, options));
+  const refused = changes.some((change) => change.refusal);
   const action: QueuedAction = {
     id: options.environment.newId(),
     seq: options.seq,
     planId: view.planId,
     kind: proposal.kind,
     createdAt,
-    state: changes.some((change) => change.refusal) ? 'conflict' : 'pending',
-    changes,
+    state: refused ? 'conflict' : 'pending',
+    changes: refused ? changes.map(withRefusal) : changes,
     statusesBefore: statusesBefore(view.records, after),
   };
   return { type: 'saved', action };

@@ -1,14 +1,8 @@
-import {
-  ENTITIES,
-  ENTITY_NAMES,
-  parentOf,
-  type Entity,
-  type Entry,
-} from '@/domain/schema/entities';
+import { deletedWith } from '@/domain/records/apply-edits';
+import { ENTITIES, ENTITY_NAMES, parentOf, type Entry } from '@/domain/schema/entities';
 import type { Plan } from '@/domain/schema/plan';
 import type { Bundle } from '@/domain/schema/wire';
 import type { CopyEntry, LocalView } from './local-view';
-import type { QueuedAction } from './queued-action';
 
 export function bundleOf(plan: Plan, entries: readonly Entry[]): Bundle {
   const lists = ENTITY_NAMES.map((entity) => [
@@ -35,27 +29,21 @@ export function copyEntriesOf(bundle: Bundle, view: LocalView): CopyEntry[] {
   });
 }
 
-/**
- * Records that a whole bundle lacks although queued work needs them or their children. They
- * stay in the copy at version 0, so that the work can still be shown and sent whole.
- */
-export function entriesKeptForQueue(
-  incoming: readonly Entry[],
-  view: LocalView,
-  queue: readonly QueuedAction[],
-): CopyEntry[] {
-  const present = new Set(incoming.map((entry) => entry.record.id));
-  const kept: CopyEntry[] = [];
-  function keep(entity: Entity, id: string): void {
-    const held = view.copy.find(entity, id);
-    if (held && !present.has(id)) {
-      present.add(id);
-      kept.push({ entity, record: { ...held, version: 0 }, foreignVersion: 0 });
-    }
-    const parent = parentOf(entity, view.records.find(entity, id) ?? {});
-    if (parent && parent.entity !== 'plan') keep(parent.entity, parent.id);
-  }
-  for (const change of queue.flatMap((action) => action.changes))
-    keep(change.entity, change.entityId);
-  return kept;
+/** A record that the server has lost is kept, so that queued work can be shown and sent whole. */
+export function lostEntry({ entity, record }: Entry, parentId?: string): CopyEntry {
+  const lost = { ...record, version: 0, deleted: true, deletedWith: parentId };
+  return { entity, record: lost, foreignVersion: 0 };
+}
+
+/** What the copy holds and a whole bundle lacks, as after a restore of the server. */
+export function entriesLostFrom(incoming: readonly Entry[], view: LocalView): CopyEntry[] {
+  const present = new Set(incoming.map((entry) => entry.record.id)).add(view.planId);
+  return view.copy
+    .entries()
+    .filter(({ record }) => !present.has(record.id))
+    .map((entry) => {
+      if (entry.record.deleted) return lostEntry(entry, deletedWith(entry.record));
+      const parentId = parentOf(entry.entity, entry.record)?.id ?? view.planId;
+      return lostEntry(entry, present.has(parentId) ? undefined : parentId);
+    });
 }

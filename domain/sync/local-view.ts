@@ -1,9 +1,9 @@
 import { applyEdits } from '@/domain/records/apply-edits';
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry } from '@/domain/schema/entities';
-import type { QueuedAction, QueuedChange } from './queued-action';
+import { isRefused, type QueuedAction, type QueuedChange } from './queued-action';
 
-/** The last server copy of a record. Version 0 means that the server turned out not to have it. */
+/** The last server copy of a record. One that the server has lost is kept as deleted, at version 0. */
 export interface CopyEntry extends Entry {
   /** The latest version that was not made by this device. */
   readonly foreignVersion: number;
@@ -15,11 +15,15 @@ export interface CopyEntry extends Entry {
  */
 export type Seen = Readonly<Record<string, number>>;
 
+const NONE: readonly QueuedAction[] = [];
+
 /** One plan on one device: the server copy, and the queue laid over it. */
 export class LocalView {
   copy: PlanRecords;
   /** What screens show. */
   records: PlanRecords;
+  /** The queued actions that wait for the user. */
+  refused = NONE;
   private readonly foreignVersions = new Map<string, number>();
   private readonly lastChanges = new Map<string, QueuedChange>();
   private readonly creations = new Map<string, QueuedChange>();
@@ -40,12 +44,28 @@ export class LocalView {
       this.foreignVersions.set(record.id, foreignVersion);
     }
     this.records = this.copy.layer();
+    const refused = queue.filter(isRefused);
+    // Screens compare by identity, and most plans never have any.
+    this.refused = refused.length > 0 ? refused : NONE;
     this.lastChanges.clear();
     this.creations.clear();
-    queue.forEach((action) => this.append(action));
+    queue.forEach((action) => this.overlay(action));
   }
 
   append(action: QueuedAction): void {
+    if (isRefused(action)) this.refused = [...this.refused, action];
+    this.overlay(action);
+  }
+
+  /** A throwaway view of the same copy under another queue. */
+  withQueue(queue: readonly QueuedAction[]): LocalView {
+    const view = new LocalView(this.planId);
+    view.copy = this.copy;
+    view.rebase([], queue);
+    return view;
+  }
+
+  private overlay(action: QueuedAction): void {
     const { records } = this;
     const applicable = action.changes.filter(
       (change) => !change.before || records.find(change.entity, change.entityId),

@@ -8,6 +8,8 @@ export interface QueuedChange extends Omit<Change, 'groupId'> {
   /** The values that the user saw in the changed fields; null for a new record. */
   readonly before: Payload | null;
   readonly refusal?: Refusal;
+  /** The earlier values of the fields that a colleague turned out to have changed. */
+  readonly serverBefore?: Payload;
 }
 
 /** A pending action may have reached the server already, so it is never altered or dropped. */
@@ -25,6 +27,24 @@ export interface QueuedAction {
   readonly changes: readonly QueuedChange[];
   /** The earlier status of each stand that the action touched, for undo. */
   readonly statusesBefore: Readonly<Record<string, StandStatus>>;
+}
+
+export const BLOCKED: Refusal = {
+  reason: 'blocked',
+  message: 'It builds on a change that was refused',
+};
+
+/** A group is refused whole, so a change with no fault of its own is blocked by the others. */
+export function withRefusal(change: QueuedChange): QueuedChange {
+  return { ...change, refusal: change.refusal ?? BLOCKED };
+}
+
+export function isRefused(action: QueuedAction): boolean {
+  return action.state !== 'pending';
+}
+
+export function changesOf(actions: readonly QueuedAction[]): QueuedChange[] {
+  return actions.flatMap((action) => action.changes);
 }
 
 export function wireChangesOf(action: QueuedAction): Change[] {

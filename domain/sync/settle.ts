@@ -1,8 +1,22 @@
-import { standsReopenedBy } from '@/domain/rules/status';
-import type { Entity } from '@/domain/schema/entities';
+import isEmpty from 'lodash/isEmpty';
+import mapValues from 'lodash/mapValues';
+
+import { changedFields } from '@/domain/commands/command';
+import { applyEdits } from '@/domain/records/apply-edits';
+import type { AnyRecord, Payload } from '@/domain/schema/entities';
+import { writableFields } from '@/domain/schema/payload';
 import type { ChangeResult, Refusal } from '@/domain/schema/wire';
+import { lostEntry } from './bundle';
+import { isRepairable } from './conflicts/repairs';
 import type { CopyEntry, LocalView } from './local-view';
-import type { QueuedAction } from './queued-action';
+import {
+  BLOCKED,
+  changesOf,
+  isRefused,
+  withRefusal,
+  type QueuedAction,
+  type QueuedChange,
+} from './queued-action';
 
 /** What the server's answer does to one plan's copy and queue. */
 export interface Settlement {
@@ -12,21 +26,28 @@ export interface Settlement {
 }
 
 function refusalOf(result: ChangeResult | undefined): Refusal {
-  if (result?.status !== 'conflict') return { reason: 'blocked', message: 'Its group was refused' };
-  return {
-    reason: result.reason ?? 'stale',
-    message: result.message ?? '',
-    violation: result.violation,
-  };
+  if (result?.status !== 'conflict') return BLOCKED;
+  const { reason = 'stale', message = '', violation } = result as Partial<Refusal>;
+  return { reason, message, violation };
 }
 
-function refused(action: QueuedAction, results: ReadonlyMap<string, ChangeResult>): QueuedAction {
-  const changes = action.changes.map((change) => ({
-    ...change,
-    refusal: refusalOf(results.get(change.id)),
-  }));
-  const failed = changes.some(({ refusal }) => ['invalid', 'forbidden'].includes(refusal.reason));
-  return { ...action, changes, state: failed ? 'failed' : 'conflict' };
+/** Whether choosing between mine and the server's can deal with it. Anything else has failed. */
+function isConflict({ reason, violation }: Refusal): boolean {
+  return (
+    reason === 'stale' || reason === 'blocked' || (reason === 'rule' && isRepairable(violation))
+  );
+}
+
+function earlierValues(
+  { entity }: QueuedChange,
+  held: AnyRecord | undefined,
+  current: AnyRecord | null | undefined,
+): Payload | undefined {
+  if (!held || !current || held.version === current.version) return undefined;
+  const changed = changedFields(held, writableFields(entity, current));
+  return isEmpty(changed)
+    ? undefined
+    : mapValues(changed, (_, field) => (held as Payload)[field] ?? null);
 }
 
 export function settle(
@@ -36,52 +57,67 @@ export function settle(
 ): Settlement {
   const copy = view.copy.layer();
   const foreignVersions = new Map<string, number>();
-  const ownVersions = new Set(
-    [...results.values()].flatMap((result) =>
-      result.status === 'ok' ? `${result.serverRecord?.id}@${result.serverVersion}` : [],
-    ),
-  );
 
-  function takeIn(entity: Entity, id: string, result: ChangeResult): void {
-    const held = copy.find(entity, id);
-    const record = result.serverRecord;
-    if (record) {
-      const foreign =
-        record.version !== held?.version && !ownVersions.has(`${id}@${record.version}`);
-      if (foreign) foreignVersions.set(id, record.version);
-      copy.put(entity, record);
-    } else if (held && result.status === 'conflict' && result.reason === 'stale') {
-      copy.put(entity, { ...held, version: 0 });
+  /**
+   * The copy moves only to the version that the action made. A record that has moved further
+   * may hold this device's later changes or a colleague's; their answers or the pull tell which.
+   */
+  function apply(action: QueuedAction): void {
+    copy.putAll(applyEdits(copy, action.changes, action.createdAt).ownEntries());
+    for (const { id, entity, entityId } of action.changes) {
+      const { serverVersion: version, serverRecord } = results.get(id) as ChangeResult;
+      const made = { ...(copy.find(entity, entityId) as AnyRecord), version };
+      copy.put(entity, serverRecord?.version === version ? serverRecord : made);
     }
   }
 
-  const settlement: Settlement = { entries: [], applied: [], refused: [] };
-  const answered = (action: QueuedAction): boolean =>
-    action.changes.every((change) => results.get(change.id)?.status === 'ok');
+  function refuse(change: QueuedChange): QueuedChange & { refusal: Refusal } {
+    const { entity, entityId } = change;
+    const result = results.get(change.id);
+    const refusal = refusalOf(result);
+    const held = copy.find(entity, entityId);
+    const lost = held && refusal.reason === 'stale' && lostEntry({ entity, record: held }).record;
+    const current = result?.serverRecord ?? lost;
+    if (current && current.version !== held?.version) {
+      foreignVersions.set(entityId, current.version);
+      copy.put(entity, current);
+    }
+    return { ...change, refusal, serverBefore: earlierValues(change, held, result?.serverRecord) };
+  }
 
+  const applied: QueuedAction[] = [];
+  const refused: QueuedAction[] = [];
   for (const action of sent) {
-    for (const change of action.changes) {
-      const result = results.get(change.id);
-      if (result) takeIn(change.entity, change.entityId, result);
-    }
-    if (!answered(action)) {
-      settlement.refused.push(refused(action, results));
-      continue;
-    }
-    settlement.applied.push(action);
-    // The answer leaves out stands whose status followed from an edit of their children.
-    const ofChildren = action.changes.filter((change) => change.entity !== 'stand');
-    for (const stand of standsReopenedBy(ofChildren, copy, copy)) {
-      if (!action.changes.some((change) => change.entityId === stand.id)) copy.put('stand', stand);
+    if (action.changes.every((change) => results.get(change.id)?.status === 'ok')) {
+      apply(action);
+      applied.push(action);
+    } else {
+      const changes = action.changes.map(refuse);
+      const conflicts = changes.every((change) => isConflict(change.refusal));
+      refused.push({ ...action, changes, state: conflicts ? 'conflict' : 'failed' });
     }
   }
 
-  for (const entry of copy.ownEntries()) {
-    const { id } = entry.record;
-    settlement.entries.push({
-      ...entry,
-      foreignVersion: foreignVersions.get(id) ?? view.foreignVersionOf(id),
-    });
+  const entries = copy.ownEntries().map((entry) => ({
+    ...entry,
+    foreignVersion: foreignVersions.get(entry.record.id) ?? view.foreignVersionOf(entry.record.id),
+  }));
+  return { entries, applied, refused };
+}
+
+/** The pending actions that build on newly refused ones. The server would block them all. */
+export function blockedBy(
+  refused: readonly QueuedAction[],
+  queue: readonly QueuedAction[],
+): QueuedAction[] {
+  if (refused.length === 0) return [];
+  const refusedIds = new Set(changesOf(refused).map((change) => change.id));
+  const blocked: QueuedAction[] = [];
+  for (const action of queue) {
+    if (isRefused(action) || refusedIds.has(action.changes[0].id)) continue;
+    if (!action.changes.some((change) => change.after?.some((id) => refusedIds.has(id)))) continue;
+    action.changes.forEach((change) => refusedIds.add(change.id));
+    blocked.push({ ...action, state: 'conflict', changes: action.changes.map(withRefusal) });
   }
-  return settlement;
+  return blocked;
 }

@@ -1,10 +1,8 @@
-import groupBy from 'lodash/groupBy';
-
 import type { LocalPlan, Plan } from '@/domain/schema/plan';
 import type { Bundle, ChangeResult } from '@/domain/schema/wire';
-import { copyEntriesOf, entriesKeptForQueue } from '@/domain/sync/bundle';
+import { copyEntriesOf, entriesLostFrom } from '@/domain/sync/bundle';
 import type { QueuedAction } from '@/domain/sync/queued-action';
-import { settle } from '@/domain/sync/settle';
+import { blockedBy, settle } from '@/domain/sync/settle';
 
 import type { Replica } from './replica';
 
@@ -14,6 +12,7 @@ export function isUpToDate({ plan, cursor }: LocalPlan): boolean {
   return cursor?.epoch === plan.epoch && cursor.version === plan.version;
 }
 
+/** `sent` holds one plan's actions. */
 export function storeResults(
   replica: Replica,
   sent: readonly QueuedAction[],
@@ -21,14 +20,15 @@ export function storeResults(
 ): Promise<void> {
   const byChangeId = new Map(results.map((result) => [result.id ?? '', result]));
   return replica.exclusively(async (access) => {
-    for (const [planId, actions] of Object.entries(groupBy(sent, 'planId'))) {
-      const { entries, applied, refused } = settle(await access.view(planId), actions, byChangeId);
-      await access.write({
-        copies: [{ planId, entries }],
-        removedActions: applied,
-        actions: refused,
-      });
-    }
+    const { planId } = sent[0];
+    const { entries, applied, refused } = settle(await access.view(planId), sent, byChangeId);
+    const local = replica.plan(planId);
+    await access.write({
+      copies: [{ planId, entries }],
+      removedActions: applied,
+      actions: [...refused, ...blockedBy(refused, replica.queue)],
+      plans: local && refused.length > 0 ? [{ ...local, awaitsPull: true }] : [],
+    });
   });
 }
 
@@ -47,7 +47,7 @@ export function storePlanList(
         plan,
         assigned: true,
       };
-      return isUpToDate(local) ? { ...local, lastSyncedAt: now } : local;
+      return isUpToDate(local) ? { ...local, awaitsPull: false, lastSyncedAt: now } : local;
     });
     const unassigned = replica.plans
       .filter((local) => !assigned.some((plan) => plan.id === local.plan.id))
@@ -99,12 +99,19 @@ export function storeBundle(
     if (!local || (!local.cursor && !(whole && local.wanted))) return;
     const view = await access.view(plan.id);
     const incoming = copyEntriesOf(bundle, view);
-    const kept = whole ? entriesKeptForQueue(incoming, view, replica.queueOf(plan.id)) : [];
+    const lost = whole ? entriesLostFrom(incoming, view) : [];
     const cursor = { epoch: plan.epoch, version: plan.version };
     await access.write({
-      copies: [{ planId: plan.id, entries: [...incoming, ...kept], whole }],
+      copies: [{ planId: plan.id, entries: [...incoming, ...lost] }],
       plans: [
-        { ...local, plan, cursor, downloadedAt: local.downloadedAt ?? now, lastSyncedAt: now },
+        {
+          ...local,
+          plan,
+          cursor,
+          awaitsPull: false,
+          downloadedAt: local.downloadedAt ?? now,
+          lastSyncedAt: now,
+        },
       ],
     });
   });

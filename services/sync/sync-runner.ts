@@ -83,8 +83,9 @@ export class SyncRunner {
   }
 
   private nextBatch(): QueuedAction[] {
-    return this.dependencies.replica.queue
-      .filter((action) => action.state === 'pending')
+    const pending = this.dependencies.replica.queue.filter((action) => action.state === 'pending');
+    return pending
+      .filter((action) => action.planId === pending[0].planId)
       .slice(0, ACTIONS_PER_BATCH);
   }
 

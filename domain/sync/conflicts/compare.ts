@@ -1,0 +1,71 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
+
+import { changedFields } from '@/domain/commands/command';
+import type { AnyRecord, Entity, Payload } from '@/domain/schema/entities';
+import type { Polygon } from '@/domain/schema/polygon';
+import type { LocalView } from '@/domain/sync/local-view';
+import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
+import type { ConflictCard } from './cards';
+import { myEdits } from './my-edits';
+
+/** One record as this device wants it, beside the server's. A side that lacks it is undefined. */
+export interface Comparison {
+  readonly entity: Entity;
+  readonly id: string;
+  readonly mine?: AnyRecord;
+  readonly server?: AnyRecord;
+  /** The fields that I changed and in which the server differs. */
+  readonly fields: readonly string[];
+  /** The earlier values of other fields that a colleague changed. Both choices keep those changes. */
+  readonly serverBefore: Payload;
+}
+
+/** The records in which the actions differ from the server, or in which it has moved. */
+export function compare(actions: readonly QueuedAction[], view: LocalView): Comparison[] {
+  const earlier = new Map<string, Payload>();
+  for (const { entityId, serverBefore } of changesOf(actions))
+    earlier.set(entityId, { ...serverBefore, ...earlier.get(entityId) });
+
+  return myEdits(actions, view).flatMap(({ entity, entityId: id, op, payload }) => {
+    const mine = op === 'delete' ? undefined : view.records.find(entity, id);
+    const held = view.copy.find(entity, id);
+    const server = view.copy.get(entity, id);
+    const changed = omit(payload, 'deleted');
+    const fields = mine && held ? Object.keys(changedFields(held, changed)) : [];
+    const others = omit(earlier.get(id), ['deleted', ...Object.keys(changed)]);
+    const serverBefore = server ? pick(others, Object.keys(changedFields(server, others))) : {};
+    const same = !mine === !server && fields.length === 0 && isEmpty(serverBefore);
+    return same ? [] : [{ entity, id, mine, server, fields, serverBefore }];
+  });
+}
+
+export interface Outlines {
+  readonly mine: readonly Polygon[];
+  readonly server: readonly Polygon[];
+}
+
+/** The outlines to draw for a card: those that differ, and the server's stands that mine overlap. */
+export function outlinesOf({ actions }: ConflictCard, view: LocalView): Outlines | undefined {
+  const pairs = myEdits(actions, view)
+    .filter(
+      ({ entity, op, payload }) => entity === 'stand' && (op === 'delete' || payload?.geometry),
+    )
+    .map(({ entityId, op }) => ({
+      mine: op === 'delete' ? undefined : view.records.find('stand', entityId),
+      server: view.copy.get('stand', entityId),
+    }))
+    .filter(({ mine, server }) => !isEqual(mine?.geometry, server?.geometry));
+  const mine = pairs.flatMap((pair) => pair.mine?.geometry ?? []);
+  const overlapped = changesOf(actions).map(({ refusal }) =>
+    refusal?.violation?.rule === 'overlap'
+      ? view.copy.get('stand', refusal.violation.otherId)
+      : undefined,
+  );
+  const stands = [...pairs.map((pair) => pair.server), ...overlapped].filter((stand) => !!stand);
+  const server = uniqBy(stands, 'id').map((stand) => stand.geometry);
+  return mine.length > 0 ? { mine, server } : undefined;
+}

@@ -1,0 +1,109 @@
+import sortBy from 'lodash/sortBy';
+
+import { remove, upsert, type Environment } from '@/domain/commands/command';
+import type { Edit } from '@/domain/records/apply-edits';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Violation } from '@/domain/rules/violation';
+import type { Entity } from '@/domain/schema/entities';
+import type { ResolutionDraft } from './resolution-draft';
+
+type Broken<Rule extends Violation['rule']> = Extract<Violation, { rule: Rule }>;
+
+export interface RepairContext {
+  readonly draft: ResolutionDraft;
+  /** The plan with the draft applied. */
+  readonly result: PlanRecords;
+  /** Whose outline or share gives way when both cannot stay. */
+  readonly yielding: 'mine' | 'theirs';
+  /** For each stand that I merged away, the stand that took it over. */
+  readonly heirs: ReadonlyMap<string, string>;
+  readonly environment: Environment;
+}
+
+function drop(draft: ResolutionDraft, entity: Entity, id: string): void {
+  draft.add([remove(entity, id)]);
+  draft.consequences.push({ type: 'remove', entity, id });
+}
+
+/** The edit that hands a record to another stand, if it is of a kind that a merge moves over. */
+function handedOver(entity: Entity, id: string, standId: string): Edit | undefined {
+  if (entity === 'note') return upsert(entity, id, { targetId: standId });
+  if (entity === 'samplePlot' || entity === 'marker') return upsert(entity, id, { standId });
+  return undefined;
+}
+
+function childrenRemain(violation: Broken<'childrenRemain'>, context: RepairContext): void {
+  const { draft, result, heirs } = context;
+  const heir = result.get('stand', heirs.get(violation.entityId) ?? '');
+  for (const { entity, id } of violation.children) {
+    const move = heir && handedOver(entity, id, heir.id);
+    if (move) {
+      draft.add([move]);
+      draft.consequences.push({ type: 'move', entity, id, standId: heir.id });
+    } else if (entity === 'marker') draft.add([upsert(entity, id, { standId: null })]);
+    else drop(draft, entity, id);
+  }
+}
+
+function parentMissing(
+  { entityId, parent }: Broken<'parentMissing'>,
+  context: RepairContext,
+): void {
+  const { draft, result } = context;
+  if (parent.entity === 'plan') return;
+  // A marker is a place in the plan, and needs no stand.
+  if (result.get('marker', entityId)) draft.add([upsert('marker', entityId, { standId: null })]);
+  else if (draft.base.find(parent.entity, parent.id)?.deleted && !draft.wasDropped(parent.id))
+    draft.restore(parent.entity, parent.id);
+  else {
+    const children = result
+      .childrenOfAnyKind(parent.id)
+      .map(({ entity, record }) => ({ entity, id: record.id }));
+    childrenRemain({ rule: 'childrenRemain', entityId: parent.id, children }, context);
+  }
+}
+
+function noAction({ entityId, otherIds }: Broken<'noAction'>, { draft }: RepairContext): void {
+  for (const id of draft.isMine(entityId) ? otherIds : [entityId]) drop(draft, 'treatment', id);
+}
+
+/** Takes the excess from the side that yields, and there from the least urgent treatment first. */
+function shareTotal({ standId, totalPct }: Broken<'shareTotal'>, context: RepairContext): void {
+  const { draft, result, yielding } = context;
+  const inTurn = sortBy(result.children('treatment', standId), [
+    ({ id }) => draft.isMine(id) !== (yielding === 'mine'),
+    ({ priority }) => -priority,
+    'id',
+  ]);
+  let excess = totalPct - 100;
+  for (const { id, category, areaSharePct: fromPct } of inTurn) {
+    if (excess <= 0) return;
+    const toPct = category === 'noAction' ? 0 : Math.max(fromPct - excess, 0);
+    excess -= fromPct - toPct;
+    if (toPct === 0) drop(draft, 'treatment', id);
+    else {
+      draft.add([upsert('treatment', id, { areaSharePct: toPct })]);
+      draft.consequences.push({ type: 'lowerShare', entity: 'treatment', id, fromPct, toPct });
+    }
+  }
+}
+
+const REPAIRS = { childrenRemain, parentMissing, noAction, shareTotal };
+
+export function isRepairable(violation: Violation | undefined): boolean {
+  return !!violation && Object.hasOwn(REPAIRS, violation.rule);
+}
+
+/** Changes the draft so that it no longer breaks this rule, if there is a way. */
+export function repair(violation: Violation, context: RepairContext): void {
+  if (!isRepairable(violation)) return;
+  const mend = REPAIRS[violation.rule as keyof typeof REPAIRS];
+  (mend as (broken: Violation, context: RepairContext) => void)(violation, context);
+}
+
+/** The records that have a part in a violation, beside the one that broke the rule. */
+export function partiesTo(violation: Violation, result: PlanRecords): string[] {
+  if (violation.rule === 'overlap') return [violation.otherId];
+  if (violation.rule !== 'shareTotal') return [];
+  return result.children('treatment', violation.standId).map((treatment) => treatment.id);
+}

@@ -1,0 +1,98 @@
+import isEqual from 'lodash/isEqual';
+
+import { propose, type Environment, type RuleRefusal } from '@/domain/commands/command';
+import type { LocalPlan } from '@/domain/schema/plan';
+import { buildAction } from '@/domain/sync/build-action';
+import type { LocalView } from '@/domain/sync/local-view';
+import { changesOf, isRefused, type QueuedAction } from '@/domain/sync/queued-action';
+import { cardsOf, type ConflictCard } from './cards';
+import { planKeepMine } from './keep-mine';
+import type { Consequence } from './resolution-draft';
+
+/** `fitMine` is "Keep mine" in which my outline or share gives way. `drop` is "Use server" and discard. */
+export type Choice = 'keepMine' | 'fitMine' | 'retry' | 'drop';
+
+export interface Decision {
+  /** The card as it was shown. */
+  readonly card: Pick<ConflictCard, 'id' | 'planId' | 'revision'>;
+  readonly choice: Choice;
+  /** What the user was asked about, and said yes to. */
+  readonly agreed?: readonly Consequence[];
+}
+
+export type Resolution =
+  | {
+      readonly type: 'resolved';
+      readonly removed: readonly QueuedAction[];
+      readonly added: readonly QueuedAction[];
+    }
+  | { readonly type: 'confirm'; readonly consequences: readonly Consequence[] }
+  /** The card is no longer what was shown. */
+  | { readonly type: 'changed' }
+  /** A sync must finish first. */
+  | { readonly type: 'waiting' }
+  | RuleRefusal;
+
+interface Situation {
+  readonly local: LocalPlan;
+  readonly view: LocalView;
+  /** The plan's queue. */
+  readonly queue: readonly QueuedAction[];
+  readonly nextSeq: number;
+  readonly environment: Environment;
+}
+
+/** The same actions against the same versions, under new ids, since a refusal's receipt is for good. */
+function reissued(
+  actions: readonly QueuedAction[],
+  { nextSeq, environment }: Situation,
+): QueuedAction[] {
+  const newIds = new Map(changesOf(actions).map((change) => [change.id, environment.newId()]));
+  const renamed = (id: string): string => newIds.get(id) ?? id;
+  return actions.map((action, index) => ({
+    ...action,
+    id: environment.newId(),
+    seq: nextSeq + index,
+    state: 'pending',
+    changes: action.changes.map((change) => ({
+      ...change,
+      id: renamed(change.id),
+      after: change.after?.map(renamed),
+      refusal: undefined,
+    })),
+  }));
+}
+
+export function resolve(
+  { card: shown, choice, agreed = [] }: Decision,
+  situation: Situation,
+): Resolution {
+  const { local, view, queue, nextSeq, environment } = situation;
+  const cards = cardsOf(view, queue);
+  const card = cards.find(({ id }) => id === shown.id);
+  if (card?.revision !== shown.revision) return { type: 'changed' };
+  if (card.waiting) return { type: 'waiting' };
+  if (choice === 'drop') return { type: 'resolved', removed: card.actions, added: [] };
+  if (!local.assigned) return { type: 'readOnly' };
+  if (choice === 'retry')
+    return { type: 'resolved', removed: card.actions, added: reissued(card.actions, situation) };
+  if (local.awaitsPull) return { type: 'waiting' };
+
+  const base = view.withQueue(queue.filter((action) => !isRefused(action)));
+  const { replaced, edits, consequences } = planKeepMine(card.actions, {
+    view,
+    base,
+    otherCards: cards.filter((other) => other !== card),
+    yielding: choice === 'fitMine' ? 'mine' : 'theirs',
+    environment,
+  });
+  const built = buildAction(base, propose('keepMine', edits), { seq: nextSeq, environment });
+  if (built.type !== 'saved' && built.type !== 'unchanged') return built;
+  if (consequences.length > 0 && !isEqual(consequences, agreed))
+    return { type: 'confirm', consequences };
+  return {
+    type: 'resolved',
+    removed: replaced,
+    added: built.type === 'saved' ? [built.action] : [],
+  };
+}
