@@ -14,6 +14,8 @@ interface Props {
   readonly icon?: IconName;
   /** For the icon and the label. */
   readonly color?: string;
+  /** A pill below the words. */
+  readonly badge?: ReactNode;
   readonly leading?: ReactNode;
   /** Takes the place of the chevron that a pressable row has. */
   readonly trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function Row({
   value,
   icon,
   color,
+  badge,
   leading,
   trailing,
   onPress,
@@ -39,6 +42,7 @@ export function Row({
       <View style={styles.words}>
         <AppText color={color}>{label}</AppText>
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+        {badge && <View style={styles.badge}>{badge}</View>}
       </View>
       {value ? (
         <AppText color={colors.mutedText} style={styles.value}>
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
   },
   words: { flex: 1 },
+  badge: { flexDirection: 'row' },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

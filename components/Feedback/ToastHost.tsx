@@ -1,64 +1,84 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
 
 import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, softShadow, spacing } from '@/constants/theme';
 import { showToast, useToast } from '@/hooks/useFeedback';
 
 const SHOWN_MS = 5000;
-/** Below the header and the sync banner, and clear of the sheet's buttons. */
-const TOP_OFFSET = 64;
+/** Left free at each side for a header's Back and Close. */
+const CORNER = sizes.target + spacing.card;
+const LEAST_WIDTH = 230;
+const MOST_WIDTH = 340;
 
-/** Shows what `showToast` was given, one message at a time. */
-export function ToastHost(): ReactElement | null {
+/**
+ * Shows what `showToast` was given, one message at a time. It lies over the header's title, and
+ * Undo comes first, because a header's buttons stand at the right.
+ */
+export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
+  const window = useWindowDimensions();
   useEffect(() => {
     const timer = toast && setTimeout(() => showToast(null), SHOWN_MS);
     return () => clearTimeout(timer ?? undefined);
   }, [toast]);
-  if (!toast) return null;
 
-  const { text, action } = toast;
+  const right = Math.max(0, Math.min(CORNER, (window.width - LEAST_WIDTH) / 2));
+  const width = Math.min(window.width - 2 * right, MOST_WIDTH * window.fontScale);
+  const action = toast?.action;
   return (
-    <Toast
-      visible
-      position={TOP_OFFSET}
-      opacity={1}
-      shadow={false}
-      hideOnPress={false}
-      onPress={() => showToast(null)}
-      containerStyle={styles.toast}
-    >
-      <View style={styles.line}>
-        <AppText variant="strong" color={colors.onDark} style={styles.text}>
-          {text}
-        </AppText>
-        {action && (
-          <Button
-            tone="tinted"
-            icon="arrow-undo-outline"
-            label={action.label}
-            onPress={() => {
-              showToast(null);
-              action.run();
-            }}
-          />
+    <View style={[styles.frame, { right, width }]}>
+      <RootSiblingParent>
+        {toast && (
+          <Toast
+            visible
+            position={spacing.tight}
+            opacity={1}
+            shadow={false}
+            hideOnPress={false}
+            onPress={() => showToast(null)}
+            containerStyle={[styles.toast, { width }]}
+          >
+            <View style={styles.line}>
+              {action && (
+                <Button
+                  tone="tinted"
+                  label={action.label}
+                  onPress={() => {
+                    showToast(null);
+                    action.run();
+                  }}
+                />
+              )}
+              <AppText variant="strong" color={colors.onDark} style={styles.text}>
+                {toast.text}
+              </AppText>
+            </View>
+          </Toast>
         )}
-      </View>
-    </Toast>
+      </RootSiblingParent>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { padding: 0, borderRadius: radii.card, backgroundColor: colors.text },
+  frame: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  toast: {
+    marginHorizontal: 0,
+    padding: 0,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+    ...softShadow,
+  },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: sizes.target,
+    minHeight: sizes.target + 8,
     padding: 4,
     pointerEvents: 'auto',
   },
-  text: { flexShrink: 1, paddingHorizontal: spacing.card, paddingVertical: spacing.tight },
+  text: { flex: 1, paddingHorizontal: spacing.gap, paddingVertical: 4 },
 });

@@ -8,12 +8,12 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { configureFonts, MD3LightTheme, PaperProvider } from 'react-native-paper';
-import { RootSiblingParent } from 'react-native-root-siblings';
 
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { QuestionDialog } from '@/components/Feedback/QuestionDialog';
 import { ToastHost } from '@/components/Feedback/ToastHost';
 import { colors, fonts } from '@/constants/theme';
+import { usePageLanguage } from '@/hooks/usePageLanguage';
 import { startApp, useSession } from '@/hooks/useSession';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -37,6 +37,7 @@ export function AppShell({ children }: { readonly children: ReactNode }): ReactE
   const { phase, storageProblem } = useSession();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(() => void startApp(), []);
+  usePageLanguage();
 
   function content(): ReactNode {
     if (phase === 'starting' || !(fontsLoaded || fontError)) return null;
@@ -61,14 +62,12 @@ export function AppShell({ children }: { readonly children: ReactNode }): ReactE
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <RootSiblingParent>
-        <PaperProvider theme={PAPER_THEME}>
-          <StatusBar style={phase === 'signedOut' ? 'light' : 'dark'} />
-          {content()}
-          <QuestionDialog />
-          <ToastHost />
-        </PaperProvider>
-      </RootSiblingParent>
+      <PaperProvider theme={PAPER_THEME}>
+        <StatusBar style={phase === 'signedOut' ? 'light' : 'dark'} />
+        {content()}
+        <QuestionDialog />
+      </PaperProvider>
+      <ToastHost />
     </GestureHandlerRootView>
   );
 }

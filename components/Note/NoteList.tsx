@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
+import { RefusalPill } from '@/components/Sync/RefusalPill';
 import { colors } from '@/constants/theme';
 import type { NoteFields } from '@/domain/schema/note';
 import { useChildren } from '@/hooks/useRecords';
@@ -26,6 +27,7 @@ export function NoteList(target: Props): ReactElement {
           key={note.id}
           label={note.text}
           detail={format.date(note.createdAt)}
+          badge={<RefusalPill recordId={note.id} />}
           onPress={() => router.push(`/note?id=${note.id}`)}
         />
       ))}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
+import { RefusalPill } from '@/components/Sync/RefusalPill';
 import { colors } from '@/constants/theme';
 import { figuresOf, type PlotFigures } from '@/domain/rules/plot-figures';
 import { useChildren } from '@/hooks/useRecords';
@@ -28,6 +29,7 @@ export function PlotList({ standId }: { readonly standId: string }): ReactElemen
           key={plot.id}
           label={`${texts.plots.numbered(index + 1)} · ${format.moment(plot.takenAt)}`}
           {...told(figuresOf(plot.basalAreas))}
+          badge={<RefusalPill recordId={plot.id} />}
           onPress={() => router.navigate(`/plot?id=${plot.id}`)}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StandConflictNotice } from '@/components/Sync/StandConflictNotice';
 import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -18,6 +19,7 @@ interface Props {
 export function StandSummary({ stand, brief }: Props): ReactElement {
   return (
     <View style={styles.summary}>
+      <StandConflictNotice standId={stand.id} />
       <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
       <StandFigures stand={stand} mainOnly={brief} />

@@ -8,7 +8,7 @@ import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { treatmentIcons } from '@/constants/icons';
-import { colors, radii, treatmentColors } from '@/constants/theme';
+import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
 import { TREATMENT_CATEGORIES } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 60,
-    paddingHorizontal: 2,
+    padding: spacing.tight,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.input,

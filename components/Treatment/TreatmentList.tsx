@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
+import { RefusalPill } from '@/components/Sync/RefusalPill';
 import { Icon } from '@/components/Text/Icon';
 import { treatmentIcons } from '@/constants/icons';
 import { colors, radii, sizes, treatmentColors } from '@/constants/theme';
@@ -37,6 +38,7 @@ export function TreatmentList({ standId }: { readonly standId: string }): ReactE
           leading={<CategoryDisc category={treatment.category} />}
           label={nameTreatment(treatment, texts)}
           detail={[describeTreatment(treatment, texts), treatment.comment].join('\n').trim()}
+          badge={<RefusalPill recordId={treatment.id} />}
           onPress={() => router.navigate(`/treatment?id=${treatment.id}`)}
         />
       ))}
