@@ -1,1 +1,1 @@
-export { default as MapEngine } from './leaflet/LeafletMap';
+export { LeafletView as MapEngine } from './leaflet/LeafletView';

@@ -7,7 +7,7 @@ const mercatorY = (lat) => Math.asinh(Math.tan((lat * Math.PI) / 180));
 
 /** What a planner does with the app, in either language where it only gets them started. */
 export function plannerOn(page) {
-  const map = page.getByTestId('map');
+  const map = page.getByTestId('map').filter({ visible: true }).last();
   const planner = {
     page,
     /** Every tap made through this object, for tests that count them. */
@@ -49,6 +49,16 @@ export function plannerOn(page) {
       planner.taps += 1;
       const { x, y } = await planner.pixelOf(position);
       await page.mouse.click(x, y);
+    },
+
+    /** Drags from one position to another. A marker must be held first. */
+    async drag(from, to, { hold = false } = {}) {
+      const [start, end] = [await planner.pixelOf(from), await planner.pixelOf(to)];
+      await page.mouse.move(start.x, start.y);
+      await page.mouse.down();
+      if (hold) await expect(map.locator('img[style*="scale: 1.35"]')).toBeVisible();
+      await page.mouse.move(end.x, end.y, { steps: 6 });
+      await page.mouse.up();
     },
 
     tapStand: (stand) => planner.tapMap(innerPoint(stand.geometry)),

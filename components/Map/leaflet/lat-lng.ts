@@ -1,0 +1,5 @@
+import type { LatLngTuple } from 'leaflet';
+
+import type { Position } from '@/domain/schema/polygon';
+
+export const latLngOf = ([lon, lat]: Position): LatLngTuple => [lat, lon];

@@ -1,0 +1,38 @@
+import L from 'leaflet';
+
+import { shapeLook, standLook, type PathLook } from '@/components/Map/scene/path-look';
+import type { Position } from '@/domain/schema/polygon';
+import type { SceneShape, SceneStand } from '@/types/map-scene.types';
+
+import { latLngOf } from './lat-lng';
+
+function optionsOf(look: PathLook, renderer: L.Renderer): L.PathOptions {
+  return {
+    renderer,
+    interactive: false,
+    color: look.stroke,
+    weight: look.width,
+    dashArray: look.dashes,
+    fillColor: look.fill,
+    fillOpacity: 1,
+  };
+}
+
+const ringsOf = (rings: readonly (readonly Position[])[]): L.LatLngTuple[][] =>
+  rings.map((ring) => ring.map(latLngOf));
+
+export function standPath(stand: SceneStand, renderer: L.Renderer): L.Path {
+  return L.polygon(ringsOf(stand.geometry.coordinates), optionsOf(standLook(stand), renderer));
+}
+
+export function shapePath(shape: SceneShape, renderer: L.Renderer): L.Path {
+  const options = optionsOf(shapeLook(shape), renderer);
+  switch (shape.kind) {
+    case 'polygon':
+      return L.polygon(ringsOf(shape.rings), options);
+    case 'line':
+      return L.polyline(shape.positions.map(latLngOf), options);
+    case 'circle':
+      return L.circle(latLngOf(shape.centre), { ...options, radius: shape.radiusM });
+  }
+}

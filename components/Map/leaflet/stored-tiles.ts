@@ -1,0 +1,37 @@
+import L from 'leaflet';
+
+import { MAX_ZOOM } from '@/components/Map/scene/viewport';
+import type { ReadTile, TileLayer } from '@/types/map-scene.types';
+
+export class StoredTiles extends L.GridLayer {
+  constructor(
+    private readonly layer: TileLayer,
+    private readonly readTile: ReadTile,
+  ) {
+    const [west, south, east, north] = layer.bbox;
+    super({
+      bounds: L.latLngBounds([south, west], [north, east]),
+      minZoom: layer.minZoom,
+      maxZoom: MAX_ZOOM,
+      maxNativeZoom: layer.maxZoom,
+      zIndex: layer.maxZoom,
+      noWrap: true,
+    });
+  }
+
+  protected override createTile({ z, x, y }: L.Coords, done: L.DoneCallback): HTMLElement {
+    const image = Object.assign(new Image(), { alt: '' });
+    // A tile that is missing or damaged stays hidden, and the layers below it show.
+    const hide = (): void => done(new Error(`No tile at ${z}/${x}/${y}`), image);
+    this.readTile(this.layer.id, z, x, y).then((url) => {
+      if (!url) return hide();
+      image.onload = image.onerror = (event) => {
+        URL.revokeObjectURL(url);
+        if ((event as Event).type === 'load') done(undefined, image);
+        else hide();
+      };
+      image.src = url;
+    }, hide);
+    return image;
+  }
+}
