@@ -1,3 +1,7 @@
+import uniq from 'lodash/uniq';
+
+import { syncStateOf, type SyncState } from '@/services/sync/sync-state';
+import { isRefused } from '@/domain/sync/queued-action';
 import { usePlanStore } from '@/store/PlanStore';
 import { useConnectionStore } from '@/store/ConnectionStore';
 import { useSyncStore } from '@/store/SyncStore';
@@ -9,7 +13,7 @@ export { syncNow } from '@/store/plan-actions';
 export { useSyncStore as useSyncStatus } from '@/store/SyncStore';
 
 export interface SyncSummary {
-  readonly state: 'attention' | 'offline' | 'pending' | 'synced';
+  readonly state: SyncState;
   readonly text: string;
 }
 
@@ -17,18 +21,20 @@ export function useSyncSummary(): SyncSummary {
   const texts = useTexts().sync;
   const format = useFormat();
   const queued = useQueueLength();
-  const refused = usePlanStore(
-    ({ queue }) => queue.filter((action) => action.state !== 'pending').length,
-  );
+  const refused = usePlanStore(({ queue }) => queue.filter(isRefused).length);
   const connected = useConnectionStore((state) => state.connected);
   const failure = useSyncStore((status) => status.problem?.failure);
   const finishedAt = useSyncStore((status) => status.finishedAt);
-  const lastSyncedAt = useOpenPlan()?.lastSyncedAt ?? finishedAt;
+  const syncedAt = useOpenPlan()?.lastSyncedAt ?? finishedAt;
 
-  if (refused > 0) return { state: 'attention', text: texts.needAttention(refused) };
-  if (!connected || failure === 'network' || failure === 'timeout')
-    return { state: 'offline', text: texts.offline(queued) };
-  if (queued > 0) return { state: 'pending', text: texts.pending(queued) };
-  if (!lastSyncedAt) return { state: 'pending', text: texts.syncing };
-  return { state: 'synced', text: texts.synced(format.moment(lastSyncedAt)) };
+  const state = syncStateOf({ queued, refused, connected, failure, syncedAt });
+  const moment = syncedAt ? uniq([format.moment(syncedAt), format.time(syncedAt)]).join(' ') : '';
+  const text = {
+    attention: texts.needAttention(refused),
+    offline: texts.offline(queued),
+    failing: texts.notSynced(queued),
+    pending: queued > 0 ? texts.pending(queued) : texts.syncing,
+    synced: texts.synced(moment),
+  }[state];
+  return { state, text };
 }

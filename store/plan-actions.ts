@@ -1,3 +1,4 @@
+import type { LocalView } from '@/domain/sync/local-view';
 import { setPlanWanted } from '@/services/replica/store-answers';
 
 import { usePlanStore } from './PlanStore';
@@ -14,9 +15,13 @@ export async function keepPlanOffline(planId: string, wanted: boolean): Promise<
   if (wanted) await syncNow();
 }
 
+export function loadView(planId: string): Promise<LocalView> {
+  return workspace().replica.view(planId);
+}
+
 export async function openPlan(planId: string): Promise<void> {
   if (usePlanStore.getState().view.planId === planId) return;
-  const view = await workspace().replica.view(planId);
+  const view = await loadView(planId);
   selectStand(null);
   usePlanStore.setState({ view });
   // Only a convenience for the next start, so a full disk must not keep the plan shut.

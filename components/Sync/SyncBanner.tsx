@@ -11,6 +11,7 @@ import { useSyncSummary } from '@/hooks/useSync';
 const ICONS = {
   attention: 'alert-circle-outline',
   offline: 'cloud-offline-outline',
+  failing: 'warning-outline',
   pending: 'cloud-upload-outline',
   synced: 'cloud-done-outline',
 } as const;

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Feedback/Notice';
 import { useSyncStatus } from '@/hooks/useSync';
-import { useTexts } from '@/hooks/useTexts';
+import { useFormat, useTexts } from '@/hooks/useTexts';
 
 export function SyncProblemNotice(): ReactElement | null {
-  const { failures } = useTexts().sync;
-  const failure = useSyncStatus((status) => status.problem?.failure);
+  const { failures, lastError } = useTexts().sync;
+  const format = useFormat();
+  const problem = useSyncStatus((status) => status.problem);
+  if (!problem) return null;
+  const { failure, detail, at } = problem;
   // No coverage is the normal state in the forest, not an error.
-  return failure ? (
-    <Notice tone={failure === 'network' ? 'info' : 'error'} text={failures[failure]} />
-  ) : null;
+  if (failure === 'network') return <Notice tone="info" text={failures.network} />;
+  const reason = detail === failure ? failures[failure] : `${failures[failure]} (${detail})`;
+  return <Notice text={lastError(format.moment(at), reason)} />;
 }

@@ -1,34 +1,59 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { EmptyState } from '@/components/Feedback/EmptyState';
-import { Screen } from '@/components/Layout/Screen';
+import { Screen, screenContent } from '@/components/Layout/Screen';
+import { QueueRow } from '@/components/Sync/QueueRow';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { AppText } from '@/components/Text/AppText';
 import { useQueueLength } from '@/hooks/usePlans';
+import { useQueueItems } from '@/hooks/useQueueItems';
 import { syncNow, useSyncStatus, useSyncSummary } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
 
-export function SyncScreen(): ReactElement {
-  const texts = useTexts();
-  const summary = useSyncSummary();
+function Summary(): ReactElement {
+  const texts = useTexts().sync;
+  const { text } = useSyncSummary();
   const running = useSyncStatus((status) => status.running);
-  const queued = useQueueLength();
   return (
-    <Screen title={texts.common.tabs.sync}>
-      <Card>
-        <AppText variant="card">{summary.text}</AppText>
-        <SyncProblemNotice />
-        <Button icon="sync-outline" label={texts.sync.syncNow} busy={running} onPress={syncNow} />
-      </Card>
-      {queued === 0 && (
-        <EmptyState
-          icon="cloud-done-outline"
-          title={texts.sync.nothingPending}
-          message={texts.sync.nothingPendingHint}
-        />
-      )}
+    <Card>
+      <AppText variant="card">{text}</AppText>
+      <SyncProblemNotice />
+      <Button icon="sync-outline" label={texts.syncNow} busy={running} onPress={syncNow} />
+    </Card>
+  );
+}
+
+function NothingPending(): ReactElement | null {
+  const { nothingPending, nothingPendingHint } = useTexts().sync;
+  if (useQueueLength() > 0) return null;
+  return (
+    <EmptyState icon="cloud-done-outline" title={nothingPending} message={nothingPendingHint} />
+  );
+}
+
+function QueueList(): ReactElement {
+  return (
+    <FlatList
+      data={useQueueItems()}
+      renderItem={({ item }) => <QueueRow item={item} />}
+      ListHeaderComponent={Summary}
+      ListEmptyComponent={NothingPending}
+      contentContainerStyle={screenContent}
+      windowSize={5}
+    />
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  // A tab stays mounted, and must not go through the whole queue at every save made elsewhere.
+  const focused = useIsFocused();
+  return (
+    <Screen title={useTexts().common.tabs.sync} scrolls={false}>
+      {focused && <QueueList />}
     </Screen>
   );
 }

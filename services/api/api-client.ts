@@ -10,10 +10,9 @@ import {
   type ChangeResult,
 } from '@/domain/schema/wire';
 
-import { ApiError } from './api-error';
+import { ApiError, type ApiFailure } from './api-error';
 import type { PlanApi } from './plan-api';
-
-export const TIMEOUT_MS = 30_000;
+import { TIMEOUT_MS, untilStalled } from './until-stalled';
 
 /** One user's tokens. A client made from it can never send as anyone else. */
 export interface TokenHolder {
@@ -32,16 +31,28 @@ export interface ApiClient {
   signedIn(holder: TokenHolder): SignedInApi;
 }
 
+function failureOf(status: number, fromApi: boolean): ApiFailure {
+  if (status === 413 || (status === 400 && fromApi)) return 'rejected';
+  if (status === 404) return 'notFound';
+  if (status === 429) return 'rateLimited';
+  if (status === 401 && fromApi) return 'unauthorized';
+  // A hotel network's sign-in page must not end the user's session.
+  return fromApi || (status >= 500 && status !== 511) ? 'server' : 'badAnswer';
+}
+
 function apiErrorOf(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
-  if (!error.response) {
+  if (!error.response || error.response.status < 300) {
     const timedOut = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code ?? '');
     return new ApiError(timedOut ? 'timeout' : 'network');
   }
   const { status, data } = error.response;
-  const message = apiErrorSchema.safeParse(data).data?.message ?? `HTTP ${status}`;
-  const failures = { 401: 'unauthorized', 404: 'notFound', 429: 'rateLimited' } as const;
-  return new ApiError(failures[status as keyof typeof failures] ?? 'server', message);
+  const message = apiErrorSchema.safeParse(data).data?.message;
+  return new ApiError(
+    failureOf(status, message !== undefined),
+    message ?? `HTTP ${status}`,
+    status,
+  );
 }
 
 function answerOf<T>(schema: z.ZodType<T>, { data }: AxiosResponse): T {
@@ -63,7 +74,7 @@ export function createApiClient(baseURL: string): ApiClient {
       );
     };
     const send = (config: AxiosRequestConfig): Promise<AxiosResponse> =>
-      http.request({
+      untilStalled(http, {
         ...config,
         headers: { ...config.headers, Authorization: `Bearer ${holder.tokens.accessToken}` },
       });
@@ -73,7 +84,7 @@ export function createApiClient(baseURL: string): ApiClient {
       try {
         return await send(config);
       } catch (error) {
-        if (!(error instanceof ApiError && error.failure === 'unauthorized')) throw error;
+        if (!(error instanceof ApiError && error.status === 401)) throw error;
         if (used === holder.tokens)
           await (refreshing ??= refresh().finally(() => (refreshing = undefined)));
         return send(config);

@@ -5,6 +5,8 @@ export type ApiFailure =
   | 'unauthorized'
   | 'rateLimited'
   | 'notFound'
+  /** The request as such, for its size or form. Sending it again will not help. */
+  | 'rejected'
   /** Any other status. */
   | 'server'
   /** Not what the API sends, such as a hotel network's sign-in page. */
@@ -14,6 +16,7 @@ export class ApiError extends Error {
   constructor(
     readonly failure: ApiFailure,
     message: string = failure,
+    readonly status?: number,
   ) {
     super(message);
   }

@@ -32,6 +32,22 @@ export function storeResults(
   });
 }
 
+/** Marks an action as failed that no request can carry, so that it does not hold up the queue. */
+export function storeUnsendable(
+  replica: Replica,
+  action: QueuedAction,
+  message: string,
+): Promise<void> {
+  const refusal = { status: 'conflict', reason: 'invalid', message } as const;
+  const results = action.changes.map(({ id }) => ({
+    ...refusal,
+    id,
+    serverVersion: 0,
+    serverRecord: null,
+  }));
+  return storeResults(replica, [action], results);
+}
+
 /** A plan that is no longer assigned stays, read-only, until its queue is empty. */
 export function storePlanList(
   replica: Replica,

@@ -1,5 +1,6 @@
+import sortBy from 'lodash/sortBy';
+
 import type { LocalPlan } from '@/domain/schema/plan';
-import { wireChangesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
 import type { Replica } from '@/services/replica/replica';
@@ -9,15 +10,22 @@ import {
   storeBundle,
   storePlanList,
   storeResults,
+  storeUnsendable,
 } from '@/services/replica/store-answers';
 
+import { Batcher, exceedsLimits, type Batch } from './batcher';
+
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-const ACTIONS_PER_BATCH = 50;
+const TOO_LARGE = 'The change is too large to send';
+const POLL_MS = 30_000;
+/** After these, a call about another plan would fare no better. */
+const LINK_FAILURES = ['network', 'unauthorized', 'rateLimited', 'badAnswer'];
 
 export interface SyncProblem {
   /** `storage` is this device's own database. */
   readonly failure: ApiFailure | 'storage';
   readonly detail: string;
+  readonly at: string;
 }
 
 export interface SyncStatus {
@@ -34,93 +42,142 @@ interface Dependencies {
   readonly replica: Replica;
   readonly api: PlanApi;
   readonly now: () => string;
+  /** While this is true, the runner also looks for colleagues' edits by itself. */
+  readonly isInFront?: () => boolean;
   readonly onStatus: (status: SyncStatus) => void;
 }
 
 /** One loop, one request at a time: push the queue, then pull the plans that changed. */
 export class SyncRunner {
+  private readonly batcher = new Batcher();
   private status = IDLE;
   private loop?: Promise<void>;
   private wanted = false;
   private stopped = false;
   private failedRounds = 0;
-  private retryTimer?: ReturnType<typeof setTimeout>;
+  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Resolves, and never rejects, when a round that began after this call has ended. */
   syncNow(): Promise<void> {
-    this.wanted = true;
-    return (this.loop ??= this.run().finally(() => (this.loop = undefined)));
+    this.failedRounds = 0;
+    return this.start();
   }
 
+  /** An answer that is still on its way is left to the next runner, which asks again. */
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.timer);
+  }
+
+  private start(): Promise<void> {
+    this.wanted = true;
+    return (this.loop ??= Promise.resolve().then(() => this.run()));
   }
 
   private async run(): Promise<void> {
     while (this.wanted && !this.stopped) {
       this.wanted = false;
-      clearTimeout(this.retryTimer);
+      clearTimeout(this.timer);
       this.report({ running: true });
+      const { now } = this.dependencies;
       try {
-        await this.push();
-        await this.pull();
+        await this.round();
         this.failedRounds = 0;
-        this.report({ ...IDLE, finishedAt: this.dependencies.now() });
+        this.report({ ...IDLE, finishedAt: now() });
+        this.schedulePoll();
       } catch (error) {
         const failure = error instanceof ApiError ? error.failure : 'storage';
-        this.report({
-          running: false,
-          download: null,
-          problem: { failure, detail: (error as Error).message },
-        });
+        const problem = { failure, detail: (error as Error).message, at: now() } as const;
+        this.report({ running: false, download: null, problem });
         const delay = RETRY_DELAYS_MS[Math.min(this.failedRounds++, RETRY_DELAYS_MS.length - 1)];
-        if (!this.stopped) this.retryTimer = setTimeout(() => void this.syncNow(), delay);
+        this.schedule(delay, () => void this.start());
       }
     }
+    this.loop = undefined;
   }
 
-  private nextBatch(): QueuedAction[] {
-    const pending = this.dependencies.replica.queue.filter((action) => action.state === 'pending');
-    return pending
-      .filter((action) => action.planId === pending[0].planId)
-      .slice(0, ACTIONS_PER_BATCH);
+  private schedule(delayMs: number, task: () => void): void {
+    if (!this.stopped) this.timer = setTimeout(task, delayMs);
   }
 
-  private async push(): Promise<void> {
-    const { api, replica } = this.dependencies;
-    for (
-      let batch = this.nextBatch();
-      batch.length > 0 && !this.stopped;
-      batch = this.nextBatch()
-    ) {
-      await storeResults(replica, batch, await api.postChanges(batch.flatMap(wireChangesOf)));
-    }
+  /** Coming to the front starts a round, and with it the polling again. */
+  private schedulePoll(): void {
+    const { isInFront } = this.dependencies;
+    if (isInFront) this.schedule(POLL_MS, () => isInFront() && void this.start());
   }
 
-  private async pull(): Promise<void> {
+  /** A plan that fails is left for the next round, and the others go on. */
+  private async round(): Promise<void> {
     const { api, replica, now } = this.dependencies;
-    await storePlanList(replica, await api.listPlans(), now());
+    const errors = new Map<string, unknown>();
+    const attempt = async (planId: string, step: () => Promise<void>): Promise<void> => {
+      // Pulling past an unanswered change would take this device's own edit for a colleague's.
+      if (this.stopped || errors.has(planId)) return;
+      await step().catch((error) => {
+        if (error instanceof ApiError && LINK_FAILURES.includes(error.failure)) throw error;
+        errors.set(planId, error);
+      });
+    };
+
+    for (const { plan } of replica.plans) await attempt(plan.id, () => this.push(plan.id));
+    if (this.stopped) return;
+    const assigned = await api.listPlans();
+    if (this.stopped) return;
+    await storePlanList(replica, assigned, now());
     await dropUnusedPlans(replica);
-    for (const local of replica.plans) {
-      if (local.assigned && (local.wanted || local.cursor) && !isUpToDate(local))
-        await this.pullPlan(local);
+    const behind = replica.plans.filter(
+      (local) => local.assigned && (local.wanted || local.cursor) && !isUpToDate(local),
+    );
+    // Small updates go before whole downloads.
+    for (const local of sortBy(behind, ({ cursor }) => !cursor))
+      await attempt(local.plan.id, () => this.pull(local));
+    if (errors.size > 0) throw [...errors.values()][0];
+  }
+
+  private async push(planId: string): Promise<void> {
+    const { replica } = this.dependencies;
+    let batch: Batch | undefined;
+    while (!this.stopped && (batch = this.batcher.next(replica.queue, planId))) {
+      if (exceedsLimits(batch)) await storeUnsendable(replica, batch.actions[0], TOO_LARGE);
+      else await this.send(batch);
     }
   }
 
-  private async pullPlan({ plan, cursor }: LocalPlan): Promise<void> {
+  private async send(batch: Batch): Promise<void> {
+    const { api, replica } = this.dependencies;
+    const { actions, changes, timeoutMs } = batch;
+    const startedAt = Date.now();
+    let results;
+    try {
+      results = await api.postChanges(changes, { timeoutMs });
+    } catch (error) {
+      this.batcher.failed(batch, Date.now() - startedAt, error);
+      if (this.stopped || !(error instanceof ApiError && error.failure === 'rejected')) throw error;
+      // Halving narrows a rejected request down to the one action at fault.
+      if (actions.length === 1) await storeUnsendable(replica, actions[0], error.message);
+      return;
+    }
+    this.batcher.answered(batch, Date.now() - startedAt);
+    if (!this.stopped) await storeResults(replica, actions, results);
+  }
+
+  private async pull({ plan, cursor }: LocalPlan): Promise<void> {
     const { api, replica, now } = this.dependencies;
-    const since = cursor?.epoch === plan.epoch ? cursor.version : undefined;
+    const whole = cursor?.epoch !== plan.epoch;
     const onProgress = (receivedBytes: number): void =>
       this.report({ download: { planId: plan.id, receivedBytes } });
-    if (since === undefined) onProgress(0);
-    const bundle = await api.fetchBundle(plan.id, since === undefined ? { onProgress } : { since });
+    if (whole) onProgress(0);
+    // From a restored server, `since=0` also tells deleted records from those that it has lost.
+    const options = whole
+      ? { since: cursor ? 0 : undefined, onProgress }
+      : { since: cursor.version };
+    const bundle = await api.fetchBundle(plan.id, options);
     // A restore between the two calls makes `since` meaningless, so the next round starts over.
-    if (bundle.plan.epoch === plan.epoch)
-      await storeBundle(replica, bundle, since === undefined, now());
-    else this.wanted = true;
+    if (bundle.plan.epoch !== plan.epoch) this.wanted = true;
+    else if (!this.stopped) await storeBundle(replica, bundle, whole, now());
+    if (whole) this.report({ download: null });
   }
 
   private report(change: Partial<SyncStatus>): void {

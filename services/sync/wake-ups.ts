@@ -9,3 +9,7 @@ export function onWakeUp(listener: () => void): () => void {
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+export function isInFront(): boolean {
+  return AppState.currentState !== 'background';
+}

@@ -5,7 +5,7 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import { changedFields } from '@/domain/commands/command';
-import type { AnyRecord, Entity, Payload } from '@/domain/schema/entities';
+import type { AnyRecord, Entity, Entry, Payload } from '@/domain/schema/entities';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
@@ -18,6 +18,7 @@ export interface Comparison {
   readonly id: string;
   readonly mine?: AnyRecord;
   readonly server?: AnyRecord;
+  readonly deletedOnServer: boolean;
   /** The fields that I changed and in which the server differs. */
   readonly fields: readonly string[];
   /** The earlier values of other fields that a colleague changed. Both choices keep those changes. */
@@ -39,8 +40,21 @@ export function compare(actions: readonly QueuedAction[], view: LocalView): Comp
     const others = omit(earlier.get(id), ['deleted', ...Object.keys(changed)]);
     const serverBefore = server ? pick(others, Object.keys(changedFields(server, others))) : {};
     const same = !mine === !server && fields.length === 0 && isEmpty(serverBefore);
-    return same ? [] : [{ entity, id, mine, server, fields, serverBefore }];
+    return same
+      ? []
+      : [{ entity, id, mine, server, deletedOnServer: !!held?.deleted, fields, serverBefore }];
   });
+}
+
+/** The server's treatments, plots and the like that stand in the way of a card's changes. */
+export function obstaclesTo({ actions, cause }: ConflictCard, view: LocalView): Entry[] {
+  const violation = cause?.violation;
+  const mine = new Set(changesOf(actions).map((change) => change.entityId));
+  const others = (parentId: string): Entry[] =>
+    view.copy.childrenOfAnyKind(parentId).filter(({ record }) => !mine.has(record.id));
+  if (violation?.rule === 'childrenRemain') return others(violation.entityId);
+  if (violation?.rule !== 'noAction' && violation?.rule !== 'shareTotal') return [];
+  return others(violation.standId).filter(({ entity }) => entity === 'treatment');
 }
 
 export interface Outlines {

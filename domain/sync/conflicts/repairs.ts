@@ -1,6 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
 import { remove, upsert, type Environment } from '@/domain/commands/command';
+import { reshapeStands } from '@/domain/commands/reshape-stand';
+import { areaHa } from '@/domain/geometry/area';
+import { trimToNeighbours } from '@/domain/geometry/trim';
 import type { Edit } from '@/domain/records/apply-edits';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
@@ -88,7 +91,23 @@ function shareTotal({ standId, totalPct }: Broken<'shareTotal'>, context: Repair
   }
 }
 
-const REPAIRS = { childrenRemain, parentMissing, noAction, shareTotal };
+/** Trims the outline that yields. A colleague's stand that mine covers whole is removed. */
+function overlap({ entityId, otherId }: Broken<'overlap'>, context: RepairContext): void {
+  const { draft, result, yielding, environment } = context;
+  const [stand, other] = (yielding === 'mine' ? [entityId, otherId] : [otherId, entityId]).map(
+    (id) => result.get('stand', id),
+  );
+  if (!stand || !other) return;
+  const { id, areaHa: fromHa } = stand;
+  const outline = trimToNeighbours(stand.geometry, [other.geometry]);
+  if (!outline) return yielding === 'theirs' ? drop(draft, 'stand', id) : undefined;
+  const reshaped = reshapeStands({ [id]: outline })(result, environment);
+  if (reshaped.type !== 'edits') return;
+  draft.add(reshaped.edits);
+  draft.consequences.push({ type: 'trim', entity: 'stand', id, fromHa, toHa: areaHa(outline) });
+}
+
+const REPAIRS = { overlap, childrenRemain, parentMissing, noAction, shareTotal };
 
 export function isRepairable(violation: Violation | undefined): boolean {
   return !!violation && Object.hasOwn(REPAIRS, violation.rule);

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/Text/AppText';
+import { colors, spacing } from '@/constants/theme';
+import type { Entry } from '@/domain/schema/entities';
+import type { Comparison } from '@/domain/sync/conflicts/compare';
+import {
+  fieldName,
+  recordName,
+  shownFields,
+  wordDifferences,
+  wordValue,
+  type Wording,
+} from '@/utils/word-changes';
+
+import { SIDE_COLORS } from './OutlineComparison';
+
+type Row = readonly [label: string, mine: string, server: string];
+
+interface Props {
+  readonly title: string;
+  readonly comparisons: readonly Comparison[];
+  /** The server's records that stand in the way. */
+  readonly obstacles: readonly Entry[];
+  readonly wording: Wording;
+}
+
+function shareOr(otherwise: string, record: object | undefined): string {
+  return record && 'areaSharePct' in record ? `${record.areaSharePct} %` : otherwise;
+}
+
+function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] {
+  const { entity, id, mine, server, deletedOnServer, fields } = comparison;
+  const {
+    sync: { sides },
+    terms: { units },
+  } = wording.texts;
+  const name = recordName(entity, id, wording);
+  if (!mine) return [[name, sides.deleted, sides.present]];
+  if (!server && (!deletedOnServer || fields.length === 0))
+    return [
+      deletedOnServer
+        ? [name, sides.present, sides.deleted]
+        : [name, shareOr(sides.added, mine), sides.absent],
+    ];
+  return shownFields(fields).map((field) => {
+    const unit = field in units ? ` (${units[field as keyof typeof units]})` : '';
+    const label = `${name === title ? '' : `${name}: `}${fieldName(field, wording)}${unit}`;
+    return [
+      label,
+      wordValue(field, mine, wording),
+      server ? wordValue(field, server, wording) : sides.deleted,
+    ];
+  });
+}
+
+export function ComparisonTable({ title, comparisons, obstacles, wording }: Props): ReactElement {
+  const texts = wording.texts.sync;
+  const rows = [
+    ...comparisons.flatMap((comparison) => rowsOf(comparison, title, wording)),
+    ...obstacles.map(({ entity, record }): Row => [
+      recordName(entity, record.id, wording),
+      texts.sides.absent,
+      shareOr(texts.sides.added, record),
+    ]),
+  ];
+  const alsoOnServer = comparisons
+    .map(({ server = {}, serverBefore }) =>
+      wordDifferences(Object.keys(serverBefore), [{ ...server, ...serverBefore }, server], wording),
+    )
+    .filter(Boolean);
+
+  return (
+    <>
+      {rows.length === 0 ? (
+        <AppText>{texts.noDifference}</AppText>
+      ) : (
+        <View>
+          <View style={styles.row}>
+            <View style={styles.label} />
+            <AppText variant="label" color={SIDE_COLORS.mine} style={styles.cell}>
+              {texts.mine}
+            </AppText>
+            <AppText variant="label" color={SIDE_COLORS.server} style={styles.cell}>
+              {texts.server}
+            </AppText>
+          </View>
+          {rows.map(([label, mine, server], index) => (
+            <View
+              key={index}
+              accessible
+              role="group"
+              aria-label={`${label}: ${texts.mine} ${mine}, ${texts.server} ${server}`}
+              style={[styles.row, styles.divided]}
+            >
+              <AppText variant="secondary" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText variant="strong" style={styles.cell}>
+                {mine}
+              </AppText>
+              <AppText variant="strong" style={styles.cell}>
+                {server}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {alsoOnServer.length > 0 && (
+        <AppText variant="secondary">{texts.alsoOnServer(alsoOnServer.join(', '))}</AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.tight,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  label: { flex: 4 },
+  cell: { flex: 3 },
+});
