@@ -14,7 +14,7 @@ import {
   type Session,
 } from '@/services/session/cached-session';
 import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
-import { onWakeUp } from '@/services/sync/wake-ups';
+import { isInFront, onWakeUp } from '@/services/sync/wake-ups';
 
 import { useConnectionStore } from './ConnectionStore';
 import { loadDrafts } from './DraftStore';
@@ -51,6 +51,7 @@ async function enter(session: Session): Promise<void> {
     replica,
     api: signedInApi,
     now: environment.now,
+    isInFront,
     onStatus(status) {
       useSyncStore.setState(status);
       if (status.problem?.failure === 'unauthorized') void leave({ expired: true });
