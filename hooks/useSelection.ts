@@ -1,1 +1,5 @@
-export { selectStand, useSelectionStore as useSelection } from '@/store/SelectionStore';
+export {
+  selectStand,
+  selectTappedStand,
+  useSelectionStore as useSelection,
+} from '@/store/SelectionStore';

@@ -2,13 +2,15 @@ import { create } from 'zustand';
 
 import { CATALOGUE, type Texts } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
-import { hasWork, standIdsOf } from '@/domain/editor/tool';
+import { reduceEditor, type EditorEvent } from '@/domain/editor/reduce';
+import { hasWork, kindOf, standIdsOf } from '@/domain/editor/tool';
 import type { Seen } from '@/domain/sync/local-view';
 import type { Draft } from '@/types/draft.types';
 
 import { discardDraft, keepDraft, useDraftStore } from './DraftStore';
 import { useLanguageStore } from './LanguageStore';
 import { usePlanStore } from './PlanStore';
+import { useSelectionStore } from './SelectionStore';
 import { showToast } from './ToastStore';
 
 /** Every step rewrites the draft, and one step can hold thousands of corners. */
@@ -19,9 +21,16 @@ interface EditorState {
   /** Null when no tool is open. */
   readonly editor: Editor | null;
   readonly seen: Seen;
+  /** A step taken meanwhile would be lost, or bring the draft back. */
+  readonly saving: boolean;
 }
 
-export const useEditorStore = create<EditorState>(() => ({ planId: '', editor: null, seen: {} }));
+export const useEditorStore = create<EditorState>(() => ({
+  planId: '',
+  editor: null,
+  seen: {},
+  saving: false,
+}));
 
 export const editorDraftKey = (planId: string): string => `/map?plan=${planId}`;
 
@@ -33,7 +42,7 @@ function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
   return {
     key: editorDraftKey(planId),
     planId,
-    title: tools[tool.kind === 'pick' ? tool.next : tool.kind],
+    title: tools[kindOf(tool)],
     href: '/map',
     seen,
     content: { tool, past: past.slice(-STEPS_IN_DRAFT), future: [], moveNeighbours },
@@ -63,4 +72,30 @@ export function restoreEditor(): void {
   const draft = useDraftStore.getState().drafts[editorDraftKey(planId)] as
     Draft<Editor> | undefined;
   useEditorStore.setState({ planId, editor: draft?.content ?? null, seen: draft?.seen ?? {} });
+}
+
+export function dispatch(event: EditorEvent): void {
+  const { editor, saving } = useEditorStore.getState();
+  if (editor && !saving)
+    setEditor(reduceEditor(editor, event, usePlanStore.getState().view.records));
+}
+
+/** Ties the editor to the open plan for as long as its map is there. */
+export function attachEditor(): () => void {
+  restoreEditor();
+  const key = editorDraftKey(useEditorStore.getState().planId);
+  const stopDrafts = useDraftStore.subscribe(({ drafts }, before) => {
+    const { editor } = useEditorStore.getState();
+    const wasSavedOrDiscarded = key in before.drafts && !(key in drafts);
+    if (wasSavedOrDiscarded && editor && hasWork(editor.tool)) setEditor(null);
+  });
+  // A stand chosen in the list answers a tool that asks for one.
+  const stopSelection = useSelectionStore.subscribe(({ standId }) => {
+    if (standId) dispatch({ type: 'pickStand', standId });
+  });
+  return () => {
+    stopDrafts();
+    stopSelection();
+    useEditorStore.setState(useEditorStore.getInitialState());
+  };
 }

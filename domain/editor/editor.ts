@@ -1,20 +1,51 @@
+import type { RuleRefusal } from '@/domain/commands/command';
+import type { MergeRefusal } from '@/domain/commands/merge-stand';
+import type { Removal } from '@/domain/geometry/shared-border';
+import type { SplitRefusal } from '@/domain/geometry/split-polygon';
+import type { Position } from '@/domain/schema/polygon';
+
+import type { CornerIndex } from './paths';
 import type { Tool } from './tool';
 
-export interface CornerRef {
-  /** 0 is the outline or the line; the rest are holes. */
-  readonly path: number;
-  readonly index: number;
-}
+export type Refusal =
+  | RuleRefusal
+  | SplitRefusal
+  | MergeRefusal
+  | Extract<Removal, { type: 'notRemoved' }>
+  | { readonly type: 'notTrimmed'; readonly reason: 'nothingLeft' }
+  | { readonly type: 'writeFailed'; readonly problem: string };
 
 export interface Editor {
   readonly tool: Tool;
   readonly past: readonly Tool[];
   readonly future: readonly Tool[];
-  /** The corner that the panel's buttons act on. */
-  readonly corner?: CornerRef;
   readonly moveNeighbours: boolean;
+  /** The corner that the panel's buttons act on. */
+  readonly corner?: CornerIndex;
+  /** Why the last step or save did not go through. The next step clears it. */
+  readonly refusal?: Refusal;
 }
 
 export function newEditor(tool: Tool): Editor {
   return { tool, past: [], future: [], moveNeighbours: true };
+}
+
+/** The editor after a step that can be undone. */
+export function withStep(editor: Editor, tool: Tool, corner?: CornerIndex): Editor {
+  const { past, moveNeighbours } = editor;
+  return { tool, past: [...past, editor.tool], future: [], moveNeighbours, corner };
+}
+
+export function placeOf(refusal: Refusal | undefined): Position | undefined {
+  const cause = refusal?.type === 'violation' ? refusal.violation : refusal;
+  return cause && 'at' in cause ? cause.at : undefined;
+}
+
+/** Whether the refusal is of an overlap that trimming the stand in hand would cure. */
+export function canTrim({ tool, refusal }: Editor): boolean {
+  if (refusal?.type !== 'violation' || refusal.violation.rule !== 'overlap') return false;
+  const { entityId, otherId } = refusal.violation;
+  return (
+    tool.kind === 'draw' || (tool.kind === 'reshape' && [entityId, otherId].includes(tool.standId))
+  );
 }

@@ -1,5 +1,6 @@
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon, Position } from '@/domain/schema/polygon';
+import type { Stand } from '@/domain/schema/stand';
 
 export type StandToolKind = 'reshape' | 'split' | 'merge';
 export type PlacingToolKind = 'marker' | 'symbol';
@@ -75,9 +76,22 @@ export function hasWork(tool: Tool): boolean {
   return tool.kind === 'reshape' && tool.edited;
 }
 
-/** The existing stands that a save would change. */
+/** The existing stands that a save would change, the one in hand first. */
 export function standIdsOf(tool: Tool): string[] {
   if (tool.kind === 'reshape') return Object.keys(tool.outlines);
   if (tool.kind === 'merge' && tool.otherId) return [tool.standId, tool.otherId];
   return 'standId' in tool ? [tool.standId] : [];
+}
+
+export function standsOf(tool: Tool, records: PlanRecords): Stand[] {
+  return standIdsOf(tool).flatMap((id) => records.get('stand', id) ?? []);
+}
+
+/** A tool that waits for its stand goes by the name of the one that follows. */
+export function kindOf(tool: Tool): ToolKind {
+  return tool.kind === 'pick' ? tool.next : tool.kind;
+}
+
+export function showsCrosshair(tool: Tool): boolean {
+  return tool.kind !== 'pick' && tool.kind !== 'merge';
 }

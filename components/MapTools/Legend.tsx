@@ -1,0 +1,69 @@
+import countBy from 'lodash/countBy';
+import union from 'lodash/union';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/Button/RoundButton';
+import { Chips } from '@/components/Input/Chips';
+import { Inline } from '@/components/Layout/Inline';
+import { AppText } from '@/components/Text/AppText';
+import { colors } from '@/constants/theme';
+import { nameOf } from '@/constants/translations/bilingual';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useConflictedStandIds } from '@/hooks/useConflicts';
+import { useRecords } from '@/hooks/useRecords';
+import { changeSetting, useSettings } from '@/hooks/useSettings';
+import { useTexts } from '@/hooks/useTexts';
+
+import { MapPanel } from './MapPanel';
+import { colorKeyOf, colorOf, NO_TREATMENT, PALETTES } from './stand-look';
+import { Swatch } from './Swatch';
+
+/** Explains the colours that the plan uses, with how many stands have each. */
+export function Legend({ onClose }: { readonly onClose: () => void }): ReactElement {
+  const { map, terms, common } = useTexts();
+  const colorBy = useSettings((settings) => settings.colorStandsBy);
+  const counts = useRecords((records) =>
+    countBy(records.all('stand'), (stand) => colorKeyOf(stand, colorBy, records)),
+  );
+  const conflicts = useConflictedStandIds().size;
+  useBackButton(onClose);
+
+  const names = { ...terms.categories, ...terms.statuses, [NO_TREATMENT]: map.noTreatment };
+  const keys = union(Object.keys(PALETTES[colorBy]), Object.keys(counts));
+  return (
+    <MapPanel label={map.legend}>
+      <View style={styles.header}>
+        <Chips
+          label={map.colourBy}
+          choices={[
+            { value: 'treatment' as const, label: terms.entities.treatment },
+            { value: 'status' as const, label: terms.fields.status },
+          ]}
+          selected={[colorBy]}
+          onPress={(value) => changeSetting('colorStandsBy', value)}
+        />
+        <RoundButton look="grey" icon="close" label={common.close} onPress={onClose} />
+      </View>
+      <Inline>
+        {keys
+          .filter((key) => counts[key])
+          .map((key) => (
+            <Swatch key={key} color={colorOf(key, colorBy)} style={styles.entry}>
+              {nameOf(names, key)} <AppText variant="secondary">({counts[key]})</AppText>
+            </Swatch>
+          ))}
+        {conflicts > 0 && (
+          <Swatch dashed color={colors.destructive} style={styles.entry}>
+            {map.inConflict} <AppText variant="secondary">({conflicts})</AppText>
+          </Swatch>
+        )}
+      </Inline>
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  entry: { width: '48%' },
+});

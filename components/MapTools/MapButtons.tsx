@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/Button/RoundButton';
+import { sizes, spacing } from '@/constants/theme';
+import type { Box } from '@/domain/geometry/box';
+import { showToast } from '@/hooks/useFeedback';
+import { useLocation } from '@/hooks/useLocation';
+import { useTexts } from '@/hooks/useTexts';
+
+import type { MapCamera } from './useMapCamera';
+
+/** Close enough to tell which stand one is in. */
+const WALKING_M_PER_PX = 1.5;
+
+interface Props {
+  readonly view: MapCamera;
+  readonly planBox: Box;
+  /** The height of the uncovered map. Buttons that find no room in it are left out. */
+  readonly room: number;
+  /** Absent while something else has the legend's place. */
+  readonly onLegend?: () => void;
+}
+
+export function MapButtons({ view, planBox, room, onLegend }: Props): ReactElement {
+  const texts = useTexts().map;
+  const { permission, fix } = useLocation();
+  const { camera, control } = view;
+
+  function zoom(factor: number): void {
+    if (camera) control.zoom(camera.metresPerPixel / factor);
+  }
+
+  function goToMe(): void {
+    if (!fix) return showToast({ text: texts.waitingForPosition });
+    control.goTo(fix.position, Math.min(camera?.metresPerPixel ?? Infinity, WALKING_M_PER_PX));
+  }
+
+  const fitting = Math.max(0, Math.floor((room + spacing.tight) / (sizes.target + spacing.tight)));
+  const main = [
+    {
+      icon: 'locate-outline',
+      label: texts.myPosition,
+      onPress: goToMe,
+      disabled: permission === 'denied',
+    } as const,
+    {
+      icon: 'scan-outline',
+      label: texts.zoomToPlan,
+      onPress: () => control.show({ box: planBox, manner: 'fit' }),
+    } as const,
+    ...(onLegend
+      ? [{ icon: 'layers-outline', label: texts.legend, onPress: onLegend } as const]
+      : []),
+  ];
+  const zooming = [
+    { icon: 'remove', label: texts.zoomOut, onPress: () => zoom(1 / 2) } as const,
+    { icon: 'add', label: texts.zoomIn, onPress: () => zoom(2) } as const,
+  ];
+  const buttons = fitting >= main.length + zooming.length ? [...main, ...zooming] : main;
+
+  return (
+    <View style={[styles.column, fitting < main.length && styles.row]}>
+      {fitting > 0 &&
+        buttons.map((button) => <RoundButton key={button.icon} look="floating" {...button} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexDirection: 'column-reverse', gap: spacing.tight, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,139 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StandSheet } from '@/components/Stand/StandSheet';
+import { spacing } from '@/constants/theme';
+import { NO_SKETCH, sketchOf } from '@/domain/editor/sketch';
+import { showsCrosshair, standsOf } from '@/domain/editor/tool';
+import { attachEditor, useEditor } from '@/hooks/useEditor';
+import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useSelection } from '@/hooks/useSelection';
+import { useWideScreen } from '@/hooks/useWideScreen';
+
+import { Crosshair } from './Crosshair';
+import { CurrentStand } from './CurrentStand';
+import { Legend } from './Legend';
+import { MapButtons } from './MapButtons';
+import { MapCanvas } from './MapCanvas';
+import { MapHeader } from './MapHeader';
+import { MapLayout } from './MapLayout';
+import { MapNotices } from './MapNotices';
+import { OpenAtMyPosition } from './OpenAtMyPosition';
+import { ScaleBar } from './ScaleBar';
+import { Toolbar } from './Toolbar';
+import { ToolGuide } from './ToolGuide';
+import { ToolPanel } from './ToolPanel';
+import { boxOfPlan, SWEDEN, useCameraFocus } from './useCameraFocus';
+import { useMapCamera } from './useMapCamera';
+import type { PlanScene } from './usePlanScene';
+
+/** With less uncovered map than this, only the round buttons have room. */
+const ROOM_FOR_SCALE = 100;
+
+interface Props {
+  readonly planId: string;
+  readonly scene: PlanScene;
+  readonly readOnly: boolean;
+}
+
+/** The map with everything that lies over it. */
+export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
+  useEffect(() => attachEditor(), []);
+  const editor = useEditor(planId);
+  const selectedId = useSelection((selection) => selection.standId);
+  const tool = editor?.tool;
+  const selected = useRecord('stand', selectedId);
+  const planBox = useMemo(() => boxOfPlan(scene), [scene]);
+  const view = useMapCamera(planBox ?? SWEDEN);
+  useCameraFocus(view, editor);
+  const { camera, control } = view;
+
+  const wide = useWideScreen();
+  const [legendWanted, setLegendWanted] = useState(false);
+  const [locationDismissed, setLocationDismissed] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetWidth, setSheetWidth] = useState(0);
+  const sheetStand = !wide && !editor ? selected : undefined;
+  const busy = !!editor || !!sheetStand;
+  const legendShown = legendWanted && !busy;
+  const stands = useRecords((records) => (tool ? standsOf(tool, records) : []));
+  const sketch = useMemo(() => (tool ? sketchOf(tool, stands) : NO_SKETCH), [tool, stands]);
+
+  return (
+    <MapLayout
+      onFrame={control.onFrame}
+      expectsNotices={!wide && !busy && !legendShown}
+      map={
+        <>
+          <MapCanvas
+            scene={scene}
+            editor={editor}
+            sketch={sketch}
+            view={view}
+            readOnly={readOnly}
+            selectedId={tool ? stands[0]?.id : selected?.id}
+          />
+          {tool && showsCrosshair(tool) && <Crosshair />}
+          {!planBox && <OpenAtMyPosition control={control} />}
+        </>
+      }
+      top={
+        <>
+          {editor ? <ToolGuide editor={editor} sketch={sketch} /> : <MapHeader />}
+          {!busy && !legendShown && (
+            <MapNotices
+              readOnly={readOnly}
+              empty={scene.stands.length === 0}
+              centre={camera?.centre}
+              locationDismissed={locationDismissed}
+              onDismissLocation={() => setLocationDismissed(true)}
+            />
+          )}
+        </>
+      }
+      floating={(room) => (
+        <>
+          <View style={styles.bearings}>
+            {!busy && room >= ROOM_FOR_SCALE && <CurrentStand />}
+            {camera && room >= ROOM_FOR_SCALE && (
+              <ScaleBar metresPerPixel={camera.metresPerPixel} />
+            )}
+          </View>
+          <MapButtons
+            view={view}
+            room={room}
+            planBox={planBox ?? SWEDEN}
+            onLegend={busy ? undefined : () => setLegendWanted(!legendWanted)}
+          />
+        </>
+      )}
+      toolbar={
+        !editor &&
+        !legendShown &&
+        !readOnly && <Toolbar standId={selected?.id} brief={!!sheetStand} />
+      }
+      panel={
+        editor ? (
+          <ToolPanel editor={editor} sketch={sketch} view={view} />
+        ) : (
+          legendShown && <Legend onClose={() => setLegendWanted(false)} />
+        )
+      }
+      sheet={
+        sheetStand && (
+          <StandSheet stand={sheetStand} onHeight={setSheetHeight} onWidth={setSheetWidth} />
+        )
+      }
+      sheetCovers={sheetStand ? { bottom: sheetHeight, left: sheetWidth } : { bottom: 0, left: 0 }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bearings: {
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: spacing.tight,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/Button/Touchable';
+import { AppText } from '@/components/Text/AppText';
+import { Icon } from '@/components/Text/Icon';
+import type { IconName } from '@/constants/icons';
+import { colors, radii, softShadow } from '@/constants/theme';
+import type { ToolKind } from '@/domain/editor/tool';
+import { startTool } from '@/hooks/useMapTool';
+import { useTexts } from '@/hooks/useTexts';
+
+type Entry = ToolKind | 'plot';
+
+const ICONS: Record<Entry, IconName> = {
+  draw: 'pencil-outline',
+  reshape: 'move-outline',
+  split: 'cut-outline',
+  merge: 'git-merge-outline',
+  marker: 'location-outline',
+  symbol: 'shapes-outline',
+  plot: 'disc-outline',
+};
+/** Each group is one row on a phone. */
+const ALL: Entry[][] = [
+  ['draw', 'reshape', 'split', 'merge'],
+  ['marker', 'symbol', 'plot'],
+];
+const FOR_A_STAND: Entry[][] = [['reshape', 'split', 'merge']];
+
+interface Props {
+  readonly standId: string | undefined;
+  /** Over the stand sheet there is room only for the tools that work on that stand. */
+  readonly brief: boolean;
+}
+
+export function Toolbar({ standId, brief }: Props): ReactElement {
+  const texts = useTexts().map;
+
+  function open(kind: Entry): void {
+    if (kind === 'plot') router.push(standId ? `/plot?standId=${standId}` : '/plot');
+    else void startTool({ kind, standId: FOR_A_STAND[0].includes(kind) ? standId : null });
+  }
+
+  return (
+    <View role="toolbar" aria-label={texts.toolbar} style={styles.bar}>
+      {(brief ? FOR_A_STAND : ALL).map((group) => (
+        <View key={group[0]} style={styles.group}>
+          {group.map((kind) => (
+            <Touchable
+              key={kind}
+              aria-label={texts.tools[kind]}
+              onPress={() => open(kind)}
+              style={styles.tool}
+            >
+              <Icon name={ICONS[kind]} size={22} color={colors.accentText} />
+              <AppText
+                variant="label"
+                color={colors.text}
+                maxFontSizeMultiplier={1.3}
+                style={styles.name}
+              >
+                {texts.tools[kind]}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    ...softShadow,
+  },
+  group: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row' },
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: 5,
+  },
+  name: { textAlign: 'center' },
+});

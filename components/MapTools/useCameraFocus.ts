@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { placeOf, type Editor } from '@/domain/editor/editor';
+import { pathsOf } from '@/domain/editor/paths';
+import { hasWork, standIdsOf, type Tool } from '@/domain/editor/tool';
+import { boxAroundBoxes, boxOf, type Box } from '@/domain/geometry/box';
+import { rulerAt } from '@/domain/geometry/ruler';
+import type { Position } from '@/domain/schema/polygon';
+import { currentRecords } from '@/hooks/useRecords';
+import { useSelection } from '@/hooks/useSelection';
+
+import type { Focus } from './camera-target';
+import type { MapCamera } from './useMapCamera';
+import type { PlanScene } from './usePlanScene';
+
+export const SWEDEN: Box = [10.9, 55.2, 24.2, 69.1];
+/** About a stand's worth of ground around a lone place. */
+const SURROUNDINGS_M = 150;
+const PROBLEM_MARGIN_PX = 24;
+
+export function boxNear(positions: readonly Position[]): Box {
+  return rulerAt(positions[0]).boxNear(positions, SURROUNDINGS_M);
+}
+
+export function boxOfPlan({ stands, points }: PlanScene): Box | undefined {
+  if (stands.length > 0) return boxAroundBoxes(stands.map((stand) => boxOf(stand.geometry)));
+  return points.length > 0 ? boxNear(points.map((point) => point.position)) : undefined;
+}
+
+function focusOnStand(standId: string | null, manner: Focus['manner']): Focus | undefined {
+  const stand = standId && currentRecords().get('stand', standId);
+  return stand ? { box: boxOf(stand.geometry), manner } : undefined;
+}
+
+function focusOnTool(tool: Tool): Focus | undefined {
+  // A drawing that has corners when its tool opens was restored.
+  if (tool.kind === 'draw')
+    return hasWork(tool) ? { box: boxNear(pathsOf(tool)[0]), manner: 'fit' } : undefined;
+  if (!('standId' in tool)) return undefined;
+  // Merging needs the neighbours in view too.
+  return focusOnStand(tool.standId, tool.kind === 'merge' ? 'reveal' : 'closeIn');
+}
+
+/** Brings into view the selected stand, what a tool opens on, and the place of a refusal. */
+export function useCameraFocus({ camera, control }: MapCamera, editor: Editor | null): void {
+  const selection = useSelection();
+  const tool = editor?.tool;
+  const subject = tool && `${tool.kind} ${standIdsOf(tool)[0]}`;
+  const problemAt = placeOf(editor?.refusal);
+
+  const showSubject = useEffectEvent(() => {
+    const focus = tool
+      ? focusOnTool(tool)
+      : focusOnStand(selection.standId, selection.tapped ? 'reveal' : 'fit');
+    if (focus) control.show(focus);
+    // The first view keeps following the plan; after that the map stays where it is.
+    else if (camera) control.release();
+  });
+  useEffect(() => showSubject(), [selection, subject]);
+
+  const showProblem = useEffectEvent((at: Position) => {
+    const marginM = PROBLEM_MARGIN_PX * (camera?.metresPerPixel ?? 1);
+    control.show({ box: rulerAt(at).boxNear([at], marginM), manner: 'reveal' });
+  });
+  useEffect(() => problemAt && showProblem(problemAt), [problemAt]);
+}

@@ -1,0 +1,100 @@
+import isEqual from 'lodash/isEqual';
+import { useMemo, useRef, useState } from 'react';
+
+import type { Box } from '@/domain/geometry/box';
+import type { Position } from '@/domain/schema/polygon';
+import type { Camera, CameraTarget } from '@/types/map-scene.types';
+
+import { cameraTargetFor, paddingOverCentre, type Focus, type Frame } from './camera-target';
+
+export interface CameraControl {
+  /** Keeps the focus in view while panels come and go, until the user takes over. */
+  show(focus: Focus): void;
+  isShowing(box: Box): boolean;
+  /** The user has started to work, so the map must hold still. */
+  release(): void;
+  /** Puts a position under the crosshair, or above the sheet if that covers it. */
+  goTo(centre: Position, metresPerPixel?: number): void;
+  zoom(metresPerPixel: number): void;
+  onFrame(frame: Frame): void;
+  onCamera(camera: Camera): void;
+}
+
+export interface MapCamera {
+  readonly target: CameraTarget;
+  readonly camera: Camera | undefined;
+  readonly control: CameraControl;
+}
+
+interface Tracked {
+  frame?: Frame;
+  camera?: Camera;
+  /** `from` is the camera when the focus was set, so that re-aiming never adds up. */
+  following?: { readonly focus: Focus; readonly from?: Camera };
+  /** The next report of the camera is of a move that was asked for here. */
+  moving?: boolean;
+}
+
+const PIXEL_IN_DEGREES_PER_METRE = 1e-5;
+
+/** A resized map reports its camera too, give or take a pixel. */
+function hasMoved(before: Camera, after: Camera): boolean {
+  const slack = 4 * after.metresPerPixel * PIXEL_IN_DEGREES_PER_METRE;
+  return (
+    Math.abs(after.metresPerPixel / before.metresPerPixel - 1) > 0.01 ||
+    after.centre.some((degrees, axis) => Math.abs(degrees - before.centre[axis]) > slack)
+  );
+}
+
+export function useMapCamera(firstBox: Box): MapCamera {
+  const [target, setTarget] = useState<CameraTarget>({ box: firstBox });
+  const [camera, setCamera] = useState<Camera>();
+  const tracked = useRef<Tracked>({
+    following: { focus: { box: firstBox, manner: 'fit' } },
+    moving: true,
+  });
+
+  const control = useMemo((): CameraControl => {
+    function aim(): void {
+      const { following, frame } = tracked.current;
+      const next = following && frame && cameraTargetFor(following.focus, frame, following.from);
+      if (!next) return;
+      tracked.current.moving = true;
+      setTarget(next);
+    }
+    function release(): void {
+      tracked.current.following = undefined;
+    }
+    return {
+      show(focus) {
+        tracked.current.following = { focus, from: tracked.current.camera };
+        aim();
+      },
+      isShowing: (box) => tracked.current.following?.focus.box === box,
+      release,
+      goTo(centre, metresPerPixel) {
+        const { frame } = tracked.current;
+        release();
+        setTarget({ centre, metresPerPixel, padding: frame && paddingOverCentre(frame) });
+      },
+      zoom(metresPerPixel) {
+        const centre = tracked.current.camera?.centre;
+        release();
+        if (centre) setTarget({ centre, metresPerPixel });
+      },
+      onFrame(frame) {
+        if (isEqual(frame, tracked.current.frame)) return;
+        tracked.current.frame = frame;
+        aim();
+      },
+      onCamera(next) {
+        const { camera: before, moving } = tracked.current;
+        if (!moving && before && hasMoved(before, next)) release();
+        Object.assign(tracked.current, { camera: next, moving: false });
+        setCamera(next);
+      },
+    };
+  }, []);
+
+  return { target, camera, control };
+}

@@ -1,0 +1,225 @@
+import fc from 'fast-check';
+
+import { areaM2 } from '@/domain/geometry/area';
+import { applyEdits } from '@/domain/records/apply-edits';
+import { findViolation } from '@/domain/rules/find-violation';
+import { at, environment, NOW, polygon, rowOfStands } from '@/domain/testing/fixtures';
+
+import { commandOf } from './command-of';
+import { canTrim, newEditor, placeOf } from './editor';
+import { pathsOf } from './paths';
+import { reduceEditor } from './reduce';
+import { sketchOf } from './sketch';
+import { hasWork, newTool, standsOf } from './tool';
+
+const aim = (x, y, reachM = 5) => ({ position: at(x, y), reachM });
+
+/** A tool open on three one-hectare squares in a row. Stands are named by their index. */
+function open(kind, standIndex, firstOutline) {
+  const { records, standIds } = rowOfStands(3);
+  if (firstOutline)
+    records.put('stand', { ...records.get('stand', standIds[0]), geometry: firstOutline });
+  const session = {
+    standIds,
+    editor: newEditor(newTool({ kind, standId: standIds[standIndex] }, records)),
+    send(type, rest) {
+      session.editor = reduceEditor(session.editor, { type, ...rest }, records);
+    },
+    tap: (...places) => places.forEach((place) => session.send('tapMap', { aim: aim(...place) })),
+    hold: (index, ring = 0) => ({
+      kind: 'handle',
+      corner: { ring, index },
+      position: session.paths()[ring][index],
+    }),
+    drag: (index, to) => session.send('dropHandle', { hold: session.hold(index), aim: aim(...to) }),
+    remove(index, ring) {
+      session.send('tapHandle', { hold: session.hold(index, ring) });
+      session.send('removeCorner');
+    },
+    paths: () => pathsOf(session.editor.tool),
+    areas: () =>
+      sketchOf(session.editor.tool, standsOf(session.editor.tool, records)).results.map(rounded),
+    /** The plan's stands if the rules let the work through; else the editor gets the refusal. */
+    save() {
+      const outcome = commandOf(session.editor.tool)(records, environment);
+      if (outcome.type !== 'edits') return session.send('refused', { refusal: outcome });
+      const after = applyEdits(records, outcome.edits, NOW);
+      const violation = findViolation(records, after);
+      if (violation) return session.send('refused', { refusal: { type: 'violation', violation } });
+      return Object.fromEntries(
+        after.all('stand').map(({ number, geometry }) => [number, rounded(geometry)]),
+      );
+    },
+  };
+  return session;
+}
+
+const rounded = (outline) => Math.round(areaM2(outline) / 10) * 10;
+
+describe('drawing', () => {
+  it('shows the area from the third corner, and saves a new stand', () => {
+    const session = open('draw');
+    session.tap([0, 200], [100, 200]);
+    expect(session.areas()).toEqual([]);
+    session.tap([100, 300], [0, 300]);
+    expect(session.areas()).toEqual([10_000]);
+    expect(session.save()[4]).toBe(10_000);
+  });
+
+  it("snaps to a neighbour's corner before its edge, and only within reach", () => {
+    const session = open('draw');
+    session.tap([97, 101], [150, 103], [150, 106]);
+    const [[corner, onEdge, free]] = session.paths();
+    expect(corner).toEqual(at(100, 100));
+    expect(onEdge[1]).toBe(at(150, 100)[1]);
+    expect(free).toEqual(at(150, 106));
+  });
+
+  it('adds one corner for a double tap', () => {
+    const session = open('draw');
+    session.tap([0, 200], [0, 200]);
+    expect(session.paths()).toEqual([[at(0, 200)]]);
+  });
+
+  it('keeps a crossed outline and marks the crossing, until a step mends it', () => {
+    const session = open('draw');
+    session.tap([0, 200], [100, 300], [100, 200], [0, 300]);
+    session.save();
+    expect(placeOf(session.editor.refusal)[0]).toBeCloseTo(at(50, 250)[0], 7);
+    expect(canTrim(session.editor)).toBe(false);
+
+    session.remove(1);
+    expect(session.editor.refusal).toBeUndefined();
+    expect(session.save()[4]).toBe(5000);
+  });
+
+  it('trims an overlap away, after which a tap adds no stray corner', () => {
+    const session = open('draw');
+    session.tap([50, 50], [150, 50], [150, 200], [50, 200]);
+    session.save();
+    expect(canTrim(session.editor)).toBe(true);
+    session.send('trim');
+    session.tap([400, 400]);
+    expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000, 4: 10_000 });
+  });
+
+  it('says so when trimming would leave nothing', () => {
+    const session = open('draw');
+    session.tap([20, 20], [80, 20], [80, 80]);
+    session.send('trim');
+    expect(session.editor.refusal.reason).toBe('nothingLeft');
+    expect(session.paths()[0]).toHaveLength(3);
+  });
+});
+
+describe('reshaping', () => {
+  it('moves a shared corner in the neighbour too, without snapping back', () => {
+    const session = open('reshape', 0);
+    session.drag(2, [104, 100]);
+    expect(session.save()).toEqual({ 1: 10_200, 2: 9800, 3: 10_000 });
+  });
+
+  it('moves it alone when switched off, and then offers to trim', () => {
+    const session = open('reshape', 0);
+    session.send('moveNeighbours', { on: false });
+    session.drag(2, [140, 100]);
+    session.save();
+    expect(canTrim(session.editor)).toBe(true);
+    session.send('trim');
+    expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000 });
+  });
+
+  it('adds a corner where the border is tapped, and sends it to the crosshair', () => {
+    const session = open('reshape', 0);
+    session.tap([102, 50]);
+    session.send('place', { aim: aim(120, 50) });
+    expect(session.save()).toMatchObject({ 1: 11_000, 2: 9000 });
+  });
+
+  it('bends the nearest edge out to my position when no corner is selected', () => {
+    const session = open('reshape', 0);
+    session.send('place', { aim: aim(50, 120) });
+    expect(session.save()).toMatchObject({ 1: 11_000, 2: 10_000 });
+  });
+
+  it('removes a corner on both sides of the border', () => {
+    const session = open('reshape', 0);
+    session.send('place', { aim: aim(120, 50) });
+    session.remove(2);
+    expect(session.save()).toMatchObject({ 1: 10_000, 2: 10_000 });
+  });
+
+  it('shrinks a hole corner by corner, and then removes it', () => {
+    // prettier-ignore
+    const holed = polygon([[0, 0], [100, 0], [100, 100], [0, 100]], [[20, 20], [20, 60], [60, 60], [60, 20]]);
+    const session = open('reshape', 0, holed);
+    session.remove(0, 1);
+    expect(session.areas()).toEqual([9200]);
+    session.remove(0, 1);
+    expect(session.save()[1]).toBe(10_000);
+  });
+
+  it('has nothing to save or lose once every step is undone', () => {
+    const session = open('reshape', 0);
+    session.drag(0, [-20, -20]);
+    expect(hasWork(session.editor.tool)).toBe(true);
+    session.send('undo');
+    expect(hasWork(session.editor.tool)).toBe(false);
+    expect(commandOf(session.editor.tool)).toBeUndefined();
+  });
+});
+
+describe('splitting and merging', () => {
+  it('asks for the stand, then previews both parts once the line is across', () => {
+    const session = open('split');
+    session.tap([50, 300]);
+    expect(session.editor.tool.kind).toBe('pick');
+    session.tap([150, 50], [130, -20], [130, 50]);
+    session.save();
+    expect(session.editor.refusal.reason).toBe('notAcross');
+    session.tap([130, 120]);
+    expect(session.areas()).toEqual([7000, 3000]);
+    expect(session.save()).toMatchObject({ 2: 7000, 4: 3000 });
+  });
+
+  it('merges only with a neighbour, under the number that is chosen', () => {
+    const session = open('merge', 0);
+    session.tap([250, 50]);
+    expect(session.editor.refusal.reason).toBe('noSharedBorder');
+    session.tap([150, 50]);
+    session.send('keepStand', { standId: session.standIds[1] });
+    expect(session.areas()).toEqual([20_000]);
+    expect(session.save()).toEqual({ 2: 20_000, 3: 10_000 });
+  });
+});
+
+it('undoes and redoes any run of steps exactly', () => {
+  const metres = fc.integer({ min: -50, max: 250 });
+  const step = fc.tuple(
+    fc.constantFrom('tap', 'place', 'drag', 'remove'),
+    fc.nat(),
+    metres,
+    metres,
+  );
+  const property = fc.property(
+    fc.constantFrom('draw', 'reshape', 'split'),
+    fc.array(step, { maxLength: 12 }),
+    (kind, steps) => {
+      const session = open(kind, 1);
+      const first = session.editor.tool;
+      for (const [action, pick, x, y] of steps) {
+        const count = session.paths()[0].length;
+        if (action === 'tap' || count === 0) session.tap([x, y]);
+        else if (action === 'place') session.send('place', { aim: aim(x, y) });
+        else if (action === 'drag') session.drag(pick % count, [x, y]);
+        else session.remove(pick % count);
+      }
+      const last = session.editor.tool;
+      steps.forEach(() => session.send('undo'));
+      expect(session.editor.tool).toBe(first);
+      steps.forEach(() => session.send('redo'));
+      expect(session.editor.tool).toBe(last);
+    },
+  );
+  fc.assert(property, { seed: 3 });
+});

@@ -1,0 +1,120 @@
+import { at } from '@/domain/testing/fixtures';
+
+import { expect } from './support/fixtures';
+import { tapAt, test } from './support/square-plan';
+
+const standingAt = (x, y) => {
+  const [longitude, latitude] = at(x, y);
+  return { longitude, latitude, accuracy: 5 };
+};
+
+test('acceptance 11: without location the map works, and position buttons give way to a prompt', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  await squares.openOn(planner);
+  await expect(page.getByRole('button', { name: 'My position' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: /settings/i })).toBeVisible();
+
+  await planner.tap('Draw stand');
+  await expect(page.getByRole('button', { name: 'At my position' })).toBeDisabled();
+  await planner.tap('At crosshair');
+  await expect(page.getByText('1 corner')).toBeVisible();
+});
+
+test('a planner sees which stand they are in, and draws one by walking round it', async ({
+  planner,
+  page,
+  context,
+  squares,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(standingAt(150, 50));
+  await squares.openOn(planner);
+  await planner.tap('You are in stand 2');
+  await planner.tap('Close');
+  await planner.tap('Zoom to plan');
+  await planner.tap('Zoom out');
+
+  await planner.tap('Draw stand');
+  for (const [x, y] of [
+    [101, 101],
+    [199, 101],
+    [200, 200],
+  ]) {
+    await context.setGeolocation(standingAt(x, y));
+    await expect(async () => {
+      const me = await page.getByTestId('map').getByLabel('My position').boundingBox();
+      const there = await planner.pixelOf(at(x, y));
+      expect(
+        Math.hypot(me.x + me.width / 2 - there.x, me.y + me.height / 2 - there.y),
+      ).toBeLessThan(3);
+    }).toPass();
+    await planner.tap('At my position');
+  }
+  await planner.tap('Save');
+  await squares.expectHectares({ 1: 1, 2: 1, 3: 1, 4: 0.5 });
+  const drawn = (await squares.bundle()).stands.find(({ number }) => number === '4');
+  expect(drawn.geometry.coordinates[0][0]).toEqual(at(100, 100));
+});
+
+test('a marker dragged offline is at its new place on a second device', async ({
+  planner,
+  page,
+  squares,
+  newPlanner,
+}) => {
+  await squares.openOn(planner);
+  await planner.goOffline();
+  await planner.tap('Add marker');
+  await tapAt(planner, [50, 30]);
+  await page.getByLabel('Label (optional)').fill('Wasps');
+  await planner.tap('Save');
+  await expect(page.getByRole('button', { name: 'Wasps' })).toBeVisible();
+  await planner.drag(at(50, 30), at(250, 70), { hold: true });
+  await planner.expectBanner('Offline – 2 changes pending');
+
+  await planner.goOnline();
+  await expect
+    .poll(async () => (await squares.bundle()).markers[0]?.standId)
+    .toBe(squares.plan.standIds[2]);
+  const colleague = await newPlanner();
+  await squares.openOn(colleague);
+  await tapAt(colleague, [250, 70]);
+  await expect(colleague.page.getByLabel('Label (optional)')).toHaveValue('Wasps');
+});
+
+for (const [width, height] of [
+  [360, 640],
+  [740, 360],
+]) {
+  test(`at ${width}x${height} the selected stand and every map button are uncovered`, async ({
+    planner,
+    page,
+    squares,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await squares.openOn(planner);
+    const tryButtons = async (...names) => {
+      for (const name of names)
+        await page.getByRole('button', { name, exact: true }).click({ trial: true });
+    };
+    await tryButtons('Zoom to plan', 'Legend', 'Stand list', 'Plan notes', 'Add sample plot');
+
+    await tapAt(planner, [50, 50]);
+    await expect(page.getByRole('region', { name: 'Stand 1' })).toBeVisible();
+    await tryButtons('Zoom to plan', 'Stand list', 'Edit geometry');
+    await expect
+      .poll(async () =>
+        page.evaluate(
+          ({ x, y }) => !!document.elementFromPoint(x, y)?.closest('[data-testid=map]'),
+          await planner.pixelOf(at(50, 50)),
+        ),
+      )
+      .toBe(true);
+
+    await planner.tap('Edit geometry');
+    await tryButtons('Zoom to plan', 'At crosshair', 'Cancel');
+  });
+}

@@ -1,0 +1,43 @@
+import { at, rowOfStands } from '@/domain/testing/fixtures';
+import { PASSWORD } from '@/server/testing/test-server';
+
+import { expect, test as base } from './fixtures';
+
+/** Tests on three one-hectare squares in a row, where places are given in metres. */
+export const test = base.extend({
+  async squares({ server }, provide) {
+    const plan = rowOfStands(3);
+    await server.addPlan(plan);
+    const { api } = await server.addPlanner('squares@example.com', [plan.id]);
+    const bundle = () => api.fetchBundle(plan.id);
+    const stands = async () => (await bundle()).stands.filter((stand) => !stand.deleted);
+
+    await provide({
+      plan,
+      bundle,
+      async openOn(planner) {
+        await planner.signIn('squares@example.com', PASSWORD);
+        await planner.openPlan(plan.name);
+      },
+      /** A colleague's edit, straight to the server. */
+      async change(entity, { id, version }, payload) {
+        await api.postChanges([
+          { entity, entityId: id, op: 'upsert', payload, baseVersion: version },
+        ]);
+      },
+      /** By stand number, to within what a finger can hit. */
+      expectHectares: (hectares) =>
+        expect
+          .poll(async () => Object.fromEntries((await stands()).map((s) => [s.number, s.areaHa])))
+          .toEqual(
+            Object.fromEntries(
+              Object.entries(hectares).map(([number, area]) => [number, expect.closeTo(area, 1)]),
+            ),
+          ),
+    });
+  },
+});
+
+export async function tapAt(planner, ...places) {
+  for (const [x, y] of places) await planner.tapMap(at(x, y));
+}

@@ -1,0 +1,51 @@
+import { commandOf } from '@/domain/editor/command-of';
+import type { Editor } from '@/domain/editor/editor';
+import type { QueuedAction } from '@/domain/sync/queued-action';
+import { dispatch, editorDraftKey, setEditor, useEditorStore } from '@/store/EditorStore';
+import { selectTappedStand } from '@/store/SelectionStore';
+
+import { useSave } from './useSave';
+import { useTexts } from './useTexts';
+
+export { showDragSketch, useDragStore as useDrag } from '@/store/DragStore';
+export { attachEditor, dispatch } from '@/store/EditorStore';
+
+/** Null when no tool is open on this plan. */
+export function useEditor(planId: string): Editor | null {
+  return useEditorStore((state) => (state.planId === planId ? state.editor : null));
+}
+
+function drawnStandId({ changes }: QueuedAction): string | null {
+  return changes.find(({ entity }) => entity === 'stand')?.entityId ?? null;
+}
+
+/** Saves the open tool's work and selects the result, or leaves the tool open with the refusal. */
+export function useSaveTool(): () => Promise<void> {
+  const save = useSave();
+  const { saved } = useTexts().map;
+
+  return async () => {
+    const { editor, planId, seen, saving } = useEditorStore.getState();
+    const command = editor && commandOf(editor.tool);
+    if (!command || saving) return;
+    const { tool } = editor;
+
+    useEditorStore.setState({ saving: true });
+    const outcome = await save(command, {
+      planId,
+      seen,
+      draftKey: editorDraftKey(planId),
+      message: saved[tool.kind as keyof typeof saved],
+      // The editor tells it, beside its place and its cure.
+      onRefused: () => undefined,
+    });
+    useEditorStore.setState({ saving: false });
+
+    if (outcome.type !== 'saved' && outcome.type !== 'unchanged')
+      return dispatch({ type: 'refused', refusal: outcome });
+    setEditor(null);
+    if (tool.kind === 'merge') selectTappedStand(tool.keptId);
+    else if ('standId' in tool) selectTappedStand(tool.standId);
+    else if (outcome.type === 'saved') selectTappedStand(drawnStandId(outcome.action));
+  };
+}
