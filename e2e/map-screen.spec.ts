@@ -102,6 +102,7 @@ for (const [width, height] of [
     };
     await tryButtons('Zoom to plan', 'Legend', 'Stand list', 'Plan notes', 'Add sample plot');
 
+    await planner.tap('Hide this notice');
     await tapAt(planner, [50, 50]);
     await expect(page.getByRole('region', { name: 'Stand 1' })).toBeVisible();
     await tryButtons('Zoom to plan', 'Stand list', 'Edit geometry');

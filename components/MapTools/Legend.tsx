@@ -65,5 +65,5 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between' },
-  entry: { width: '48%' },
+  entry: { minWidth: '48%', maxWidth: '100%' },
 });

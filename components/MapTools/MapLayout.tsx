@@ -10,7 +10,7 @@ import type { Frame } from './camera-target';
 const LOWEST_FOR_PANEL = 480;
 const SIDE_PANEL_WIDTH = 320;
 const WIDEST_PANEL = 480;
-/** Of an upright phone's map: room for the header and the two usual prompts. */
+/** Of a phone's map; upright, that is room for the header and the two usual prompts. */
 const NOTICE_SHARE = 0.32;
 /** The base map's credit line lies along the map's lower edge. */
 const CREDIT_HEIGHT = 16;
@@ -48,11 +48,11 @@ export function MapLayout(props: Props): ReactElement {
   useEffect(() => {
     if (!whole) return;
     const { width, height } = whole;
-    const reserved = expectsNotices && height > width ? height * NOTICE_SHARE : 0;
+    const covered = expectsNotices ? height * NOTICE_SHARE : topHeight;
     onFrame({
       width,
       height,
-      padding: { top: Math.max(topHeight, reserved), bottom, left, right: right + BUTTON_COLUMN },
+      padding: { top: covered, bottom, left, right: right + BUTTON_COLUMN },
     });
   }, [onFrame, whole, expectsNotices, topHeight, bottom, left, right]);
 

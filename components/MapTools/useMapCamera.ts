@@ -56,8 +56,13 @@ export function useMapCamera(firstBox: Box): MapCamera {
 
   const control = useMemo((): CameraControl => {
     function aim(): void {
-      const { following, frame } = tracked.current;
-      const next = following && frame && cameraTargetFor(following.focus, frame, following.from);
+      const { following, frame, camera } = tracked.current;
+      if (!following || !frame) return;
+      const { focus, from } = following;
+      // A panel that is still settling may have moved the camera for nothing.
+      const back = from &&
+        from !== camera && { centre: from.centre, metresPerPixel: from.metresPerPixel };
+      const next = cameraTargetFor(focus, frame, from) ?? back;
       if (!next) return;
       tracked.current.moving = true;
       setTarget(next);
