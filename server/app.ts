@@ -34,6 +34,8 @@ export async function buildApp(
     encodings: ['gzip'],
     globalDecompression: false,
     zlibOptions: { level: 1 },
+    // At once, or many bundles would wait for the zlib threads at their full size.
+    syncThreshold: Infinity,
   });
 
   app.get('/health', async () => ({ status: 'ok' }));

@@ -1,3 +1,6 @@
+// First, since loading the rest already grows the heap.
+import './lean-heap';
+
 import { readConfig } from './config';
 import { refuseDemoData } from './demo/demo-accounts';
 import { runCommand } from './run-command';

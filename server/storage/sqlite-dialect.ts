@@ -11,26 +11,35 @@ import {
   type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
+import memoize from 'lodash/memoize';
+
+/** Longer ones list many values, and come in too many lengths to keep. */
+const LONGEST_KEPT_STATEMENT = 1000;
+
+type Statement = ReturnType<SqliteDatabase['prepare']>;
 
 function openFile(path: string): SqliteDatabase {
   // The operator's commands write while the server runs, so a writer waits for its turn.
   const database = new DatabaseSync(path, { timeout: 30_000 });
   // FULL makes a commit durable before `ok` is sent.
   database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  function prepare(text: string): Statement {
+    const statement = database.prepare(text);
+    return {
+      reader: statement.columns().length > 0,
+      all: (values) => statement.all(...(values as SQLInputValue[])),
+      run: (values) => statement.run(...(values as SQLInputValue[])),
+      iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
+    };
+  }
+  // A statement holds memory outside the heap until it is collected, which can take long.
+  const prepareOnce = memoize(prepare);
   return {
     close: () => database.close(),
     get inTransaction() {
       return database.isTransaction;
     },
-    prepare(text) {
-      const statement = database.prepare(text);
-      return {
-        reader: statement.columns().length > 0,
-        all: (values) => statement.all(...(values as SQLInputValue[])),
-        run: (values) => statement.run(...(values as SQLInputValue[])),
-        iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
-      };
-    },
+    prepare: (text) => (text.length > LONGEST_KEPT_STATEMENT ? prepare(text) : prepareOnce(text)),
   };
 }
 
