@@ -34,6 +34,19 @@ it('gives one answer for a wrong password and an unknown address', async () => {
   expect(await post('/auth/login', { email: 'b@example.com', password: 'wrong' })).toEqual(wrong);
 });
 
+it.each([null, 'text/plain', 'application/x-www-form-urlencoded'])(
+  'asks for JSON when the content type is %s',
+  async (type) => {
+    const response = await fetch(`${server.url}/auth/login`, {
+      method: 'POST',
+      headers: type ? { 'content-type': type } : {},
+      body: Buffer.from(JSON.stringify({ email: 'a@example.com', password: PASSWORD })),
+    });
+    expect(response.status).toBe(415);
+    expect((await response.json()).message).toContain('Content-Type: application/json');
+  },
+);
+
 it('stores no password or token in the clear', async () => {
   const stored = JSON.stringify([
     await server.db.selectFrom('account').selectAll().execute(),

@@ -27,6 +27,15 @@ export function replyWithError(
     const message = `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes`;
     return reply.code(status).send({ error: 'tooLarge', message });
   }
+  // Fastify reads text/plain as one string, which then fails the schema for the wrong reason.
+  if (
+    status === 415 ||
+    (request.headers['content-type']?.startsWith('text/plain') && error.validation)
+  ) {
+    const message = 'Send the body as JSON, with "Content-Type: application/json"';
+    return reply.code(415).send({ error: 'badRequest', message });
+  }
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
   const code = error instanceof HttpError ? error.code : 'badRequest';
   return reply.code(status).send({ error: code, message: error.message });
 }

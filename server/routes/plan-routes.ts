@@ -10,7 +10,7 @@ export const planRoutes: Routes = async (app, { db }) => {
   app.get('/plans', ({ accountId }) => findPlans(db, { accountId }));
 
   const schema = {
-    params: z.object({ id: z.string() }),
+    params: z.object({ id: z.string().toLowerCase() }),
     querystring: z.object({ since: z.coerce.number().int().min(0).optional() }),
   };
   app.get('/plans/:id/bundle', { schema }, async ({ accountId, params, query }, reply) => {
