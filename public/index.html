@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* A long word breaks to fit its box, as it does on a phone. */
+      :where([dir='auto']) {
+        min-width: 0;
+        max-width: 100%;
+      }
     </style>
   </head>
   <body>

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.tight,
+    maxWidth: '100%',
     borderRadius: radii.button,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.tight,

@@ -21,5 +21,10 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radii.pill, paddingHorizontal: spacing.gap, paddingVertical: 5 },
+  pill: {
+    maxWidth: '100%',
+    borderRadius: radii.pill,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 5,
+  },
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
 import { Inline } from '@/components/Layout/Inline';
 import { Screen } from '@/components/Layout/Screen';
+import { useCramped } from '@/hooks/useCramped';
 import { goBack } from '@/hooks/useLeaveGuard';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -16,7 +17,7 @@ interface Props<Values> {
   readonly onSave: () => unknown;
   /** Without it, the red action is Cancel. */
   readonly onDelete?: () => unknown;
-  /** Between the red action and Save. */
+  /** Between the red action and Save, or last in the form when they leave it no room. */
   readonly extraAction?: ReactNode;
   readonly children: ReactNode;
 }
@@ -32,6 +33,8 @@ export function FormScreen<Values>({
   children,
 }: Props<Values>): ReactElement {
   const { common } = useTexts();
+  const cramped = useCramped();
+  const between = !cramped && extraAction;
   const footer = (
     <>
       {problem && <Notice text={problem} />}
@@ -42,8 +45,8 @@ export function FormScreen<Values>({
           onPress={onDelete ?? goBack}
           style={styles.red}
         />
-        {extraAction}
-        <Button label={common.save} onPress={onSave} style={!extraAction && styles.wide} />
+        {between}
+        <Button label={common.save} onPress={onSave} style={!between && styles.wide} />
       </Inline>
     </>
   );
@@ -51,6 +54,7 @@ export function FormScreen<Values>({
     <FormProvider {...form}>
       <Screen subPage title={title} footer={footer}>
         {children}
+        {cramped && extraAction && <Inline>{extraAction}</Inline>}
       </Screen>
     </FormProvider>
   );
@@ -59,5 +63,5 @@ export function FormScreen<Values>({
 const styles = StyleSheet.create({
   buttons: { justifyContent: 'flex-end' },
   red: { marginRight: 'auto' },
-  wide: { minWidth: 160 },
+  wide: { flexGrow: 1, maxWidth: 180 },
 });

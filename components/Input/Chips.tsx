@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.tight,
     maxWidth: '100%',
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.input,

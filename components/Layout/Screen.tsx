@@ -41,15 +41,21 @@ export function Screen({
     <SafeAreaView style={styles.page} edges={subPage ? undefined : ['top', 'left', 'right']}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.column, styles.header]}>
-          <View style={styles.side}>
+          <View style={subPage ? undefined : styles.blank}>
             {subPage && (
               <RoundButton icon="chevron-back" label={texts.common.back} onPress={goBack} />
             )}
           </View>
-          <AppText variant={subPage ? 'section' : 'title'} role="heading" style={styles.title}>
+          <AppText
+            variant={subPage ? 'section' : 'title'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {title}
           </AppText>
-          <View style={styles.side}>{action}</View>
+          <View style={action ? undefined : styles.blank}>{action}</View>
         </View>
         {scrolls ? (
           <ScrollView
@@ -77,8 +83,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.tight },
-  side: { minWidth: sizes.target, minHeight: sizes.target },
-  title: { flex: 1, textAlign: 'center' },
+  // Centres the title, and gives way before a long one must wrap.
+  blank: { width: sizes.target, height: sizes.target, flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
   content: {
     flexGrow: 1,
     gap: spacing.gap,

@@ -45,7 +45,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
               variant={active ? 'label' : 'secondary'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
             >
               {tabs[name]}
             </AppText>

@@ -93,13 +93,18 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
 const HEIGHT = 64;
 
 const styles = StyleSheet.create({
-  naming: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.tight },
+  naming: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: -spacing.tight,
+  },
   name: { flexShrink: 1, marginLeft: spacing.tight },
   percent: { marginLeft: 'auto' },
-  counting: { flexDirection: 'row', gap: spacing.tight },
+  counting: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
   button: { height: HEIGHT, borderRadius: radii.button },
   down: { width: '20%', backgroundColor: colors.divider },
-  up: { width: '38%' },
-  field: { flex: 1 },
+  up: { flexGrow: 1, flexBasis: '22%' },
+  field: { flexGrow: 1, flexBasis: HEIGHT },
   input: { ...typeScale.figure, minHeight: HEIGHT, textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useCramped } from '@/hooks/useCramped';
 import { useLocationPermission } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -17,6 +18,7 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
   const texts = useTexts();
   const { plots, location } = texts;
   const denied = useLocationPermission() === 'denied';
+  const cramped = useCramped();
   const { place, otherStand } = site;
   const { setValue } = useFormContext();
 
@@ -30,9 +32,9 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
   const warns = warnings.length > 0 || (denied && !place);
   const color = warns ? colors.warningText : colors.accentText;
   return (
-    <View role="status" style={[styles.status, warns && styles.warns]}>
+    <View role="status" style={[styles.status, !cramped && styles.line, warns && styles.warns]}>
       <Icon name={warns ? 'warning-outline' : 'location-outline'} color={color} />
-      <View style={styles.words}>
+      <View style={!cramped && styles.words}>
         <AppText variant="strong" color={color}>
           {headline()}
         </AppText>
@@ -51,7 +53,7 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
         <Button
           label={plots.pickStand(otherStand.number)}
           onPress={() => setValue('standId', otherStand.id)}
-          style={styles.offer}
+          style={!cramped && styles.offer}
         />
       )}
     </View>
@@ -60,8 +62,6 @@ export function SiteStatus({ site }: { readonly site: PlotSite }): ReactElement 
 
 const styles = StyleSheet.create({
   status: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.gap,
     minHeight: 76,
     paddingVertical: spacing.gap,
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.banner,
     backgroundColor: colors.accentTint,
   },
+  line: { flexDirection: 'row', alignItems: 'center' },
   warns: { backgroundColor: colors.warningTint },
   offer: { maxWidth: '30%', paddingHorizontal: spacing.tight, marginRight: -spacing.tight },
   words: { flex: 1 },

@@ -49,6 +49,6 @@ export function RotationField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.gap },
-  number: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.gap },
+  number: { flexGrow: 1, flexBasis: 100 },
 });

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Button/Touchable';
 import { Labelled } from '@/components/Input/Labelled';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useCramped } from '@/hooks/useCramped';
 import { useTexts } from '@/hooks/useTexts';
 
 interface Props {
@@ -22,6 +23,7 @@ interface Props {
 /** A form field of labelled discs, drawn as they are on the map. */
 export function SignPicker({ name, label, signs }: Props): ReactElement {
   const { forms } = useTexts();
+  const cramped = useCramped();
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -36,10 +38,18 @@ export function SignPicker({ name, label, signs }: Props): ReactElement {
             aria-checked={sign.value === value}
             aria-label={sign.label}
             onPress={() => onChange(sign.value)}
-            style={[styles.sign, sign.value === value && styles.chosen]}
+            style={[
+              styles.sign,
+              cramped ? styles.listed : styles.tiled,
+              sign.value === value && styles.chosen,
+            ]}
           >
             <SvgXml xml={sign.svg} width={sizes.target} height={sizes.target} />
-            <AppText variant="secondary" color={colors.text} style={styles.name}>
+            <AppText
+              variant="secondary"
+              color={colors.text}
+              style={cramped ? styles.beside : styles.below}
+            >
               {sign.label}
             </AppText>
           </Touchable>
@@ -52,15 +62,15 @@ export function SignPicker({ name, label, signs }: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   sign: {
-    width: '33.33%',
-    maxWidth: 132,
     alignItems: 'center',
-    gap: 2,
     paddingVertical: spacing.tight,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.banner,
   },
+  tiled: { width: '33.33%', maxWidth: 132, gap: 2 },
+  listed: { width: '100%', flexDirection: 'row', gap: spacing.tight, paddingLeft: 2 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  name: { textAlign: 'center' },
+  beside: { flex: 1 },
+  below: { textAlign: 'center' },
 });

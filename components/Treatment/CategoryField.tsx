@@ -48,7 +48,7 @@ export function CategoryField(): ReactElement {
                 color={checked ? colors.onDark : colors.text}
                 style={styles.label}
               >
-                {terms.categories[category]}
+                {treatments.withBreaks(terms.categories[category])}
               </AppText>
             </Touchable>
           );
@@ -61,6 +61,7 @@ export function CategoryField(): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 60,

@@ -127,5 +127,5 @@ export function PlotFormScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  apply: { flex: 1, maxWidth: 240 },
+  apply: { flex: 1, maxWidth: 340 },
 });

@@ -5,6 +5,8 @@ export const treatments = bilingual(
     heading: 'Treatments',
     add: 'Add treatment',
     chooseCategory: 'Choose a category',
+    /** Marks where a long category name may break across lines. */
+    withBreaks: (name: string) => name.replace('/', '/\u200b'),
     otherYear: 'Other year',
     priorities: { 1: '1 High', 2: '2 Normal', 3: '3 Low' },
     removeOthersTitle: 'Remove the other treatments?',
@@ -27,6 +29,7 @@ export const treatments = bilingual(
     heading: 'Åtgärder',
     add: 'Lägg till åtgärd',
     chooseCategory: 'Välj en kategori',
+    withBreaks: (name) => name.replace('/', '/\u200b').replace('savverk', 's\u00adavverk'),
     otherYear: 'Annat år',
     priorities: { 1: '1 Hög', 2: '2 Normal', 3: '3 Låg' },
     removeOthersTitle: 'Ta bort de andra åtgärderna?',
