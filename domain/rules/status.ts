@@ -24,7 +24,10 @@ export function standsReopenedBy(
 ): Stand[] {
   const editedIds = new Set(edits.map((edit) => editedStandId(edit, before, after)));
   for (const edit of edits) {
-    if (edit.entity === 'stand' && edit.payload?.status) editedIds.delete(edit.entityId);
+    const status = edit.entity === 'stand' && edit.payload?.status;
+    // A client that sends the whole stand back has not chosen to leave it unvisited.
+    const echoed = status === 'unvisited' && before.get('stand', edit.entityId)?.status === status;
+    if (status && !echoed) editedIds.delete(edit.entityId);
   }
   return [...editedIds].flatMap((id): Stand[] => {
     const stand = id ? after.get('stand', id) : undefined;

@@ -73,7 +73,8 @@ export class LocalView {
     records.putAll(applyEdits(records, applicable, action.createdAt).ownEntries());
     for (const change of action.changes) {
       this.lastChanges.set(change.entityId, change);
-      if (!change.before || change.payload?.deleted === false)
+      const remakes = change.entity === 'stand' && ['split', 'merge'].includes(action.kind);
+      if (!change.before || change.payload?.deleted === false || remakes)
         this.creations.set(change.entityId, change);
     }
   }
@@ -91,7 +92,7 @@ export class LocalView {
     return this.lastChanges.get(recordId);
   }
 
-  /** The queued change that creates or restores a record. */
+  /** The queued change that made a record what it is: created, restored, split or merged it. */
   creationOf(recordId: string): QueuedChange | undefined {
     return this.creations.get(recordId);
   }

@@ -30,9 +30,9 @@ export const treatment = (standId, fields = {}) => ({
 });
 
 /** A plan of one-hectare stands in a row, numbered from 1. */
-export function rowOfStands(count = 3) {
-  const id = randomUUID();
-  const standIds = Array.from({ length: count }, () => randomUUID());
+export function rowOfStands(count = 3, newId = randomUUID) {
+  const id = newId();
+  const standIds = Array.from({ length: count }, () => newId());
   const edits = standIds.flatMap((standId, index) => [
     upsert('stand', standId, {
       planId: id,
@@ -41,7 +41,7 @@ export function rowOfStands(count = 3) {
       ageYears: 45,
       status: 'unvisited',
     }),
-    upsert('landUseArea', randomUUID(), { standId, class: 'productiveForest', areaHa: 1 }),
+    upsert('landUseArea', newId(), { standId, class: 'productiveForest', areaHa: 1 }),
   ]);
   const records = applyEdits(new PlanRecords(id), edits, NOW);
   return {
@@ -53,4 +53,10 @@ export function rowOfStands(count = 3) {
     records,
     entries: records.ownEntries(),
   };
+}
+
+/** A sample plot at a point given in metres. */
+export function plotAt(standId, x = 50, y = 50) {
+  const [lon, lat] = at(x, y);
+  return { standId, lon, lat, radiusM: 10, takenAt: NOW, basalAreas: [] };
 }

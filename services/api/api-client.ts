@@ -1,4 +1,10 @@
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create,
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { z } from 'zod';
 
 import { apiErrorSchema, tokensSchema, type Credentials, type Tokens } from '@/domain/schema/auth';
@@ -61,8 +67,8 @@ function answerOf<T>(schema: z.ZodType<T>, { data }: AxiosResponse): T {
 }
 
 /** The app's one way out: a single axios instance, aimed at its own API. */
-export function createApiClient(baseURL: string): ApiClient {
-  const http = create({ baseURL, allowAbsoluteUrls: false, timeout: TIMEOUT_MS });
+export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiClient {
+  const http = create({ baseURL, adapter, allowAbsoluteUrls: false, timeout: TIMEOUT_MS });
   http.interceptors.response.use(undefined, (error) => Promise.reject(apiErrorOf(error)));
 
   function signedIn(holder: TokenHolder): SignedInApi {

@@ -84,6 +84,16 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     expect(cleared.serverRecord.ageYears).toBeNull();
   });
 
+  it('reads upper-case ids, null for an absent field, and a stand that is sent back whole', async () => {
+    const whole = { ...(await stand(first)), planId: plan.id.toUpperCase(), ageYears: 50 };
+    const absent = { id: undefined, groupId: null, after: null };
+    expect(
+      await api.postChanges([change('stand', first.toUpperCase(), 1, whole, absent)]),
+    ).toMatchObject([
+      { status: 'ok', serverRecord: { id: first, planId: plan.id, status: 'inProgress' } },
+    ]);
+  });
+
   it('answers a repeat from its receipt and applies nothing twice', async () => {
     const changes = [
       change('stand', first, 1, { ageYears: 50 }, { id: 'a' }),

@@ -10,3 +10,19 @@ export function sqliteFile(path = ':memory:') {
     closeAsync: async () => database.close(),
   };
 }
+
+/** A file in which one chosen statement fails, as it would at a kill or on a full disk. */
+export function failingFile() {
+  const file = sqliteFile();
+  let [left, message] = [Infinity, ''];
+  const failing =
+    (call) =>
+    (...parameters) =>
+      left-- === 0 ? Promise.reject(new Error(message)) : call(...parameters);
+  return {
+    ...file,
+    getAllAsync: failing(file.getAllAsync),
+    execAsync: failing(file.execAsync),
+    failAfter: (statements, text) => ([left, message] = [statements, text]),
+  };
+}

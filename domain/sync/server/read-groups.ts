@@ -1,3 +1,9 @@
+import isNull from 'lodash/isNull';
+import isPlainObject from 'lodash/isPlainObject';
+import mapValues from 'lodash/mapValues';
+import omitBy from 'lodash/omitBy';
+
+import type { Payload } from '@/domain/schema/entities';
 import { describeIssues } from '@/domain/schema/payload';
 import { changeSchema, type Change } from '@/domain/schema/wire';
 
@@ -12,12 +18,27 @@ export interface Item {
 const textOf = (value: unknown): string | undefined =>
   typeof value === 'string' ? value : undefined;
 
+const ID_FIELDS = ['planId', 'standId', 'targetId'];
+
+/** Reads a change as other languages write it: null for an absent field, and UUIDs in either case. */
+function normalised(raw: unknown): unknown {
+  if (!isPlainObject(raw)) return raw;
+  const change: Payload = omitBy(raw as Payload, isNull);
+  if (typeof change.entityId === 'string') change.entityId = change.entityId.toLowerCase();
+  if (isPlainObject(change.payload)) {
+    change.payload = mapValues(change.payload as Payload, (value, field) =>
+      typeof value === 'string' && ID_FIELDS.includes(field) ? value.toLowerCase() : value,
+    );
+  }
+  return change;
+}
+
 /** Groups a request's items, in order. A malformed item still counts as part of its group. */
 export function readGroups(body: readonly unknown[]): Item[][] {
   const groups = new Map<string | number, Item[]>();
   body.forEach((raw, index) => {
     const { id, groupId } = (raw ?? {}) as Record<string, unknown>;
-    const parsed = changeSchema.safeParse(raw);
+    const parsed = changeSchema.safeParse(normalised(raw));
     const item: Item = parsed.success
       ? { index, id: parsed.data.id, change: parsed.data }
       : { index, id: textOf(id), problem: describeIssues(parsed.error) };

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+
+import { undo } from '@/domain/commands/undo';
+import { cardsOf } from '@/domain/sync/conflicts/cards';
+import { changesOf, isRefused } from '@/domain/sync/queued-action';
+import { queueCommand } from '@/services/replica/queue-command';
+import { queueDecision } from '@/services/replica/queue-decision';
+import { Replica } from '@/services/replica/replica';
+import { setPlanWanted } from '@/services/replica/store-answers';
+import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
+import { syncStateOf } from '@/services/sync/sync-state';
+
+export const fingerprint = (entries) =>
+  entries
+    .filter(({ record }) => !record.deleted)
+    .map(({ record }) =>
+      JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1))),
+    )
+    .sort();
+
+/** Repairs may touch other records, but of the user's own only the fields that they changed. */
+function checkOnlyMyFields({ removed, added }, agreed = []) {
+  for (const { entity, entityId, payload, before } of changesOf(added)) {
+    const mine = changesOf(removed).filter((change) => change.entityId === entityId);
+    if (!before || entity === 'landUseArea' || agreed.some(({ id }) => id === entityId)) continue;
+    const allowed = [
+      'deleted',
+      'standId',
+      ...mine.flatMap((change) => Object.keys(change.payload ?? {})),
+    ];
+    assert(
+      Object.keys(payload ?? {}).every((field) => allowed.includes(field)),
+      '5: wrote a field of its own accord',
+    );
+  }
+}
+
+/** One user on one device: the app's real queue and runner, with the referee told of each save. */
+export async function simulatedDevice({ db, userId, planId, api, environment, referee }) {
+  let replica, runner, status;
+  const view = () => replica.view(planId);
+  const versionsIn =
+    ({ copy }) =>
+    (entity, id) =>
+      copy.find(entity, id)?.version ?? 0;
+
+  const device = {
+    userId,
+    view,
+    queue: () => replica.queue,
+    problem: () => status.problem,
+    cards: async () => cardsOf(await view(), replica.queue),
+    sync: () => runner.syncNow(),
+    kill: () => runner?.stop(),
+    download: () => setPlanWanted(replica, planId, true),
+
+    async restart() {
+      device.kill();
+      replica = await Replica.open(db, userId);
+      status = IDLE;
+      runner = new SyncRunner({
+        replica,
+        api,
+        now: environment.now,
+        onStatus: (next) => (status = next),
+      });
+    },
+
+    /** Opens a form, and answers the function that saves it. */
+    async open({ command, entity, id }) {
+      const opened = await view();
+      const seen = opened.seen(id ? [id] : []);
+      const shown = id && versionsIn(opened)(entity, id);
+      return async () => {
+        const now = await view();
+        const gone = id && !now.records.get(entity, id);
+        // A form closes on a record that its own user has deleted or discarded.
+        if (gone && now.foreignVersionOf(id) === seen[id]) return undefined;
+        if (id && !now.records.find(entity, id)) return undefined;
+        const { action } = await queueCommand(replica, command, { planId, environment, seen });
+        if (action)
+          referee.saved(userId, action, (kind, each) =>
+            each === id ? shown : versionsIn(now)(kind, each),
+          );
+        return action;
+      };
+    },
+
+    undo: async (action) => (await device.open({ command: undo(action) }))(),
+
+    /** Makes a choice, and agrees to whatever it asks. */
+    async decide(card, choice) {
+      let outcome = await queueDecision(replica, { card, choice }, environment);
+      const agreed = outcome.consequences;
+      if (agreed) outcome = await queueDecision(replica, { card, choice, agreed }, environment);
+      if (outcome.type !== 'resolved') return outcome;
+      checkOnlyMyFields(outcome, agreed);
+      outcome.removed.forEach((action) => referee.withdrawn(action));
+      const shownVersionOf = versionsIn(await view());
+      outcome.added.forEach((action) => referee.saved(userId, action, shownVersionOf));
+      return outcome;
+    },
+
+    async check() {
+      const { queue } = replica;
+      referee.checkQueue(userId, queue);
+      const stored = await (await Replica.open(db, userId)).view(planId);
+      assert.deepEqual(
+        fingerprint((await view()).records.entries()),
+        fingerprint(stored.records.entries()),
+        '7: the screen is not what is stored',
+      );
+      const state = syncStateOf({
+        queued: queue.length,
+        refused: queue.filter(isRefused).length,
+        connected: true,
+        failure: status.problem?.failure,
+        syncedAt: status.finishedAt,
+      });
+      assert(state !== 'synced' || queue.length === 0, '9: "Synced" with work left');
+      assert.notEqual(status.problem?.failure, 'unauthorized', 'signed out by a fault');
+      if (status.problem?.failure === 'storage') assert.equal(status.problem.detail, 'killed');
+    },
+  };
+  await device.restart();
+  return device;
+}

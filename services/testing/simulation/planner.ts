@@ -1,0 +1,117 @@
+import { deleteStand } from '@/domain/commands/delete-stand';
+import { drawStand } from '@/domain/commands/draw-stand';
+import { addNote, deleteNote, editNote } from '@/domain/commands/edit-note';
+import {
+  addMarker,
+  addSymbol,
+  deleteMarker,
+  deleteSymbol,
+  editMarker,
+  editSymbol,
+} from '@/domain/commands/edit-point';
+import { editStand, setStandStatus } from '@/domain/commands/edit-stand';
+import { fixLandUse } from '@/domain/commands/fix-land-use';
+import { mergeStands } from '@/domain/commands/merge-stand';
+import { movePoint } from '@/domain/commands/move-point';
+import { reshapeStands } from '@/domain/commands/reshape-stand';
+import { deletePlot, savePlot } from '@/domain/commands/save-plot';
+import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
+import { splitStand } from '@/domain/commands/split-stand';
+import { boxOf } from '@/domain/geometry/box';
+import { STAND_STATUSES } from '@/domain/schema/stand';
+import { SEASONS } from '@/domain/schema/treatment';
+import { at, NOW, square, treatment } from '@/domain/testing/fixtures';
+
+/** Saves a treatment, and says yes to the form's questions. */
+const agreeing = (input) => (records, environment) => {
+  const outcome = saveTreatment(input)(records, environment);
+  if (outcome.type !== 'removeOthers') return outcome;
+  return saveTreatment({ ...input, mayRemove: outcome.others.map(({ id }) => id) })(
+    records,
+    environment,
+  );
+};
+
+/** A random edit of what is on screen: its command, and the record that its form would show. */
+export function randomEdit(records, { between, pick }) {
+  const whole = (min, max) => Math.floor(between(min, max + 1));
+  const any = (entity) => pick(records.all(entity).sort((a, b) => (a.id < b.id ? -1 : 1)));
+  const place = () => at(between(0, 300), between(0, 200));
+  const category = () => pick(['noAction', 'thinning', 'thinning', 'planting']);
+  const areaSharePct = () => pick([20, 40, 60, 100]);
+  const text = () => `Text ${whole(0, 999)}`;
+  const note = (targetType, targetId) => addNote({ targetType, targetId }, { text: text() });
+
+  function reshape({ id, geometry }) {
+    const ring = geometry.coordinates[0].slice(0, -1);
+    const moved = whole(0, ring.length - 1);
+    ring[moved] = [ring[moved][0] + between(-4e-4, 4e-4), ring[moved][1] + between(-4e-4, 4e-4)];
+    return reshapeStands({ [id]: { type: 'Polygon', coordinates: [[...ring, ring[0]]] } });
+  }
+  function split({ id, geometry }) {
+    const [west, south, east, north] = boxOf(geometry);
+    const lon = west + (east - west) * between(0.3, 0.7);
+    return splitStand(id, [
+      [lon, south - 1e-4],
+      [lon, north + 1e-4],
+    ]);
+  }
+  function plot({ id: standId, geometry }) {
+    const [lon, lat] = geometry.coordinates[0][0];
+    const basalAreaM2 = whole(1, 40);
+    const values = {
+      standId,
+      lon,
+      lat,
+      radiusM: 10,
+      takenAt: NOW,
+      basalAreas: [{ species: 'pine', basalAreaM2 }],
+    };
+    const apply = { basalAreaM2, speciesMix: [{ species: 'pine', percent: 100 }] };
+    return savePlot({ values, apply: pick([apply, undefined]) });
+  }
+  const treat = ({ id }) =>
+    agreeing({ values: treatment(id, { category: category(), areaSharePct: areaSharePct() }) });
+
+  const [entity, commandFor] = pick([
+    ['stand', ({ id }) => editStand(id, { ageYears: whole(1, 200) })],
+    ['stand', ({ id }) => editStand(id, { meanHeightM: pick([null, whole(1, 30)]) })],
+    ['stand', ({ id }) => setStandStatus(id, pick(STAND_STATUSES))],
+    ['stand', ({ id }) => deleteStand(id)],
+    ['stand', ({ id }) => mergeStands(id, any('stand').id)],
+    ['stand', ({ id }) => fixLandUse(id)],
+    ['stand', ({ id }) => note('stand', id)],
+    ...[reshape, split, plot, treat, treat, treat].map((command) => ['stand', command]),
+    [null, () => drawStand(square(whole(0, 4) * 50, pick([0, 100, 150]), pick([50, 100])))],
+    [null, () => addMarker(place(), { type: 'hazard' })],
+    [null, () => addSymbol(place(), { symbolCode: 'cairn', rotationDeg: 0 })],
+    [null, () => note('plan', records.planId)],
+    [
+      'treatment',
+      ({ id }) =>
+        agreeing({
+          id,
+          values: pick([{ category: category() }, { areaSharePct: areaSharePct() }]),
+        }),
+    ],
+    ['treatment', ({ id }) => agreeing({ id, values: { season: pick(SEASONS) } })],
+    ['treatment', ({ id }) => deleteTreatment(id)],
+    [
+      'samplePlot',
+      ({ id }) => pick([savePlot({ id, values: { radiusM: whole(5, 20) } }), deletePlot(id)]),
+    ],
+    [
+      'marker',
+      ({ id }) => pick([editMarker(id, { label: text() }), movePoint('marker', id, place())]),
+    ],
+    ['marker', ({ id }) => pick([note('marker', id), deleteMarker(id)])],
+    [
+      'planSymbol',
+      ({ id }) => pick([editSymbol(id, { rotationDeg: whole(0, 359) }), deleteSymbol(id)]),
+    ],
+    ['note', ({ id }) => pick([editNote(id, { text: text() }), deleteNote(id)])],
+  ]);
+  if (!entity) return { command: commandFor() };
+  const record = any(entity);
+  return record && { command: commandFor(record), entity, id: record.id };
+}
