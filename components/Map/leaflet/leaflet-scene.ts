@@ -1,4 +1,5 @@
 import L from 'leaflet';
+import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
@@ -34,6 +35,9 @@ import { StoredTiles } from './stored-tiles';
 
 L.Draggable.mergeOptions({ clickTolerance: SLIP });
 
+/** Time for a drop to be saved. After it, a point whose move was refused goes back. */
+const DROP_MS = 500;
+
 const MAP_OPTIONS: L.MapOptions = {
   zoomControl: false,
   attributionControl: false,
@@ -56,6 +60,7 @@ export class LeafletScene {
   private readonly points: KeyedLayers<ScenePoint, L.Marker>;
   private readonly tiles: KeyedLayers<TileLayer, StoredTiles>;
   private readonly resizes = new ResizeObserver(() => this.aim());
+  private readonly afterDrop = debounce(() => this.drawPoints(), DROP_MS);
   private readonly stopGestures: () => void;
   private scene?: MapEngineProps;
   private reachedTarget?: CameraTarget;
@@ -68,7 +73,7 @@ export class LeafletScene {
     private readonly onAttribution: (text: string) => void,
   ) {
     const map = (this.map = L.map(container, MAP_OPTIONS));
-    const standCanvas = L.canvas({ padding: 0.25 });
+    const standCanvas = L.canvas();
     // On a canvas of their own, a drag frame or a GPS fix repaints no stand.
     map.createPane('shapes').style.zIndex = '450';
     const shapeCanvas = L.canvas({ pane: 'shapes' });
@@ -118,6 +123,7 @@ export class LeafletScene {
   remove(): void {
     this.resizes.disconnect();
     this.stopGestures();
+    this.afterDrop.cancel();
     this.map.off('moveend').remove();
   }
 
@@ -156,6 +162,7 @@ export class LeafletScene {
     const marker = this.points.layerOf(drag.id)?.setLatLng(latLngOf(drag.position));
     const picture = marker?.getElement()?.querySelector('img');
     picture?.style.setProperty('scale', ended ? '1' : '1.35');
+    if (ended) this.afterDrop();
     this.scene?.onDrag?.(drag);
   }
 

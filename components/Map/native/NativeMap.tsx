@@ -1,43 +1,103 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Polygon, type LatLng } from 'react-native-maps';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { type MapViewProps } from 'react-native-maps';
 
+import { attributionOf } from '@/components/Map/scene/attribution';
+import { placePoints, pointAt } from '@/components/Map/scene/place-points';
+import { placeLabels } from '@/components/Map/scene/stand-labels';
+import { projectionOf } from '@/components/Map/scene/viewport';
+import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
 import type { Position } from '@/domain/schema/polygon';
 import type { MapEngineProps } from '@/types/map-scene.types';
 
-const latLngOf = ([longitude, latitude]: Position): LatLng => ({ latitude, longitude });
+import { MapPill } from './MapPill';
+import { NativeShape, NativeStands } from './NativePaths';
+import { NativeTiles } from './NativeTiles';
+import { PointOverlay } from './PointOverlay';
+import { useNativeCamera } from './useNativeCamera';
 
-export function NativeMap({ stands, target, onTap }: MapEngineProps): ReactElement {
-  const [west, south, east, north] =
-    'box' in target ? target.box : [...target.centre, ...target.centre];
+/** North up and flat, as the overlay assumes, and with nothing of the vendor's own. */
+const BARE_MAP: MapViewProps = {
+  mapType: 'none',
+  userInterfaceStyle: 'light',
+  rotateEnabled: false,
+  pitchEnabled: false,
+  showsUserLocation: false,
+  showsPointsOfInterests: false,
+  toolbarEnabled: false,
+};
+
+export function NativeMap(props: MapEngineProps): ReactElement {
+  const { stands, shapes = [], points = [], tileLayers = [], onTap, onPointTap, onDrag } = props;
+  const map = useRef<MapView>(null);
+  const { viewport, moving, mapProps } = useNativeCamera(map, props);
+  const labels = useMemo(() => (viewport ? placeLabels(stands, viewport) : []), [stands, viewport]);
+  const attribution = viewport && attributionOf(tileLayers, viewport);
+
+  function tap(position: Position): void {
+    const hit =
+      viewport &&
+      pointAt(placePoints(points, viewport), projectionOf(viewport).toPixel(position), 'tappable');
+    if (hit) onPointTap?.(hit.point.id);
+    else onTap(position);
+  }
+
   return (
-    <MapView
-      testID="map"
-      style={StyleSheet.absoluteFill}
-      initialRegion={{
-        ...latLngOf([(west + east) / 2, (south + north) / 2]),
-        latitudeDelta: north - south,
-        longitudeDelta: east - west,
-      }}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onTap([coordinate.longitude, coordinate.latitude])
-      }
-    >
-      {stands.map(({ id, geometry, color, selected }) => {
-        const [shell, ...holes] = geometry.coordinates.map((ring) => ring.map(latLngOf));
-        return (
-          <Polygon
-            key={id}
-            coordinates={shell}
-            holes={holes}
-            fillColor={`${color}73`}
-            strokeColor={selected ? colors.mapAccent : colors.text}
+    <View style={styles.frame}>
+      <MapView
+        {...BARE_MAP}
+        {...mapProps}
+        // On iOS, tiles that are mounted later would cover the stands.
+        key={tileLayers.map((layer) => layer.id).join()}
+        ref={map}
+        testID="map"
+        style={StyleSheet.absoluteFill}
+        onPress={({ nativeEvent: { coordinate } }) =>
+          tap([coordinate.longitude, coordinate.latitude])
+        }
+      >
+        <NativeTiles layers={tileLayers} />
+        <NativeStands stands={stands} />
+        {shapes.map((shape) => (
+          <NativeShape key={shape.id} shape={shape} />
+        ))}
+      </MapView>
+      {viewport && !moving && (
+        <>
+          <View style={styles.labels}>
+            {labels.map(({ id, text, pixel, flagged }) => (
+              <MapPill key={id} text={text} centre={pixel} flagged={flagged} />
+            ))}
+          </View>
+          <PointOverlay
+            points={points}
+            viewport={viewport}
+            onTap={(pixel) => tap(projectionOf(viewport).toPosition(pixel))}
+            onDrag={onDrag}
           />
-        );
-      })}
-    </MapView>
+        </>
+      )}
+      {!!attribution && (
+        <AppText color={colors.secondaryText} style={styles.attribution}>
+          {attribution}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.mapGround },
+  labels: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  attribution: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 4,
+    fontSize: 11,
+    backgroundColor: colors.card,
+    opacity: 0.85,
+    pointerEvents: 'none',
+  },
+});
