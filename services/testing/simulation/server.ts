@@ -41,7 +41,8 @@ export async function simulatedServer(plan, onSync = async () => {}) {
 
     async entries() {
       const rows = await db.selectFrom('record').select(['entity', 'json']).execute();
-      return rows.map(({ entity, json }) => ({ entity, record: JSON.parse(json) }));
+      // Copied, since under jest the driver's arrays are of another realm and equal none of ours.
+      return [...rows].map(({ entity, json }) => ({ entity, record: JSON.parse(json) }));
     },
 
     /** Takes a backup, and answers the function that restores it. */
