@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 
 import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
@@ -10,6 +9,7 @@ import { boxAround, boxesMeet, type Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 import { boxOfTile, pathOf, TILE_PIXELS, toGrid, type Tile } from '@/domain/tiles/tile-grid';
 
+import { giveWay } from './give-way';
 import type { ListedTile, TileSource } from './tile-source';
 
 const FONT = 'Map label';
@@ -145,7 +145,7 @@ export function drawnSource({ box, background, shapes, labels, ...rest }: Drawin
       const encoding: Promise<ListedTile>[] = [];
       for (const tile of tiles) {
         encoding.push(listed(tile));
-        await nextTurn();
+        await giveWay();
       }
       return Promise.all(encoding);
     },

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import range from 'lodash/range';
 import round from 'lodash/round';
@@ -10,6 +9,7 @@ import type { MapPackage, PackageLayer } from '@/domain/schema/map-package';
 import { ancestorOf, boxOfTile, pathOf } from '@/domain/tiles/tile-grid';
 import { entryLength, packEntry, TAR_END_BYTES } from '@/domain/tiles/tile-tar';
 
+import { giveWay } from './give-way';
 import { boxesOf, stripsOf, type TileArea } from './tile-area';
 import type { ListedTile, TileSource } from './tile-source';
 
@@ -43,7 +43,7 @@ async function levelsOf(area: TileArea, sources: readonly TileSource[]): Promise
       const tiles: ListedTile[] = [];
       for (const strip of stripsOf(area, z)) {
         tiles.push(...(await source.list(strip)));
-        await nextTurn();
+        await giveWay();
       }
       if (tiles.length > 0) levels.push({ source, z, tiles });
     }
@@ -84,7 +84,7 @@ async function* readEntries(
     position += part.length;
     yield part;
     // A fast client never fills the socket, and other requests would wait for the whole package.
-    await nextTurn();
+    await giveWay();
   }
   if (position <= end) yield new Uint8Array(end + 1 - position);
 }
