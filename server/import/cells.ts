@@ -13,7 +13,7 @@ import {
   standFieldsSchema,
 } from '@/domain/schema/stand';
 
-import { plain, type Field } from './columns';
+import { GARBLED, IS_GARBLED, plain, type Field } from './columns';
 
 const EMPTY = /^\s*(|-|–|<?null>?|n\/?a)\s*$/i;
 const THOUSANDS_OR_DECIMALS = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
@@ -26,7 +26,9 @@ export function isEmptyCell(value: unknown): boolean {
   return value === null || value === undefined || Number.isNaN(value);
 }
 
-const textCell = z.union([z.string(), z.number().transform(String)], 'is not text or a number');
+const textCell = z
+  .union([z.string(), z.number().transform(String)], 'is not text or a number')
+  .refine((text) => !GARBLED.test(text), IS_GARBLED);
 
 function numberCell({ min, max, decimals = MOST_DECIMALS }: NumberRange) {
   const outOfRange = `must be from ${min} to ${max}`;
@@ -89,6 +91,9 @@ export const cellsSchema = z
       Myr: 'mire',
       Berg: 'rock',
       Inäga: 'other',
+      Vatten: 'other',
+      Väg: 'other',
+      Kraftledning: 'other',
       Annat: 'other',
       Övrigt: 'other',
     }),

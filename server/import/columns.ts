@@ -43,7 +43,8 @@ export type Columns = Partial<Record<Field, string>>;
 
 const SHAPEFILE_NAME_LENGTH = 10;
 /** What å, ä and ö turn into when they are read in the wrong encoding. */
-const GARBLED = /[\uFFFDÃ]/;
+export const GARBLED = /[\uFFFDÃ]/;
+export const IS_GARBLED = "is garbled. Name the file's encoding: --encoding utf-8 or windows-1252";
 
 /** A name without what varies between tools: case, accents, spaces and punctuation. */
 export const plain = (name: string): string =>
@@ -82,9 +83,7 @@ function chosenColumns(choices: readonly string[], columns: readonly string[]): 
 export function matchColumns(columns: readonly string[], choices: readonly string[]): Columns {
   const garbled = columns.find((column) => GARBLED.test(column));
   if (garbled) {
-    throw new UserError(
-      `The column name ${garbled} is garbled. Name the file's encoding: --encoding utf-8 or windows-1252`,
-    );
+    throw new UserError(`The column name ${garbled} ${IS_GARBLED}`);
   }
   const matched = chosenColumns(choices, columns);
   const free = columns.filter((column) => !Object.values(matched).includes(column));

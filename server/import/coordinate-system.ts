@@ -48,6 +48,8 @@ export function systemNamed(name: string): ToDegrees {
 /** By the text of a Shapefile's .prj. */
 export function systemDescribed(wkt: string): ToDegrees {
   if (!KNOWN_DATUM.test(wkt)) throw unsupported(wkt.match(/"[^"]+"/)?.[0] ?? 'in the .prj file');
+  if (wkt.split('[').length !== wkt.split(']').length)
+    throw new UserError('The .prj file is cut short');
   if (/PROJC(R)?S\[/.test(wkt)) return projectedFrom(wkt);
   return degreesOnly('The coordinates are in metres, but the .prj file declares degrees');
 }

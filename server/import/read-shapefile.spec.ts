@@ -1,3 +1,5 @@
+import { unzipSync, zipSync } from 'fflate';
+
 import { zippedShapefile } from '@/server/testing/shapefile';
 
 import { importPlan, standsAmong } from './import-plan';
@@ -22,6 +24,8 @@ const standsIn = async (zip, encoding) =>
 it.each([
   ['Windows-1252 with no .cpg', { files: declared }],
   ['declared UTF-8', { encoding: 'utf8', files: { ...declared, 'plan/Stands.cpg': 'UTF-8' } }],
+  ["ArcGIS's Latin-1", { files: { ...declared, 'plan/Stands.cpg': '88591' } }],
+  ["QGIS's system encoding", { files: { ...declared, 'plan/Stands.cpg': 'System' } }],
   ["a Mac's extra files", { files: { ...declared, '__MACOSX/plan/._Stands.shp': 'junk' } }],
 ])('reads SWEREF 99 TM in %s', async (_, options) => {
   const [first, second] = await standsIn(zippedShapefile(ROWS, options));
@@ -41,7 +45,20 @@ it('asks for the encoding when column names come out garbled', async () => {
   expect((await standsIn(zip, 'utf-8'))[0].ageYears).toBe(45);
 });
 
+it('asks for the encoding when only a value comes out garbled', async () => {
+  const zip = zippedShapefile([row(0, { AVDNR: '1Ö' })], { encoding: 'utf8', files: declared });
+  await expect(standsIn(zip)).rejects.toThrow('--encoding');
+  expect(await standsIn(zip, 'utf-8')).toMatchObject([{ number: '1Ö' }]);
+});
+
+it('refuses a table that ends inside its last value', async () => {
+  const files = unzipSync(zippedShapefile([ROWS[0]], { files: declared }));
+  files['plan/Stands.DBF'] = files['plan/Stands.DBF'].slice(0, -15);
+  await expect(standsIn(zipSync(files))).rejects.toThrow('cut short');
+});
+
 it.each([
+  ['half a .prj', { 'plan/Stands.prj': SWEREF_99_TM.slice(0, 150) }, 'cut short'],
   ['no .prj', {}, 'declares no coordinate system'],
   ['RT 90', { 'plan/Stands.prj': SWEREF_99_TM.replaceAll('SWEREF99', 'RT90') }, 'not supported'],
   ['two layers', { ...declared, 'roads.shp': '' }, 'must hold one .shp file'],

@@ -9,6 +9,8 @@ import type { Source } from './source';
 const PARTS = /^(?!__MACOSX\/).*\.(shp|dbf|prj|cpg)$/i;
 /** What GIS tools in Sweden write when they leave out the .cpg file. */
 const UNDECLARED_ENCODING = 'windows-1252';
+/** ArcGIS's name for Latin-1, and QGIS's for the computer's own encoding. */
+const MEANS_UNDECLARED = /^\s*((ISO )?88591|System)?\s*$/i;
 const DELETED_MARK = 0x2a;
 
 function unlessDamaged<Result>(part: string, read: () => Result): Result {
@@ -37,19 +39,22 @@ function layerIn(zip: Uint8Array): { shp: Buffer; dbf: Buffer; prj?: Buffer; cpg
   return { shp, dbf, prj, cpg };
 }
 
+/** Where a row of the table begins. */
+const startOf = (dbf: Buffer, row: number): number =>
+  dbf.readUInt16LE(8) + row * dbf.readUInt16LE(10);
+
 /** A row deleted in a GIS stays in the table until that is packed, and shpjs reads it like any. */
-function isDeleted(dbf: Buffer, row: number): boolean {
-  const [headerLength, rowLength] = [dbf.readUInt16LE(8), dbf.readUInt16LE(10)];
-  return dbf[headerLength + row * rowLength] === DELETED_MARK;
-}
+const isDeleted = (dbf: Buffer, row: number): boolean => dbf[startOf(dbf, row)] === DELETED_MARK;
 
 export async function readShapefile(zip: Uint8Array, encoding?: string): Promise<Source> {
   // Its entry for require() does not load in Node.
   const { parseDbf, parseShp } = await import('shpjs');
   const { shp, dbf, prj, cpg } = layerIn(zip);
-  const codePage = encoding ? Buffer.from(encoding) : (cpg ?? Buffer.from(UNDECLARED_ENCODING));
+  const named = encoding ?? cpg?.toString() ?? '';
+  const codePage = Buffer.from(MEANS_UNDECLARED.test(named) ? UNDECLARED_ENCODING : named);
   const shapes = unlessDamaged('.shp', () => parseShp(shp));
   const rows = unlessDamaged('.dbf', () => parseDbf(dbf, codePage));
+  if (dbf.length < startOf(dbf, rows.length)) throw new UserError('The .dbf file is cut short');
   if (shapes.length !== rows.length) {
     throw new UserError(`The Shapefile is damaged: ${shapes.length} shapes, ${rows.length} rows`);
   }
