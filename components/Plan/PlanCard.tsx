@@ -100,7 +100,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.gap },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
-  names: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tight },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
   progress: { gap: spacing.tight },
 });
