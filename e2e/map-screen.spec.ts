@@ -1,4 +1,5 @@
-import { at } from '@/domain/testing/fixtures';
+import { at, rowOfStands } from '@/domain/testing/fixtures';
+import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect } from './support/fixtures';
 import { tapAt, test } from './support/square-plan';
@@ -83,6 +84,34 @@ test('a marker dragged offline is at its new place on a second device', async ({
   await squares.openOn(colleague);
   await tapAt(colleague, [250, 70]);
   await expect(colleague.page.getByLabel('Label (optional)')).toHaveValue('Wasps');
+});
+
+test('an empty plan opens where the planner stands', async ({ planner, page, context, server }) => {
+  await server.addPlanner('empty@example.com', [await server.addPlan(rowOfStands(0))]);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(standingAt(0, 0));
+  await planner.signIn('empty@example.com', PASSWORD);
+  await planner.openPlan('Test plan');
+  await expect(page.getByText('This plan has no stands yet')).toBeVisible();
+  await expect(page.getByLabel(/^Scale: \d+ m$/)).toBeVisible();
+  await expect(page.getByTestId('map-myPosition')).toBeInViewport();
+});
+
+test('a plan that is taken away with work unsynced stays readable, without tools', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  await squares.openOn(planner);
+  await planner.goOffline();
+  await tapAt(planner, [50, 50]);
+  await planner.tap('Done', 'radio');
+  await planner.tap('Close');
+  await squares.unassign();
+  await planner.goOnline();
+  await expect(page.getByText('This plan is no longer assigned to you').last()).toBeVisible();
+  await expect(page.getByRole('toolbar')).toHaveCount(0);
+  await expect(page.getByTestId('stand-label')).toHaveCount(3);
 });
 
 for (const [width, height] of [

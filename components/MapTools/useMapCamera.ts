@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
@@ -51,8 +51,8 @@ export function useMapCamera(firstBox: Box): MapCamera {
   const [camera, setCamera] = useState<Camera>();
   const tracked = useRef<Tracked>({
     following: { focus: { box: firstBox, manner: 'fit' } },
-    moving: true,
   });
+  useLayoutEffect(() => void (tracked.current.moving = true), [target]);
 
   const control = useMemo((): CameraControl => {
     function aim(): void {
@@ -63,9 +63,7 @@ export function useMapCamera(firstBox: Box): MapCamera {
       const back = from &&
         from !== camera && { centre: from.centre, metresPerPixel: from.metresPerPixel };
       const next = cameraTargetFor(focus, frame, from) ?? back;
-      if (!next) return;
-      tracked.current.moving = true;
-      setTarget(next);
+      if (next) setTarget(next);
     }
     function release(): void {
       tracked.current.following = undefined;
@@ -93,8 +91,8 @@ export function useMapCamera(firstBox: Box): MapCamera {
         aim();
       },
       onCamera(next) {
-        const { camera: before, moving } = tracked.current;
-        if (!moving && before && hasMoved(before, next)) release();
+        const { camera: before, frame, moving } = tracked.current;
+        if (frame && !moving && before && hasMoved(before, next)) release();
         Object.assign(tracked.current, { camera: next, moving: false });
         setCamera(next);
       },

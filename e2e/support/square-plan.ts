@@ -1,4 +1,5 @@
 import { at, rowOfStands } from '@/domain/testing/fixtures';
+import { unassignPlan } from '@/server/plans/plans';
 import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect, test as base } from './fixtures';
@@ -8,13 +9,14 @@ export const test = base.extend({
   async squares({ server }, provide) {
     const plan = rowOfStands(3);
     await server.addPlan(plan);
-    const { api } = await server.addPlanner('squares@example.com', [plan.id]);
+    const { api, userId } = await server.addPlanner('squares@example.com', [plan.id]);
     const bundle = () => api.fetchBundle(plan.id);
     const stands = async () => (await bundle()).stands.filter((stand) => !stand.deleted);
 
     await provide({
       plan,
       bundle,
+      unassign: () => unassignPlan(server.db, plan.id, userId),
       async openOn(planner) {
         await planner.signIn('squares@example.com', PASSWORD);
         await planner.openPlan(plan.name);
