@@ -10,8 +10,6 @@ import type { Frame } from './camera-target';
 const LOWEST_FOR_PANEL = 480;
 const SIDE_PANEL_WIDTH = 320;
 const WIDEST_PANEL = 480;
-/** Of a phone's map; upright, that is room for the header and the two usual prompts. */
-const NOTICE_SHARE = 0.32;
 /** The base map's credit line lies along the map's lower edge. */
 const CREDIT_HEIGHT = 16;
 const BUTTON_COLUMN = sizes.target + spacing.gap;
@@ -19,8 +17,8 @@ const BUTTON_COLUMN = sizes.target + spacing.gap;
 interface Props {
   readonly map: ReactNode;
   readonly top: ReactNode;
-  /** Notices come and go at the top, and the map should not jump each time. */
-  readonly expectsNotices: boolean;
+  /** The share of the height that is set aside for `top`, so that the map need not jump as it changes. */
+  readonly topShare?: number;
   /** Lies at the foot of the uncovered map, and is told how high that is. */
   readonly floating: (room: number) => ReactNode;
   readonly toolbar: ReactNode;
@@ -34,7 +32,7 @@ interface Props {
 
 /** Lays all that floats over the map in one column, so that nothing can cover anything else. */
 export function MapLayout(props: Props): ReactElement {
-  const { map, top, expectsNotices, floating, toolbar, panel, sheet, sheetCovers, onFrame } = props;
+  const { map, top, topShare, floating, toolbar, panel, sheet, sheetCovers, onFrame } = props;
   const insets = useSafeAreaInsets();
   const [whole, setWhole] = useState<LayoutRectangle>();
   const [topHeight, setTopHeight] = useState(0);
@@ -48,13 +46,13 @@ export function MapLayout(props: Props): ReactElement {
   useEffect(() => {
     if (!whole) return;
     const { width, height } = whole;
-    const covered = expectsNotices ? height * NOTICE_SHARE : topHeight;
+    const covered = topShare ? height * topShare : topHeight;
     onFrame({
       width,
       height,
       padding: { top: covered, bottom, left, right: right + BUTTON_COLUMN },
     });
-  }, [onFrame, whole, expectsNotices, topHeight, bottom, left, right]);
+  }, [onFrame, whole, topShare, topHeight, bottom, left, right]);
 
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setOuter(nativeEvent.layout)}>

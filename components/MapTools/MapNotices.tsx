@@ -13,6 +13,7 @@ import { useTexts } from '@/hooks/useTexts';
 
 /** The most of the screen's height that notices take from the map; more of them scroll. */
 const HEIGHT_SHARE = 0.3;
+const TALLEST = 190;
 const WIDEST = 480;
 
 interface Props {
@@ -33,33 +34,31 @@ export function MapNotices({
 }: Props): ReactElement {
   const { map, refusals } = useTexts();
   const denied = useLocationPermission() === 'denied';
-  const maxHeight = useWindowDimensions().height * HEIGHT_SHARE;
+  const maxHeight = Math.min(useWindowDimensions().height * HEIGHT_SHARE, TALLEST);
   return (
-    <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.notices, { maxHeight }]}
-        contentContainerStyle={styles.content}
-      >
-        <DraftNotices />
-        {readOnly && <Notice tone="warning" text={refusals.readOnly} />}
-        {empty && !readOnly && <Notice tone="info" text={map.emptyPlan} />}
-        {denied && !locationDismissed && (
-          <View style={styles.dismissable}>
-            <View style={styles.fill}>
-              <LocationPrompt />
-            </View>
-            <RoundButton
-              icon="close"
-              color={colors.warningText}
-              label={map.hideNotice}
-              onPress={onDismissLocation}
-            />
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.notices, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
+      <DraftNotices />
+      {readOnly && <Notice tone="warning" text={refusals.readOnly} />}
+      {empty && !readOnly && <Notice tone="info" text={map.emptyPlan} />}
+      {denied && !locationDismissed && (
+        <View style={styles.dismissable}>
+          <View style={styles.fill}>
+            <LocationPrompt />
           </View>
-        )}
-      </ScrollView>
+          <RoundButton
+            icon="close"
+            color={colors.warningText}
+            label={map.hideNotice}
+            onPress={onDismissLocation}
+          />
+        </View>
+      )}
       {centre && <MissingMapPrompt centre={centre} />}
-    </>
+    </ScrollView>
   );
 }
 

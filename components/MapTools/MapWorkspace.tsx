@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import { NO_SKETCH, sketchOf } from '@/domain/editor/sketch';
 import { showsCrosshair, standsOf } from '@/domain/editor/tool';
 import { attachEditor, useEditor } from '@/hooks/useEditor';
+import { useLocationPermission } from '@/hooks/useLocation';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useSelection } from '@/hooks/useSelection';
 import { useWideScreen } from '@/hooks/useWideScreen';
@@ -15,6 +16,7 @@ import { CurrentStand } from './CurrentStand';
 import { Legend } from './Legend';
 import { MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
+import { MapCredit } from './MapCredit';
 import { MapHeader } from './MapHeader';
 import { MapLayout } from './MapLayout';
 import { MapNotices } from './MapNotices';
@@ -29,6 +31,8 @@ import type { PlanScene } from './usePlanScene';
 
 /** With less uncovered map than this, only the round buttons have room. */
 const ROOM_FOR_SCALE = 100;
+/** Of a phone's map: room for the header and the prompts that are likely to come. */
+const TOP_SHARES = { granted: 0.2, asking: 0.32, denied: 0.32 } as const;
 
 interface Props {
   readonly planId: string;
@@ -48,6 +52,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   useCameraFocus(view, editor);
   const { camera, control } = view;
 
+  const permission = useLocationPermission();
   const wide = useWideScreen();
   const [legendWanted, setLegendWanted] = useState(false);
   const [locationDismissed, setLocationDismissed] = useState(false);
@@ -62,7 +67,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   return (
     <MapLayout
       onFrame={control.onFrame}
-      expectsNotices={!wide && !busy && !legendShown}
+      topShare={wide || busy || legendShown ? undefined : TOP_SHARES[permission]}
       map={
         <>
           <MapCanvas
@@ -98,6 +103,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
             {camera && room >= ROOM_FOR_SCALE && (
               <ScaleBar metresPerPixel={camera.metresPerPixel} />
             )}
+            {camera && sheetStand && sheetHeight > 0 && <MapCredit box={camera.box} />}
           </View>
           <MapButtons
             view={view}

@@ -27,11 +27,11 @@ const ALL: Entry[][] = [
   ['draw', 'reshape', 'split', 'merge'],
   ['marker', 'symbol', 'plot'],
 ];
-const FOR_A_STAND: Entry[][] = [['reshape', 'split', 'merge']];
+const FOR_A_STAND: Entry[][] = [['reshape', 'split', 'merge', 'marker', 'symbol']];
 
 interface Props {
   readonly standId: string | undefined;
-  /** Over the stand sheet there is room only for the tools that work on that stand. */
+  /** Over the stand sheet there is room for one row. The sheet adds plots itself. */
   readonly brief: boolean;
 }
 
@@ -40,7 +40,7 @@ export function Toolbar({ standId, brief }: Props): ReactElement {
 
   function open(kind: Entry): void {
     if (kind === 'plot') router.push(standId ? `/plot?standId=${standId}` : '/plot');
-    else void startTool({ kind, standId: FOR_A_STAND[0].includes(kind) ? standId : null });
+    else void startTool({ kind, standId });
   }
 
   return (

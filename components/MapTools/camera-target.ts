@@ -7,7 +7,8 @@ import type { Camera, CameraTarget, Padding } from '@/types/map-scene.types';
 
 /** A gap narrower than this shows nothing worth moving the map for. */
 const LEAST_ROOM = 40;
-const MARGIN_SHARE = 0.08;
+/** Work on a stand needs some ground around it. */
+const MARGIN_SHARES = { fit: 0.03, reveal: 0.03, closeIn: 0.08 } as const;
 
 /** The map's size, and how much of it panels cover. */
 export interface Frame {
@@ -48,7 +49,7 @@ export function cameraTargetFor(
   const roomHeight = height - padding.top - padding.bottom;
   if (Math.min(roomWidth, roomHeight) < LEAST_ROOM) return undefined;
 
-  const [marginX, marginY] = [roomWidth * MARGIN_SHARE, roomHeight * MARGIN_SHARE];
+  const [marginX, marginY] = [roomWidth, roomHeight].map((room) => room * MARGIN_SHARES[manner]);
   const inner = {
     left: padding.left + marginX,
     right: padding.right + marginX,
