@@ -6,7 +6,6 @@ import { RANGES } from './limits';
 
 // prettier-ignore
 export const LAND_USE_CLASSES = ['productiveForest', 'lowProductive', 'mire', 'rock', 'other'] as const;
-export type LandUseClass = (typeof LAND_USE_CLASSES)[number];
 
 export const landUseFieldsSchema = z.object({
   standId: idSchema,

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema, labelSchema, textSchema, timestampSchema, type RecordMeta } from './common';
 
 export const NOTE_TARGETS = ['plan', 'stand', 'marker'] as const;
-export type NoteTarget = (typeof NOTE_TARGETS)[number];
 
 export const noteFieldsSchema = z.object({
   targetType: z.enum(NOTE_TARGETS),
