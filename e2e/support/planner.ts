@@ -5,6 +5,16 @@ import { DEMO_EMAILS, DEMO_PASSWORD } from '@/server/demo/demo-accounts';
 
 const mercatorY = (lat) => Math.asinh(Math.tan((lat * Math.PI) / 180));
 
+/** The camera follows the panels over the map, which are measured a few frames after they show. */
+async function boxAtRest({ dataset }) {
+  for (let stillFrames = 0; stillFrames < 10;) {
+    const before = dataset.box;
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    stillFrames = before && before === dataset.box ? stillFrames + 1 : 0;
+  }
+  return dataset.box;
+}
+
 /** What a planner does with the app, in either language where it only gets them started. */
 export function plannerOn(page) {
   const map = page.getByTestId('map').filter({ visible: true }).last();
@@ -32,10 +42,7 @@ export function plannerOn(page) {
     },
 
     async pixelOf([lon, lat]) {
-      await expect(map).toHaveAttribute('data-box', /,/);
-      const [west, south, east, north] = (await map.getAttribute('data-box'))
-        .split(',')
-        .map(Number);
+      const [west, south, east, north] = (await map.evaluate(boxAtRest)).split(',').map(Number);
       const { x, y, width, height } = await map.boundingBox();
       return {
         x: x + (width * (lon - west)) / (east - west),
