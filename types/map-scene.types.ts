@@ -110,6 +110,8 @@ export interface MapEngineProps {
   readonly tileLayers?: readonly TileLayer[];
   readonly readTile?: ReadTile;
   readonly target: CameraTarget;
+  /** Inside something that scrolls: one finger and the wheel are left to it. Read at mount. */
+  readonly embedded?: boolean;
   readonly onTap: (position: Position) => void;
   readonly onPointTap?: (id: string) => void;
   readonly onDrag?: (drag: PointDrag) => void;

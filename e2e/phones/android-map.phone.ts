@@ -118,9 +118,21 @@ test('drags a handle at once, and a disc only after it has been held', async ({ 
   // With the clock stopped, no delay on a busy machine can turn this pan into a hold.
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
-  await planner.drag(at(50, -50), at(110, -50));
+  await page.mouse.move(home.x, home.y);
+  await page.mouse.down();
+  await page.mouse.move(home.x + 100, home.y, { steps: 6 });
+  await page.mouse.up();
   await page.clock.resume();
   await expect.poll(() => metres(seen.cameras.at(-1).centre)[0]).toBeLessThan(60);
   expect(drops()).toHaveLength(2);
   expect([seen.taps, seen.faults]).toEqual([[], []]);
+});
+
+test('leaves one-finger drags to the form around an embedded map', async ({ page }) => {
+  const { seen } = await openMapPage(page, { stands, target, embedded: true });
+  const planner = plannerOn(page);
+  await planner.drag(at(20, 20), at(20, 120));
+  await planner.tapMap(at(180, 20));
+  await expect.poll(() => seen.taps.map(metres).at(-1)).toEqual(near(180, 20));
+  expect(metres(seen.cameras.at(-1).centre)).toEqual(near(100, 50));
 });

@@ -28,6 +28,8 @@ export function BridgedMap({ stands, ...scene }: MapEngineProps): ReactElement {
       pullStands={async (pageSerial) => feed.next(stands, pageSerial)}
       dom={{
         containerStyle: StyleSheet.absoluteFill,
+        // When on, the WebView keeps every touch from the scroll view around it.
+        nestedScrollEnabled: !scene.embedded,
         // Android does not let a WebView be used again once its renderer is gone.
         onRenderProcessGone: () => setCrashes((count) => count + 1),
       }}

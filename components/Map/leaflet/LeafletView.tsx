@@ -11,12 +11,13 @@ export function LeafletView(props: MapEngineProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const scene = useRef<LeafletScene>(null);
   const [attribution, setAttribution] = useState('');
+  const [embedded] = useState(props.embedded);
 
   useEffect(() => {
-    const created = new LeafletScene(container.current as HTMLElement, setAttribution);
+    const created = new LeafletScene(container.current as HTMLElement, setAttribution, embedded);
     scene.current = created;
     return () => created.remove();
-  }, []);
+  }, [embedded]);
   useEffect(() => scene.current?.show(props), [props]);
 
   return (
@@ -35,7 +36,6 @@ const styles = {
     position: 'absolute',
     inset: 0,
     zIndex: 0,
-    touchAction: 'none',
     background: `${gridLines(0)}, ${gridLines(90)}, ${colors.mapGround}`,
   },
   attribution: {

@@ -3,7 +3,7 @@ import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
-import { standsOut } from '@/components/Map/scene/path-look';
+import { isDistant, standLook, standsOut } from '@/components/Map/scene/path-look';
 import { placePoints, type PlacedPoint } from '@/components/Map/scene/place-points';
 import { SLIP } from '@/components/Map/scene/point-look';
 import { sameStand } from '@/components/Map/scene/stand-changes';
@@ -71,13 +71,23 @@ export class LeafletScene {
   constructor(
     private readonly container: HTMLElement,
     private readonly onAttribution: (text: string) => void,
+    embedded = false,
   ) {
-    const map = (this.map = L.map(container, MAP_OPTIONS));
+    const map = (this.map = L.map(container, {
+      ...MAP_OPTIONS,
+      dragging: !embedded,
+      scrollWheelZoom: !embedded,
+    }));
+    container.style.touchAction = embedded ? 'pan-y' : 'none';
     const standCanvas = L.canvas();
     // On a canvas of their own, a drag frame or a GPS fix repaints no stand.
     map.createPane('shapes').style.zIndex = '450';
     const shapeCanvas = L.canvas({ pane: 'shapes' });
-    this.stands = new KeyedLayers(map, (stand) => standPath(stand, standCanvas), sameStand);
+    this.stands = new KeyedLayers(
+      map,
+      (stand) => standPath(stand, isDistant(this.viewport), standCanvas),
+      sameStand,
+    );
     this.shapes = new KeyedLayers(map, (shape) => shapePath(shape, shapeCanvas));
     this.labels = new KeyedLayers(
       map,
@@ -141,6 +151,7 @@ export class LeafletScene {
   }
 
   private settle(): void {
+    const wasDistant = isDistant(this.viewport);
     const bounds = this.map.getBounds();
     const { x: width, y: height } = this.map.getSize();
     this.viewport = {
@@ -150,6 +161,7 @@ export class LeafletScene {
     };
     // Lets browser tests turn a position into a pixel.
     this.container.dataset.box = this.viewport.box.join();
+    if (isDistant(this.viewport) !== wasDistant) this.setOutlineWidths();
     this.drawLabels();
     this.drawPoints();
     this.credit();
@@ -164,6 +176,12 @@ export class LeafletScene {
     picture?.style.setProperty('scale', ended ? '1' : '1.35');
     if (ended) this.afterDrop();
     this.scene?.onDrag?.(drag);
+  }
+
+  private setOutlineWidths(): void {
+    const distant = isDistant(this.viewport);
+    for (const stand of this.scene?.stands ?? [])
+      this.stands.layerOf(stand.id)?.setStyle({ weight: standLook(stand, distant).width });
   }
 
   private drawLabels(): void {

@@ -21,8 +21,11 @@ function optionsOf(look: PathLook, renderer: L.Renderer): L.PathOptions {
 const ringsOf = (rings: readonly (readonly Position[])[]): L.LatLngTuple[][] =>
   rings.map((ring) => ring.map(latLngOf));
 
-export function standPath(stand: SceneStand, renderer: L.Renderer): L.Path {
-  return L.polygon(ringsOf(stand.geometry.coordinates), optionsOf(standLook(stand), renderer));
+export function standPath(stand: SceneStand, distant: boolean, renderer: L.Renderer): L.Path {
+  return L.polygon(
+    ringsOf(stand.geometry.coordinates),
+    optionsOf(standLook(stand, distant), renderer),
+  );
 }
 
 export function shapePath(shape: SceneShape, renderer: L.Renderer): L.Path {

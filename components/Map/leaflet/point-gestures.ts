@@ -45,7 +45,7 @@ export function watchGestures(map: L.Map, listener: Listener): () => void {
       if (gripping.signal.aborted) return;
       gripping.abort();
       clearTimeout(hold);
-      map.dragging.enable();
+      if (map.options.dragging) map.dragging.enable();
       if (dragged) report('end');
     }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { type MapViewProps } from 'react-native-maps';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
+import { isDistant } from '@/components/Map/scene/path-look';
 import { placePoints, pointAt } from '@/components/Map/scene/place-points';
 import { placeLabels } from '@/components/Map/scene/stand-labels';
 import { projectionOf } from '@/components/Map/scene/viewport';
@@ -52,13 +53,14 @@ export function NativeMap(props: MapEngineProps): ReactElement {
         key={tileLayers.map((layer) => layer.id).join()}
         ref={map}
         testID="map"
+        scrollEnabled={!props.embedded}
         style={StyleSheet.absoluteFill}
         onPress={({ nativeEvent: { coordinate } }) =>
           tap([coordinate.longitude, coordinate.latitude])
         }
       >
         <NativeTiles layers={tileLayers} />
-        <NativeStands stands={stands} />
+        <NativeStands stands={stands} distant={isDistant(viewport)} />
         {shapes.map((shape) => (
           <NativeShape key={shape.id} shape={shape} />
         ))}

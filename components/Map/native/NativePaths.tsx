@@ -43,21 +43,29 @@ function Area({ rings, look, zIndex }: AreaProps): ReactElement | null {
 }
 
 const NativeStand = memo(
-  function NativeStand({ stand }: { readonly stand: SceneStand }) {
+  function NativeStand({
+    stand,
+    distant,
+  }: {
+    readonly stand: SceneStand;
+    readonly distant: boolean;
+  }) {
     return (
       <Area
         rings={stand.geometry.coordinates}
-        look={standLook(stand)}
+        look={standLook(stand, distant)}
         zIndex={standsOut(stand) ? 2 : 1}
       />
     );
   },
-  (a, b) => sameStand(a.stand, b.stand),
+  (a, b) => a.distant === b.distant && sameStand(a.stand, b.stand),
 );
 
 export const NativeStands = memo(function NativeStands({
   stands,
+  distant,
 }: {
+  readonly distant: boolean;
   readonly stands: readonly SceneStand[];
 }) {
   const [mounted, setMounted] = useState(STANDS_PER_FRAME);
@@ -66,7 +74,9 @@ export const NativeStands = memo(function NativeStands({
     const frame = requestAnimationFrame(() => setMounted(mounted + STANDS_PER_FRAME));
     return () => cancelAnimationFrame(frame);
   }, [mounted, stands.length]);
-  return stands.slice(0, mounted).map((stand) => <NativeStand key={stand.id} stand={stand} />);
+  return stands
+    .slice(0, mounted)
+    .map((stand) => <NativeStand key={stand.id} stand={stand} distant={distant} />);
 });
 
 export const NativeShape = memo(function NativeShape({ shape }: { readonly shape: SceneShape }) {
