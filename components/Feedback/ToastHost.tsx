@@ -37,6 +37,7 @@ export function ToastHost(): ReactElement {
             visible
             position={spacing.tight}
             opacity={1}
+            animation={false}
             shadow={false}
             hideOnPress={false}
             onPress={() => showToast(null)}
@@ -53,7 +54,12 @@ export function ToastHost(): ReactElement {
                   }}
                 />
               )}
-              <AppText variant="strong" color={colors.onDark} style={styles.text}>
+              <AppText
+                variant="strong"
+                color={colors.onDark}
+                maxFontSizeMultiplier={1.3}
+                style={styles.text}
+              >
                 {toast.text}
               </AppText>
             </View>

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapEngine } from '@/components/Map/MapEngine';
 import { colors, noTreatmentColor, radii } from '@/constants/theme';
@@ -13,6 +13,8 @@ import type { CameraTarget } from '@/types/map-scene.types';
 
 import type { PlotSite } from './usePlotSite';
 
+/** A drag on the map pans it, so most of the screen is left for scrolling the form. */
+const HEIGHT_SHARE = 0.28;
 const PADDING = { top: 16, right: 16, bottom: 16, left: 16 };
 
 /** The plot's stand, or else the whole plan, and the plot too unless it lies outside the plan. */
@@ -30,6 +32,7 @@ interface Props {
 
 export function PlotMap({ site, radiusM, onTap }: Props): ReactElement | null {
   const { terms } = useTexts();
+  const { height } = useWindowDimensions();
   const baseMap = useBaseMap();
   const stands = useRecords((records) => records.all('stand'));
   const { place, stand } = site;
@@ -57,7 +60,7 @@ export function PlotMap({ site, radiusM, onTap }: Props): ReactElement | null {
   const circle = { id: 'radius', kind: 'circle', color: colors.accent } as const;
   const centre = { id: 'centre', kind: 'handle', name: terms.entities.samplePlot } as const;
   return (
-    <View testID="plot-map" style={styles.frame}>
+    <View testID="plot-map" style={[styles.frame, { height: height * HEIGHT_SHARE }]}>
       <MapEngine
         {...baseMap}
         stands={sceneStands}
@@ -71,5 +74,5 @@ export function PlotMap({ site, radiusM, onTap }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 240, overflow: 'hidden', borderRadius: radii.input },
+  frame: { overflow: 'hidden', borderRadius: radii.input },
 });

@@ -34,5 +34,5 @@ export function AddButtons({ standId }: { readonly standId: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 4 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -26,12 +26,13 @@ export function StandFigures({ stand, mainOnly }: Props): ReactElement {
     <Inline>
       {(mainOnly ? MAIN_FIELDS : ALL_FIELDS).map((field) => {
         const value = stand[field];
+        const decimals = field === 'basalAreaM2' ? 1 : undefined;
         return (
           <FigureTile
             key={field}
             small
             label={terms.fields[field]}
-            value={typeof value === 'string' ? value || UNKNOWN : format.number(value)}
+            value={typeof value === 'string' ? value || UNKNOWN : format.number(value, decimals)}
             unit={units[field]}
             onPress={() => openStandForm(stand.id, field)}
           />
