@@ -137,5 +137,6 @@ test('an edit of a treatment that a colleague deletes meanwhile is kept as a con
   await planner.tap(/^Sync/, 'tab');
   await expect(page.getByText('Someone else has deleted this on the server.')).toBeVisible();
   await planner.tap('Keep mine');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Keep mine' }).click();
   await plan.expectOnServer('treatments').toMatchObject([{ id, comment: 'Wet in the south' }]);
 });
