@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/domain/schema/limits';
+import { minimalResults } from '@/domain/sync/server/minimal-results';
 import { processSync } from '@/domain/sync/server/process-sync';
 import { sqlSyncStorage } from '@/server/storage/sql-sync-storage';
 
@@ -15,7 +16,8 @@ export const syncRoutes: Routes = async (app, { db, clock }) => {
   app.post('/sync', { bodyLimit: LIMITS.requestBytes, schema: { body } }, (request) =>
     db.transaction().execute(async (trx) => {
       const storage = await sqlSyncStorage(trx, request.accountId);
-      return processSync(storage, request.body, new Date(clock()).toISOString());
+      const results = await processSync(storage, request.body, new Date(clock()).toISOString());
+      return request.headers.prefer === 'return=minimal' ? minimalResults(results) : results;
     }),
   );
 };

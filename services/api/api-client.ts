@@ -110,11 +110,12 @@ export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiCli
         return answerOf(bundleSchema, response) as unknown as Bundle;
       },
 
-      async postChanges(changes, { timeoutMs = TIMEOUT_MS } = {}) {
+      async postChanges(changes, { timeoutMs = TIMEOUT_MS, minimal } = {}) {
         const response = await request({
           method: 'POST',
           url: '/sync',
           data: changes,
+          headers: minimal ? { Prefer: 'return=minimal' } : {},
           timeout: timeoutMs,
         });
         const results = answerOf(z.array(changeResultSchema).length(changes.length), response);

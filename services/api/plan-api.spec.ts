@@ -105,6 +105,14 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     expect((await api.listPlans())[0].version).toBe(2);
   });
 
+  it('leaves out the records of applied changes when asked to', async () => {
+    const changes = [first, first].map((id) => change('stand', id, 1, { ageYears: 50 }));
+    expect(await api.postChanges(changes, { minimal: true })).toMatchObject([
+      { status: 'ok', serverVersion: 2, serverRecord: null },
+      { reason: 'stale', serverRecord: { ageYears: 50 } },
+    ]);
+  });
+
   it('refuses an id that was used for another record', async () => {
     await api.postChanges([change('stand', first, 1, { ageYears: 50 }, { id: 'a' })]);
     expect(

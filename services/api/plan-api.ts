@@ -6,12 +6,15 @@ export interface BundleOptions {
   readonly onProgress?: (receivedBytes: number) => void;
 }
 
+export interface PostOptions {
+  readonly timeoutMs?: number;
+  /** Asks for `ok` results without their records. */
+  readonly minimal?: boolean;
+}
+
 /** The three calls of sync. The real client and the in-memory stand-in both provide them. */
 export interface PlanApi {
   listPlans(): Promise<Plan[]>;
   fetchBundle(planId: string, options?: BundleOptions): Promise<Bundle>;
-  postChanges(
-    changes: readonly Change[],
-    options?: { timeoutMs?: number },
-  ): Promise<ChangeResult[]>;
+  postChanges(changes: readonly Change[], options?: PostOptions): Promise<ChangeResult[]>;
 }

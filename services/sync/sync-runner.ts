@@ -151,7 +151,7 @@ export class SyncRunner {
     const startedAt = Date.now();
     let results;
     try {
-      results = await api.postChanges(changes, { timeoutMs });
+      results = await api.postChanges(changes, { timeoutMs, minimal: true });
     } catch (error) {
       this.batcher.failed(batch, Date.now() - startedAt, error);
       if (this.stopped || !(error instanceof ApiError && error.failure === 'rejected')) throw error;
