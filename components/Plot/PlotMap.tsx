@@ -63,6 +63,7 @@ export function PlotMap({ site, radiusM, onTap }: Props): ReactElement | null {
     <View testID="plot-map" style={[styles.frame, { height: height * HEIGHT_SHARE }]}>
       <MapEngine
         {...baseMap}
+        embedded
         stands={sceneStands}
         shapes={place && radiusM ? [{ ...circle, centre: place.position, radiusM }] : []}
         points={place ? [{ ...centre, position: place.position }] : []}

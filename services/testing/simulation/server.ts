@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
 
+import { minimalResults } from '@/domain/sync/server/minimal-results';
 import { processSync } from '@/domain/sync/server/process-sync';
 import { accountOfAccessToken, refreshSignIn, startSignIn } from '@/server/accounts/tokens';
 import { readBundleJson } from '@/server/plans/bundle-json';
@@ -76,7 +77,7 @@ export async function simulatedServer(plan, onSync = async () => {}) {
         const changes = JSON.parse(data);
         const results = await sync(accountId, changes, dies);
         await onSync(accountId, changes, results);
-        return answer(results);
+        return answer(headers.Prefer ? minimalResults(results) : results);
       }
       const json = await readBundleJson(db, { planId: plan.id, accountId, since: params.since });
       return json ? { status: 200, data: json } : refusal(404, 'notFound');
