@@ -8,13 +8,10 @@ import { withAndroidPrivacy } from './plugins/with-android-privacy';
 import { withIosBackupExclusion } from './plugins/with-ios-backup-exclusion';
 import { requireSecureUrl } from './utils/require-secure-url';
 
-const {
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_MAPS_API_KEY,
-  NODE_ENV,
-  APP_ID = 'org.forestryplanning.field',
-} = process.env;
-if (NODE_ENV === 'production' && EXPO_PUBLIC_API_URL) requireSecureUrl(EXPO_PUBLIC_API_URL);
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+const APP_ID = process.env.APP_ID || 'org.forestryplanning.field';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+if (process.env.NODE_ENV === 'production' && API_URL) requireSecureUrl(API_URL);
 
 const ICON_GROUND = '#18181B';
 const LOCATION_PURPOSE = {
