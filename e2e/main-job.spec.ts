@@ -95,3 +95,21 @@ test('a second tab says why it waits, and takes over when the first closes', asy
   await page.close();
   await expect(second.getByText('Lillmossen')).toBeVisible();
 });
+
+test('an idle page looks its files up, or a private window would drop the database', async ({
+  planner,
+  page,
+}) => {
+  await page.clock.install();
+  await planner.signIn();
+  await expect(page.getByText('Lillmossen')).toBeVisible();
+  await page.evaluate(() => {
+    const { prototype } = FileSystemDirectoryHandle;
+    const lookUp = prototype.getDirectoryHandle;
+    prototype.getDirectoryHandle = async function (name) {
+      return (window.found = await lookUp.call(this, name));
+    };
+  });
+  await page.clock.fastForward('05:00');
+  await expect.poll(() => page.evaluate(() => window.found?.name)).toBe('expo-sqlite');
+});

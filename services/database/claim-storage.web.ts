@@ -1,6 +1,15 @@
 const LOCK = 'forestry-database';
 /** A reloaded page lets go of the lock within moments; only a longer wait means another tab. */
 const PATIENCE_MS = 1000;
+const KEEP_ALIVE_MS = 60_000;
+
+/**
+ * Chromium closes its index of an origin's files after ten minutes without a lookup. In a private
+ * window that index is only in memory, so the database and its queue would go with it.
+ */
+async function keepFilesAlive(): Promise<void> {
+  await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+}
 
 /** Waits until no other tab has the database, then keeps it for the life of this page. */
 export function claimStorage(onWaiting: () => void): Promise<void> {
@@ -11,6 +20,7 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
     void navigator.locks.request(LOCK, () => {
       clearTimeout(waiting);
       claimed();
+      setInterval(() => keepFilesAlive().catch(console.warn), KEEP_ALIVE_MS);
       return new Promise<never>(() => undefined);
     });
   });
