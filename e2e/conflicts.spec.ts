@@ -27,7 +27,7 @@ test.beforeEach(async ({ planner, page, newPlanner, demo }) => {
   await expect(page.getByText(`Stand 2: age ${stand.ageYears} → 150`)).toBeVisible();
   await planner.tap(/^Map/, 'tab');
   await planner.goOnline();
-  await planner.expectBanner('1 changes need your attention');
+  await planner.expectBanner('1 change needs your attention');
   await planner.tap('Resolve');
   await expect(page.getByLabel('Age (years): Mine 150, Server 170')).toBeVisible();
   await expect(page.getByText(/kept either way: mean height .* → 33/)).toBeVisible();

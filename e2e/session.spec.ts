@@ -43,9 +43,7 @@ test("sign-out asks first, and the next user neither sees nor sends the first on
 }) => {
   await planner.tap('Settings', 'tab');
   await planner.tap(/^Sign out/);
-  await expect(page.getByRole('alertdialog')).toContainText(
-    '1 changes have not reached the server',
-  );
+  await expect(page.getByRole('alertdialog')).toContainText('1 change has not reached the server');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Connect to sign in the first time')).toBeVisible();
   await planner.goOnline();

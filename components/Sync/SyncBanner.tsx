@@ -35,6 +35,7 @@ export function SyncBanner(): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -12,7 +12,7 @@ export const settings = bilingual(
     signOut: 'Sign out',
     signOutTitle: 'Sign out with unsynced changes?',
     signOutMessage: (count: number) =>
-      `${count} changes have not reached the server. They stay on this device until you sign in again.`,
+      `${count} ${count === 1 ? 'change has' : 'changes have'} not reached the server. Everything stays on this device until you sign in again.`,
   },
   {
     display: 'Visning',

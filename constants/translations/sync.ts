@@ -5,7 +5,8 @@ export const sync = bilingual(
     syncNow: 'Sync now',
     offline: (count: number) => `Offline – ${count} changes pending`,
     pending: (count: number) => `${count} changes pending`,
-    needAttention: (count: number) => `${count} changes need your attention`,
+    needAttention: (count: number) =>
+      `${count} ${count === 1 ? 'change needs' : 'changes need'} your attention`,
     synced: (time: string) => `Synced ${time}`,
     syncing: 'Syncing…',
     states: { conflict: 'Conflict', failed: 'Failed' },

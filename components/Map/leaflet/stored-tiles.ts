@@ -21,6 +21,8 @@ export class StoredTiles extends L.GridLayer {
 
   protected override createTile({ z, x, y }: L.Coords, done: L.DoneCallback): HTMLElement {
     const image = Object.assign(new Image(), { alt: '' });
+    // Leaflet's own blending adds overlapping edges up to white seams.
+    image.style.mixBlendMode = 'normal';
     // A tile that is missing or damaged stays hidden, and the layers below it show.
     const hide = (): void => done(new Error(`No tile at ${z}/${x}/${y}`), image);
     this.readTile(this.layer.id, z, x, y).then((url) => {
