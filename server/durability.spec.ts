@@ -35,7 +35,7 @@ it(`holds every acknowledged change exactly once after ${KILLS} SIGKILLs`, async
     outfile: program,
     bundle: true,
     platform: 'node',
-    packages: 'external',
+    external: ['@napi-rs/canvas', 'pg-native'],
     logLevel: 'error',
   });
 

@@ -10,7 +10,8 @@ export async function serveWebApp(
   app: FastifyInstance,
   webRoot: string | undefined,
 ): Promise<void> {
-  if (webRoot) await app.register(fastifyStatic, { root: webRoot });
+  // The API works before the web app has been built.
+  if (webRoot) await app.register(fastifyStatic, { root: webRoot, suppressWarning: true });
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
     if (webRoot && wantsPage && !API_PATH.test(request.url)) return reply.sendFile('index.html');
