@@ -18,6 +18,9 @@ import { openDatabase } from './storage/open-database';
 
 const KILLS = 50;
 
+let child;
+afterEach(() => child?.kill('SIGKILL'));
+
 it(`holds every acknowledged change exactly once after ${KILLS} SIGKILLs`, async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'forestry-kill-'));
   const plan = rowOfStands();
@@ -47,7 +50,7 @@ it(`holds every acknowledged change exactly once after ${KILLS} SIGKILLs`, async
       PORT: '0',
       HOST: '127.0.0.1',
     };
-    const child = spawn(process.execPath, [program], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    child = spawn(process.execPath, [program], { env, stdio: ['ignore', 'pipe', 'inherit'] });
     const exited = once(child, 'exit');
     const [line] = await Promise.race([once(child.stdout, 'data'), exited]);
     const api = createApiClient(String(line).match(/http:\S+/)[0]).signedIn({

@@ -98,11 +98,17 @@ export function cardsOf(view: LocalView, queue: readonly QueuedAction[]): Confli
     .map((actions) => cardOf(actions, view));
 }
 
-/** Work that was not itself at fault, on other records, and that would be dropped with the card. */
+/**
+ * Work that was not itself at fault and would be dropped with the card: changes to other records,
+ * and new records such as a plot that was saved together with its stand.
+ */
 export function dependentActions({ actions }: ConflictCard): QueuedAction[] {
   const disputedIds = new Set(actions[0].changes.map((change) => change.entityId));
   return actions.filter(({ changes }) =>
-    changes.some(({ entityId }) => !disputedIds.has(entityId)),
+    changes.some(
+      ({ entityId, before, refusal }) =>
+        !disputedIds.has(entityId) || (!before && refusal?.reason === 'blocked'),
+    ),
   );
 }
 
