@@ -10,8 +10,6 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `create table record (user_id text not null, plan_id text not null, entity text not null,
       id text not null, version integer not null, foreign_version integer not null,
       json text not null, primary key (user_id, plan_id, id))`,
-    // Opening a plan then reads its rows in the order that they lie on disk.
-    `create index record_plan on record (user_id, plan_id)`,
     `create table action (user_id text not null, seq integer not null, json text not null,
       primary key (user_id, seq))`,
     `create table item (user_id text not null, kind text not null, key text not null,
