@@ -8,7 +8,7 @@ buildSync({
   bundle: true,
   platform: 'node',
   target: 'node24',
-  external: ['@napi-rs/canvas', 'pg-native'],
+  external: ['@napi-rs/canvas', 'gdal3.js', 'pg-native'],
   banner: { js: '#!/usr/bin/env node' },
   // An installed command starts in its user's folder, whichever npm script may have called it.
   define: { 'process.env.INIT_CWD': 'undefined' },
