@@ -51,6 +51,42 @@ const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => ({
   },
 }));
 
+const PHONE_FOLDERS = Object.keys(LAYERS).filter((layer) => layer !== 'server');
+const MAKES_ITERATOR =
+  "[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!='Object']";
+const ITERATOR_HELPER =
+  '[callee.property.name=/^(map|flatMap|filter|find|some|every|reduce|forEach|take|drop|toArray)$/]';
+
+/** Node and the compiler accept these, but Hermes, the phones' engine, does not have them. */
+const hermesRules = {
+  files: [`{${PHONE_FOLDERS}}/**/*.{ts,tsx}`],
+  ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      ...[
+        [undefined, 'toSorted', "lodash's sortBy"],
+        ['Object', 'groupBy', "lodash's groupBy"],
+        ['Map', 'groupBy', "lodash's groupBy"],
+        ['Iterator', undefined, 'an array'],
+        ['Intl', 'PluralRules', 'a text for each count'],
+        ['crypto', 'randomUUID', 'environment.newId'],
+      ].map(([object, property, instead]) => ({
+        object,
+        property,
+        message: `Hermes lacks it. Use ${instead}.`,
+      })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: `CallExpression${ITERATOR_HELPER}${MAKES_ITERATOR}`,
+        message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+      },
+    ],
+  },
+};
+
 module.exports = defineConfig([
   { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/', '**/node_modules/'] },
   expo,
@@ -85,4 +121,5 @@ module.exports = defineConfig([
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js', 'testing/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   ...layerRules,
+  hermesRules,
 ]);
