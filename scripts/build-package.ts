@@ -1,16 +1,28 @@
+import { writeFileSync } from 'node:fs';
+
 import { buildSync } from 'esbuild';
 
-// The package's two commands are bundled, so that they run with no TypeScript loader.
+import { dependencies } from '@/package.json';
+
+import { launcherOf } from './package-launcher';
+
+const COMMANDS = { server: 'server/serve.ts', admin: 'server/admin/main.ts' };
+
+// The package's two commands are bundled, so that they run with no TypeScript loader, and so that
+// only what cannot be bundled needs installing.
 buildSync({
-  entryPoints: { server: 'server/serve.ts', admin: 'server/admin/main.ts' },
+  entryPoints: COMMANDS,
+  entryNames: '[name].bundle',
   // Beside dist/web, which the server finds as ../dist/web, just as it does from server/.
   outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node24',
-  external: ['@napi-rs/canvas', 'gdal3.js', 'pg-native'],
-  banner: { js: '#!/usr/bin/env node' },
+  external: [...Object.keys(dependencies), 'pg-native'],
   // An installed command starts in its user's folder, whichever npm script may have called it.
   define: { 'process.env.INIT_CWD': 'undefined' },
   logLevel: 'error',
 });
+for (const name of Object.keys(COMMANDS)) {
+  writeFileSync(`dist/${name}.js`, launcherOf(`./${name}.bundle.js`), { mode: 0o755 });
+}
