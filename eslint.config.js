@@ -12,8 +12,8 @@ const LAYERS = {
   services: ['domain', ...SHARED],
   store: ['domain', ...SHARED, 'services'],
   hooks: ['domain', ...SHARED, 'services', 'store'],
-  components: ['domain', ...SHARED, 'hooks'],
-  app: ['components', 'hooks'],
+  components: ['domain', ...SHARED, 'store', 'hooks'],
+  app: ['components', 'store', 'hooks'],
   server: ['domain'],
 };
 const REACT = ['react', 'react-dom', 'zustand'];

@@ -2,10 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppShell } from '@/components/Layout/AppShell';
-import { useSession } from '@/hooks/useSession';
+import { useSessionStore } from '@/store/SessionStore';
 
 export default function RootLayout(): ReactElement {
-  const signedIn = useSession((session) => session.phase === 'signedIn');
+  const signedIn = useSessionStore((session) => session.phase === 'signedIn');
   return (
     <AppShell>
       <Stack screenOptions={{ headerShown: false }}>

@@ -20,7 +20,7 @@ import { localPlaneAt } from '@/domain/geometry/local-plane';
 import { rulerAt } from '@/domain/geometry/ruler';
 import { crossingOf, pointBetween } from '@/domain/geometry/segment';
 import { grabCorner } from '@/domain/geometry/shared-border';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
@@ -45,7 +45,7 @@ function readEstate(folder: string): PlanRecords {
   const edits = features.map(({ geometry, properties: { number } }) =>
     upsert('stand', randomUUID(), { planId, number, geometry }),
   );
-  return applyEdits(new PlanRecords(planId), edits, environment.now());
+  return applyChanges(new PlanRecords(planId), edits, environment.now());
 }
 
 function stepFrom(origin: Position, turns: number, metres: number): Position {
@@ -77,7 +77,7 @@ function neighboursAlong(records: PlanRecords, stand: Stand): (Stand | undefined
 
 function trySplit(records: PlanRecords, stand: Stand, line: Position[]): string {
   const outcome = splitStand(stand.id, line)(records, environment);
-  if (outcome.type === 'edits') return judgeEdit(records, outcome);
+  if (outcome.type === 'action') return judgeEdit(records, outcome);
   assert.ok(outcome.type === 'notSplit');
   const pieces = turfPiecesM2(stand.geometry, line);
   const truths: Record<string, boolean> = {
@@ -114,7 +114,7 @@ const merge: Trial = (records, stand, spin) => {
   const other = pick(uniq(compact(neighboursAlong(records, stand))), spin);
   if (!other) return undefined;
   const outcome = mergeStands(stand.id, other.id)(records, environment);
-  assert.ok(outcome.type === 'edits', `Not merged with its neighbour ${other.number}`);
+  assert.ok(outcome.type === 'action', `Not merged with its neighbour ${other.number}`);
   return judgeEdit(records, outcome);
 };
 
@@ -131,7 +131,7 @@ const moveSharedCorner: Trial = (records, stand, spin) => {
     stepFrom(stand.geometry.coordinates[0][index], spin * 100, MOVE_M),
   );
   const outcome = reshapeStands(moved)(records, environment);
-  assert.ok(outcome.type === 'edits');
+  assert.ok(outcome.type === 'action');
   return judgeEdit(records, outcome);
 };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { dependentActions, type ConflictCard } from '@/domain/sync/conflicts/cards';
-import type { Choice, Decision } from '@/domain/sync/conflicts/resolve';
+import type { CardChoice, Decision } from '@/domain/sync/conflicts/resolve';
 import { commitDecision } from '@/store/commit';
 import { ask } from '@/store/QuestionStore';
 import { showToast } from '@/store/ToastStore';
@@ -47,13 +47,13 @@ async function carryOut(decision: Decision, wording: Wording): Promise<string | 
 }
 
 export interface Decider {
-  readonly decide: (choice: Choice) => Promise<void>;
+  readonly decide: (choice: CardChoice) => Promise<void>;
   readonly problem: string | undefined;
 }
 
 export function useDecide(card: ConflictCard, wording: Wording): Decider {
   const [problem, setProblem] = useState<string>();
-  async function decide(choice: Choice): Promise<void> {
+  async function decide(choice: CardChoice): Promise<void> {
     setProblem(undefined);
     if (choice !== 'drop' || (await mayDrop(card, wording)))
       setProblem(await carryOut({ card, choice }, wording));

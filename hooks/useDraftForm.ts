@@ -6,6 +6,7 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import type { z } from 'zod';
 
 import type { Command } from '@/domain/commands/command';
+import { isSaved } from '@/domain/sync/build-action';
 import type { CommitOutcome } from '@/store/commit';
 import { discardDraft, keepDraft, useDraftStore } from '@/store/DraftStore';
 import { usePlanStore } from '@/store/PlanStore';
@@ -13,7 +14,7 @@ import { showToast } from '@/store/ToastStore';
 import type { Draft } from '@/types/draft.types';
 
 import { useLeaveGuard } from './useLeaveGuard';
-import { isSaved, useSave } from './useSave';
+import { useSave } from './useSave';
 import { useTexts } from './useTexts';
 
 interface Options<Values extends FieldValues> {

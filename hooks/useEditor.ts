@@ -1,14 +1,12 @@
 import { commandOf } from '@/domain/editor/command-of';
 import type { Editor } from '@/domain/editor/editor';
+import { isSaved } from '@/domain/sync/build-action';
 import type { QueuedAction } from '@/domain/sync/queued-action';
 import { dispatch, editorDraftKey, setEditor, useEditorStore } from '@/store/EditorStore';
 import { selectTappedStand } from '@/store/SelectionStore';
 
 import { useSave } from './useSave';
 import { useTexts } from './useTexts';
-
-export { showDragSketch, useDragStore as useDrag } from '@/store/DragStore';
-export { attachEditor, dispatch } from '@/store/EditorStore';
 
 /** Null when no tool is open on this plan. */
 export function useEditor(planId: string): Editor | null {
@@ -41,8 +39,7 @@ export function useSaveTool(): () => Promise<void> {
     });
     useEditorStore.setState({ saving: false });
 
-    if (outcome.type !== 'saved' && outcome.type !== 'unchanged')
-      return dispatch({ type: 'refused', refusal: outcome });
+    if (!isSaved(outcome)) return dispatch({ type: 'refused', refusal: outcome });
     setEditor(null);
     if (tool.kind === 'merge') selectTappedStand(tool.keptId);
     else if ('standId' in tool) selectTappedStand(tool.standId);

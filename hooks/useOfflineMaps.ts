@@ -4,7 +4,6 @@ import type { MapPackage, MapPackageState } from '@/domain/schema/map-package';
 import { stateOf, type Download } from '@/domain/tiles/stored-map';
 import { useMapStore } from '@/store/MapStore';
 
-export { deleteMap, downloadMap, pauseMap, refreshMaps } from '@/store/map-actions';
 export { useMapStore as useMapStatus };
 
 export interface MapProgress {

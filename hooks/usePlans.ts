@@ -4,8 +4,6 @@ import { useShallow } from 'zustand/react/shallow';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { usePlanStore } from '@/store/PlanStore';
 
-export { keepPlanOffline, openPlan } from '@/store/plan-actions';
-
 export function usePlans(): LocalPlan[] {
   return usePlanStore(useShallow((state) => sortBy(state.plans, ['plan.name', 'plan.id'])));
 }

@@ -17,7 +17,7 @@ export function usePointRoute<E extends 'marker' | 'planSymbol'>(
   entity: E,
 ): PointRoute<RecordOf<E>> | undefined {
   const { id, lon, lat } = useLocalSearchParams<{ id?: string; lon?: string; lat?: string }>();
-  const existing = useRecords((records) => (id ? records.find(entity, id) : undefined));
+  const existing = useRecords((records) => (id ? records.getEvenIfDeleted(entity, id) : undefined));
   if (existing) return { query: `id=${id}`, position: [existing.lon, existing.lat], existing };
   const position: Position = [Number(lon), Number(lat)];
   return position.every(Number.isFinite) ? { query: `lon=${lon}&lat=${lat}`, position } : undefined;

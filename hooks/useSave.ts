@@ -22,10 +22,6 @@ export type Save = <Stop extends { type: string } = never>(
   options?: SaveOptions,
 ) => Promise<CommitOutcome | Stop>;
 
-export function isSaved(outcome: { type: string }): boolean {
-  return outcome.type === 'saved' || outcome.type === 'unchanged';
-}
-
 /** Commits a command, and tells the user that it was saved (with undo) or why it was not. */
 export function useSave(): Save {
   const texts = useTexts();

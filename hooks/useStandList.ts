@@ -5,8 +5,6 @@ import { useStandFilterStore } from '@/store/StandFilterStore';
 
 import { useRecords } from './useRecords';
 
-export { changeStandFilter, useStandFilterStore as useStandFilter } from '@/store/StandFilterStore';
-
 /** The open plan's stands in order, and those of them that the filter lets through. */
 export function useStandList(): { all: ListedStand[]; found: ListedStand[] } {
   const stands = useRecords((records) => records.all('stand'));

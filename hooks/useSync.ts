@@ -9,9 +9,6 @@ import { useSyncStore } from '@/store/SyncStore';
 import { useOpenPlan, useQueueLength } from './usePlans';
 import { useFormat, useTexts } from './useTexts';
 
-export { syncNow } from '@/store/plan-actions';
-export { useSyncStore as useSyncStatus } from '@/store/SyncStore';
-
 export interface SyncSummary {
   readonly state: SyncState;
   readonly text: string;

@@ -5,8 +5,6 @@ import { useLanguageStore } from '@/store/LanguageStore';
 import { useSettingsStore } from '@/store/SettingsStore';
 import { createFormat, type Format } from '@/utils/create-format';
 
-export { chooseLanguage } from '@/store/LanguageStore';
-
 export function useLanguage(): Language {
   return useLanguageStore((state) => state.language);
 }

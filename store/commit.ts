@@ -1,5 +1,5 @@
 import type { Command } from '@/domain/commands/command';
-import type { BuiltAction } from '@/domain/sync/build-action';
+import { isSaved, type BuiltAction } from '@/domain/sync/build-action';
 import type { Decision, Resolution } from '@/domain/sync/conflicts/resolve';
 import { environment } from '@/services/environment';
 import { queueCommand, type QueueOptions } from '@/services/replica/queue-command';
@@ -41,7 +41,7 @@ export async function commit<Stop extends { type: string } = never>(
   const outcome = await changeQueue((replica) =>
     queueCommand(replica, command, { planId, seen, draftKey, environment }),
   );
-  if (draftKey && (outcome.type === 'saved' || outcome.type === 'unchanged')) forgetDraft(draftKey);
+  if (draftKey && isSaved(outcome)) forgetDraft(draftKey);
   return outcome;
 }
 

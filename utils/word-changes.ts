@@ -46,7 +46,8 @@ export function wordValue(
   if (field === 'geometry') return format.hectares(areaHa(value as Polygon));
   if (field === 'areaHa') return format.hectares(value as number);
   if (field === 'takenAt') return format.date(value as string);
-  if (PARENT_FIELDS.includes(field)) return records.find('stand', String(value))?.number ?? UNKNOWN;
+  if (PARENT_FIELDS.includes(field))
+    return records.getEvenIfDeleted('stand', String(value))?.number ?? UNKNOWN;
   if (typeof value === 'number') return format.number(value);
   if (field === 'speciesMix' || field === 'basalAreas') {
     const rows = value as { species: string; percent?: number; basalAreaM2?: number }[];
@@ -80,10 +81,12 @@ const NAMING_FIELDS: Partial<Record<Entity, string>> = {
 export function recordName(entity: Entity, id: string, wording: Wording): string {
   const { terms } = wording.texts;
   const { records } = wording;
-  if (entity === 'stand') return terms.standNamed(records.find(entity, id)?.number ?? UNKNOWN);
+  if (entity === 'stand')
+    return terms.standNamed(records.getEvenIfDeleted(entity, id)?.number ?? UNKNOWN);
   const field = NAMING_FIELDS[entity];
   const which =
-    field && truncate(wordValue(field, records.find(entity, id) ?? {}, wording), SHORT_TEXT);
+    field &&
+    truncate(wordValue(field, records.getEvenIfDeleted(entity, id) ?? {}, wording), SHORT_TEXT);
   const name = terms.entities[entity] + (which ? ` (${which})` : '');
   const stand = records.ancestors(entity, id).find((above) => above.entity === 'stand');
   return stand ? `${recordName('stand', stand.record.id, wording)}, ${lowerFirst(name)}` : name;
@@ -114,7 +117,7 @@ function wordChange(
   if (op === 'delete') return [`${name}: ${verbs.deleted}`];
   if (!before) return [`${name}: ${verbs.added}`];
   if (payload?.deleted === false) return [`${name}: ${verbs.restored}`];
-  const record = wording.records.find(entity, entityId);
+  const record = wording.records.getEvenIfDeleted(entity, entityId);
   const fields = Object.keys(payload ?? {}).filter((field) => payload?.[field] !== before[field]);
   const sides = [
     { ...record, ...before },
@@ -130,7 +133,7 @@ export function wordAction({ kind, changes }: QueuedAction, wording: Wording): s
   const kept = stands.find((change) => change.before && change.op === 'upsert');
   const other = stands.find((change) => !change.before || change.op === 'delete');
   if (kept && other && (kind === 'split' || kind === 'merge')) {
-    const number = wording.records.find('stand', other.entityId)?.number ?? UNKNOWN;
+    const number = wording.records.getEvenIfDeleted('stand', other.entityId)?.number ?? UNKNOWN;
     const what = kind === 'split' ? splitOff(number) : mergedWith(number);
     return [`${recordName('stand', kept.entityId, wording)}: ${what}`];
   }

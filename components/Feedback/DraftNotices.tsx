@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button/Button';
 import { Inline } from '@/components/Layout/Inline';
-import { discardDraft, useDrafts } from '@/hooks/useDrafts';
-import { ask } from '@/hooks/useFeedback';
-import { openPlan } from '@/hooks/usePlans';
+import { useDrafts } from '@/hooks/useDrafts';
 import { useTexts } from '@/hooks/useTexts';
+import { discardDraft } from '@/store/DraftStore';
+import { openPlan } from '@/store/plan-actions';
+import { ask } from '@/store/QuestionStore';
 import type { Draft } from '@/types/draft.types';
 
 import { Notice } from './Notice';

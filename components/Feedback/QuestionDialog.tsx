@@ -6,13 +6,13 @@ import { Button } from '@/components/Button/Button';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useQuestion } from '@/hooks/useFeedback';
 import { useTexts } from '@/hooks/useTexts';
+import { useQuestionStore } from '@/store/QuestionStore';
 
 /** Shows what `ask` was asked. */
 export function QuestionDialog(): ReactElement | null {
   const texts = useTexts();
-  const open = useQuestion((state) => state.open);
+  const open = useQuestionStore((state) => state.open);
   if (!open) return null;
   const { question, answer } = open;
   return (

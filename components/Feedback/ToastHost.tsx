@@ -6,7 +6,7 @@ import Toast from 'react-native-root-toast';
 import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, sizes, softShadow, spacing } from '@/constants/theme';
-import { showToast, useToast } from '@/hooks/useFeedback';
+import { showToast, useToastStore } from '@/store/ToastStore';
 
 const SHOWN_MS = 5000;
 /** Left free at each side for a header's Back and Close. */
@@ -19,7 +19,7 @@ const MOST_WIDTH = 340;
  * Undo comes first, because a header's buttons stand at the right.
  */
 export function ToastHost(): ReactElement {
-  const toast = useToast((state) => state.toast);
+  const toast = useToastStore((state) => state.toast);
   const window = useWindowDimensions();
   useEffect(() => {
     const timer = toast && setTimeout(() => showToast(null), SHOWN_MS);

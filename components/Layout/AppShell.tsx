@@ -14,8 +14,9 @@ import { QuestionDialog } from '@/components/Feedback/QuestionDialog';
 import { ToastHost } from '@/components/Feedback/ToastHost';
 import { colors, fonts } from '@/constants/theme';
 import { usePageLanguage } from '@/hooks/usePageLanguage';
-import { startApp, useSession } from '@/hooks/useSession';
 import { useTexts } from '@/hooks/useTexts';
+import { startApp } from '@/store/session-actions';
+import { useSessionStore } from '@/store/SessionStore';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
 
@@ -34,7 +35,7 @@ const PAPER_THEME = {
 /** Providers, and the gate that keeps screens back until the stored data is open. */
 export function AppShell({ children }: { readonly children: ReactNode }): ReactElement {
   const texts = useTexts().common;
-  const { phase, storageProblem } = useSession();
+  const { phase, storageProblem } = useSessionStore();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(() => void startApp(), []);
   usePageLanguage();

@@ -6,8 +6,8 @@ import { radii, softShadow } from '@/constants/theme';
 import { standAt } from '@/domain/geometry/stand-at';
 import { useLocation } from '@/hooks/useLocation';
 import { useRecords } from '@/hooks/useRecords';
-import { selectStand } from '@/hooks/useSelection';
 import { useTexts } from '@/hooks/useTexts';
+import { selectStand } from '@/store/SelectionStore';
 
 /** Names the stand that the user is in, and opens it. */
 export function CurrentStand(): ReactElement | null {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Button/RoundButton';
 import { sizes, spacing } from '@/constants/theme';
 import type { Box } from '@/domain/geometry/box';
-import { showToast } from '@/hooks/useFeedback';
 import { useLocation } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
+import { showToast } from '@/store/ToastStore';
 
 import type { MapCamera } from './useMapCamera';
 

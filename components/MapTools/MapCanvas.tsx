@@ -8,11 +8,11 @@ import { aimByEye } from '@/domain/editor/snap';
 import { standAt } from '@/domain/geometry/stand-at';
 import type { Position } from '@/domain/schema/polygon';
 import { useBaseMap } from '@/hooks/useBaseMap';
-import { useDrag } from '@/hooks/useEditor';
 import { useLocation } from '@/hooks/useLocation';
 import { currentRecords } from '@/hooks/useRecords';
-import { selectTappedStand } from '@/hooks/useSelection';
 import { useTexts } from '@/hooks/useTexts';
+import { useDragStore } from '@/store/DragStore';
+import { selectTappedStand } from '@/store/SelectionStore';
 import type { ScenePoint, SceneShape } from '@/types/map-scene.types';
 
 import { aimTool } from './aim-tool';
@@ -46,7 +46,7 @@ export function MapCanvas({
   const texts = useTexts().map;
   const baseMap = useBaseMap();
   const { fix } = useLocation();
-  const dragSketch = useDrag((drag) => drag.sketch);
+  const dragSketch = useDragStore((drag) => drag.sketch);
   const toolLayer = useToolLayer(editor, camera);
   const planLayer = usePlanPointLayer(scene.points, {
     showsPlots: !editor && !!camera && camera.metresPerPixel < PLOT_SIGNS_BELOW_M_PER_PX,

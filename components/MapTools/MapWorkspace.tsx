@@ -5,11 +5,12 @@ import { StandSheet } from '@/components/Stand/StandSheet';
 import { spacing } from '@/constants/theme';
 import { NO_SKETCH, sketchOf } from '@/domain/editor/sketch';
 import { showsCrosshair, standsOf } from '@/domain/editor/tool';
-import { attachEditor, useEditor } from '@/hooks/useEditor';
+import { useEditor } from '@/hooks/useEditor';
 import { useLocationPermission } from '@/hooks/useLocation';
 import { useRecord, useRecords } from '@/hooks/useRecords';
-import { useSelection } from '@/hooks/useSelection';
 import { useWideScreen } from '@/hooks/useWideScreen';
+import { attachEditor } from '@/store/EditorStore';
+import { useSelectionStore } from '@/store/SelectionStore';
 
 import { Crosshair } from './Crosshair';
 import { CurrentStand } from './CurrentStand';
@@ -44,7 +45,7 @@ interface Props {
 export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   useEffect(() => attachEditor(), []);
   const editor = useEditor(planId);
-  const selectedId = useSelection((selection) => selection.standId);
+  const selectedId = useSelectionStore((selection) => selection.standId);
   const tool = editor?.tool;
   const selected = useRecord('stand', selectedId);
   const planBox = useMemo(() => boxOfPlan(scene), [scene]);

@@ -6,9 +6,9 @@ import { spacing } from '@/constants/theme';
 import type { Editor } from '@/domain/editor/editor';
 import { aimByEye, GPS_REACH_M } from '@/domain/editor/snap';
 import { isAccurate } from '@/domain/rules/gps-fix';
-import { showToast } from '@/hooks/useFeedback';
 import { freshFix, useLocationPermission } from '@/hooks/useLocation';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { showToast } from '@/store/ToastStore';
 
 import { aimTool } from './aim-tool';
 import type { MapCamera } from './useMapCamera';

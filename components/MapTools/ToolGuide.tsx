@@ -7,8 +7,8 @@ import { canTrim, type Editor } from '@/domain/editor/editor';
 import { isGrowing } from '@/domain/editor/paths';
 import type { Sketch } from '@/domain/editor/sketch';
 import { hasCorners } from '@/domain/editor/tool';
-import { dispatch } from '@/hooks/useEditor';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { dispatch } from '@/store/EditorStore';
 import { describeRefusal } from '@/utils/describe-refusal';
 
 import { MapPill } from './MapPill';

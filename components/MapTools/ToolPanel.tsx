@@ -13,10 +13,11 @@ import { isLastOfHole } from '@/domain/editor/paths';
 import type { Sketch } from '@/domain/editor/sketch';
 import { hasCorners, kindOf, showsCrosshair, standsOf, type MergeTool } from '@/domain/editor/tool';
 import { useBackButton } from '@/hooks/useBackButton';
-import { dispatch, useSaveTool } from '@/hooks/useEditor';
+import { useSaveTool } from '@/hooks/useEditor';
 import { closeTool } from '@/hooks/useMapTool';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
+import { dispatch } from '@/store/EditorStore';
 
 import { MapPanel } from './MapPanel';
 import { PlaceButtons } from './PlaceButtons';

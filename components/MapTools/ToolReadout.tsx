@@ -5,9 +5,9 @@ import { AppText } from '@/components/Text/AppText';
 import type { Sketch } from '@/domain/editor/sketch';
 import type { Tool } from '@/domain/editor/tool';
 import { areaM2, flatAreaM2 } from '@/domain/geometry/area';
-import { useDrag } from '@/hooks/useEditor';
 import { useRecord } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useDragStore } from '@/store/DragStore';
 import { UNKNOWN } from '@/utils/create-format';
 
 import { RESULT_COLORS } from './editor-scene';
@@ -22,7 +22,7 @@ interface Props {
 export function ToolReadout({ tool, sketch }: Props): ReactElement {
   const { map, terms } = useTexts();
   const format = useFormat();
-  const dragged = useDrag((drag) => drag.sketch);
+  const dragged = useDragStore((drag) => drag.sketch);
   const stand = useRecord('stand', 'standId' in tool ? tool.standId : undefined);
 
   const name = stand ? terms.standNamed(stand.number) : map.newStand;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import type { Aim } from '@/domain/editor/snap';
 import type { Tool } from '@/domain/editor/tool';
-import { dispatch } from '@/hooks/useEditor';
 import { closeTool } from '@/hooks/useMapTool';
+import { dispatch } from '@/store/EditorStore';
 
 /** Gives the open tool a place. A new marker or symbol goes on to its form. */
 export function aimTool(tool: Tool, type: 'tapMap' | 'place', aim: Aim): void {

@@ -7,7 +7,7 @@ import { boxAroundBoxes, boxOf, type Box } from '@/domain/geometry/box';
 import { rulerAt } from '@/domain/geometry/ruler';
 import type { Position } from '@/domain/schema/polygon';
 import { currentRecords } from '@/hooks/useRecords';
-import { useSelection } from '@/hooks/useSelection';
+import { useSelectionStore } from '@/store/SelectionStore';
 
 import type { Focus } from './camera-target';
 import type { MapCamera } from './useMapCamera';
@@ -43,7 +43,7 @@ function focusOnTool(tool: Tool): Focus | undefined {
 
 /** Brings into view the selected stand, what a tool opens on, and the place of a refusal. */
 export function useCameraFocus({ camera, control }: MapCamera, editor: Editor | null): void {
-  const selection = useSelection();
+  const selection = useSelectionStore();
   const tool = editor?.tool;
   const subject = tool && `${tool.kind} ${standIdsOf(tool)[0]}`;
   const problemAt = placeOf(editor?.refusal);

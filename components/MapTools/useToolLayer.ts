@@ -7,9 +7,10 @@ import { positionOf } from '@/domain/editor/paths';
 import { aimByEye, type Aim } from '@/domain/editor/snap';
 import { sketchOf } from '@/domain/editor/sketch';
 import { hasCorners } from '@/domain/editor/tool';
-import { dispatch, showDragSketch } from '@/hooks/useEditor';
 import { currentRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
+import { showDragSketch } from '@/store/DragStore';
+import { dispatch } from '@/store/EditorStore';
 import type { Camera, PointDrag, ScenePoint } from '@/types/map-scene.types';
 
 import { handleIdOf } from './editor-scene';

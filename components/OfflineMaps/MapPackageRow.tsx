@@ -7,9 +7,10 @@ import { Notice } from '@/components/Feedback/Notice';
 import { Icon } from '@/components/Text/Icon';
 import { colors, spacing } from '@/constants/theme';
 import type { MapPackage } from '@/domain/schema/map-package';
-import { ask } from '@/hooks/useFeedback';
-import { deleteMap, downloadMap, pauseMap, useMapProgress } from '@/hooks/useOfflineMaps';
+import { useMapProgress } from '@/hooks/useOfflineMaps';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { deleteMap, downloadMap, pauseMap } from '@/store/map-actions';
+import { ask } from '@/store/QuestionStore';
 
 import { describeProgress } from './describe-progress';
 import { DownloadBar } from './DownloadBar';

@@ -8,13 +8,13 @@ import type { MapPackage } from '@/domain/schema/map-package';
 import type { Position } from '@/domain/schema/polygon';
 import { bestPackageFor, covers } from '@/domain/tiles/package-coverage';
 import {
-  downloadMap,
   useCompleteMaps,
   useMapProgress,
   useMapStatus,
   useOfferedMaps,
 } from '@/hooks/useOfflineMaps';
 import { useTexts } from '@/hooks/useTexts';
+import { downloadMap } from '@/store/map-actions';
 
 import { describeProgress } from './describe-progress';
 

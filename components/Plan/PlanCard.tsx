@@ -15,21 +15,22 @@ import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, spacing } from '@/constants/theme';
 import type { LocalPlan } from '@/domain/schema/plan';
-import { ask } from '@/hooks/useFeedback';
 import { useOfferedMaps } from '@/hooks/useOfflineMaps';
-import { keepPlanOffline, openPlan, useQueueLength } from '@/hooks/usePlans';
-import { useSyncStatus } from '@/hooks/useSync';
+import { useQueueLength } from '@/hooks/usePlans';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { keepPlanOffline, openPlan } from '@/store/plan-actions';
+import { ask } from '@/store/QuestionStore';
+import { useSyncStore } from '@/store/SyncStore';
 
 export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement {
   const texts = useTexts().plans;
   const format = useFormat();
   const { plan, wanted, assigned, cursor } = local;
   const queued = useQueueLength(plan.id);
-  const download = useSyncStatus((status) =>
+  const download = useSyncStore((status) =>
     status.download?.planId === plan.id ? status.download : null,
   );
-  const running = useSyncStatus((status) => status.running);
+  const running = useSyncStore((status) => status.running);
   const map = useOfferedMaps().find(({ planId }) => planId === plan.id);
 
   async function open(): Promise<void> {

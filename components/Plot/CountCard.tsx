@@ -13,9 +13,9 @@ import { nameOf } from '@/constants/translations/bilingual';
 import { figuresOf } from '@/domain/rules/plot-figures';
 import type { BasalArea } from '@/domain/schema/sample-plot';
 import { SPECIES, type Species } from '@/domain/schema/species';
-import { ask } from '@/hooks/useFeedback';
 import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
 import { UNKNOWN } from '@/utils/create-format';
 
 import { CountRow } from './CountRow';

@@ -5,9 +5,9 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { RELASCOPE_FACTORS, withFactor } from '@/domain/rules/relascope';
 import type { BasalArea } from '@/domain/schema/sample-plot';
-import { ask } from '@/hooks/useFeedback';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
 
 /** The rows may have been typed or counted, so a new factor asks before it changes them. */
 export function FactorChips({ rows }: { readonly rows: readonly BasalArea[] }): ReactElement {

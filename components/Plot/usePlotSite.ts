@@ -34,7 +34,9 @@ export function usePlotSite(
     if (begun && place && !chosen) setValue('place', place);
   }, [begun, place, chosen, setValue]);
 
-  const named = useRecords((records) => (standId ? records.find('stand', standId) : undefined));
+  const named = useRecords((records) =>
+    standId ? records.getEvenIfDeleted('stand', standId) : undefined,
+  );
   const standHere = useRecords((records) => {
     if (!place) return undefined;
     // On a shared border, both stands hold the position.

@@ -5,7 +5,8 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { spacing } from '@/constants/theme';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
-import { chooseLanguage, useLanguage, useTexts } from '@/hooks/useTexts';
+import { useLanguage, useTexts } from '@/hooks/useTexts';
+import { chooseLanguage } from '@/store/LanguageStore';
 
 const LANGUAGES = [
   { value: 'sv', label: 'Svenska' },

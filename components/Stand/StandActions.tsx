@@ -7,12 +7,13 @@ import { colors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { deleteStand, whatGoesWith } from '@/domain/commands/delete-stand';
 import type { Stand } from '@/domain/schema/stand';
-import { ask } from '@/hooks/useFeedback';
+import { isSaved } from '@/domain/sync/build-action';
 import { startTool } from '@/hooks/useMapTool';
 import { currentRecords } from '@/hooks/useRecords';
-import { isSaved, useSave } from '@/hooks/useSave';
-import { selectStand } from '@/hooks/useSelection';
+import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
+import { selectStand } from '@/store/SelectionStore';
 
 const TOOLS = [
   { kind: 'reshape', icon: 'analytics-outline' },

@@ -9,8 +9,8 @@ import { areaM2 } from '@/domain/geometry/area';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Stand } from '@/domain/schema/stand';
 import { useChildren } from '@/hooks/useRecords';
-import { selectStand } from '@/hooks/useSelection';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { selectStand } from '@/store/SelectionStore';
 
 import { openStandForm } from './stand-links';
 import { UrgentTreatment } from './UrgentTreatment';

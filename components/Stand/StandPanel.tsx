@@ -6,8 +6,8 @@ import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useRecord } from '@/hooks/useRecords';
-import { selectStand, useSelection } from '@/hooks/useSelection';
 import { useTexts } from '@/hooks/useTexts';
+import { selectStand, useSelectionStore } from '@/store/SelectionStore';
 
 import { StandList } from './List/StandList';
 import { StandDetail } from './StandDetail';
@@ -36,7 +36,7 @@ function DetailColumn({ stand }: { readonly stand: Stand }): ReactElement {
 export function StandPanel(): ReactElement {
   const { stands } = useTexts();
   const { width } = useWindowDimensions();
-  const selectedId = useSelection((selection) => selection.standId);
+  const selectedId = useSelectionStore((selection) => selection.standId);
   const selected = useRecord('stand', selectedId);
   return (
     <SafeAreaView edges={['top', 'left']} style={styles.panel}>

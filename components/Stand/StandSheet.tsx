@@ -8,8 +8,8 @@ import { Touchable } from '@/components/Button/Touchable';
 import { colors, radii, softShadow, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 import { useBackButton } from '@/hooks/useBackButton';
-import { selectStand } from '@/hooks/useSelection';
 import { useTexts } from '@/hooks/useTexts';
+import { selectStand } from '@/store/SelectionStore';
 
 import { StandDetail } from './StandDetail';
 import { StandHeader } from './StandHeader';

@@ -7,14 +7,14 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
 import type { Polygon } from '@/domain/schema/polygon';
-import type { Outlines } from '@/domain/sync/conflicts/compare';
+import type { OutlineSides } from '@/domain/sync/conflicts/compare';
 import { useTexts } from '@/hooks/useTexts';
 
 const [WIDTH, HEIGHT, MARGIN] = [300, 170, 8];
 export const SIDE_COLORS = { mine: colors.accentText, server: colors.warningText } as const;
 
 /** My outlines, solid, over the server's, dashed, at one scale with north up. */
-export function OutlineComparison({ mine, server }: Outlines): ReactElement {
+export function OutlineComparison({ mine, server }: OutlineSides): ReactElement {
   const texts = useTexts().sync;
   const [west, south, east, north] = boxAroundBoxes([...mine, ...server].map(boxOf));
   const plane = localPlaneAt([(west + east) / 2, (south + north) / 2]);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Feedback/Notice';
-import { useSyncStatus } from '@/hooks/useSync';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useSyncStore } from '@/store/SyncStore';
 
 export function SyncProblemNotice(): ReactElement | null {
   const { failures, lastError } = useTexts().sync;
   const format = useFormat();
-  const problem = useSyncStatus((status) => status.problem);
+  const problem = useSyncStore((status) => status.problem);
   if (!problem) return null;
   const { failure, detail, at } = problem;
   // No coverage is the normal state in the forest, not an error.

@@ -1,6 +1,6 @@
 import type { Texts } from '@/constants/translations/catalogue';
 import type { TreatmentInput, TreatmentQuestion } from '@/domain/commands/save-treatment';
-import { ask } from '@/hooks/useFeedback';
+import { ask } from '@/store/QuestionStore';
 import { describeTreatment, nameTreatment } from '@/utils/describe-treatment';
 
 /** Puts the command's question to the user. Answers with the input to save, if they agree. */

@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
+import { withSettledShare } from '@/domain/rules/treatment-rules';
 import { shareHolders, startingShare } from '@/domain/rules/treatment-shares';
 import {
   treatmentFieldsSchema,
@@ -22,7 +23,7 @@ export type TreatmentFormValues = z.infer<typeof fieldsSchema>;
 export const treatmentFormSchema = z
   .looseObject({})
   .transform((values): unknown =>
-    values.category === 'noAction' ? { ...values, areaSharePct: 100, otherShares: {} } : values,
+    values.category === 'noAction' ? { ...withSettledShare(values), otherShares: {} } : values,
   )
   .pipe(fieldsSchema as z.ZodType<TreatmentFormValues>);
 

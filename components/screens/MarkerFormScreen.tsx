@@ -11,10 +11,10 @@ import { changedFields } from '@/domain/commands/command';
 import { addMarker, deleteMarker, editMarker } from '@/domain/commands/edit-point';
 import { MARKER_TYPES, markerFieldsSchema, type Marker } from '@/domain/schema/marker';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { ask } from '@/hooks/useFeedback';
 import { usePointRoute, type PointRoute } from '@/hooks/usePointRoute';
 import { currentRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
 
 import { GoneScreen } from './GoneScreen';
 

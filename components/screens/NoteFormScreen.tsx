@@ -96,7 +96,7 @@ function NoteForm({ href, target, existing }: Props): ReactElement {
 
 export function NoteFormScreen(): ReactElement {
   const { id, ...params } = useLocalSearchParams<{ id?: string }>();
-  const existing = useRecords((records) => (id ? records.find('note', id) : undefined));
+  const existing = useRecords((records) => (id ? records.getEvenIfDeleted('note', id) : undefined));
   const target = targetSchema.safeParse(existing ?? params).data;
   if (!target) return <GoneScreen />;
   const href = existing ? `/note?id=${existing.id}` : newNoteHref(target);

@@ -4,9 +4,9 @@ import { act, renderHook, renderRouter, screen } from 'expo-router/testing-libra
 import { pathOf } from '@/domain/tiles/tile-grid';
 import { packEntry, TAR_END_BYTES } from '@/domain/tiles/tile-tar';
 import { useBaseMap } from '@/hooks/useBaseMap';
-import { deleteMap } from '@/hooks/useOfflineMaps';
 import { tilesAround } from '@/server/maps/testing/mbtiles-file';
 import { ApiError } from '@/services/api/api-error';
+import { deleteMap } from '@/store/map-actions';
 import { signOut } from '@/store/session-actions';
 import { press, type } from '@/testing/phone-app';
 import { api, backend, PASSWORD } from '@/testing/phone-backend';

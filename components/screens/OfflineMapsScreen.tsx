@@ -8,8 +8,9 @@ import { SearchField } from '@/components/Input/SearchField';
 import { Screen } from '@/components/Layout/Screen';
 import { MapPackageRow } from '@/components/OfflineMaps/MapPackageRow';
 import type { MapPackage } from '@/domain/schema/map-package';
-import { refreshMaps, useMapStatus, useOfferedMaps } from '@/hooks/useOfflineMaps';
+import { useMapStatus, useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { useTexts } from '@/hooks/useTexts';
+import { refreshMaps } from '@/store/map-actions';
 import { matchesSearch } from '@/utils/matches-search';
 
 export function OfflineMapsScreen(): ReactElement {

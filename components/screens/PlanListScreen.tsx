@@ -11,10 +11,11 @@ import { SearchField } from '@/components/Input/SearchField';
 import { Screen } from '@/components/Layout/Screen';
 import { PlanCard } from '@/components/Plan/PlanCard';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
-import { refreshMaps } from '@/hooks/useOfflineMaps';
 import { usePlans } from '@/hooks/usePlans';
-import { syncNow, useSyncStatus } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
+import { refreshMaps } from '@/store/map-actions';
+import { syncNow } from '@/store/plan-actions';
+import { useSyncStore } from '@/store/SyncStore';
 import { matchesSearch } from '@/utils/matches-search';
 
 /** Fewer than this fit in a flick of the thumb. */
@@ -23,7 +24,7 @@ const MANY_PLANS = 5;
 export function PlanListScreen(): ReactElement {
   const texts = useTexts();
   const plans = usePlans();
-  const asked = useSyncStatus((status) => !!(status.finishedAt ?? status.problem));
+  const asked = useSyncStore((status) => !!(status.finishedAt ?? status.problem));
   const [refreshing, setRefreshing] = useState(false);
   const [search, setSearch] = useState('');
   const searchable = plans.length >= MANY_PLANS || search !== '';

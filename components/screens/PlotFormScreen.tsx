@@ -24,9 +24,9 @@ import { changedFields } from '@/domain/commands/command';
 import { deletePlot, savePlot } from '@/domain/commands/save-plot';
 import type { PlotFigures } from '@/domain/rules/plot-figures';
 import type { SamplePlot } from '@/domain/schema/sample-plot';
+import { isSaved } from '@/domain/sync/build-action';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecords } from '@/hooks/useRecords';
-import { isSaved } from '@/hooks/useSave';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -117,8 +117,12 @@ export function PlotFormScreen(): ReactElement {
   const { id, standId } = useLocalSearchParams<{ id?: string; standId?: string }>();
   const planId = useRecords((records) => records.planId);
   // Deleted too: a colleague's deletion must not take a half-counted plot away.
-  const plot = useRecords((records) => (id ? records.find('samplePlot', id) : undefined));
-  const stand = useRecords((records) => (standId ? records.find('stand', standId) : undefined));
+  const plot = useRecords((records) =>
+    id ? records.getEvenIfDeleted('samplePlot', id) : undefined,
+  );
+  const stand = useRecords((records) =>
+    standId ? records.getEvenIfDeleted('stand', standId) : undefined,
+  );
   if (!planId || (id && !plot) || (standId && !stand)) return <GoneScreen />;
 
   // The address names the draft, so one without a stand tells its plan: each plan has its own.

@@ -10,15 +10,16 @@ import { DisplaySettings } from '@/components/Settings/DisplaySettings';
 import { TemplateList } from '@/components/Settings/TemplateList';
 import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
-import { ask } from '@/hooks/useFeedback';
 import { useQueueLength } from '@/hooks/usePlans';
-import { signOut, useSession } from '@/hooks/useSession';
 import { APP_VERSION } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
+import { signOut } from '@/store/session-actions';
+import { useSessionStore } from '@/store/SessionStore';
 
 export function SettingsScreen(): ReactElement {
   const { settings: texts, common, privacy } = useTexts();
-  const email = useSession((session) => session.email);
+  const email = useSessionStore((session) => session.email);
   const queued = useQueueLength();
 
   async function confirmSignOut(): Promise<void> {

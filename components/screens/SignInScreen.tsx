@@ -16,13 +16,13 @@ import { Notice } from '@/components/Feedback/Notice';
 import { Input } from '@/components/Input/Input';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, signInColors, sizes, spacing } from '@/constants/theme';
-import { useSession } from '@/hooks/useSession';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useTexts } from '@/hooks/useTexts';
+import { useSessionStore } from '@/store/SessionStore';
 
 export function SignInScreen(): ReactElement {
   const { signIn: texts, common } = useTexts();
-  const session = useSession();
+  const session = useSessionStore();
   const { problem, busy, submit } = useSignIn();
   const [email, setEmail] = useState(session.email);
   const [password, setPassword] = useState('');

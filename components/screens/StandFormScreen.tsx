@@ -24,9 +24,9 @@ import {
   type StandFormValues,
 } from '@/domain/schema/stand-form';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { ask } from '@/hooks/useFeedback';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
 
 import { GoneScreen } from './GoneScreen';
 
@@ -126,6 +126,6 @@ function StandForm({ stand, focus }: Props): ReactElement {
 export function StandFormScreen(): ReactElement {
   const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
   // Deleted too: a colleague's deletion must not take a half-filled form away.
-  const stand = useRecords((records) => records.find('stand', id));
+  const stand = useRecords((records) => records.getEvenIfDeleted('stand', id));
   return stand ? <StandForm key={id} stand={stand} focus={focus} /> : <GoneScreen />;
 }

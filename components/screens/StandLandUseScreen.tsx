@@ -76,6 +76,6 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
 
 export function StandLandUseScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const stand = useRecords((records) => records.find('stand', id));
+  const stand = useRecords((records) => records.getEvenIfDeleted('stand', id));
   return stand ? <LandUseForm key={id} stand={stand} /> : <GoneScreen />;
 }

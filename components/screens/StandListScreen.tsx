@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Layout/Screen';
 import { StandList } from '@/components/Stand/List/StandList';
-import { selectStand } from '@/hooks/useSelection';
 import { useTexts } from '@/hooks/useTexts';
+import { selectStand } from '@/store/SelectionStore';
 
 function showOnMap(standId: string): void {
   selectStand(standId);

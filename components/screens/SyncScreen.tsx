@@ -11,13 +11,15 @@ import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { AppText } from '@/components/Text/AppText';
 import { useQueueLength } from '@/hooks/usePlans';
 import { useQueueItems } from '@/hooks/useQueueItems';
-import { syncNow, useSyncStatus, useSyncSummary } from '@/hooks/useSync';
+import { useSyncSummary } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
+import { syncNow } from '@/store/plan-actions';
+import { useSyncStore } from '@/store/SyncStore';
 
 function Summary(): ReactElement {
   const texts = useTexts().sync;
   const { text } = useSyncSummary();
-  const running = useSyncStatus((status) => status.running);
+  const running = useSyncStore((status) => status.running);
   return (
     <Card>
       <AppText variant="card">{text}</AppText>

@@ -6,9 +6,9 @@ import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
 import { noteTemplateSchema } from '@/domain/schema/note';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { ask } from '@/hooks/useFeedback';
 import { deleteTemplate, saveTemplate, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { ask } from '@/store/QuestionStore';
 
 const schema = noteTemplateSchema.omit({ id: true });
 

@@ -102,8 +102,12 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
 export function TreatmentFormScreen(): ReactElement {
   const { id, standId } = useLocalSearchParams<{ id?: string; standId?: string }>();
   // Deleted too: a colleague's deletion must not take a half-filled form away.
-  const treatment = useRecords((records) => (id ? records.find('treatment', id) : undefined));
-  const stand = useRecords((records) => records.find('stand', treatment?.standId ?? standId ?? ''));
+  const treatment = useRecords((records) =>
+    id ? records.getEvenIfDeleted('treatment', id) : undefined,
+  );
+  const stand = useRecords((records) =>
+    records.getEvenIfDeleted('stand', treatment?.standId ?? standId ?? ''),
+  );
   if (!stand) return <GoneScreen />;
   return <TreatmentForm key={id ?? standId} stand={stand} treatment={treatment} />;
 }

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
 import type { Entity, FieldsOf, Payload } from '@/domain/schema/entities';
@@ -16,10 +16,10 @@ export interface Environment {
 export type ActionKind =
   'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo' | 'keepMine';
 
-export interface Proposal {
-  readonly type: 'edits';
+export interface Action {
+  readonly type: 'action';
   readonly kind: ActionKind;
-  readonly edits: readonly Edit[];
+  readonly changes: readonly Change[];
 }
 
 /** What every command can be refused for; `commit` checks these itself. */
@@ -32,21 +32,21 @@ export type RuleRefusal =
 export type Command<Stop = never> = (
   records: PlanRecords,
   environment: Environment,
-) => Proposal | Stop;
+) => Action | Stop;
 
-export function propose(kind: ActionKind, edits: readonly Edit[]): Proposal {
-  return { type: 'edits', kind, edits };
+export function propose(kind: ActionKind, changes: readonly Change[]): Action {
+  return { type: 'action', kind, changes };
 }
 
 export function upsert<E extends Entity>(
   entity: E,
   entityId: string,
   payload: Partial<FieldsOf<E>> & { deleted?: false },
-): Edit {
+): Change {
   return { entity, entityId, op: 'upsert', payload };
 }
 
-export function remove(entity: Entity, entityId: string): Edit {
+export function remove(entity: Entity, entityId: string): Change {
   return { entity, entityId, op: 'delete' };
 }
 

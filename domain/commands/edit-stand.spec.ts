@@ -4,7 +4,7 @@ import { environment } from '@/domain/testing/fixtures';
 
 import { saveLandUse, saveStandForm } from './edit-stand';
 
-const editsOf = (command) => command(undefined, environment).edits;
+const editsOf = (command) => command(undefined, environment).changes;
 
 describe('the stand form', () => {
   const shown = formValuesOf({

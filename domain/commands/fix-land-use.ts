@@ -1,15 +1,15 @@
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import { landUseMismatch, productiveRowTaking, scaledToHa, totalHa } from '@/domain/rules/land-use';
 import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand } from '@/domain/schema/stand';
 import { propose, upsert, type Command } from './command';
 
 /** Edits that give each row the hectares at its index. */
-export function resizeRows(rows: readonly LandUseArea[], hectares: readonly number[]): Edit[] {
+export function resizeRows(rows: readonly LandUseArea[], hectares: readonly number[]): Change[] {
   return rows.map(({ id }, index) => upsert('landUseArea', id, { areaHa: hectares[index] }));
 }
 
-function corrections(stand: Stand, rows: readonly LandUseArea[], newId: () => string): Edit[] {
+function corrections(stand: Stand, rows: readonly LandUseArea[], newId: () => string): Change[] {
   const missingHa = landUseMismatch(stand, rows);
   if (missingHa === undefined) return [];
   const row = productiveRowTaking(rows, missingHa);

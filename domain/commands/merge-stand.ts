@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import { areaHa } from '@/domain/geometry/area';
 import { mergePolygons } from '@/domain/geometry/merge-polygons';
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { landUseMismatch, scaledToHa, totalHa } from '@/domain/rules/land-use';
 import { mergedValues } from '@/domain/rules/merged-values';
@@ -16,7 +16,7 @@ export interface MergeRefusal {
 }
 
 /** One row for each class, on the first stand. Rows that added up still do after rounding. */
-function addedLandUse(records: PlanRecords, stands: readonly Stand[], mergedHa: number): Edit[] {
+function addedLandUse(records: PlanRecords, stands: readonly Stand[], mergedHa: number): Change[] {
   const rowsOf = stands.map(({ id }) => records.children('landUseArea', id));
   const addsUp = stands.every((stand, index) => !landUseMismatch(stand, rowsOf[index]));
   const classes = Object.values(groupBy(rowsOf.flat(), 'class'));

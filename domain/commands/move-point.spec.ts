@@ -4,7 +4,7 @@ import { movePoint } from './move-point';
 
 const { records, standIds } = rowOfStands(2);
 const payloadAfter = (entity, position) =>
-  movePoint(entity, 'id', position)(records, environment).edits[0].payload;
+  movePoint(entity, 'id', position)(records, environment).changes[0].payload;
 
 it('gives a moved marker to the stand that it lands in, or to none', () => {
   expect(payloadAfter('marker', at(150, 50)).standId).toBe(standIds[1]);

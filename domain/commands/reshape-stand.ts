@@ -1,6 +1,6 @@
 import { areaHa } from '@/domain/geometry/area';
 import type { Outlines } from '@/domain/geometry/shared-border';
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import { productiveRowTaking } from '@/domain/rules/land-use';
 import { propose, upsert, type Command, type RuleRefusal } from './command';
 import { standGone } from './stand-gone';
@@ -8,16 +8,16 @@ import { standGone } from './stand-gone';
 /** New outlines for a stand and the neighbours that followed it, as one action. */
 export function reshapeStands(outlines: Outlines): Command<RuleRefusal> {
   return (records) => {
-    const edits: Edit[] = [];
+    const changes: Change[] = [];
     for (const [standId, geometry] of Object.entries(outlines)) {
       const stand = records.get('stand', standId);
       if (!stand) return standGone(standId);
-      edits.push(upsert('stand', standId, { geometry }));
+      changes.push(upsert('stand', standId, { geometry }));
 
       const rows = records.children('landUseArea', standId);
       const row = productiveRowTaking(rows, areaHa(geometry) - stand.areaHa);
-      if (row) edits.push(upsert('landUseArea', row.id, { areaHa: row.areaHa }));
+      if (row) changes.push(upsert('landUseArea', row.id, { areaHa: row.areaHa }));
     }
-    return propose('reshape', edits);
+    return propose('reshape', changes);
   };
 }

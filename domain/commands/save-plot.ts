@@ -15,7 +15,10 @@ export function savePlot(input: PlotInput): Command {
   const { values, apply } = input;
   return (records, { newId }) => {
     const id = input.id ?? newId();
-    const { standId } = { ...records.find('samplePlot', id), ...values } as SamplePlotFields;
+    const { standId } = {
+      ...records.getEvenIfDeleted('samplePlot', id),
+      ...values,
+    } as SamplePlotFields;
     const plot = upsert('samplePlot', id, values);
     // A zero total has no mix, and must not wipe the stand's.
     return propose(

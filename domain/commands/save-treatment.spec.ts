@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import { shareTotal } from '@/domain/rules/treatment-rules';
 import { startingShare } from '@/domain/rules/treatment-shares';
@@ -13,7 +13,7 @@ import { deleteTreatment, saveTreatment } from './save-treatment';
 function standWith(fieldsById = {}) {
   const { records, standIds } = rowOfStands(1);
   const [standId] = standIds;
-  const apply = (edits) => records.putAll(applyEdits(records, edits, NOW).ownEntries());
+  const apply = (changes) => records.putAll(applyChanges(records, changes, NOW).ownEntries());
   apply(
     Object.keys(fieldsById).map((id) =>
       upsert('treatment', id, treatment(standId, fieldsById[id])),
@@ -24,9 +24,9 @@ function standWith(fieldsById = {}) {
     treatments: () => records.children('treatment', standId),
     run(command) {
       const outcome = command(records, environment);
-      if (outcome.type !== 'edits') return outcome;
-      expect(findViolation(records, applyEdits(records, outcome.edits, NOW))).toBeUndefined();
-      apply(outcome.edits);
+      if (outcome.type !== 'action') return outcome;
+      expect(findViolation(records, applyChanges(records, outcome.changes, NOW))).toBeUndefined();
+      apply(outcome.changes);
       return outcome;
     },
   };
@@ -52,7 +52,7 @@ it('asks when a category is changed to "No action", which then covers the stand'
 
 it('lets a comment be edited on a stand that was imported with a clash', () => {
   const stand = standWith({ a: {}, b: { category: 'noAction' } });
-  expect(stand.run(saveTreatment({ id: 'a', values: { comment: 'Wet' } })).edits).toEqual([
+  expect(stand.run(saveTreatment({ id: 'a', values: { comment: 'Wet' } })).changes).toEqual([
     upsert('treatment', 'a', { comment: 'Wet' }),
   ]);
 });
@@ -80,15 +80,15 @@ it('never leaves "No action" beside another treatment or shares above 100, nor a
         kind === 'delete' && id ? deleteTreatment(id) : saveTreatment({ id, values }),
       );
 
-      if (outcome.type !== 'edits') expect(stand.treatments()).toEqual(before);
-      if (outcome.type !== 'edits' && agrees) {
+      if (outcome.type !== 'action') expect(stand.treatments()).toEqual(before);
+      if (outcome.type !== 'action' && agrees) {
         const answer = outcome.fit
           ? {
               values: { ...values, areaSharePct: outcome.fit.ownPct },
               otherShares: outcome.fit.shares,
             }
           : { values, mayRemove: outcome.others.map((other) => other.id) };
-        expect(stand.run(saveTreatment({ id, ...answer })).type).toBe('edits');
+        expect(stand.run(saveTreatment({ id, ...answer })).type).toBe('action');
       }
 
       const after = stand.treatments();

@@ -1,4 +1,4 @@
-import { excludedBy, shareTotal } from '@/domain/rules/treatment-rules';
+import { excludedBy, shareTotal, withSettledShare } from '@/domain/rules/treatment-rules';
 import { makeRoom, type Fit, type Shares } from '@/domain/rules/treatment-shares';
 import type { Treatment, TreatmentCategory, TreatmentFields } from '@/domain/schema/treatment';
 import { propose, remove, upsert, type Command } from './command';
@@ -33,7 +33,7 @@ export function saveTreatment(input: TreatmentInput): Command<TreatmentQuestion>
   const { values, mayRemove = [], otherShares = {} } = input;
   return (records, { newId }) => {
     const id = input.id ?? newId();
-    const next = { ...records.find('treatment', id), ...values } as TreatmentFields;
+    const next = { ...records.getEvenIfDeleted('treatment', id), ...values } as TreatmentFields;
     const onStand = records.children('treatment', next.standId);
     const others = onStand.filter((other) => other.id !== id);
 
@@ -56,7 +56,7 @@ export function saveTreatment(input: TreatmentInput): Command<TreatmentQuestion>
     if (fit) return { type: 'lowerShares', totalPct, others: kept, fit };
 
     return propose('edit', [
-      upsert('treatment', id, isNoAction ? { ...values, areaSharePct: 100 } : values),
+      upsert('treatment', id, withSettledShare(values)),
       ...excluded.map((other) => remove('treatment', other.id)),
       ...reshared
         .filter((other) => other.id in otherShares)

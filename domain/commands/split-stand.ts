@@ -3,7 +3,7 @@ import omit from 'lodash/omit';
 import { areaHa } from '@/domain/geometry/area';
 import { contains } from '@/domain/geometry/contains';
 import { splitPolygon, type SplitRefusal } from '@/domain/geometry/split-polygon';
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import { shareLandUse } from '@/domain/rules/land-use';
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
 import type { AnyRecord, Entity, Payload } from '@/domain/schema/entities';
@@ -14,7 +14,7 @@ import { resizeRows } from './fix-land-use';
 import { standGone } from './stand-gone';
 
 /** A new record like `original`, fields that this version does not know included. */
-function copy(entity: Entity, original: AnyRecord, entityId: string, changes: Payload): Edit {
+function copy(entity: Entity, original: AnyRecord, entityId: string, changes: Payload): Change {
   const fields = omit(writableFields(entity, original), 'deleted');
   return { entity, entityId, op: 'upsert', payload: { ...fields, ...changes } };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import { landUseMismatch } from '@/domain/rules/land-use';
 import { parsePayload } from '@/domain/schema/payload';
@@ -23,17 +23,17 @@ beforeEach(() => {
 });
 
 function put(entity, fields, id = randomUUID()) {
-  records = applyEdits(records, [upsert(entity, id, fields)], NOW);
+  records = applyChanges(records, [upsert(entity, id, fields)], NOW);
   return id;
 }
 
 function run(command) {
-  const { edits } = command(records, environment);
-  for (const { entity, entityId, payload } of edits) {
-    const existing = records.find(entity, entityId);
+  const { changes } = command(records, environment);
+  for (const { entity, entityId, payload } of changes) {
+    const existing = records.getEvenIfDeleted(entity, entityId);
     expect(parsePayload(entity, payload ?? {}, existing).problem).toBeUndefined();
   }
-  const after = applyEdits(records, edits, NOW);
+  const after = applyChanges(records, changes, NOW);
   expect(findViolation(records, after)).toBeUndefined();
   records = after;
 }

@@ -7,7 +7,7 @@ import type { Position } from '@/domain/schema/polygon';
 import type { CornerIndex } from './paths';
 import type { Tool } from './tool';
 
-export type Refusal =
+export type ToolRefusal =
   | RuleRefusal
   | SplitRefusal
   | MergeRefusal
@@ -23,7 +23,7 @@ export interface Editor {
   /** The corner that the panel's buttons act on. */
   readonly corner?: CornerIndex;
   /** Why the last step or save did not go through. The next step clears it. */
-  readonly refusal?: Refusal;
+  readonly refusal?: ToolRefusal;
 }
 
 export function newEditor(tool: Tool): Editor {
@@ -36,7 +36,7 @@ export function withStep(editor: Editor, tool: Tool, corner?: CornerIndex): Edit
   return { tool, past: [...past, editor.tool], future: [], moveNeighbours, corner };
 }
 
-export function placeOf(refusal: Refusal | undefined): Position | undefined {
+export function placeOf(refusal: ToolRefusal | undefined): Position | undefined {
   const cause = refusal?.type === 'violation' ? refusal.violation : refusal;
   return cause && 'at' in cause ? cause.at : undefined;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { areaM2 } from '@/domain/geometry/area';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import { at, environment, NOW, polygon, rowOfStands } from '@/domain/testing/fixtures';
 
@@ -42,8 +42,8 @@ function open(kind, standIndex, firstOutline) {
     /** The plan's stands if the rules let the work through; else the editor gets the refusal. */
     save() {
       const outcome = commandOf(session.editor.tool)(records, environment);
-      if (outcome.type !== 'edits') return session.send('refused', { refusal: outcome });
-      const after = applyEdits(records, outcome.edits, NOW);
+      if (outcome.type !== 'action') return session.send('refused', { refusal: outcome });
+      const after = applyChanges(records, outcome.edits, NOW);
       const violation = findViolation(records, after);
       if (violation) return session.send('refused', { refusal: { type: 'violation', violation } });
       return Object.fromEntries(

@@ -5,7 +5,7 @@ import { standAt } from '@/domain/geometry/stand-at';
 import type { PlanRecords } from '@/domain/records/plan-records';
 
 import { appendCorner, takeHold, trimmed, withoutCorner, type Hold } from './corners';
-import { newEditor, withStep, type Editor, type Refusal } from './editor';
+import { newEditor, withStep, type Editor, type ToolRefusal } from './editor';
 import { isGrowing, nearestOnEdge, pathsOf, positionOf } from './paths';
 import type { Aim } from './snap';
 import { hasCorners, newTool, type CornerTool } from './tool';
@@ -19,7 +19,7 @@ export type EditorEvent =
   | { readonly type: 'pickStand'; readonly standId: string }
   | { readonly type: 'keepStand'; readonly standId: string }
   | { readonly type: 'moveNeighbours'; readonly on: boolean }
-  | { readonly type: 'refused'; readonly refusal: Refusal }
+  | { readonly type: 'refused'; readonly refusal: ToolRefusal }
   | { readonly type: 'removeCorner' | 'trim' | 'undo' | 'redo' };
 
 function pickStand(editor: Editor, standId: string, records: PlanRecords): Editor {

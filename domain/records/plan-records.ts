@@ -42,14 +42,13 @@ export class PlanRecords {
     for (const { entity, record } of entries) this.put(entity, record);
   }
 
-  /** The record, even when it is deleted. */
-  find<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
+  getEvenIfDeleted<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
     const own = this.tables.get(entity)?.byId.get(id) as RecordOf<E> | undefined;
-    return own ?? this.base?.find(entity, id);
+    return own ?? this.base?.getEvenIfDeleted(entity, id);
   }
 
   get<E extends Entity>(entity: E, id: string): RecordOf<E> | undefined {
-    const record = this.find(entity, id);
+    const record = this.getEvenIfDeleted(entity, id);
     return record?.deleted ? undefined : record;
   }
 
@@ -71,7 +70,7 @@ export class PlanRecords {
   }
 
   /** Every record, deleted ones included. */
-  entries(): Entry[] {
+  everyEntry(): Entry[] {
     return ENTITY_NAMES.flatMap((entity) =>
       [...this.merged(entity).values()].map((record) => ({ entity, record })),
     );
@@ -81,7 +80,7 @@ export class PlanRecords {
   childEntries(parentId: string): Entry[] {
     return ENTITY_NAMES.flatMap((entity) =>
       [...this.candidateIds(entity, parentId)].flatMap((id) => {
-        const record = this.find(entity, id);
+        const record = this.getEvenIfDeleted(entity, id);
         return record && parentOf(entity, record)?.id === parentId ? [{ entity, record }] : [];
       }),
     );
@@ -89,9 +88,9 @@ export class PlanRecords {
 
   /** The record's marker and stand, nearest first, even when they are deleted. */
   ancestors(entity: Entity, id: string): Entry[] {
-    const parent = parentOf(entity, this.find(entity, id) ?? {});
+    const parent = parentOf(entity, this.getEvenIfDeleted(entity, id) ?? {});
     if (!parent || parent.entity === 'plan') return [];
-    const record = this.find(parent.entity, parent.id);
+    const record = this.getEvenIfDeleted(parent.entity, parent.id);
     return record
       ? [{ entity: parent.entity, record }, ...this.ancestors(parent.entity, parent.id)]
       : [];

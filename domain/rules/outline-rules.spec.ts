@@ -3,14 +3,17 @@ import { mergeStands } from '@/domain/commands/merge-stand';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { splitStand } from '@/domain/commands/split-stand';
 import { contains } from '@/domain/geometry/contains';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { environment, NOW, square } from '@/domain/testing/fixtures';
 import { line, planOf } from '@/domain/testing/shapes';
 import { findOutlineViolation } from './outline-rules';
 
 function violationOf(outlines, command) {
   const before = planOf(outlines);
-  return findOutlineViolation(before, applyEdits(before, command(before, environment).edits, NOW));
+  return findOutlineViolation(
+    before,
+    applyChanges(before, command(before, environment).changes, NOW),
+  );
 }
 
 test('allows up to 0.01 ha per neighbour, compared before rounding', () => {

@@ -11,7 +11,7 @@ export const MAX_OVERLAP_M2 = 100;
 const ROUNDING_M2 = 1;
 
 /**
- * The overlap that two stands did not get from this group: what they had before, or else what
+ * The overlap that two stands did not get from this action: what they had before, or else what
  * came with ground from the `replaced` stands, as in a split or a merge.
  */
 function inheritedM2(

@@ -8,6 +8,11 @@ export function shareTotal(treatments: readonly Treatment[]): number {
   return sumBy(treatments, 'areaSharePct');
 }
 
+/** "No action" is always for the whole stand. */
+export function withSettledShare<T extends { category?: unknown }>(treatment: T): T {
+  return treatment.category === 'noAction' ? { ...treatment, areaSharePct: 100 } : treatment;
+}
+
 /** The treatments among `others` that cannot stand beside one of this category. */
 export function excludedBy(
   category: Treatment['category'],

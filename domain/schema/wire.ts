@@ -14,7 +14,7 @@ import { planSchema, type Plan } from './plan';
 
 const changeIdSchema = z.string().min(1).max(100);
 
-export const changeSchema = z.object({
+export const wireChangeSchema = z.object({
   entity: z.enum(ENTITY_NAMES),
   entityId: idSchema,
   op: z.enum(['upsert', 'delete']),
@@ -24,7 +24,7 @@ export const changeSchema = z.object({
   groupId: changeIdSchema.optional(),
   after: z.array(changeIdSchema).max(100).optional(),
 });
-export type Change = z.infer<typeof changeSchema>;
+export type WireChange = z.infer<typeof wireChangeSchema>;
 
 /** Loose on purpose: fields and values from a newer server pass through untouched. */
 const serverRecordSchema = z.looseObject({

@@ -1,4 +1,4 @@
-import { deletedWith } from '@/domain/records/apply-edits';
+import { deletedWith } from '@/domain/records/apply-changes';
 import { ENTITIES, ENTITY_NAMES, parentOf, type Entry } from '@/domain/schema/entities';
 import type { Plan } from '@/domain/schema/plan';
 import type { Bundle } from '@/domain/schema/wire';
@@ -20,7 +20,7 @@ export function entriesOf(bundle: Bundle): Entry[] {
 
 export function copyEntriesOf(bundle: Bundle, view: LocalView): CopyEntry[] {
   return entriesOf(bundle).map(({ entity, record }) => {
-    const known = view.copy.find(entity, record.id)?.version === record.version;
+    const known = view.copy.getEvenIfDeleted(entity, record.id)?.version === record.version;
     return {
       entity,
       record,
@@ -39,7 +39,7 @@ export function lostEntry({ entity, record }: Entry, parentId?: string): CopyEnt
 export function entriesLostFrom(incoming: readonly Entry[], view: LocalView): CopyEntry[] {
   const present = new Set(incoming.map((entry) => entry.record.id)).add(view.planId);
   return view.copy
-    .entries()
+    .everyEntry()
     .filter(({ record }) => !present.has(record.id))
     .map((entry) => {
       if (entry.record.deleted) return lostEntry(entry, deletedWith(entry.record));

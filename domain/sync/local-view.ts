@@ -1,4 +1,4 @@
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry } from '@/domain/schema/entities';
 import { isRefused, type QueuedAction, type QueuedChange } from './queued-action';
@@ -68,9 +68,9 @@ export class LocalView {
   private overlay(action: QueuedAction): void {
     const { records } = this;
     const applicable = action.changes.filter(
-      (change) => !change.before || records.find(change.entity, change.entityId),
+      (change) => !change.before || records.getEvenIfDeleted(change.entity, change.entityId),
     );
-    records.putAll(applyEdits(records, applicable, action.createdAt).ownEntries());
+    records.putAll(applyChanges(records, applicable, action.createdAt).ownEntries());
     for (const change of action.changes) {
       this.lastChanges.set(change.entityId, change);
       const remakes = change.entity === 'stand' && ['split', 'merge'].includes(action.kind);

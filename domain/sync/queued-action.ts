@@ -1,9 +1,9 @@
 import type { ActionKind } from '@/domain/commands/command';
 import type { Payload } from '@/domain/schema/entities';
 import type { StandStatus } from '@/domain/schema/stand';
-import type { Change, Refusal } from '@/domain/schema/wire';
+import type { WireChange, Refusal } from '@/domain/schema/wire';
 
-export interface QueuedChange extends Omit<Change, 'groupId'> {
+export interface QueuedChange extends Omit<WireChange, 'groupId'> {
   readonly id: string;
   /** The values that the user saw in the changed fields; null for a new record. */
   readonly before: Payload | null;
@@ -47,7 +47,7 @@ export function changesOf(actions: readonly QueuedAction[]): QueuedChange[] {
   return actions.flatMap((action) => action.changes);
 }
 
-export function wireChangesOf(action: QueuedAction): Change[] {
+export function wireChangesOf(action: QueuedAction): WireChange[] {
   const groupId = action.changes.length > 1 ? action.id : undefined;
   return action.changes.map(({ id, entity, entityId, op, payload, baseVersion, after }) => ({
     id,

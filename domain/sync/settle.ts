@@ -2,7 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import mapValues from 'lodash/mapValues';
 
 import { changedFields } from '@/domain/commands/command';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import type { AnyRecord, Payload } from '@/domain/schema/entities';
 import { writableFields } from '@/domain/schema/payload';
 import type { ChangeResult, Refusal } from '@/domain/schema/wire';
@@ -63,10 +63,10 @@ export function settle(
    * may hold this device's later changes or a colleague's; their answers or the pull tell which.
    */
   function apply(action: QueuedAction): void {
-    copy.putAll(applyEdits(copy, action.changes, action.createdAt).ownEntries());
+    copy.putAll(applyChanges(copy, action.changes, action.createdAt).ownEntries());
     for (const { id, entity, entityId } of action.changes) {
       const { serverVersion: version, serverRecord } = results.get(id) as ChangeResult;
-      const made = { ...(copy.find(entity, entityId) as AnyRecord), version };
+      const made = { ...(copy.getEvenIfDeleted(entity, entityId) as AnyRecord), version };
       copy.put(entity, serverRecord?.version === version ? serverRecord : made);
     }
   }
@@ -75,7 +75,7 @@ export function settle(
     const { entity, entityId } = change;
     const result = results.get(change.id);
     const refusal = refusalOf(result);
-    const held = copy.find(entity, entityId);
+    const held = copy.getEvenIfDeleted(entity, entityId);
     const lost = held && refusal.reason === 'stale' && lostEntry({ entity, record: held }).record;
     const current = result?.serverRecord ?? lost;
     if (current && current.version !== held?.version) {

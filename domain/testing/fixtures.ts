@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { upsert } from '@/domain/commands/command';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 
 export const NOW = '2027-05-03T08:00:00.000Z';
@@ -33,7 +33,7 @@ export const treatment = (standId, fields = {}) => ({
 export function rowOfStands(count = 3, newId = randomUUID) {
   const id = newId();
   const standIds = Array.from({ length: count }, () => newId());
-  const edits = standIds.flatMap((standId, index) => [
+  const changes = standIds.flatMap((standId, index) => [
     upsert('stand', standId, {
       planId: id,
       number: `${index + 1}`,
@@ -43,7 +43,7 @@ export function rowOfStands(count = 3, newId = randomUUID) {
     }),
     upsert('landUseArea', newId(), { standId, class: 'productiveForest', areaHa: 1 }),
   ]);
-  const records = applyEdits(new PlanRecords(id), edits, NOW);
+  const records = applyChanges(new PlanRecords(id), changes, NOW);
   return {
     id,
     name: 'Test plan',

@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
-import type { Proposal } from '@/domain/commands/command';
+import type { Action } from '@/domain/commands/command';
 import { areaM2 } from '@/domain/geometry/area';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
@@ -44,12 +44,12 @@ function confirmedReason(violation: Violation, after: PlanRecords): string {
  * Tries a proposal against the rules, and has Turf confirm the outcome: either that the reason
  * for refusing it is true, or that it kept the area and made no gap or overlap.
  */
-export function judgeEdit(before: PlanRecords, { edits }: Proposal): string {
-  const after = applyEdits(before, edits, environment.now());
+export function judgeEdit(before: PlanRecords, { changes }: Action): string {
+  const after = applyChanges(before, changes, environment.now());
   const violation = findViolation(before, after);
   if (violation) return confirmedReason(violation, after);
 
-  const ids = edits.filter(({ entity }) => entity === 'stand').map(({ entityId }) => entityId);
+  const ids = changes.filter(({ entity }) => entity === 'stand').map(({ entityId }) => entityId);
   const [old, made] = [before, after].map((records) => outlinesOf(records, ids));
   const [oldOverlap, madeOverlap] = [old, made].map(mutualOverlapM2);
   assert.ok(madeOverlap <= oldOverlap + TOLERANCE_M2, `They overlap by ${madeOverlap} m²`);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { upsert } from '@/domain/commands/command';
 import { flatAreaM2 } from '@/domain/geometry/area';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { at, NOW, polygon } from './fixtures';
 
@@ -21,5 +21,5 @@ export function planOf(outlines, moreEdits = []) {
   const stands = Object.entries(outlines).map(([id, geometry]) =>
     upsert('stand', id, { planId, number: id, geometry, status: 'unvisited' }),
   );
-  return applyEdits(new PlanRecords(planId), [...stands, ...moreEdits], NOW);
+  return applyChanges(new PlanRecords(planId), [...stands, ...moreEdits], NOW);
 }

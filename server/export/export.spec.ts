@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { upsert } from '@/domain/commands/command';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { at, NOW, rowOfStands, square, treatment } from '@/domain/testing/fixtures';
 import { importPlan } from '@/server/import/import-plan';
 import { readGeoJson } from '@/server/import/read-geojson';
@@ -38,7 +38,7 @@ beforeAll(async () => {
     note('marker', markerId, 'Brant'),
     note('stand', standId, '@blöt; "svacka"\n=2+2'),
   ];
-  plan.records.putAll(applyEdits(plan.records, edits, NOW).ownEntries());
+  plan.records.putAll(applyChanges(plan.records, edits, NOW).ownEntries());
   server = await startTestServer();
   await server.addPlan({ ...plan, ownerRef: 'K-17', entries: plan.records.ownEntries() });
   loaded = await loadPlan(server.db, planId);
@@ -54,7 +54,7 @@ it('exports GeoJSON that imports again as an equal plan with new ids', async () 
   );
   expect(entries).toHaveLength(loaded.records.ownEntries().length);
   expect(comparablePlan(again)).toEqual(comparablePlan(loaded));
-  expect(again.records.find('stand', loaded.stands[0].id)).toBeUndefined();
+  expect(again.records.getEvenIfDeleted('stand', loaded.stands[0].id)).toBeUndefined();
 });
 
 it('refuses an exported plan that was edited into breaking the rules', () => {

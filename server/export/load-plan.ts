@@ -2,6 +2,7 @@ import { PlanRecords } from '@/domain/records/plan-records';
 import type { Plan } from '@/domain/schema/plan';
 import type { Stand } from '@/domain/schema/stand';
 import type { Bundle } from '@/domain/schema/wire';
+import { byStandNumber } from '@/domain/stand-list/stand-number';
 import { entriesOf } from '@/domain/sync/bundle';
 import { readBundleJson } from '@/server/plans/bundle-json';
 import { noSuchPlan } from '@/server/plans/plans';
@@ -20,7 +21,5 @@ export async function loadPlan(db: Database, planId: string): Promise<LoadedPlan
   const bundle: Bundle = JSON.parse(json);
   const records = new PlanRecords(planId);
   records.putAll(entriesOf(bundle));
-  const { compare } = new Intl.Collator('sv', { numeric: true });
-  const stands = bundle.stands.sort((a, b) => compare(a.number, b.number));
-  return { plan: bundle.plan, records, stands };
+  return { plan: bundle.plan, records, stands: byStandNumber(bundle.stands) };
 }

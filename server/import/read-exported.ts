@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { findTreatmentViolation } from '@/domain/rules/treatment-rules';
 import { describeViolation } from '@/domain/rules/violation';
@@ -73,7 +73,7 @@ function readDrafts(drafts: readonly Draft[], { planId, now }: ReadContext): Rea
     } else {
       const edit = { entity, entityId: id, op: 'upsert', payload: parsed.payload } as const;
       const updatedAt = timestampSchema.catch(now).parse(fields.updatedAt);
-      records.putAll(applyEdits(empty, [edit], updatedAt).ownEntries());
+      records.putAll(applyChanges(empty, [edit], updatedAt).ownEntries());
     }
   }
   const violation = findTreatmentViolation(empty, records);

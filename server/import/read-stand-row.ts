@@ -11,7 +11,7 @@ import truncate from 'lodash/truncate';
 import { upsert } from '@/domain/commands/command';
 import { areaHa } from '@/domain/geometry/area';
 import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import { SPECIES } from '@/domain/schema/species';
@@ -69,7 +69,7 @@ export function readStandRow(
     ];
   });
   return {
-    entries: applyEdits(new PlanRecords(planId), edits, now).ownEntries(),
+    entries: applyChanges(new PlanRecords(planId), edits, now).ownEntries(),
     doubt: doubtAboutShares(sum(Object.values(shares))),
   };
 }

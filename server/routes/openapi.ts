@@ -12,7 +12,7 @@ import {
 import { ENTITIES } from '@/domain/schema/entities';
 import { mapPackageSchema } from '@/domain/schema/map-package';
 import { planSchema } from '@/domain/schema/plan';
-import { bundleSchema, changeResultSchema, changeSchema } from '@/domain/schema/wire';
+import { bundleSchema, changeResultSchema, wireChangeSchema } from '@/domain/schema/wire';
 
 const schemaOf = (schema: z.ZodType): object =>
   z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0' });
@@ -89,7 +89,7 @@ export const OPENAPI = {
     },
     '/sync': {
       post: operation("Apply changes. A payload has the fields of its entity's schema", {
-        body: z.array(changeSchema),
+        body: z.array(wireChangeSchema),
         responses: answers(z.array(changeResultSchema)),
       }),
     },

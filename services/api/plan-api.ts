@@ -1,5 +1,5 @@
 import type { Plan } from '@/domain/schema/plan';
-import type { Bundle, Change, ChangeResult } from '@/domain/schema/wire';
+import type { Bundle, WireChange, ChangeResult } from '@/domain/schema/wire';
 
 export interface BundleOptions {
   readonly since?: number;
@@ -16,5 +16,5 @@ export interface PostOptions {
 export interface PlanApi {
   listPlans(): Promise<Plan[]>;
   fetchBundle(planId: string, options?: BundleOptions): Promise<Bundle>;
-  postChanges(changes: readonly Change[], options?: PostOptions): Promise<ChangeResult[]>;
+  postChanges(changes: readonly WireChange[], options?: PostOptions): Promise<ChangeResult[]>;
 }

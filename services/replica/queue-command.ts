@@ -1,5 +1,5 @@
-import type { Command, Environment, Proposal } from '@/domain/commands/command';
-import { buildAction, type BuiltAction } from '@/domain/sync/build-action';
+import type { Command, Environment, Action } from '@/domain/commands/command';
+import { buildAction, isSaved, type BuiltAction } from '@/domain/sync/build-action';
 import type { Seen } from '@/domain/sync/local-view';
 
 import type { Replica } from './replica';
@@ -22,15 +22,15 @@ export function queueCommand<Stop extends { type: string } = never>(
   return replica.exclusively(async (access): Promise<BuiltAction | Stop> => {
     if (!replica.plan(planId)?.assigned) return { type: 'readOnly' };
     const view = await access.view(planId);
-    const proposal = command(view.records, environment);
-    if (proposal.type !== 'edits') return proposal as Stop;
+    const action = command(view.records, environment);
+    if (action.type !== 'action') return action as Stop;
 
-    const built = buildAction(view, proposal as Proposal, {
+    const built = buildAction(view, action as Action, {
       seq: replica.nextSeq,
       seen,
       environment,
     });
-    if (built.type === 'saved' || built.type === 'unchanged') {
+    if (isSaved(built)) {
       await access.write({
         actions: built.type === 'saved' ? [built.action] : [],
         finishedDraftKey: draftKey,

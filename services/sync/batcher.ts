@@ -1,5 +1,5 @@
 import { LIMITS } from '@/domain/schema/limits';
-import type { Change } from '@/domain/schema/wire';
+import type { WireChange } from '@/domain/schema/wire';
 import { isRefused, wireChangesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import { ApiError } from '@/services/api/api-error';
 import { TIMEOUT_MS } from '@/services/api/until-stalled';
@@ -13,7 +13,7 @@ const SLOWEST_BYTES_PER_MS = 2;
 
 export interface Batch {
   readonly actions: readonly QueuedAction[];
-  readonly changes: readonly Change[];
+  readonly changes: readonly WireChange[];
   readonly bytes: number;
   readonly timeoutMs: number;
 }
@@ -28,7 +28,7 @@ export class Batcher {
 
   next(queue: readonly QueuedAction[], planId: string): Batch | undefined {
     const actions: QueuedAction[] = [];
-    const changes: Change[] = [];
+    const changes: WireChange[] = [];
     let bytes = 0;
     for (const action of queue) {
       if (action.planId !== planId || isRefused(action)) continue;

@@ -5,8 +5,8 @@ import { Button } from '@/components/Button/Button';
 import { SearchField } from '@/components/Input/SearchField';
 import { Inline } from '@/components/Layout/Inline';
 import { narrowsList, NO_FILTER, type ListedStand } from '@/domain/stand-list/filter-stands';
-import { changeStandFilter, useStandFilter } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
+import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 
 import { StatusFilter } from './StatusFilter';
 import { TreatmentFilters } from './TreatmentFilters';
@@ -18,7 +18,7 @@ interface Props {
 
 export function StandFilters({ all, foundCount }: Props): ReactElement {
   const { stands } = useTexts();
-  const filter = useStandFilter();
+  const filter = useStandFilterStore();
   const [open, setOpen] = useState(false);
   return (
     <>

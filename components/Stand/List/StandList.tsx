@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { screenContent } from '@/components/Layout/Screen';
 import { spacing } from '@/constants/theme';
-import { useSelection } from '@/hooks/useSelection';
 import { useStandList } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
+import { useSelectionStore } from '@/store/SelectionStore';
 
 import { StandFilters } from './StandFilters';
 import { StandListRow } from './StandListRow';
@@ -19,7 +19,7 @@ interface Props {
 export function StandList({ onChoose }: Props): ReactElement {
   const { stands } = useTexts();
   const { all, found } = useStandList();
-  const selectedId = useSelection((selection) => selection.standId);
+  const selectedId = useSelectionStore((selection) => selection.standId);
   if (all.length === 0)
     return <EmptyState icon="map-outline" title={stands.noStands} message={stands.noStandsHint} />;
 

@@ -12,8 +12,8 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
 import { doneCountOf, totalsOf } from '@/domain/stand-list/stand-totals';
 import { useSettings } from '@/hooks/useSettings';
-import { useStandFilter } from '@/hooks/useStandList';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useStandFilterStore } from '@/store/StandFilterStore';
 
 import { criteriaOf } from './criteria';
 
@@ -28,7 +28,7 @@ export function StandListTotals({ all, found }: Props): ReactElement {
   const { terms, stands } = texts;
   const format = useFormat();
   const unitsHa = useSettings((settings) => settings.unitsHa);
-  const filter = useStandFilter();
+  const filter = useStandFilterStore();
   const totals = useMemo(() => totalsOf(found, unitsHa), [found, unitsHa]);
   const doneCount = doneCountOf(all);
   const chosen = criteriaOf(texts).flatMap(({ key, nameOfValue }) => filter[key].map(nameOfValue));

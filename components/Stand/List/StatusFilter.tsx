@@ -9,13 +9,13 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, statusColors } from '@/constants/theme';
 import { STAND_STATUSES } from '@/domain/schema/stand';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
-import { changeStandFilter, useStandFilter } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
+import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 
 /** Segments on a grey track, each with its number of stands. Several can be on. */
 export function StatusFilter({ all }: { readonly all: readonly ListedStand[] }): ReactElement {
   const { terms } = useTexts();
-  const statuses = useStandFilter((filter) => filter.statuses);
+  const statuses = useStandFilterStore((filter) => filter.statuses);
   const counts = useMemo(() => countBy(all, ({ stand }) => stand.status), [all]);
   return (
     <Inline role="group" aria-label={terms.fields.status} style={styles.track}>

@@ -6,14 +6,14 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { filterChoices } from '@/domain/stand-list/filter-choices';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
-import { changeStandFilter, useStandFilter } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
+import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 
 import { criteriaOf } from './criteria';
 
 export function TreatmentFilters({ all }: { readonly all: readonly ListedStand[] }): ReactElement {
   const texts = useTexts();
-  const filter = useStandFilter();
+  const filter = useStandFilterStore();
   const choices = useMemo(() => filterChoices(all, filter), [all, filter]);
   return (
     <Card>

@@ -33,13 +33,13 @@ function linksOf(action: QueuedAction, view: LocalView, queuedIds: ReadonlySet<s
     if (!refusal) return links;
     const deletedAbove = view.records
       .ancestors(entity, entityId)
-      .filter((above) => view.copy.find(above.entity, above.record.id)?.deleted)
+      .filter((above) => view.copy.getEvenIfDeleted(above.entity, above.record.id)?.deleted)
       .map((above) => above.record.id);
     return [...links, ...deletedAbove, ...(refusal.reason === 'forbidden' ? [view.planId] : [])];
   });
 }
 
-function linkedGroups(queue: readonly QueuedAction[], view: LocalView): QueuedAction[][] {
+function linkedActions(queue: readonly QueuedAction[], view: LocalView): QueuedAction[][] {
   const queuedIds = new Set(changesOf(queue).map((change) => change.id));
   const leaders = queue.map((_, index) => index);
   function leaderOf(index: number): number {
@@ -77,7 +77,7 @@ function cardOf(actions: readonly QueuedAction[], view: LocalView): ConflictCard
     refusal && refusal.reason !== 'blocked' ? refusal : [],
   );
   const versions = changesOf(actions).map(
-    ({ entity, entityId }) => view.copy.find(entity, entityId)?.version,
+    ({ entity, entityId }) => view.copy.getEvenIfDeleted(entity, entityId)?.version,
   );
   return {
     id: actions[0].id,
@@ -93,7 +93,7 @@ function cardOf(actions: readonly QueuedAction[], view: LocalView): ConflictCard
 /** One plan's cards, oldest first. `queue` is that plan's. */
 export function cardsOf(view: LocalView, queue: readonly QueuedAction[]): ConflictCard[] {
   if (view.refused.length === 0) return [];
-  return linkedGroups(queue, view)
+  return linkedActions(queue, view)
     .filter((actions) => actions.some(isRefused))
     .map((actions) => cardOf(actions, view));
 }

@@ -10,7 +10,7 @@ import type { Polygon } from '@/domain/schema/polygon';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
-import { myEdits } from './my-edits';
+import { myChanges } from './my-changes';
 
 /** One record as this device wants it, beside the server's. A side that lacks it is undefined. */
 export interface Comparison {
@@ -31,9 +31,9 @@ export function compare(actions: readonly QueuedAction[], view: LocalView): Comp
   for (const { entityId, serverBefore } of changesOf(actions))
     earlier.set(entityId, { ...serverBefore, ...earlier.get(entityId) });
 
-  return myEdits(actions, view).flatMap(({ entity, entityId: id, op, payload }) => {
-    const mine = op === 'delete' ? undefined : view.records.find(entity, id);
-    const held = view.copy.find(entity, id);
+  return myChanges(actions, view).flatMap(({ entity, entityId: id, op, payload }) => {
+    const mine = op === 'delete' ? undefined : view.records.getEvenIfDeleted(entity, id);
+    const held = view.copy.getEvenIfDeleted(entity, id);
     const server = view.copy.get(entity, id);
     const changed = omit(payload, 'deleted');
     const fields = mine && held ? Object.keys(changedFields(held, changed)) : [];
@@ -57,19 +57,19 @@ export function obstaclesTo({ actions, cause }: ConflictCard, view: LocalView): 
   return others(violation.standId).filter(({ entity }) => entity === 'treatment');
 }
 
-export interface Outlines {
+export interface OutlineSides {
   readonly mine: readonly Polygon[];
   readonly server: readonly Polygon[];
 }
 
 /** The outlines to draw for a card: those that differ, and the server's stands that mine overlap. */
-export function outlinesOf({ actions }: ConflictCard, view: LocalView): Outlines | undefined {
-  const pairs = myEdits(actions, view)
+export function outlinesOf({ actions }: ConflictCard, view: LocalView): OutlineSides | undefined {
+  const pairs = myChanges(actions, view)
     .filter(
       ({ entity, op, payload }) => entity === 'stand' && (op === 'delete' || payload?.geometry),
     )
     .map(({ entityId, op }) => ({
-      mine: op === 'delete' ? undefined : view.records.find('stand', entityId),
+      mine: op === 'delete' ? undefined : view.records.getEvenIfDeleted('stand', entityId),
       server: view.copy.get('stand', entityId),
     }))
     .filter(({ mine, server }) => !isEqual(mine?.geometry, server?.geometry));

@@ -2,13 +2,13 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import type { Environment } from '@/domain/commands/command';
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
 import { compare } from './compare';
-import { myEdits } from './my-edits';
+import { myChanges } from './my-changes';
 import { partiesTo, repair, type RepairContext } from './repairs';
 import { ResolutionDraft, type Consequence } from './resolution-draft';
 
@@ -26,7 +26,7 @@ export interface KeepMineOptions {
 
 export interface KeepMinePlan {
   readonly replaced: readonly QueuedAction[];
-  readonly edits: readonly Edit[];
+  readonly changes: readonly Change[];
   readonly consequences: readonly Consequence[];
 }
 
@@ -51,15 +51,15 @@ function fit(
     const violation = findViolation(draft.base, result);
     if (!violation) break;
     involved.push(...partiesTo(violation, result));
-    const before = draft.edits;
+    const before = draft.changes;
     repair(violation, { ...context, draft, result });
-    if (isEqual(draft.edits, before)) break;
+    if (isEqual(draft.changes, before)) break;
   }
-  return new Set([...involved, ...draft.edits.map((edit) => edit.entityId)]);
+  return new Set([...involved, ...draft.changes.map((change) => change.entityId)]);
 }
 
 /**
- * One group that carries the actions' edits onto the server's present records, repaired to fit
+ * One action that carries the actions' changes onto the server's present records, repaired to fit
  * the rules. A repair that involves another card's record takes that card along.
  */
 export function planKeepMine(
@@ -67,14 +67,15 @@ export function planKeepMine(
   options: KeepMineOptions,
 ): KeepMinePlan {
   const { view, base, otherCards, yielding, environment } = options;
-  const draft = new ResolutionDraft(base.records, myEdits(actions, view), environment.now());
+  const draft = new ResolutionDraft(base.records, myChanges(actions, view), environment.now());
   const involved = fit(draft, { yielding, environment, heirs: heirsIn(actions) });
 
   const joined = otherCards.find(
     (card) =>
       !card.waiting && changesOf(card.actions).some(({ entityId }) => involved.has(entityId)),
   );
-  if (!joined) return { replaced: actions, edits: draft.edits, consequences: draft.consequences };
+  if (!joined)
+    return { replaced: actions, changes: draft.changes, consequences: draft.consequences };
 
   const plan = planKeepMine(sortBy([...actions, ...joined.actions], 'seq'), {
     ...options,

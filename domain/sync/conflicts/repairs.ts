@@ -4,7 +4,7 @@ import { remove, upsert, type Environment } from '@/domain/commands/command';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { areaHa } from '@/domain/geometry/area';
 import { trimToNeighbours } from '@/domain/geometry/trim';
-import type { Edit } from '@/domain/records/apply-edits';
+import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
 import type { Entity } from '@/domain/schema/entities';
@@ -29,7 +29,7 @@ function drop(draft: ResolutionDraft, entity: Entity, id: string): void {
 }
 
 /** The edit that hands a record to another stand, if it is of a kind that a merge moves over. */
-function handedOver(entity: Entity, id: string, standId: string): Edit | undefined {
+function handedOver(entity: Entity, id: string, standId: string): Change | undefined {
   if (entity === 'note') return upsert(entity, id, { targetId: standId });
   if (entity === 'samplePlot' || entity === 'marker') return upsert(entity, id, { standId });
   return undefined;
@@ -56,7 +56,10 @@ function parentMissing(
   if (parent.entity === 'plan') return;
   // A marker is a place in the plan, and needs no stand.
   if (result.get('marker', entityId)) draft.add([upsert('marker', entityId, { standId: null })]);
-  else if (draft.base.find(parent.entity, parent.id)?.deleted && !draft.wasDropped(parent.id))
+  else if (
+    draft.base.getEvenIfDeleted(parent.entity, parent.id)?.deleted &&
+    !draft.wasDropped(parent.id)
+  )
     draft.restore(parent.entity, parent.id);
   else {
     const children = result
@@ -102,8 +105,8 @@ function overlap({ entityId, otherId }: Broken<'overlap'>, context: RepairContex
   const outline = trimToNeighbours(stand.geometry, [other.geometry]);
   if (!outline) return yielding === 'theirs' ? drop(draft, 'stand', id) : undefined;
   const reshaped = reshapeStands({ [id]: outline })(result, environment);
-  if (reshaped.type !== 'edits') return;
-  draft.add(reshaped.edits);
+  if (reshaped.type !== 'action') return;
+  draft.add(reshaped.changes);
   draft.consequences.push({ type: 'trim', entity: 'stand', id, fromHa, toHa: areaHa(outline) });
 }
 

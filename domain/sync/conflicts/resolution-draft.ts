@@ -1,4 +1,4 @@
-import { applyEdits, deletedWith, type Edit } from '@/domain/records/apply-edits';
+import { applyChanges, deletedWith, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Entity } from '@/domain/schema/entities';
 import type { Comparison } from './compare';
@@ -13,26 +13,27 @@ export type Consequence = { readonly entity: Entity; readonly id: string } & (
   | { readonly type: 'join'; readonly comparison: Comparison }
 );
 
-/** The one group that will replace a card, while it is being made to fit the rules. */
+/** The one action that will replace a card, while it is being made to fit the rules. */
 export class ResolutionDraft {
   readonly consequences: Consequence[] = [];
-  private readonly byRecord = new Map<string, Edit>();
+  private readonly byRecord = new Map<string, Change>();
   private readonly myIds: ReadonlySet<string>;
 
-  /** `base` is the plan as the server will have it when the group arrives. */
+  /** `base` is the plan as the server will have it when the action arrives. */
   constructor(
     readonly base: PlanRecords,
-    mine: readonly Edit[],
+    mine: readonly Change[],
     private readonly now: string,
   ) {
-    this.myIds = new Set(mine.map((edit) => edit.entityId));
+    this.myIds = new Set(mine.map((change) => change.entityId));
     this.add(mine);
     for (const { entity, entityId, op } of mine) {
-      if (op === 'upsert' && base.find(entity, entityId)?.deleted) this.restore(entity, entityId);
+      if (op === 'upsert' && base.getEvenIfDeleted(entity, entityId)?.deleted)
+        this.restore(entity, entityId);
     }
   }
 
-  get edits(): Edit[] {
+  get changes(): Change[] {
     return [...this.byRecord.values()];
   }
 
@@ -45,15 +46,15 @@ export class ResolutionDraft {
   }
 
   result(): PlanRecords {
-    return applyEdits(this.base, this.edits, this.now);
+    return applyChanges(this.base, this.changes, this.now);
   }
 
-  add(edits: readonly Edit[]): void {
-    for (const edit of edits) {
-      const { entity, entityId, op } = edit;
-      const payload = { ...this.byRecord.get(entityId)?.payload, ...edit.payload };
-      if (op === 'upsert') this.byRecord.set(entityId, { ...edit, payload });
-      else if (this.base.get(entity, entityId)) this.byRecord.set(entityId, edit);
+  add(changes: readonly Change[]): void {
+    for (const change of changes) {
+      const { entity, entityId, op } = change;
+      const payload = { ...this.byRecord.get(entityId)?.payload, ...change.payload };
+      if (op === 'upsert') this.byRecord.set(entityId, { ...change, payload });
+      else if (this.base.get(entity, entityId)) this.byRecord.set(entityId, change);
       else this.byRecord.delete(entityId);
     }
   }

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { propose, type Environment, type RuleRefusal } from '@/domain/commands/command';
 import type { LocalPlan } from '@/domain/schema/plan';
-import { buildAction } from '@/domain/sync/build-action';
+import { buildAction, isSaved } from '@/domain/sync/build-action';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, isRefused, type QueuedAction } from '@/domain/sync/queued-action';
 import { cardsOf, type ConflictCard } from './cards';
@@ -10,12 +10,12 @@ import { planKeepMine } from './keep-mine';
 import type { Consequence } from './resolution-draft';
 
 /** `fitMine` is "Keep mine" in which my outline or share gives way. `drop` is "Use server" and discard. */
-export type Choice = 'keepMine' | 'fitMine' | 'retry' | 'drop';
+export type CardChoice = 'keepMine' | 'fitMine' | 'retry' | 'drop';
 
 export interface Decision {
   /** The card as it was shown. */
   readonly card: Pick<ConflictCard, 'id' | 'planId' | 'revision'>;
-  readonly choice: Choice;
+  readonly choice: CardChoice;
   /** What the user was asked about, and said yes to. */
   readonly agreed?: readonly Consequence[];
 }
@@ -79,15 +79,15 @@ export function resolve(
   if (local.awaitsPull) return { type: 'waiting' };
 
   const base = view.withQueue(queue.filter((action) => !isRefused(action)));
-  const { replaced, edits, consequences } = planKeepMine(card.actions, {
+  const { replaced, changes, consequences } = planKeepMine(card.actions, {
     view,
     base,
     otherCards: cards.filter((other) => other !== card),
     yielding: choice === 'fitMine' ? 'mine' : 'theirs',
     environment,
   });
-  const built = buildAction(base, propose('keepMine', edits), { seq: nextSeq, environment });
-  if (built.type !== 'saved' && built.type !== 'unchanged') return built;
+  const built = buildAction(base, propose('keepMine', changes), { seq: nextSeq, environment });
+  if (!isSaved(built)) return built;
   if (consequences.length > 0 && !isEqual(consequences, agreed))
     return { type: 'confirm', consequences };
   return {

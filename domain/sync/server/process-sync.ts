@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 
-import type { Change, ChangeResult, Refusal } from '@/domain/schema/wire';
-import { judgeGroup, type JudgeContext } from './judge-group';
-import { readGroups, type Item } from './read-groups';
+import type { WireChange, ChangeResult, Refusal } from '@/domain/schema/wire';
+import { judgeAction, type JudgeContext } from './judge-action';
+import { readActions, type ReceivedChange } from './read-actions';
 import type { Receipt, StampedEntry, SyncStorage } from './sync-storage';
 import { WorkingSet } from './working-set';
 
@@ -14,43 +14,45 @@ const BLOCKED: Refusal = {
 type Outcome = Pick<Receipt, 'version' | 'refusal'>;
 const refusedAs = (refusal: Refusal): Outcome => ({ version: 0, refusal });
 
-/** Why an item cannot be judged at all. Such a refusal leaves no receipt. */
+/** Why a received change cannot be judged at all. Such a refusal leaves no receipt. */
 function problemOf(
-  item: Item,
+  received: ReceivedChange,
   repeatedId: boolean,
   receipt: Receipt | undefined,
 ): string | undefined {
   if (repeatedId) return 'id is used twice in one group';
-  if (receipt && receipt.entityId !== item.change?.entityId) {
-    return item.problem ?? 'id was already used for a change to another record';
+  if (receipt && receipt.entityId !== received.change?.entityId) {
+    return received.problem ?? 'id was already used for a change to another record';
   }
-  return item.problem;
+  return received.problem;
 }
 
-/** The outcomes of a group that is malformed or was judged before; otherwise undefined. */
+/** The outcomes of an action that is malformed or was judged before; otherwise undefined. */
 function knownOutcomes(
-  group: readonly Item[],
+  action: readonly ReceivedChange[],
   receipts: ReadonlyMap<string, Receipt>,
 ): Outcome[] | undefined {
   const ids = new Set<string>();
-  const known = group.map((item): Outcome | undefined => {
-    const receipt = item.id ? receipts.get(item.id) : undefined;
-    const message = problemOf(item, !!item.id && ids.has(item.id), receipt);
-    if (item.id) ids.add(item.id);
+  const known = action.map((received): Outcome | undefined => {
+    const receipt = received.id ? receipts.get(received.id) : undefined;
+    const message = problemOf(received, !!received.id && ids.has(received.id), receipt);
+    if (received.id) ids.add(received.id);
     return message ? refusedAs({ reason: 'invalid', message }) : receipt;
   });
   return known.some(Boolean) ? known.map((outcome) => outcome ?? refusedAs(BLOCKED)) : undefined;
 }
 
 function resultOf(
-  { id, change }: Item,
+  { id, change }: ReceivedChange,
   { version, refusal }: Outcome,
   context: JudgeContext,
 ): ChangeResult {
   const planId = change && context.workingSet.planOf(change.entityId);
   const visible = change && planId && context.plans.get(planId)?.assigned;
   const serverRecord =
-    (visible && context.workingSet.recordsOf(planId).find(change.entity, change.entityId)) || null;
+    (visible &&
+      context.workingSet.recordsOf(planId).getEvenIfDeleted(change.entity, change.entityId)) ||
+    null;
   return refusal
     ? {
         id,
@@ -64,15 +66,15 @@ function resultOf(
 
 /**
  * Answers one `POST /sync`. The real server and the in-memory stand-in both call this, within
- * one transaction. Each group applies whole or not at all, and a repeat applies nothing.
+ * one transaction. Each action applies whole or not at all, and a repeat applies nothing.
  */
 export async function processSync(
   storage: SyncStorage,
   body: readonly unknown[],
   now: string,
 ): Promise<ChangeResult[]> {
-  const groups = readGroups(body);
-  const changes = groups.flat().flatMap((item) => item.change ?? []);
+  const actions = readActions(body);
+  const changes = actions.flat().flatMap((received) => received.change ?? []);
   const plans = new Map((await storage.holdPlans()).map((plan) => [plan.id, plan]));
   const changeIds = uniq(changes.flatMap((change) => [change.id ?? [], change.after ?? []].flat()));
   const receipts = new Map(
@@ -87,8 +89,8 @@ export async function processSync(
   const newReceipts: Receipt[] = [];
   const planVersions = new Map<string, number>();
 
-  async function judge(group: readonly Change[]): Promise<Outcome[]> {
-    const verdict = await judgeGroup(group, context);
+  async function judge(action: readonly WireChange[]): Promise<Outcome[]> {
+    const verdict = await judgeAction(action, context);
     if ('after' in verdict) {
       const { planId } = verdict.after;
       const previous = planVersions.get(planId) ?? plans.get(planId)?.version ?? 0;
@@ -100,7 +102,7 @@ export async function processSync(
         written.set(`${planId}/${entry.record.id}`, stamped);
       }
     }
-    return group.map((change, index) => {
+    return action.map((change, index) => {
       const outcome =
         'after' in verdict
           ? { version: verdict.versions[index] }
@@ -119,12 +121,15 @@ export async function processSync(
     });
   }
 
-  const outcomes: [Item, Outcome][] = [];
-  for (const group of groups) {
+  const outcomes: [ReceivedChange, Outcome][] = [];
+  for (const action of actions) {
     const judged =
-      knownOutcomes(group, receipts) ?? (await judge(group.flatMap((item) => item.change ?? [])));
-    group.forEach((item, position) => (outcomes[item.index] = [item, judged[position]]));
+      knownOutcomes(action, receipts) ??
+      (await judge(action.flatMap((received) => received.change ?? [])));
+    action.forEach(
+      (received, position) => (outcomes[received.index] = [received, judged[position]]),
+    );
   }
   await storage.write({ entries: [...written.values()], receipts: newReceipts, planVersions });
-  return outcomes.map(([item, outcome]) => resultOf(item, outcome, context));
+  return outcomes.map(([received, outcome]) => resultOf(received, outcome, context));
 }

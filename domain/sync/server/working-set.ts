@@ -4,7 +4,7 @@ import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { parentOf, type Entity } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
-import type { Change } from '@/domain/schema/wire';
+import type { WireChange } from '@/domain/schema/wire';
 import type { HeldPlan, StoredEntry, SyncStorage } from './sync-storage';
 
 /** The few records that a request touches, so that its cost does not grow with the plan. */
@@ -40,7 +40,7 @@ export class WorkingSet {
   }
 
   /** Loads the changed records and their parents, old and new. */
-  async loadRecords(changes: readonly Change[]): Promise<void> {
+  async loadRecords(changes: readonly WireChange[]): Promise<void> {
     const found = await this.storage.findRecords(uniq(changes.map((change) => change.entityId)));
     this.add(found);
     const parentIds = [

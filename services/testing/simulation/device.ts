@@ -42,7 +42,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
   const versionsIn =
     ({ copy }) =>
     (entity, id) =>
-      copy.find(entity, id)?.version ?? 0;
+      copy.getEvenIfDeleted(entity, id)?.version ?? 0;
 
   const device = {
     userId,
@@ -76,7 +76,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
         const gone = id && !now.records.get(entity, id);
         // A form closes on a record that its own user has deleted or discarded.
         if (gone && now.foreignVersionOf(id) === seen[id]) return undefined;
-        if (id && !now.records.find(entity, id)) return undefined;
+        if (id && !now.records.getEvenIfDeleted(entity, id)) return undefined;
         const { action } = await queueCommand(replica, command, { planId, environment, seen });
         if (action)
           referee.saved(userId, action, (kind, each) =>
@@ -106,8 +106,8 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       referee.checkQueue(userId, queue);
       const stored = await (await Replica.open(db, userId)).view(planId);
       assert.deepEqual(
-        fingerprint((await view()).records.entries()),
-        fingerprint(stored.records.entries()),
+        fingerprint((await view()).records.everyEntry()),
+        fingerprint(stored.records.everyEntry()),
         '7: the screen is not what is stored',
       );
       const state = syncStateOf({

@@ -170,7 +170,7 @@ export async function runSeed(seed, clockShiftMs = 0) {
     for (const device of devices) {
       await checked(device, sync);
       assert.deepEqual(
-        fingerprint((await device.view()).records.entries()),
+        fingerprint((await device.view()).records.everyEntry()),
         onServer,
         'A device differs from the server',
       );

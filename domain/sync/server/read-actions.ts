@@ -5,13 +5,13 @@ import omitBy from 'lodash/omitBy';
 
 import type { Payload } from '@/domain/schema/entities';
 import { describeIssues } from '@/domain/schema/payload';
-import { changeSchema, type Change } from '@/domain/schema/wire';
+import { wireChangeSchema, type WireChange } from '@/domain/schema/wire';
 
 /** One item of a request: a change, or the reason why it is not one. */
-export interface Item {
+export interface ReceivedChange {
   readonly index: number;
   readonly id?: string;
-  readonly change?: Change;
+  readonly change?: WireChange;
   readonly problem?: string;
 }
 
@@ -33,18 +33,18 @@ function normalised(raw: unknown): unknown {
   return change;
 }
 
-/** Groups a request's items, in order. A malformed item still counts as part of its group. */
-export function readGroups(body: readonly unknown[]): Item[][] {
-  const groups = new Map<string | number, Item[]>();
+/** Gathers a request's changes into actions. A malformed one still counts as part of its own. */
+export function readActions(body: readonly unknown[]): ReceivedChange[][] {
+  const actions = new Map<string | number, ReceivedChange[]>();
   body.forEach((raw, index) => {
     const { id, groupId } = (raw ?? {}) as Record<string, unknown>;
-    const parsed = changeSchema.safeParse(normalised(raw));
-    const item: Item = parsed.success
+    const parsed = wireChangeSchema.safeParse(normalised(raw));
+    const received: ReceivedChange = parsed.success
       ? { index, id: parsed.data.id, change: parsed.data }
       : { index, id: textOf(id), problem: describeIssues(parsed.error) };
     const key = textOf(groupId) ?? index;
-    if (groups.has(key)) groups.get(key)?.push(item);
-    else groups.set(key, [item]);
+    if (actions.has(key)) actions.get(key)?.push(received);
+    else actions.set(key, [received]);
   });
-  return [...groups.values()];
+  return [...actions.values()];
 }

@@ -1,10 +1,10 @@
-import { applyEdits } from '@/domain/records/apply-edits';
+import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import { describeViolation, type Violation } from '@/domain/rules/violation';
 import { parentOf, type AnyRecord } from '@/domain/schema/entities';
 import { parsePayload } from '@/domain/schema/payload';
-import type { Change, Refusal, RefusalReason } from '@/domain/schema/wire';
+import type { WireChange, Refusal, RefusalReason } from '@/domain/schema/wire';
 import type { HeldPlan, Receipt } from './sync-storage';
 import type { WorkingSet } from './working-set';
 
@@ -19,8 +19,8 @@ export interface JudgeContext {
 export type Verdict =
   /** The layer to commit, and the version that each change made. */
   | { readonly after: PlanRecords; readonly versions: readonly number[] }
-  /** The changes at fault. The rest of the group is blocked by them. */
-  | { readonly refusals: ReadonlyMap<Change, Refusal> };
+  /** The changes at fault. The rest of the action is blocked by them. */
+  | { readonly refusals: ReadonlyMap<WireChange, Refusal> };
 
 const refuse = (reason: RefusalReason, message: string): Refusal => ({ reason, message });
 const FORBIDDEN = refuse('forbidden', 'This plan is not assigned to you');
@@ -33,7 +33,7 @@ const broken = (violation: Violation): Refusal => ({
 });
 
 function namedPlanId(
-  { entity, entityId, payload }: Change,
+  { entity, entityId, payload }: WireChange,
   workingSet: WorkingSet,
 ): string | undefined {
   const owner = workingSet.ownersOf(entityId)[0];
@@ -45,7 +45,7 @@ function namedPlanId(
 
 /** The version that a change builds on, or a refusal if what it follows did not apply. */
 function baseOf(
-  change: Change,
+  change: WireChange,
   earlier: ReadonlyMap<string, Receipt>,
   context: JudgeContext,
 ): number | Refusal {
@@ -61,11 +61,11 @@ function baseOf(
 
 /** The change with its payload tidied, or the reason why it cannot apply to `current`. */
 function checked(
-  change: Change,
+  change: WireChange,
   base: number,
   current: AnyRecord | undefined,
   planId?: string,
-): Change | Refusal {
+): WireChange | Refusal {
   if (!current && (base > 0 || change.op === 'delete')) return UNKNOWN_RECORD;
   if (current && current.version !== base) {
     return refuse('stale', `The server has version ${current.version}, not ${base}`);
@@ -83,7 +83,7 @@ function checked(
 }
 
 function accessRefusal(
-  change: Change,
+  change: WireChange,
   planId: string | undefined,
   context: JudgeContext,
 ): Refusal | undefined {
@@ -98,29 +98,29 @@ function accessRefusal(
     : undefined;
 }
 
-/** Checks access, chains, versions, fields and rules for one group, and changes nothing. */
-export async function judgeGroup(
-  group: readonly Change[],
+/** Checks access, chains, versions, fields and rules for one action, and changes nothing. */
+export async function judgeAction(
+  action: readonly WireChange[],
   context: JudgeContext,
 ): Promise<Verdict> {
   const { workingSet, now } = context;
-  const planId = group.map((change) => namedPlanId(change, workingSet)).find(Boolean);
+  const planId = action.map((change) => namedPlanId(change, workingSet)).find(Boolean);
   const before = workingSet.recordsOf(planId ?? '');
-  const refusals = new Map<Change, Refusal>();
-  const accepted: Change[] = [];
+  const refusals = new Map<WireChange, Refusal>();
+  const accepted: WireChange[] = [];
   const versions: number[] = [];
   const earlier = new Map<string, Receipt>();
-  const latest = new Map<string, { entity: Change['entity']; record: AnyRecord }>();
+  const latest = new Map<string, { entity: WireChange['entity']; record: AnyRecord }>();
 
-  for (const change of group) {
+  for (const change of action) {
     const { entity, entityId } = change;
-    const inGroup = latest.get(entityId);
-    const current = inGroup?.record ?? before.find(entity, entityId);
+    const inAction = latest.get(entityId);
+    const current = inAction?.record ?? before.getEvenIfDeleted(entity, entityId);
     const base = accessRefusal(change, planId, context) ?? baseOf(change, earlier, context);
     const outcome = typeof base === 'number' ? checked(change, base, current, planId) : base;
     if ('reason' in outcome) {
       refusals.set(change, outcome);
-    } else if (inGroup && inGroup.entity !== entity) {
+    } else if (inAction && inAction.entity !== entity) {
       refusals.set(change, refuse('invalid', 'entityId belongs to another record'));
     } else {
       const version = Math.max((current?.version ?? 0) + 1, context.versionFloor);
@@ -133,17 +133,20 @@ export async function judgeGroup(
   }
   if (refusals.size > 0) return { refusals };
 
-  const after = applyEdits(before, accepted, now);
+  const after = applyChanges(before, accepted, now);
   await workingSet.loadSurroundings(after);
   const violation = findViolation(before, after);
   if (violation) {
-    const culprit = group.find((change) => change.entityId === violation.entityId) ?? group[0];
+    const culprit = action.find((change) => change.entityId === violation.entityId) ?? action[0];
     return { refusals: new Map([[culprit, broken(violation)]]) };
   }
-  if (!planId) return { refusals: new Map([[group[0], FORBIDDEN]]) };
+  if (!planId) return { refusals: new Map([[action[0], FORBIDDEN]]) };
 
   for (const [id, { entity, record }] of latest) {
-    after.put(entity, { ...(after.find(entity, id) as AnyRecord), version: record.version });
+    after.put(entity, {
+      ...(after.getEvenIfDeleted(entity, id) as AnyRecord),
+      version: record.version,
+    });
   }
   return { after, versions };
 }

@@ -1,5 +1,0 @@
-export {
-  selectStand,
-  selectTappedStand,
-  useSelectionStore as useSelection,
-} from '@/store/SelectionStore';
