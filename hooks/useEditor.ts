@@ -1,10 +1,11 @@
-import { commandOf } from '@/domain/editor/command-of';
 import type { Editor } from '@/domain/editor/editor';
+import { commandOf, hasSave, sketchOf } from '@/domain/editor/tool';
 import { isSaved } from '@/domain/sync/build-action';
 import type { QueuedAction } from '@/domain/sync/queued-action';
 import { dispatch, editorDraftKey, setEditor, useEditorStore } from '@/store/EditorStore';
 import { selectTappedStand } from '@/store/SelectionStore';
 
+import { currentRecords } from './useRecords';
 import { useSave } from './useSave';
 import { useTexts } from './useTexts';
 
@@ -24,16 +25,17 @@ export function useSaveTool(): () => Promise<void> {
 
   return async () => {
     const { editor, planId, seen, saving } = useEditorStore.getState();
-    const command = editor && commandOf(editor.tool);
-    if (!command || saving) return;
-    const { tool } = editor;
+    const tool = editor?.tool;
+    const command = tool && commandOf(tool);
+    if (!command || !hasSave(tool) || saving) return;
+    const resultId = sketchOf(tool, currentRecords().all('stand')).results[0]?.standId;
 
     useEditorStore.setState({ saving: true });
     const outcome = await save(command, {
       planId,
       seen,
       draftKey: editorDraftKey(planId),
-      message: saved[tool.kind as keyof typeof saved],
+      message: saved[tool.kind],
       // The editor tells it, beside its place and its cure.
       onRefused: () => undefined,
     });
@@ -41,8 +43,7 @@ export function useSaveTool(): () => Promise<void> {
 
     if (!isSaved(outcome)) return dispatch({ type: 'refused', refusal: outcome });
     setEditor(null);
-    if (tool.kind === 'merge') selectTappedStand(tool.keptId);
-    else if ('standId' in tool) selectTappedStand(tool.standId);
+    if (resultId) selectTappedStand(resultId);
     else if (outcome.type === 'saved') selectTappedStand(drawnStandId(outcome.action));
   };
 }

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { CATALOGUE, type Texts } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
-import { reduceEditor, type EditorEvent } from '@/domain/editor/reduce';
+import { reduceEditor, withoutDeletedStands, type EditorEvent } from '@/domain/editor/reduce';
 import { hasWork, kindOf, standIdsOf } from '@/domain/editor/tool';
 import type { Seen } from '@/domain/sync/local-view';
 import type { Draft } from '@/types/draft.types';
@@ -65,6 +65,16 @@ export function setEditor(editor: Editor | null): void {
   stored.catch(() => showToast({ text: currentTexts().forms.draftNotKept }));
 }
 
+function letGoOfDeletedStands(): void {
+  const { editor, planId, saving } = useEditorStore.getState();
+  const { view } = usePlanStore.getState();
+  // A merge that is being saved deletes a stand itself.
+  if (!editor || saving || view.planId !== planId) return;
+  const left = withoutDeletedStands(editor, view.records);
+  if (left !== editor) setEditor(left);
+  if (!left) showToast({ text: currentTexts().map.standDeleted });
+}
+
 /** Takes up the open plan's unsaved work, if it has any that the editor does not hold yet. */
 export function restoreEditor(): void {
   const { planId } = usePlanStore.getState().view;
@@ -72,12 +82,15 @@ export function restoreEditor(): void {
   const draft = useDraftStore.getState().drafts[editorDraftKey(planId)] as
     Draft<Editor> | undefined;
   useEditorStore.setState({ planId, editor: draft?.content ?? null, seen: draft?.seen ?? {} });
+  letGoOfDeletedStands();
 }
 
 export function dispatch(event: EditorEvent): void {
   const { editor, saving } = useEditorStore.getState();
-  if (editor && !saving)
-    setEditor(reduceEditor(editor, event, usePlanStore.getState().view.records));
+  if (!editor || saving) return;
+  setEditor(reduceEditor(editor, event, usePlanStore.getState().view.records));
+  // The stand may have gone while a save was under way.
+  if (event.type === 'refused') letGoOfDeletedStands();
 }
 
 /** Ties the editor to the open plan for as long as its map is there. */
@@ -93,7 +106,9 @@ export function attachEditor(): () => void {
   const stopSelection = useSelectionStore.subscribe(({ standId }) => {
     if (standId) dispatch({ type: 'pickStand', standId });
   });
+  const stopPlan = usePlanStore.subscribe(letGoOfDeletedStands);
   return () => {
+    stopPlan();
     stopDrafts();
     stopSelection();
     useEditorStore.setState(useEditorStore.getInitialState());

@@ -55,14 +55,14 @@ export function MapCanvas({
   });
   const layer = editor ? toolLayer : planLayer;
 
-  const reshaped = editor?.tool.kind === 'reshape' ? editor.tool.outlines : undefined;
+  const { replaced } = sketch;
   const stands = useMemo(
     () =>
       scene.stands.map((stand) => {
-        if (reshaped?.[stand.id]) return { ...stand, geometry: reshaped[stand.id] };
+        if (replaced?.[stand.id]) return { ...stand, geometry: replaced[stand.id] };
         return stand.id === selectedId ? { ...stand, selected: true } : stand;
       }),
-    [scene.stands, reshaped, selectedId],
+    [scene.stands, replaced, selectedId],
   );
 
   const shapes: SceneShape[] = [...scene.shapes, ...shapesOf(dragSketch ?? sketch)];

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { StandSheet } from '@/components/Stand/StandSheet';
 import { spacing } from '@/constants/theme';
-import { NO_SKETCH, sketchOf } from '@/domain/editor/sketch';
-import { showsCrosshair, standsOf } from '@/domain/editor/tool';
+import { NO_SKETCH } from '@/domain/editor/sketch';
+import { hasCrosshair, sketchOf, standIdsOf } from '@/domain/editor/tool';
 import { useEditor } from '@/hooks/useEditor';
 import { useLocationPermission } from '@/hooks/useLocation';
 import { useRecord, useRecords } from '@/hooks/useRecords';
@@ -62,7 +62,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   const sheetStand = !wide && !editor ? selected : undefined;
   const busy = !!editor || !!sheetStand;
   const legendShown = legendWanted && !busy;
-  const stands = useRecords((records) => (tool ? standsOf(tool, records) : []));
+  const stands = useRecords((records) => (tool ? records.all('stand') : []));
   const sketch = useMemo(() => (tool ? sketchOf(tool, stands) : NO_SKETCH), [tool, stands]);
 
   return (
@@ -77,9 +77,9 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
             sketch={sketch}
             view={view}
             readOnly={readOnly}
-            selectedId={tool ? stands[0]?.id : selected?.id}
+            selectedId={tool ? standIdsOf(tool)[0] : selected?.id}
           />
-          {tool && showsCrosshair(tool) && <Crosshair />}
+          {tool && hasCrosshair(tool) && <Crosshair />}
           {!planBox && <OpenAtMyPosition control={control} />}
         </>
       }

@@ -2,23 +2,25 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
+import type { IconName } from '@/constants/icons';
 import type { Texts } from '@/constants/translations/catalogue';
-import { canTrim, type Editor } from '@/domain/editor/editor';
-import { isGrowing } from '@/domain/editor/paths';
+import type { Editor } from '@/domain/editor/editor';
 import type { Sketch } from '@/domain/editor/sketch';
-import { hasCorners } from '@/domain/editor/tool';
+import { cornersOfTool, remediesOf } from '@/domain/editor/tool';
+import type { Remedy } from '@/domain/editor/tool-module';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { dispatch } from '@/store/EditorStore';
 import { describeRefusal } from '@/utils/describe-refusal';
 
-import { MapPill } from './MapPill';
+import { GuidePill } from './GuidePill';
 
-function hintOf({ tool, corner }: Editor, { results }: Sketch): keyof Texts['map']['hints'] {
-  if (corner) return 'corner';
-  if (tool.kind === 'reshape' || (hasCorners(tool) && !isGrowing(tool))) return 'adjust';
-  if (results.length === 0) return tool.kind;
-  if (tool.kind === 'draw') return 'drawMore';
-  return tool.kind === 'split' ? 'splitReady' : 'mergeReady';
+const REMEDY_ICONS: Record<Remedy, IconName> = { trim: 'crop-outline' };
+
+function hintOf({ tool, corner }: Editor, { results }: Sketch, { map }: Texts): string {
+  if (corner) return map.cornerHint;
+  if (cornersOfTool(tool)?.isGrowing(tool) === false) return map.hints.reshape.start;
+  const { start, ready = start }: { start: string; ready?: string } = map.hints[tool.kind];
+  return results.length > 0 ? ready : start;
 }
 
 interface Props {
@@ -37,16 +39,17 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
       ? texts.map.refused[refusal.reason]
       : describeRefusal(refusal, texts, format));
 
-  if (!reason) return <MapPill text={texts.map.hints[hintOf(editor, sketch)]} />;
+  if (!reason) return <GuidePill text={hintOf(editor, sketch, texts)} />;
   return (
     <Notice text={reason}>
-      {canTrim(editor) && (
+      {remediesOf(editor).map((remedy) => (
         <Button
-          icon="crop-outline"
-          label={texts.map.trim}
-          onPress={() => dispatch({ type: 'trim' })}
+          key={remedy}
+          icon={REMEDY_ICONS[remedy]}
+          label={texts.map.remedies[remedy]}
+          onPress={() => dispatch({ type: 'remedy', remedy })}
         />
-      )}
+      ))}
     </Notice>
   );
 }

@@ -3,42 +3,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { RoundButton } from '@/components/Button/RoundButton';
-import { SwitchRow } from '@/components/Card/SwitchRow';
-import { Chips } from '@/components/Input/Chips';
 import { AppText } from '@/components/Text/AppText';
 import { spacing } from '@/constants/theme';
-import { commandOf } from '@/domain/editor/command-of';
 import type { Editor } from '@/domain/editor/editor';
 import { isLastOfHole } from '@/domain/editor/paths';
 import type { Sketch } from '@/domain/editor/sketch';
-import { hasCorners, kindOf, showsCrosshair, standsOf, type MergeTool } from '@/domain/editor/tool';
+import {
+  commandOf,
+  cornersOfTool,
+  hasCrosshair,
+  hasSave,
+  kindOf,
+  pathsOf,
+} from '@/domain/editor/tool';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSaveTool } from '@/hooks/useEditor';
 import { closeTool } from '@/hooks/useMapTool';
-import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { dispatch } from '@/store/EditorStore';
 
 import { MapPanel } from './MapPanel';
 import { PlaceButtons } from './PlaceButtons';
+import { ToolOptions } from './ToolOptions';
 import { ToolReadout } from './ToolReadout';
 import type { MapCamera } from './useMapCamera';
-
-function KeptStandChoice({ tool }: { readonly tool: MergeTool }): ReactElement {
-  const { map, terms } = useTexts();
-  const stands = useRecords((records) => standsOf(tool, records));
-  return (
-    <>
-      <AppText>{map.keepFrom}</AppText>
-      <Chips
-        label={map.keepFrom}
-        choices={stands.map(({ id, number }) => ({ value: id, label: terms.standNamed(number) }))}
-        selected={[tool.keptId]}
-        onPress={(standId) => dispatch({ type: 'keepStand', standId })}
-      />
-    </>
-  );
-}
 
 interface Props {
   readonly editor: Editor;
@@ -51,17 +39,16 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
   const save = useSaveTool();
   useBackButton(closeTool);
   const { tool, past, future, corner } = editor;
-  const saves = hasCorners(tool) || tool.kind === 'merge';
 
   return (
     <MapPanel label={map.tools[kindOf(tool)]}>
       <View style={styles.row}>
-        {saves ? (
+        {hasSave(tool) ? (
           <ToolReadout tool={tool} sketch={sketch} />
         ) : (
           <AppText variant="card">{map.tools[kindOf(tool)]}</AppText>
         )}
-        {hasCorners(tool) && (
+        {cornersOfTool(tool) && (
           <>
             <RoundButton
               look="grey"
@@ -80,26 +67,19 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
           </>
         )}
       </View>
-      {showsCrosshair(tool) && <PlaceButtons editor={editor} view={view} />}
-      {tool.kind === 'reshape' && (
-        <SwitchRow
-          label={map.moveNeighbours}
-          value={editor.moveNeighbours}
-          onChange={(on) => dispatch({ type: 'moveNeighbours', on })}
-        />
-      )}
-      {tool.kind === 'merge' && tool.otherId && <KeptStandChoice tool={tool} />}
+      {hasCrosshair(tool) && <PlaceButtons editor={editor} view={view} />}
+      <ToolOptions editor={editor} />
       <View style={styles.row}>
         <Button tone="grey" label={common.cancel} onPress={closeTool} style={styles.button} />
-        {corner && hasCorners(tool) && (
+        {corner && (
           <Button
             tone="dangerText"
-            label={isLastOfHole(tool, corner) ? map.removeHole : map.removeCorner}
+            label={isLastOfHole(pathsOf(tool), corner) ? map.removeHole : map.removeCorner}
             onPress={() => dispatch({ type: 'removeCorner' })}
             style={styles.button}
           />
         )}
-        {saves && (
+        {hasSave(tool) && (
           <Button
             label={common.save}
             disabled={!commandOf(tool)}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
 import type { Sketch } from '@/domain/editor/sketch';
-import type { Tool } from '@/domain/editor/tool';
+import { pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
 import { areaM2, flatAreaM2 } from '@/domain/geometry/area';
-import { useRecord } from '@/hooks/useRecords';
+import { currentRecords, useRecord } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
 import { UNKNOWN } from '@/utils/create-format';
@@ -23,18 +23,21 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
   const { map, terms } = useTexts();
   const format = useFormat();
   const dragged = useDragStore((drag) => drag.sketch);
-  const stand = useRecord('stand', 'standId' in tool ? tool.standId : undefined);
+  const stand = useRecord('stand', standIdsOf(tool)[0]);
 
-  const name = stand ? terms.standNamed(stand.number) : map.newStand;
-  const areas = (dragged?.results.map(flatAreaM2) ?? sketch.results.map(areaM2)).map((area) =>
-    format.area(Math.abs(area)),
-  );
-  if (areas.length > 1)
+  const nameOfStand = (id: string | undefined): string => {
+    const number = id && currentRecords().get('stand', id)?.number;
+    return number ? terms.standNamed(number) : map.newStand;
+  };
+  const { results } = dragged ?? sketch;
+  const measure = dragged ? flatAreaM2 : areaM2;
+  const areas = results.map(({ outline }) => format.area(Math.abs(measure(outline))));
+  if (results.length > 1)
     return (
       <View style={styles.readout}>
-        {[name, map.newStand].map((part, index) => (
-          <Swatch key={part} color={RESULT_COLORS[index]}>
-            <AppText variant="secondary">{part}</AppText>{' '}
+        {results.map(({ standId }, index) => (
+          <Swatch key={index} color={RESULT_COLORS[index]}>
+            <AppText variant="secondary">{nameOfStand(standId)}</AppText>{' '}
             <AppText variant="strong">{areas[index]}</AppText>
           </Swatch>
         ))}
@@ -42,10 +45,10 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
     );
 
   const area = areas[0] ?? (stand ? format.area(areaM2(stand.geometry)) : UNKNOWN);
-  const corners = tool.kind === 'draw' ? ` · ${map.corners(tool.paths.flat().length)}` : '';
+  const corners = stand ? '' : ` · ${map.corners(pathsOf(tool).flat().length)}`;
   return (
     <View style={styles.readout}>
-      <AppText variant="label">{name + corners}</AppText>
+      <AppText variant="label">{nameOfStand(stand?.id) + corners}</AppText>
       <AppText variant="figure">{area}</AppText>
     </View>
   );

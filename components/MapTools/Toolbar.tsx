@@ -7,27 +7,18 @@ import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icons';
 import { colors, radii, softShadow } from '@/constants/theme';
-import type { ToolKind } from '@/domain/editor/tool';
+import { needsStand, TOOL_KINDS, TOOLS, type ToolKind } from '@/domain/editor/tool';
 import { startTool } from '@/hooks/useMapTool';
 import { useTexts } from '@/hooks/useTexts';
 
 type Entry = ToolKind | 'plot';
 
-const ICONS: Record<Entry, IconName> = {
-  draw: 'pencil-outline',
-  reshape: 'move-outline',
-  split: 'cut-outline',
-  merge: 'git-merge-outline',
-  marker: 'location-outline',
-  symbol: 'shapes-outline',
-  plot: 'disc-outline',
-};
+const iconOf = (entry: Entry): IconName => (entry === 'plot' ? 'disc-outline' : TOOLS[entry].icon);
+const OUTLINES = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'outlines');
+const POINTS = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'points');
 /** Each group is one row on a phone. */
-const ALL: Entry[][] = [
-  ['draw', 'reshape', 'split', 'merge'],
-  ['marker', 'symbol', 'plot'],
-];
-const FOR_A_STAND: Entry[][] = [['reshape', 'split', 'merge', 'marker', 'symbol']];
+const ALL: Entry[][] = [OUTLINES, [...POINTS, 'plot']];
+const FOR_A_STAND: Entry[][] = [[...OUTLINES.filter(needsStand), ...POINTS]];
 
 interface Props {
   readonly standId: string | undefined;
@@ -54,7 +45,7 @@ export function Toolbar({ standId, brief }: Props): ReactElement {
               onPress={() => open(kind)}
               style={styles.tool}
             >
-              <Icon name={ICONS[kind]} size={22} color={colors.accentText} />
+              <Icon name={iconOf(kind)} size={22} color={colors.accentText} />
               <AppText
                 variant="label"
                 color={colors.text}

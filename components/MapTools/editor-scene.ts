@@ -21,10 +21,10 @@ export function shapesOf({ results, neighbours = [], line = [] }: Sketch): Scene
         dashed: true,
       })),
     ),
-    ...results.map(({ coordinates }, index): SceneShape => ({
+    ...results.map(({ outline }, index): SceneShape => ({
       id: `result ${index}`,
       kind: 'polygon',
-      rings: coordinates,
+      rings: outline.coordinates,
       color: RESULT_COLORS[index],
     })),
   ];

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { placeOf, type Editor } from '@/domain/editor/editor';
-import { pathsOf } from '@/domain/editor/paths';
-import { hasWork, standIdsOf, type Tool } from '@/domain/editor/tool';
+import { cornersOfTool, pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
 import { boxAroundBoxes, boxOf, type Box } from '@/domain/geometry/box';
 import { rulerAt } from '@/domain/geometry/ruler';
 import type { Position } from '@/domain/schema/polygon';
@@ -33,12 +32,12 @@ function focusOnStand(standId: string | null, manner: Focus['manner']): Focus | 
 }
 
 function focusOnTool(tool: Tool): Focus | undefined {
+  const [standId] = standIdsOf(tool);
+  // A tool without corners works on whole stands, and needs the neighbours in view too.
+  if (standId) return focusOnStand(standId, cornersOfTool(tool) ? 'closeIn' : 'reveal');
   // A drawing that has corners when its tool opens was restored.
-  if (tool.kind === 'draw')
-    return hasWork(tool) ? { box: boxNear(pathsOf(tool)[0]), manner: 'fit' } : undefined;
-  if (!('standId' in tool)) return undefined;
-  // Merging needs the neighbours in view too.
-  return focusOnStand(tool.standId, tool.kind === 'merge' ? 'reveal' : 'closeIn');
+  const corners = pathsOf(tool).flat();
+  return corners.length > 0 ? { box: boxNear(corners), manner: 'fit' } : undefined;
 }
 
 /** Brings into view the selected stand, what a tool opens on, and the place of a refusal. */

@@ -1,12 +1,9 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { takeHold } from '@/domain/editor/corners';
 import { placeOf, type Editor } from '@/domain/editor/editor';
 import { handlesOf, type Handle } from '@/domain/editor/handles';
-import { positionOf } from '@/domain/editor/paths';
 import { aimByEye, type Aim } from '@/domain/editor/snap';
-import { sketchOf } from '@/domain/editor/sketch';
-import { hasCorners } from '@/domain/editor/tool';
+import { cornersOfTool, pathsOf, sketchOf } from '@/domain/editor/tool';
 import { currentRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { showDragSketch } from '@/store/DragStore';
@@ -30,10 +27,7 @@ export function useToolLayer(editor: Editor | null, camera: Camera | undefined):
   const [dragged, setDragged] = useState<Pick<ScenePoint, 'id' | 'position'>>();
 
   const handles = useMemo(
-    () =>
-      editor && camera && hasCorners(editor.tool)
-        ? handlesOf(editor.tool, editor.corner, camera)
-        : [],
+    () => (editor && camera ? handlesOf(editor.tool, editor.corner, camera) : []),
     [editor, camera],
   );
   const problemAt = placeOf(editor?.refusal);
@@ -69,11 +63,9 @@ export function useToolLayer(editor: Editor | null, camera: Camera | undefined):
     onDrag({ id, position, phase }) {
       if (phase === 'start') {
         const hold = handleWith(id);
-        if (hold && editor && hasCorners(editor.tool))
-          held.current = {
-            hold,
-            put: takeHold({ ...editor, tool: editor.tool }, hold, currentRecords()),
-          };
+        const corners = editor && cornersOfTool(editor.tool);
+        if (hold && corners)
+          held.current = { hold, put: corners.takeHold(editor, hold, currentRecords()) };
         return;
       }
       if (!held.current || !camera) return;
@@ -81,7 +73,7 @@ export function useToolLayer(editor: Editor | null, camera: Camera | undefined):
       const aim = aimByEye(position, camera.metresPerPixel);
       if (phase === 'move') {
         const { tool, corner } = put(aim);
-        if (corner && hasCorners(tool)) setDragged({ id, position: positionOf(tool, corner) });
+        if (corner) setDragged({ id, position: pathsOf(tool)[corner.ring][corner.index] });
         return showDragSketch(sketchOf(tool));
       }
       held.current = null;

@@ -6,6 +6,7 @@ import { Row } from '@/components/Card/Row';
 import { colors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { deleteStand, whatGoesWith } from '@/domain/commands/delete-stand';
+import { needsStand, TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
 import type { Stand } from '@/domain/schema/stand';
 import { isSaved } from '@/domain/sync/build-action';
 import { startTool } from '@/hooks/useMapTool';
@@ -14,12 +15,6 @@ import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
 import { selectStand } from '@/store/SelectionStore';
-
-const TOOLS = [
-  { kind: 'reshape', icon: 'analytics-outline' },
-  { kind: 'split', icon: 'cut-outline' },
-  { kind: 'merge', icon: 'git-merge-outline' },
-] as const;
 
 export function StandActions({ stand }: { readonly stand: Stand }): ReactElement {
   const { terms, stands, common, map } = useTexts();
@@ -57,10 +52,10 @@ export function StandActions({ stand }: { readonly stand: Stand }): ReactElement
 
   return (
     <Group heading={terms.fields.geometry}>
-      {TOOLS.map(({ kind, icon }) => (
+      {TOOL_KINDS.filter(needsStand).map((kind) => (
         <Row
           key={kind}
-          icon={icon}
+          icon={TOOLS[kind].icon}
           label={map.tools[kind]}
           onPress={() => startTool({ kind, standId: stand.id })}
         />

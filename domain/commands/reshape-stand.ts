@@ -1,12 +1,12 @@
 import { areaHa } from '@/domain/geometry/area';
-import type { Outlines } from '@/domain/geometry/shared-border';
+import type { OutlinesById } from '@/domain/geometry/shared-border';
 import type { Change } from '@/domain/records/apply-changes';
 import { productiveRowTaking } from '@/domain/rules/land-use';
 import { propose, upsert, type Command, type RuleRefusal } from './command';
 import { standGone } from './stand-gone';
 
 /** New outlines for a stand and the neighbours that followed it, as one action. */
-export function reshapeStands(outlines: Outlines): Command<RuleRefusal> {
+export function reshapeStands(outlines: OutlinesById): Command<RuleRefusal> {
   return (records) => {
     const changes: Change[] = [];
     for (const [standId, geometry] of Object.entries(outlines)) {

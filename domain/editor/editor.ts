@@ -15,8 +15,8 @@ export type ToolRefusal =
   | { readonly type: 'notTrimmed'; readonly reason: 'nothingLeft' }
   | { readonly type: 'writeFailed'; readonly problem: string };
 
-export interface Editor {
-  readonly tool: Tool;
+export interface Editor<T extends Tool = Tool> {
+  readonly tool: T;
   readonly past: readonly Tool[];
   readonly future: readonly Tool[];
   readonly moveNeighbours: boolean;
@@ -41,11 +41,9 @@ export function placeOf(refusal: ToolRefusal | undefined): Position | undefined 
   return cause && 'at' in cause ? cause.at : undefined;
 }
 
-/** Whether the refusal is of an overlap that trimming the stand in hand would cure. */
-export function canTrim({ tool, refusal }: Editor): boolean {
-  if (refusal?.type !== 'violation' || refusal.violation.rule !== 'overlap') return false;
-  const { entityId, otherId } = refusal.violation;
-  return (
-    tool.kind === 'draw' || (tool.kind === 'reshape' && [entityId, otherId].includes(tool.standId))
-  );
+/** The two stands of a refused overlap; none for any other refusal. */
+export function overlappingIds(refusal: ToolRefusal | undefined): string[] {
+  return refusal?.type === 'violation' && refusal.violation.rule === 'overlap'
+    ? [refusal.violation.entityId, refusal.violation.otherId]
+    : [];
 }

@@ -6,8 +6,8 @@ import { localPlaneAt } from '@/domain/geometry/local-plane';
 import { pointBetween } from '@/domain/geometry/segment';
 import type { Position } from '@/domain/schema/polygon';
 
-import { isGrowing, pathsOf, type CornerIndex } from './paths';
-import type { CornerTool } from './tool';
+import type { CornerIndex } from './paths';
+import { cornersOfTool, pathsOf, type Tool } from './tool';
 
 /** At most one corner in each square of this size gets a handle. Zooming in shows the rest. */
 const CELL_PX = 32;
@@ -29,12 +29,13 @@ export interface Viewport {
 
 /** The handles in view, those that matter most to the shape first. */
 export function handlesOf(
-  tool: CornerTool,
+  tool: Tool,
   selected: CornerIndex | undefined,
   { box, metresPerPixel }: Viewport,
 ): Handle[] {
   const corners: { handle: Handle; cell: string; weight: number }[] = [];
   const midpoints: Handle[] = [];
+  const isGrowing = cornersOfTool(tool)?.isGrowing(tool);
 
   pathsOf(tool).forEach((positions, ring) => {
     if (positions.length === 0) return;
@@ -55,7 +56,7 @@ export function handlesOf(
           weight: isSelected ? Infinity : bend,
         });
 
-      const isOpenEnd = isGrowing(tool) && index === positions.length - 1;
+      const isOpenEnd = isGrowing && index === positions.length - 1;
       const middle = pointBetween(position, positions[(index + 1) % positions.length], 0.5);
       if (!isOpenEnd && Math.hypot(nx - x, ny - y) >= MIDPOINT_EDGE_PX && boxHolds(box, middle))
         midpoints.push({ kind: 'midpoint', corner, position: middle, selected: false });

@@ -4,7 +4,8 @@ import { polygonOf, ringThrough } from '@/domain/geometry/ring';
 import { rulerAt } from '@/domain/geometry/ruler';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 
-import type { CornerTool, Path } from './tool';
+/** Corners in order. Unlike a ring, it does not repeat its first corner at the end. */
+export type Path = readonly Position[];
 
 /** Names a corner, or the edge that leaves it. */
 export interface CornerIndex {
@@ -29,24 +30,9 @@ export function polygonThrough(paths: readonly Path[]): Polygon {
   return polygonOf(paths.map(ringThrough));
 }
 
-/** The corners that the user works on. */
-export function pathsOf(tool: CornerTool): readonly Path[] {
-  if (tool.kind === 'reshape') return pathsOfPolygon(tool.outlines[tool.standId]);
-  return tool.kind === 'draw' ? tool.paths : [tool.line];
-}
-
-export function positionOf(tool: CornerTool, { ring, index }: CornerIndex): Position {
-  return pathsOf(tool)[ring][index];
-}
-
-/** Whether a new corner goes after the last one, rather than into an edge. */
-export function isGrowing(tool: CornerTool): boolean {
-  return tool.kind === 'split' || (tool.kind === 'draw' && !tool.trimmed);
-}
-
 /** Removing a corner from a hole that has only three removes the hole. */
-export function isLastOfHole(tool: CornerTool, { ring }: CornerIndex): boolean {
-  return ring > 0 && pathsOf(tool)[ring].length <= FEWEST_RING_CORNERS;
+export function isLastOfHole(paths: readonly Path[], { ring }: CornerIndex): boolean {
+  return ring > 0 && paths[ring].length <= FEWEST_RING_CORNERS;
 }
 
 /** Each edge reaches `span` corners on, so that with 0 only the corners themselves count. */

@@ -5,12 +5,9 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import { at, environment, NOW, polygon, rowOfStands } from '@/domain/testing/fixtures';
 
-import { commandOf } from './command-of';
-import { canTrim, newEditor, placeOf } from './editor';
-import { pathsOf } from './paths';
-import { reduceEditor } from './reduce';
-import { sketchOf } from './sketch';
-import { hasWork, newTool, standsOf } from './tool';
+import { newEditor, placeOf } from './editor';
+import { reduceEditor, withoutDeletedStands } from './reduce';
+import { commandOf, hasWork, newTool, pathsOf, remediesOf, sketchOf } from './tool';
 
 const aim = (x, y, reachM = 5) => ({ position: at(x, y), reachM });
 
@@ -38,12 +35,18 @@ function open(kind, standIndex, firstOutline) {
     },
     paths: () => pathsOf(session.editor.tool),
     areas: () =>
-      sketchOf(session.editor.tool, standsOf(session.editor.tool, records)).results.map(rounded),
+      sketchOf(session.editor.tool, records.all('stand')).results.map(({ outline }) =>
+        rounded(outline),
+      ),
+    deleteStand(index) {
+      records.put('stand', { ...records.get('stand', standIds[index]), deleted: true });
+      session.editor = withoutDeletedStands(session.editor, records);
+    },
     /** The plan's stands if the rules let the work through; else the editor gets the refusal. */
     save() {
       const outcome = commandOf(session.editor.tool)(records, environment);
       if (outcome.type !== 'action') return session.send('refused', { refusal: outcome });
-      const after = applyChanges(records, outcome.edits, NOW);
+      const after = applyChanges(records, outcome.changes, NOW);
       const violation = findViolation(records, after);
       if (violation) return session.send('refused', { refusal: { type: 'violation', violation } });
       return Object.fromEntries(
@@ -86,7 +89,7 @@ describe('drawing', () => {
     session.tap([0, 200], [100, 300], [100, 200], [0, 300]);
     session.save();
     expect(placeOf(session.editor.refusal)[0]).toBeCloseTo(at(50, 250)[0], 7);
-    expect(canTrim(session.editor)).toBe(false);
+    expect(remediesOf(session.editor)).toEqual([]);
 
     session.remove(1);
     expect(session.editor.refusal).toBeUndefined();
@@ -97,8 +100,8 @@ describe('drawing', () => {
     const session = open('draw');
     session.tap([50, 50], [150, 50], [150, 200], [50, 200]);
     session.save();
-    expect(canTrim(session.editor)).toBe(true);
-    session.send('trim');
+    expect(remediesOf(session.editor)).toEqual(['trim']);
+    session.send('remedy', { remedy: 'trim' });
     session.tap([400, 400]);
     expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000, 4: 10_000 });
   });
@@ -106,7 +109,7 @@ describe('drawing', () => {
   it('says so when trimming would leave nothing', () => {
     const session = open('draw');
     session.tap([20, 20], [80, 20], [80, 80]);
-    session.send('trim');
+    session.send('remedy', { remedy: 'trim' });
     expect(session.editor.refusal.reason).toBe('nothingLeft');
     expect(session.paths()[0]).toHaveLength(3);
   });
@@ -124,8 +127,8 @@ describe('reshaping', () => {
     session.send('moveNeighbours', { on: false });
     session.drag(2, [140, 100]);
     session.save();
-    expect(canTrim(session.editor)).toBe(true);
-    session.send('trim');
+    expect(remediesOf(session.editor)).toEqual(['trim']);
+    session.send('remedy', { remedy: 'trim' });
     expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000 });
   });
 
@@ -187,9 +190,34 @@ describe('splitting and merging', () => {
     session.tap([250, 50]);
     expect(session.editor.refusal.reason).toBe('noSharedBorder');
     session.tap([150, 50]);
-    session.send('keepStand', { standId: session.standIds[1] });
+    session.send('choose', { tool: { ...session.editor.tool, keptId: session.standIds[1] } });
     expect(session.areas()).toEqual([20_000]);
     expect(session.save()).toEqual({ 2: 20_000, 3: 10_000 });
+  });
+});
+
+describe('a stand that is deleted under a tool', () => {
+  it.each(['reshape', 'split', 'merge'])('closes %s if it is the one in hand', (kind) => {
+    const session = open(kind, 0);
+    session.tap([150, 50]);
+    session.deleteStand(0);
+    expect(session.editor).toBeNull();
+  });
+
+  it('leaves the rest of a reshape to be saved if it is a neighbour', () => {
+    const session = open('reshape', 0);
+    session.drag(2, [104, 100]);
+    session.drag(2, [108, 100]);
+    session.deleteStand(1);
+    session.send('undo');
+    expect(session.save()).toEqual({ 1: 10_200, 3: 10_000 });
+  });
+
+  it('has a merge ask for another neighbour', () => {
+    const session = open('merge', 1);
+    session.tap([50, 50]);
+    session.deleteStand(0);
+    expect(commandOf(session.editor.tool)).toBeUndefined();
   });
 });
 

@@ -1,85 +1,27 @@
-import isEqual from 'lodash/isEqual';
-
-import { mergePolygons } from '@/domain/geometry/merge-polygons';
-import { standAt } from '@/domain/geometry/stand-at';
 import type { PlanRecords } from '@/domain/records/plan-records';
 
-import { appendCorner, takeHold, trimmed, withoutCorner, type Hold } from './corners';
-import { newEditor, withStep, type Editor, type ToolRefusal } from './editor';
-import { isGrowing, nearestOnEdge, pathsOf, positionOf } from './paths';
-import type { Aim } from './snap';
-import { hasCorners, newTool, type CornerTool } from './tool';
+import { newEditor, type Editor, type ToolRefusal } from './editor';
+import { moduleOf, newTool, standIdsOf, type Tool } from './tool';
+import type { ToolEvent } from './tool-module';
+import { pickedStand } from './tools/pick';
 
 export type EditorEvent =
-  | { readonly type: 'tapMap'; readonly aim: Aim }
-  /** The crosshair or the user's position: moves the selected corner there, or adds one. */
-  | { readonly type: 'place'; readonly aim: Aim }
-  | { readonly type: 'tapHandle'; readonly hold: Hold }
-  | { readonly type: 'dropHandle'; readonly hold: Hold; readonly aim: Aim }
-  | { readonly type: 'pickStand'; readonly standId: string }
-  | { readonly type: 'keepStand'; readonly standId: string }
+  | ToolEvent
+  /** An option in the tool's panel. It is no step to undo. */
+  | { readonly type: 'choose'; readonly tool: Tool }
   | { readonly type: 'moveNeighbours'; readonly on: boolean }
   | { readonly type: 'refused'; readonly refusal: ToolRefusal }
-  | { readonly type: 'removeCorner' | 'trim' | 'undo' | 'redo' };
+  | { readonly type: 'undo' }
+  | { readonly type: 'redo' };
 
-function pickStand(editor: Editor, standId: string, records: PlanRecords): Editor {
+function reduceTool(editor: Editor, event: ToolEvent, records: PlanRecords): Editor {
   const { tool } = editor;
-  if (tool.kind === 'pick') return newEditor(newTool({ kind: tool.next, standId }, records));
-  if (tool.kind !== 'merge' || standId === tool.standId) return editor;
-
-  const [own, other] = [tool.standId, standId].map((id) => records.get('stand', id));
-  return own && other && mergePolygons(own.geometry, other.geometry)
-    ? withStep(editor, { ...tool, otherId: standId, keptId: tool.standId })
-    : { ...editor, refusal: { type: 'notMerged', reason: 'noSharedBorder' } };
+  if (tool.kind !== 'pick') return moduleOf(tool).reduce(editor, event, records);
+  const stand = pickedStand(event, records);
+  return stand ? newEditor(newTool({ kind: tool.next, standId: stand.id }, records)) : editor;
 }
 
-function reduceCorners(
-  editor: Editor,
-  tool: CornerTool,
-  event: EditorEvent,
-  records: PlanRecords,
-): Editor {
-  const { corner } = editor;
-  const put = (hold: Hold, aim: Aim, selects = !isGrowing(tool)): Editor => {
-    const next = takeHold({ ...editor, tool }, hold, records)(aim);
-    return selects ? next : { ...next, corner: undefined };
-  };
-  const insert = (hold: Hold): Editor => put(hold, { position: hold.position, reachM: 0 });
-
-  switch (event.type) {
-    case 'tapMap':
-    case 'place': {
-      const { aim } = event;
-      if (event.type === 'place' && corner) {
-        const position = positionOf(tool, corner);
-        return put({ kind: 'handle', corner, position }, aim, false);
-      }
-      if (tool.kind !== 'reshape' && isGrowing(tool))
-        return appendCorner(editor, tool, aim, records);
-
-      const edge = nearestOnEdge(pathsOf(tool), aim.position);
-      if (edge && event.type === 'place') return put({ kind: 'midpoint', ...edge }, aim, false);
-      if (edge && edge.distanceM <= aim.reachM) return insert({ kind: 'midpoint', ...edge });
-      return { ...editor, corner: undefined };
-    }
-    case 'tapHandle':
-      if (event.hold.kind === 'midpoint') return insert(event.hold);
-      return {
-        ...editor,
-        corner: isEqual(corner, event.hold.corner) ? undefined : event.hold.corner,
-      };
-    case 'dropHandle':
-      return put(event.hold, event.aim);
-    case 'removeCorner':
-      return corner ? withoutCorner({ ...editor, tool }, corner, records) : editor;
-    case 'trim':
-      return tool.kind === 'split' ? editor : trimmed(editor, tool, records);
-    default:
-      return editor;
-  }
-}
-
-/** The whole behaviour of the map's tools. An event that the open tool has no use for is ignored. */
+/** What all tools have in common. The rest goes to the open tool's module. */
 export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRecords): Editor {
   const { tool, past, future, moveNeighbours } = editor;
   switch (event.type) {
@@ -98,16 +40,28 @@ export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRe
       return { ...editor, refusal: event.refusal };
     case 'moveNeighbours':
       return { ...editor, moveNeighbours: event.on };
+    case 'choose':
+      return { ...editor, tool: event.tool };
+    case 'tapMap':
+    case 'place':
+    case 'tapHandle':
+    case 'dropHandle':
     case 'pickStand':
-      return pickStand(editor, event.standId, records);
-    case 'keepStand':
-      return tool.kind === 'merge'
-        ? { ...editor, tool: { ...tool, keptId: event.standId } }
-        : editor;
-    default: {
-      if (hasCorners(tool)) return reduceCorners(editor, tool, event, records);
-      const stand = event.type === 'tapMap' && standAt(records, event.aim.position);
-      return stand ? pickStand(editor, stand.id, records) : editor;
-    }
+    case 'removeCorner':
+    case 'remedy':
+      return reduceTool(editor, event, records);
   }
+}
+
+/** Null if the stand in hand is deleted. Any other deleted stand is let go, in every step. */
+export function withoutDeletedStands(editor: Editor, records: PlanRecords): Editor | null {
+  const { tool, past, future } = editor;
+  const deletedIn = (step: Tool): string[] =>
+    standIdsOf(step).filter((id) => !records.get('stand', id));
+  if ([tool, ...past, ...future].every((step) => deletedIn(step).length === 0)) return editor;
+  if (deletedIn(tool).includes(standIdsOf(tool)[0])) return null;
+
+  const letGo = (step: Tool): Tool =>
+    deletedIn(step).reduce((rest, id) => moduleOf(rest).withoutStand?.(rest, id) ?? rest, step);
+  return { ...editor, tool: letGo(tool), past: past.map(letGo), future: future.map(letGo) };
 }

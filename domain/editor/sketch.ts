@@ -1,42 +1,24 @@
-import { mergePolygons } from '@/domain/geometry/merge-polygons';
-import { splitPolygon } from '@/domain/geometry/split-polygon';
+import type { OutlinesById } from '@/domain/geometry/shared-border';
 import type { Polygon } from '@/domain/schema/polygon';
-import type { Stand } from '@/domain/schema/stand';
 
-import { FEWEST_RING_CORNERS, polygonThrough } from './paths';
-import type { Path, Tool } from './tool';
+import type { Path } from './paths';
+
+/** A stand as it would be saved. */
+export interface SketchedStand {
+  readonly outline: Polygon;
+  /** Undefined for a new stand. */
+  readonly standId?: string;
+}
 
 /** What a tool shows of its work. */
 export interface Sketch {
-  /** The stand as it would be saved, or for a split its two parts, the larger first. */
-  readonly results: readonly Polygon[];
+  /** The first is selected after a save. */
+  readonly results: readonly SketchedStand[];
   /** Neighbours that move with it. */
   readonly neighbours?: readonly Polygon[];
+  /** Outlines that the map shows in place of the saved ones. */
+  readonly replaced?: OutlinesById;
   readonly line?: Path;
 }
 
 export const NO_SKETCH: Sketch = { results: [] };
-
-/** Without its stands, a split shows only its line, which is quick enough for a drag. */
-export function sketchOf(tool: Tool, [stand, other]: readonly Stand[] = []): Sketch {
-  switch (tool.kind) {
-    case 'draw':
-      return tool.paths[0].length >= FEWEST_RING_CORNERS
-        ? { results: [polygonThrough(tool.paths)] }
-        : { results: [], line: tool.paths[0] };
-    case 'reshape': {
-      const { [tool.standId]: own, ...neighbours } = tool.outlines;
-      return { results: [own], neighbours: Object.values(neighbours) };
-    }
-    case 'split': {
-      const split = stand && splitPolygon(stand.geometry, tool.line);
-      return { results: split?.type === 'parts' ? split.parts : [], line: tool.line };
-    }
-    case 'merge': {
-      const merged = other && mergePolygons(stand.geometry, other.geometry);
-      return { results: merged ? [merged] : [] };
-    }
-    default:
-      return NO_SKETCH;
-  }
-}

@@ -1,4 +1,8 @@
-import type { Polygon, Position } from '@/domain/schema/polygon';
+import { boxesMeet, boxOf, type Box } from '@/domain/geometry/box';
+import { rulerAt } from '@/domain/geometry/ruler';
+import type { OutlinesById } from '@/domain/geometry/shared-border';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Position } from '@/domain/schema/polygon';
 
 import { nearestCorner, nearestOnEdge, pathsOfPolygon } from './paths';
 
@@ -18,9 +22,27 @@ export function aimByEye(position: Position, metresPerPixel: number): Aim {
   return { position, reachM: Math.min(REACH_PX * metresPerPixel, LONGEST_REACH_M) };
 }
 
+/** The stands that reach into a box, with a tool's unsaved outlines in place of the saved ones. */
+export function outlinesIn(box: Box, records: PlanRecords, unsaved?: OutlinesById): OutlinesById {
+  const saved = records.standsIn(box).map(({ id, geometry }) => [id, geometry]);
+  return { ...Object.fromEntries(saved), ...unsaved };
+}
+
+interface SnapOptions {
+  readonly unsaved?: OutlinesById;
+  readonly exceptIds?: readonly string[];
+}
+
 /** The nearest corner within reach, else the nearest place on an edge, else the position itself. */
-export function snap({ position, reachM }: Aim, outlines: readonly Polygon[]): Position {
-  const paths = outlines.flatMap(pathsOfPolygon);
+export function snap(
+  { position, reachM }: Aim,
+  records: PlanRecords,
+  { unsaved, exceptIds = [] }: SnapOptions = {},
+): Position {
+  const box = rulerAt(position).boxNear([position], reachM);
+  const paths = Object.entries(outlinesIn(box, records, unsaved))
+    .filter(([standId, outline]) => !exceptIds.includes(standId) && boxesMeet(box, boxOf(outline)))
+    .flatMap(([, outline]) => pathsOfPolygon(outline));
   for (const find of [nearestCorner, nearestOnEdge]) {
     const found = find(paths, position);
     if (found && found.distanceM <= reachM) return found.position;

@@ -1,52 +1,40 @@
+import type { Command } from '@/domain/commands/command';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Polygon, Position } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
 
-export type StandToolKind = 'reshape' | 'split' | 'merge';
-export type PlacingToolKind = 'marker' | 'symbol';
-export type ToolKind = 'draw' | StandToolKind | PlacingToolKind;
+import type { Corners } from './corners';
+import type { Editor, ToolRefusal } from './editor';
+import type { Path } from './paths';
+import type { Sketch } from './sketch';
+import type { Remedy, ToolModule } from './tool-module';
+import { draw, type DrawTool } from './tools/draw';
+import { merge, type MergeTool } from './tools/merge';
+import { SINGLE_TAP, type PickTool } from './tools/pick';
+import { marker, symbol, type MarkerTool, type SymbolTool } from './tools/place-point';
+import { reshape, type ReshapeTool } from './tools/reshape';
+import { split, type SplitTool } from './tools/split';
 
-/** Corners in order. Unlike a ring, it does not repeat its first corner at the end. */
-export type Path = readonly Position[];
-
-export interface DrawTool {
-  readonly kind: 'draw';
-  /** The outline, then any holes that trimming made. */
-  readonly paths: readonly Path[];
-  /** A trimmed outline has no last corner to go on from. */
-  readonly trimmed: boolean;
-}
-
-export interface ReshapeTool {
-  readonly kind: 'reshape';
-  readonly standId: string;
-  /** The stand's own outline, and that of each neighbour that has moved with it. */
-  readonly outlines: Readonly<Record<string, Polygon>>;
-  readonly edited: boolean;
-}
-
-export interface SplitTool {
-  readonly kind: 'split';
-  readonly standId: string;
-  readonly line: Path;
-}
-
-export interface MergeTool {
-  readonly kind: 'merge';
-  readonly standId: string;
-  readonly otherId?: string;
-  /** Whose number and treatments stay. */
-  readonly keptId: string;
-}
-
-export type CornerTool = DrawTool | ReshapeTool | SplitTool;
-
-/** A tool with the work done in it so far. Plain data, so that it can be stored as a draft. */
+/** A tool with the work done in it so far. Plain data, since it is stored as a draft. */
 export type Tool =
-  | CornerTool
-  | MergeTool
-  | { readonly kind: PlacingToolKind }
-  | { readonly kind: 'pick'; readonly next: StandToolKind };
+  DrawTool | ReshapeTool | SplitTool | MergeTool | MarkerTool | SymbolTool | PickTool;
+
+/** The tools that a user can open. */
+export type ToolKind = Exclude<Tool['kind'], 'pick'>;
+export type ToolOf<Kind extends Tool['kind']> = Extract<Tool, { kind: Kind }>;
+
+/** In the toolbar's order. */
+export const TOOLS = { draw, reshape, split, merge, marker, symbol } satisfies {
+  [Kind in ToolKind]: ToolModule<ToolOf<Kind>>;
+};
+export const TOOL_KINDS = Object.keys(TOOLS) as ToolKind[];
+
+export type SavingKind = {
+  [Kind in ToolKind]: (typeof TOOLS)[Kind] extends { command: unknown } ? Kind : never;
+}[ToolKind];
+
+export function moduleOf(tool: Tool): Omit<ToolModule, 'icon' | 'group' | 'start'> {
+  return tool.kind === 'pick' ? SINGLE_TAP : TOOLS[tool.kind];
+}
 
 export interface ToolRequest {
   readonly kind: ToolKind;
@@ -55,36 +43,13 @@ export interface ToolRequest {
 }
 
 export function newTool({ kind, standId }: ToolRequest, records: PlanRecords): Tool {
-  if (kind === 'draw') return { kind, paths: [[]], trimmed: false };
-  if (kind === 'marker' || kind === 'symbol') return { kind };
-
-  const stand = standId ? records.get('stand', standId) : undefined;
-  if (!stand) return { kind: 'pick', next: kind };
-  if (kind === 'split') return { kind, standId: stand.id, line: [] };
-  if (kind === 'merge') return { kind, standId: stand.id, keptId: stand.id };
-  return { kind, standId: stand.id, outlines: { [stand.id]: stand.geometry }, edited: false };
+  const { start }: ToolModule = TOOLS[kind];
+  return start(standId ? records.get('stand', standId) : undefined) ?? { kind: 'pick', next: kind };
 }
 
-export function hasCorners(tool: Tool): tool is CornerTool {
-  return tool.kind === 'draw' || tool.kind === 'reshape' || tool.kind === 'split';
-}
-
-/** Whether closing the tool would lose something. */
-export function hasWork(tool: Tool): boolean {
-  if (tool.kind === 'draw') return tool.paths[0].length > 0;
-  if (tool.kind === 'split') return tool.line.length > 0;
-  return tool.kind === 'reshape' && tool.edited;
-}
-
-/** The existing stands that a save would change, the one in hand first. */
-export function standIdsOf(tool: Tool): string[] {
-  if (tool.kind === 'reshape') return Object.keys(tool.outlines);
-  if (tool.kind === 'merge' && tool.otherId) return [tool.standId, tool.otherId];
-  return 'standId' in tool ? [tool.standId] : [];
-}
-
-export function standsOf(tool: Tool, records: PlanRecords): Stand[] {
-  return standIdsOf(tool).flatMap((id) => records.get('stand', id) ?? []);
+export function needsStand(kind: ToolKind): boolean {
+  const { start }: ToolModule = TOOLS[kind];
+  return start(undefined) === undefined;
 }
 
 /** A tool that waits for its stand goes by the name of the one that follows. */
@@ -92,6 +57,28 @@ export function kindOf(tool: Tool): ToolKind {
   return tool.kind === 'pick' ? tool.next : tool.kind;
 }
 
-export function showsCrosshair(tool: Tool): boolean {
-  return tool.kind !== 'pick' && tool.kind !== 'merge';
+export const cornersOfTool = (tool: Tool): Corners<Tool> | undefined => moduleOf(tool).corners;
+export const pathsOf = (tool: Tool): readonly Path[] => cornersOfTool(tool)?.paths(tool) ?? [];
+export const hasWork = (tool: Tool): boolean => moduleOf(tool).hasWork(tool);
+export const standIdsOf = (tool: Tool): string[] => moduleOf(tool).standIds(tool);
+
+export function sketchOf(tool: Tool, stands: readonly Stand[] = []): Sketch {
+  return moduleOf(tool).sketch(tool, stands);
+}
+
+export function hasSave(tool: Tool): tool is ToolOf<SavingKind> {
+  return !!moduleOf(tool).command;
+}
+
+export function commandOf(tool: Tool): Command<ToolRefusal> | undefined {
+  return moduleOf(tool).command?.(tool);
+}
+
+export function remediesOf(editor: Editor): Remedy[] {
+  return moduleOf(editor.tool).remedies?.(editor) ?? [];
+}
+
+export function hasCrosshair(tool: Tool): boolean {
+  const { corners, form } = moduleOf(tool);
+  return !!(corners ?? form);
 }

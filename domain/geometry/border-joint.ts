@@ -7,8 +7,7 @@ import { cornersOf, ringThrough, withoutRepeats } from './ring';
 import { BORDER_TOLERANCE_M, rulerAt, type Ruler } from './ruler';
 import { samePosition } from './segment';
 
-/** Outlines by stand id. */
-export type Outlines = Readonly<Record<string, Polygon>>;
+export type OutlinesById = Readonly<Record<string, Polygon>>;
 
 export interface CornerRef {
   readonly standId: string;
@@ -86,7 +85,12 @@ function pinOn(
   return minBy(pins, (corner) => ruler.distanceM(start, corner));
 }
 
-function pinned(side: Side, outlines: Outlines, joint: readonly Position[], ruler: Ruler): Side {
+function pinned(
+  side: Side,
+  outlines: OutlinesById,
+  joint: readonly Position[],
+  ruler: Ruler,
+): Side {
   const arms = armsOf(side);
   const box = ruler.boxNear([...arms, side.corners[side.index]], BORDER_TOLERANCE_M);
   const loose = Object.entries(outlines)
@@ -102,7 +106,7 @@ function pinned(side: Side, outlines: Outlines, joint: readonly Position[], rule
 }
 
 /** Every ring that passes through a corner, that corner's own first, ready to move as one. */
-export function sidesAt(outlines: Outlines, corner: CornerRef): Side[] {
+export function sidesAt(outlines: OutlinesById, corner: CornerRef): Side[] {
   const ownRing = outlines[corner.standId].coordinates[corner.ring];
   const corners = cornersOf(ownRing);
   const index = (withoutRepeats(ownRing.slice(0, corner.index + 1)).length - 1) % corners.length;

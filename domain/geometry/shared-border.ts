@@ -1,23 +1,23 @@
 import clamp from 'lodash/clamp';
 
 import type { Polygon, Position } from '@/domain/schema/polygon';
-import { armsOf, sidesAt, type CornerRef, type Outlines, type Side } from './border-joint';
+import { armsOf, sidesAt, type CornerRef, type OutlinesById, type Side } from './border-joint';
 import { polygonOf, ringThrough } from './ring';
 import { BORDER_TOLERANCE_M, rulerAt } from './ruler';
 import { pointBetween } from './segment';
 
-export type { CornerRef, Outlines };
+export type { CornerRef, OutlinesById };
 
 /** A corner taken hold of, in every outline that shares it. */
 export interface Grip {
   /** Its place in the moved outline, which may have gained corners from its neighbours. */
   readonly corner: CornerRef;
   /** The outlines that change, and no others. Cheap enough for every frame of a drag. */
-  moveTo(position: Position): Outlines;
+  moveTo(position: Position): OutlinesById;
 }
 
 export type Removal =
-  | { readonly type: 'removed'; readonly outlines: Outlines }
+  | { readonly type: 'removed'; readonly outlines: OutlinesById }
   /** At a junction three or more borders meet, and cutting the corner off would leave a gap. */
   | { readonly type: 'notRemoved'; readonly reason: 'tooFewCorners' | 'junction' };
 
@@ -31,10 +31,10 @@ function withRing(outline: Polygon, ring: number, corners: readonly Position[]):
 }
 
 function withJointReplaced(
-  outlines: Outlines,
+  outlines: OutlinesById,
   sides: readonly Side[],
   replacement: readonly Position[],
-): Outlines {
+): OutlinesById {
   const changed: Record<string, Polygon> = {};
   for (const { standId, ring, index, corners } of sides) {
     const next = corners.slice();
@@ -45,7 +45,7 @@ function withJointReplaced(
 }
 
 /** Every one of `outlines` that shares the corner follows; pass only its own to move it alone. */
-export function grabCorner(outlines: Outlines, corner: CornerRef): Grip {
+export function grabCorner(outlines: OutlinesById, corner: CornerRef): Grip {
   const sides = sidesAt(outlines, corner);
   return {
     corner: { ...corner, index: sides[0].index },
@@ -54,7 +54,7 @@ export function grabCorner(outlines: Outlines, corner: CornerRef): Grip {
 }
 
 /** Adds a corner to the edge that leaves `start`, as near to `near` as it gets, and grabs it. */
-export function grabEdge(outlines: Outlines, start: CornerRef, near: Position): Grip {
+export function grabEdge(outlines: OutlinesById, start: CornerRef, near: Position): Grip {
   const { standId, ring, index } = start;
   const positions = outlines[standId].coordinates[ring];
   const [from, to] = positions.slice(index);
@@ -80,7 +80,7 @@ function isStraight(side: Side): boolean {
 }
 
 /** Removes a corner from its own outline and from the neighbour across it. */
-export function removeCorner(outlines: Outlines, corner: CornerRef): Removal {
+export function removeCorner(outlines: OutlinesById, corner: CornerRef): Removal {
   const [own, ...others] = sidesAt(outlines, corner);
   const across = others.filter((side) => sharedArmCount(own, side) > 0);
   if (across.some((side) => sharedArmCount(own, side) < 2)) {

@@ -12,7 +12,7 @@ import { colors } from '@/constants/theme';
 import type { Position } from '@/domain/schema/polygon';
 import type { MapEngineProps } from '@/types/map-scene.types';
 
-import { MapPill } from './MapPill';
+import { MapLabel } from './MapLabel';
 import { NativeShape, NativeStands } from './NativePaths';
 import { NativeTiles } from './NativeTiles';
 import { PointOverlay } from './PointOverlay';
@@ -69,7 +69,7 @@ export function NativeMap(props: MapEngineProps): ReactElement {
         <>
           <View style={styles.labels}>
             {labels.map(({ id, text, pixel, flagged }) => (
-              <MapPill key={id} text={text} centre={pixel} flagged={flagged} />
+              <MapLabel key={id} text={text} centre={pixel} flagged={flagged} />
             ))}
           </View>
           <PointOverlay

@@ -7,7 +7,7 @@ import type { PlacedPoint } from '@/components/Map/scene/place-points';
 import { pointLook, TOUCH_SIZE } from '@/components/Map/scene/point-look';
 import { radii } from '@/constants/theme';
 
-import { MapPill } from './MapPill';
+import { MapLabel } from './MapLabel';
 
 export const PointPicture = memo(function PointPicture({ point, pixel: [x, y] }: PlacedPoint) {
   const { svg, size, rotationDeg, label, halo, level } = pointLook(point);
@@ -26,7 +26,7 @@ export const PointPicture = memo(function PointPicture({ point, pixel: [x, y] }:
       >
         <SvgXml xml={svg} width={size} height={size} />
       </View>
-      {label && <MapPill text={label} centre={[x, y + TOUCH_SIZE / 2 + 4]} />}
+      {label && <MapLabel text={label} centre={[x, y + TOUCH_SIZE / 2 + 4]} />}
     </>
   );
 }, isEqual);

@@ -12,7 +12,7 @@ interface Props {
   readonly flagged?: boolean;
 }
 
-export function MapPill({ text, centre: [x, y], flagged }: Props): ReactElement {
+export function MapLabel({ text, centre: [x, y], flagged }: Props): ReactElement {
   return (
     <View style={[styles.room, { left: x - PILL.maxWidth / 2, top: y - PILL.height / 2 }]}>
       <AppText

@@ -5,7 +5,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, softShadow, spacing } from '@/constants/theme';
 
 /** A line of guidance over the map. Taps go through it. */
-export function MapPill({ text }: { readonly text: string }): ReactElement {
+export function GuidePill({ text }: { readonly text: string }): ReactElement {
   return (
     <View role="status" aria-live="polite" style={styles.pill}>
       <AppText variant="strong" color={colors.onDark} style={styles.text}>

@@ -1,0 +1,50 @@
+import type { Command } from '@/domain/commands/command';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Stand } from '@/domain/schema/stand';
+
+import type { Corners, Hold } from './corners';
+import type { Editor, ToolRefusal } from './editor';
+import type { Sketch } from './sketch';
+import type { Aim } from './snap';
+import type { Tool } from './tool';
+
+/** A way out of a refusal, offered as a button beside it. */
+export type Remedy = 'trim';
+
+/** What the user does to the open tool. */
+export type ToolEvent =
+  | { readonly type: 'tapMap'; readonly aim: Aim }
+  /** The crosshair or the user's position: moves the selected corner there, or adds one. */
+  | { readonly type: 'place'; readonly aim: Aim }
+  | { readonly type: 'tapHandle'; readonly hold: Hold }
+  | { readonly type: 'dropHandle'; readonly hold: Hold; readonly aim: Aim }
+  | { readonly type: 'pickStand'; readonly standId: string }
+  | { readonly type: 'removeCorner' }
+  | { readonly type: 'remedy'; readonly remedy: Remedy };
+
+/** All that the editor and the screens know about one kind of tool. */
+export interface ToolModule<T extends Tool = Tool> {
+  /** The name of an Ionicon. The toolbar's types check it. */
+  readonly icon: string;
+  /** The toolbar's group. */
+  readonly group: 'outlines' | 'points';
+  /** Undefined if the tool needs a stand and none is selected; the editor then asks for one. */
+  start(selected: Stand | undefined): T | undefined;
+  /** An event that the tool has no use for leaves the editor as it is. */
+  reduce(editor: Editor<T>, event: ToolEvent, records: PlanRecords): Editor;
+  /** A drag passes no stands, and gets only what is quick enough for every frame. */
+  sketch(tool: T, stands: readonly Stand[]): Sketch;
+  /** Whether closing the tool would lose something. */
+  hasWork(tool: T): boolean;
+  /** The saved stands that the work holds on to, the one in hand first. */
+  standIds(tool: T): string[];
+  /** What Save does; undefined while there is nothing to save. Without it there is no Save. */
+  command?(tool: T): Command<ToolRefusal> | undefined;
+  /** For a line or an outline: gives handles, steps to undo and the buttons that place corners. */
+  readonly corners?: Corners<T>;
+  /** For a single place: the route of the form that it opens. */
+  readonly form?: string;
+  remedies?(editor: Editor<T>): Remedy[];
+  /** The work once one of its stands, other than the one in hand, is deleted. */
+  withoutStand?(tool: T, standId: string): T;
+}

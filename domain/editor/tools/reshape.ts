@@ -1,0 +1,103 @@
+import omit from 'lodash/omit';
+
+import { reshapeStands } from '@/domain/commands/reshape-stand';
+import { reduceCorners, type Corners } from '@/domain/editor/corners';
+import { overlappingIds, withStep, type Editor } from '@/domain/editor/editor';
+import { pathsOfPolygon, polygonThrough } from '@/domain/editor/paths';
+import { outlinesIn, snap } from '@/domain/editor/snap';
+import type { ToolModule } from '@/domain/editor/tool-module';
+import { trimOutline } from '@/domain/editor/trim-outline';
+import { BORDER_TOLERANCE_M, rulerAt } from '@/domain/geometry/ruler';
+import {
+  grabCorner,
+  grabEdge,
+  removeCorner,
+  type OutlinesById,
+} from '@/domain/geometry/shared-border';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Polygon } from '@/domain/schema/polygon';
+
+export interface ReshapeTool {
+  readonly kind: 'reshape';
+  readonly standId: string;
+  /** The stand's own outline, and that of each neighbour that has moved with it. */
+  readonly outlines: OutlinesById;
+  readonly edited: boolean;
+}
+
+function withOutlines(tool: ReshapeTool, changed: OutlinesById): ReshapeTool {
+  return { ...tool, outlines: { ...tool.outlines, ...changed }, edited: true };
+}
+
+/** The outlines that take part when one of the stand's corners changes. */
+function involved(
+  { tool, moveNeighbours }: Editor<ReshapeTool>,
+  records: PlanRecords,
+): OutlinesById {
+  const own = tool.outlines[tool.standId];
+  if (!moveNeighbours) return { [tool.standId]: own };
+  const [shell] = own.coordinates;
+  return outlinesIn(rulerAt(shell[0]).boxNear(shell, BORDER_TOLERANCE_M), records, tool.outlines);
+}
+
+const corners: Corners<ReshapeTool> = {
+  shape: 'outline',
+  paths: (tool) => pathsOfPolygon(tool.outlines[tool.standId]),
+  withPaths: (tool, paths) => withOutlines(tool, { [tool.standId]: polygonThrough(paths) }),
+  isGrowing: () => false,
+  takeHold(editor, hold, records) {
+    const { tool } = editor;
+    const outlines = involved(editor, records);
+    const start = { standId: tool.standId, ...hold.corner };
+    const grip =
+      hold.kind === 'midpoint'
+        ? grabEdge(outlines, start, hold.position)
+        : grabCorner(outlines, start);
+    const corner = { ring: grip.corner.ring, index: grip.corner.index };
+    // What moves with the corner must not pull it back to where it was.
+    const options = { unsaved: tool.outlines, exceptIds: Object.keys(grip.moveTo(hold.position)) };
+    return (aim) =>
+      withStep(editor, withOutlines(tool, grip.moveTo(snap(aim, records, options))), corner);
+  },
+  remove(editor, corner, records) {
+    const { tool } = editor;
+    const removal = removeCorner(involved(editor, records), { standId: tool.standId, ...corner });
+    return removal.type === 'removed'
+      ? withStep(editor, withOutlines(tool, removal.outlines))
+      : { ...editor, refusal: removal };
+  },
+};
+
+export const reshape = {
+  icon: 'move-outline',
+  group: 'outlines',
+  corners,
+  start: (stand): ReshapeTool | undefined =>
+    stand && {
+      kind: 'reshape',
+      standId: stand.id,
+      outlines: { [stand.id]: stand.geometry },
+      edited: false,
+    },
+  hasWork: (tool) => tool.edited,
+  standIds: (tool) => Object.keys(tool.outlines),
+  withoutStand: (tool, id): ReshapeTool => ({ ...tool, outlines: omit(tool.outlines, id) }),
+  reduce(editor, event, records): Editor {
+    if (event.type !== 'remedy') return reduceCorners(corners, editor, event, records);
+    const { standId, outlines } = editor.tool;
+    const withOutline = (left: Polygon): ReshapeTool =>
+      withOutlines(editor.tool, { [standId]: left });
+    return trimOutline(
+      editor,
+      { outline: outlines[standId], standId, unsaved: outlines, withOutline },
+      records,
+    );
+  },
+  remedies: ({ tool, refusal }) => (overlappingIds(refusal).includes(tool.standId) ? ['trim'] : []),
+  sketch: ({ standId, outlines }) => ({
+    results: [{ standId, outline: outlines[standId] }],
+    neighbours: Object.values(omit(outlines, standId)),
+    replaced: outlines,
+  }),
+  command: (tool) => (tool.edited ? reshapeStands(tool.outlines) : undefined),
+} as const satisfies ToolModule<ReshapeTool>;
