@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { Chips, type Choice } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
+import { useOfferedValues } from '@/hooks/useOfferedValues';
 import { useTexts } from '@/hooks/useTexts';
 
 interface Props<Value> {
@@ -19,11 +20,15 @@ export function ChoiceField<Value>({ name, label, choices, optional }: Props<Val
     field: { value, onChange },
     fieldState: { error },
   } = useController({ name });
+  const offered = useOfferedValues(
+    choices.map((choice) => choice.value),
+    value,
+  ).map((each, index) => choices[index] ?? { value: each, label: String(each) });
   return (
     <Labelled label={label} error={error && forms.required}>
       <Chips
         label={label}
-        choices={choices}
+        choices={offered}
         selected={[value]}
         onPress={(next) => onChange(optional && next === value ? null : next)}
       />

@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
@@ -5,15 +6,15 @@ import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 import { Input } from '@/components/Input/Input';
 import { Labelled } from '@/components/Input/Labelled';
 import { SELECT_ON_FOCUS } from '@/components/Input/select-on-focus';
-import { parseTypedNumber } from '@/domain/rules/typed-number';
-import type { NumberRange } from '@/domain/schema/limits';
+import { isAmbiguousNumber, parseTypedNumber } from '@/domain/rules/typed-number';
+import type { NumberSpec } from '@/domain/schema/field-spec';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { addUnit } from '@/utils/describe-field';
 
 interface Props {
   readonly name: string;
   readonly label: string;
-  readonly range: NumberRange;
-  readonly unit?: string;
+  readonly spec: NumberSpec;
   /** For a field in a row that already shows its name. */
   readonly hideLabel?: boolean;
   /** Shows 3.40 rather than 3.4. */
@@ -24,18 +25,17 @@ interface Props {
   readonly inputStyle?: StyleProp<TextStyle>;
 }
 
-/** Text that is no number stays in the form as text: the schema refuses it, and the draft keeps it. */
-function valueOf(text: string): number | string | null {
+/** What is not clearly a number stays as text: the schema refuses it, and the draft keeps it. */
+function readText(text: string, spec: NumberSpec): number | string | null {
   const parsed = parseTypedNumber(text);
-  return parsed === undefined ? text : parsed;
+  return parsed === undefined || isAmbiguousNumber(text, spec) ? text : parsed;
 }
 
 /** The one field for every typed number. Empty is stored as null. */
 export function NumberField({
   name,
   label,
-  range,
-  unit,
+  spec,
   hideLabel,
   fixedDecimals,
   autoFocus,
@@ -43,7 +43,8 @@ export function NumberField({
   style,
   inputStyle,
 }: Props): ReactElement {
-  const { forms } = useTexts();
+  const texts = useTexts();
+  const { forms } = texts;
   const format = useFormat();
   const {
     field: { ref, value, onChange, onBlur },
@@ -51,30 +52,36 @@ export function NumberField({
   } = useController({ name });
   // What was typed is shown for as long as it means the form's value, so "12," is not cut to "12".
   const [typed, setTyped] = useState<string>();
-  const decimals = fixedDecimals ? range.decimals : undefined;
+  const decimals = fixedDecimals ? spec.decimals : undefined;
   const formatted = typeof value === 'number' ? format.number(value, decimals) : (value ?? '');
-  const text = typed !== undefined && valueOf(typed) === value ? typed : formatted;
+  const text = typed !== undefined && readText(typed, spec) === value ? typed : formatted;
 
-  const bounds = [format.number(range.min), format.number(range.max)] as const;
+  const bounds = [format.number(spec.min), format.number(spec.max)] as const;
   const allowed =
-    range.decimals === 0
+    spec.decimals === 0
       ? forms.wholeNumber(...bounds)
-      : forms.number(...bounds) + (range.decimals ? forms.decimals(range.decimals) : '');
-  const fullLabel = unit ? `${label} (${unit})` : label;
+      : forms.number(...bounds) + (spec.decimals ? forms.decimals(spec.decimals) : '');
+  const problem = isAmbiguousNumber(text, spec)
+    ? forms.ambiguous(
+        text.replace(/\D/g, ''),
+        format.number(round(parseTypedNumber(text) ?? 0, spec.decimals ?? 2)),
+      )
+    : allowed;
+  const fullLabel = addUnit(label, spec, texts);
 
   return (
-    <Labelled label={hideLabel ? undefined : fullLabel} error={error && allowed} style={style}>
+    <Labelled label={hideLabel ? undefined : fullLabel} error={error && problem} style={style}>
       <Input
         ref={ref}
         aria-label={fullLabel}
-        inputMode={range.decimals === 0 ? 'numeric' : 'decimal'}
+        inputMode={spec.decimals === 0 ? 'numeric' : 'decimal'}
         {...SELECT_ON_FOCUS}
         autoFocus={autoFocus}
         invalid={!!error}
         value={text}
         onChangeText={(next) => {
           setTyped(next);
-          onChange(valueOf(next));
+          onChange(readText(next, spec));
         }}
         onBlur={onBlur}
         onSubmitEditing={onSubmit}

@@ -28,7 +28,7 @@ function Figures({ title, figures, children }: FiguresProps): ReactElement {
       <Inline style={styles.heading}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="card">
-          {format.number(figures.basalAreaM2, 1)} {terms.units.basalAreaM2}
+          {format.number(figures.basalAreaM2, 1)} {terms.units.m2PerHa}
         </AppText>
       </Inline>
       <SpeciesBar mix={figures.speciesMix} />

@@ -63,7 +63,7 @@ export function CountCard({ species, rows }: Props): ReactElement {
       <Inline role="group" aria-label={plots.total} style={styles.total}>
         <AppText variant="label">{plots.total}</AppText>
         <AppText variant="figure">{format.number(basalAreaM2, 1)}</AppText>
-        <AppText variant="secondary">{terms.units.basalAreaM2}</AppText>
+        <AppText variant="secondary">{terms.units.m2PerHa}</AppText>
         <AppText variant="section" style={styles.percent}>
           {hasMix ? plots.percent(sumBy(speciesMix, 'percent')) : UNKNOWN}
         </AppText>

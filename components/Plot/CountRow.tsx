@@ -8,7 +8,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, typeScale } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { countTree } from '@/domain/rules/relascope';
-import { RANGES } from '@/domain/schema/limits';
+import { BASAL_AREA_FIELDS } from '@/domain/schema/sample-plot';
 import type { Species } from '@/domain/schema/species';
 import { useTexts } from '@/hooks/useTexts';
 import { UNKNOWN } from '@/utils/create-format';
@@ -72,8 +72,7 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
           hideLabel
           name={field}
           label={name}
-          unit={terms.units.basalAreaM2}
-          range={RANGES.plotBasalAreaM2}
+          spec={BASAL_AREA_FIELDS.basalAreaM2}
           style={styles.field}
           inputStyle={styles.input}
         />

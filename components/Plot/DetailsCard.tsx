@@ -4,16 +4,15 @@ import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/Card/Card';
 import { DateInput } from '@/components/Date/DateInput';
-import { NumberField } from '@/components/Form/NumberField';
+import { TableField } from '@/components/Form/TableField';
 import { TextField } from '@/components/Form/TextField';
 import { Labelled } from '@/components/Input/Labelled';
-import { RANGES } from '@/domain/schema/limits';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 
 const EARLIEST_DAY = new Date(1900, 0, 1);
 
 export function DetailsCard(): ReactElement {
-  const { fields, units } = useTexts().terms;
+  const { fields } = useTexts().terms;
   const format = useFormat();
   const {
     field: { value: takenAt, onChange },
@@ -28,12 +27,7 @@ export function DetailsCard(): ReactElement {
 
   return (
     <Card>
-      <NumberField
-        name="radiusM"
-        label={fields.radiusM}
-        unit={units.radiusM}
-        range={RANGES.radiusM}
-      />
+      <TableField name="radiusM" />
       <Labelled label={fields.takenAt}>
         <DateInput
           label={fields.takenAt}

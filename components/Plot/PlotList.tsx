@@ -19,7 +19,7 @@ export function PlotList({ standId }: { readonly standId: string }): ReactElemen
 
   const told = ({ speciesMix, basalAreaM2 }: PlotFigures): { detail: string; value: string } => ({
     detail: describeMix(speciesMix, texts),
-    value: `${format.number(basalAreaM2, 1)} ${texts.terms.units.basalAreaM2}`,
+    value: `${format.number(basalAreaM2, 1)} ${texts.terms.units.m2PerHa}`,
   });
 
   return (

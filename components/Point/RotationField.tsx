@@ -7,7 +7,7 @@ import { RoundButton } from '@/components/Button/RoundButton';
 import { NumberField } from '@/components/Form/NumberField';
 import { symbolSvg } from '@/constants/symbol-catalogue';
 import { sizes, spacing } from '@/constants/theme';
-import { RANGES } from '@/domain/schema/limits';
+import { PLAN_SYMBOL_FIELDS } from '@/domain/schema/plan-symbol';
 import { useTexts } from '@/hooks/useTexts';
 
 const STEP_DEG = 45;
@@ -25,8 +25,7 @@ export function RotationField(): ReactElement {
       <NumberField
         name="rotationDeg"
         label={terms.fields.rotationDeg}
-        unit="°"
-        range={RANGES.rotationDeg}
+        spec={PLAN_SYMBOL_FIELDS.rotationDeg}
         style={styles.number}
       />
       <RoundButton

@@ -4,15 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
 import type { Entry } from '@/domain/schema/entities';
+import { findFieldSpec } from '@/domain/schema/field-tables';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
-import {
-  fieldName,
-  recordName,
-  shownFields,
-  wordDifferences,
-  wordValue,
-  type Wording,
-} from '@/utils/word-changes';
+import { addUnit, listShownFields, nameField } from '@/utils/describe-field';
+import { recordName, wordDifferences, wordValue, type Wording } from '@/utils/word-changes';
 
 import { SIDE_COLORS } from './OutlineComparison';
 
@@ -32,10 +27,8 @@ function shareOr(otherwise: string, record: object | undefined): string {
 
 function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] {
   const { entity, id, mine, server, deletedOnServer, fields } = comparison;
-  const {
-    sync: { sides },
-    terms: { units },
-  } = wording.texts;
+  const { texts } = wording;
+  const { sides } = texts.sync;
   const name = recordName(entity, id, wording);
   if (!mine) return [[name, sides.deleted, sides.present]];
   if (!server && (!deletedOnServer || fields.length === 0))
@@ -44,9 +37,11 @@ function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] 
         ? [name, sides.present, sides.deleted]
         : [name, shareOr(sides.added, mine), sides.absent],
     ];
-  return shownFields(fields).map((field) => {
-    const unit = field in units ? ` (${units[field as keyof typeof units]})` : '';
-    const label = `${name === title ? '' : `${name}: `}${fieldName(field, wording)}${unit}`;
+  return listShownFields(fields).map((field) => {
+    // An area is worded with its unit.
+    const spec = field === 'areaHa' ? undefined : findFieldSpec(field);
+    const named = addUnit(nameField(field, texts), spec, texts);
+    const label = name === title ? named : `${name}: ${named}`;
     return [
       label,
       wordValue(field, mine, wording),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { DateInput } from '@/components/Date/DateInput';
-import { RANGES } from '@/domain/schema/limits';
+import { TREATMENT_FIELDS } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
 
 export function OtherYearField(): ReactElement {
@@ -16,8 +16,8 @@ export function OtherYearField(): ReactElement {
       label={terms.fields.plannedYear}
       text={treatments.otherYear}
       value={new Date(value ?? new Date().getFullYear(), 0, 1)}
-      minimumDate={new Date(RANGES.plannedYear.min, 0, 1)}
-      maximumDate={new Date(RANGES.plannedYear.max, 11, 31)}
+      minimumDate={new Date(TREATMENT_FIELDS.plannedYear.min, 0, 1)}
+      maximumDate={new Date(TREATMENT_FIELDS.plannedYear.max, 11, 31)}
       onChange={(date) => onChange(date.getFullYear())}
     />
   );

@@ -4,11 +4,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/Feedback/Notice';
 import { NumberField } from '@/components/Form/NumberField';
+import { TableField } from '@/components/Form/TableField';
 import { Chips } from '@/components/Input/Chips';
 import { AppText } from '@/components/Text/AppText';
 import { shareHolders } from '@/domain/rules/treatment-shares';
-import { RANGES } from '@/domain/schema/limits';
-import type { Treatment } from '@/domain/schema/treatment';
+import { TREATMENT_FIELDS, type Treatment } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
 import { nameTreatment } from '@/utils/describe-treatment';
 
@@ -17,7 +17,7 @@ const COMMON_SHARES = [25, 50, 75, 100];
 /** This treatment's share, and those of the others on the stand, which can be lowered with it. */
 export function ShareFields({ others }: { readonly others: readonly Treatment[] }): ReactElement {
   const texts = useTexts();
-  const { terms, treatments, plots } = texts;
+  const { treatments, plots } = texts;
   const { setValue } = useFormContext();
   const [category, ownShare, otherShares] = useWatch({
     name: ['category', 'areaSharePct', 'otherShares'],
@@ -27,11 +27,10 @@ export function ShareFields({ others }: { readonly others: readonly Treatment[] 
   const holders = shareHolders(others);
   const shares = [ownShare, ...holders.map((each) => otherShares[each.id] ?? each.areaSharePct)];
   const totalPct = sum(shares.filter(Number.isInteger));
-  const shareField = { unit: terms.units.areaSharePct, range: RANGES.areaSharePct };
 
   return (
     <>
-      <NumberField name="areaSharePct" label={terms.fields.areaSharePct} {...shareField} />
+      <TableField name="areaSharePct" />
       <Chips
         label={treatments.commonShares}
         choices={COMMON_SHARES.map((value) => ({ value, label: plots.percent(value) }))}
@@ -47,7 +46,7 @@ export function ShareFields({ others }: { readonly others: readonly Treatment[] 
                 key={other.id}
                 name={`otherShares.${other.id}`}
                 label={nameTreatment(other, texts)}
-                {...shareField}
+                spec={TREATMENT_FIELDS.areaSharePct}
               />
             ) : (
               // It arrived after the form opened.

@@ -3,18 +3,9 @@ import { z } from 'zod';
 
 import { withSettledShare } from '@/domain/rules/treatment-rules';
 import { shareHolders, startingShare } from '@/domain/rules/treatment-shares';
-import {
-  treatmentFieldsSchema,
-  type Season,
-  type Treatment,
-  type TreatmentCategory,
-} from '@/domain/schema/treatment';
+import { treatmentFieldsSchema, type Treatment } from '@/domain/schema/treatment';
 
 const fieldsSchema = treatmentFieldsSchema.omit({ standId: true }).extend({
-  // Open, so that a value from a newer server can stay as it is. `commit` checks what changes.
-  category: z.custom<TreatmentCategory>((value) => typeof value === 'string'),
-  season: z.custom<Season>((value) => typeof value === 'string'),
-  priority: z.custom<Treatment['priority']>((value) => typeof value === 'number'),
   otherShares: z.record(z.string(), treatmentFieldsSchema.shape.areaSharePct),
 });
 export type TreatmentFormValues = z.infer<typeof fieldsSchema>;

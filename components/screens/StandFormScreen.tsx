@@ -2,18 +2,17 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
-import { ChoiceField } from '@/components/Form/ChoiceField';
 import { FormScreen } from '@/components/Form/FormScreen';
-import { NumberField } from '@/components/Form/NumberField';
+import { TableField } from '@/components/Form/TableField';
 import { TextField } from '@/components/Form/TextField';
-import type { Choice } from '@/components/Input/Chips';
 import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
-import { STAND_FIGURES } from '@/constants/stand-figures';
+import { nameOf } from '@/constants/translations/bilingual';
 import { saveStandForm } from '@/domain/commands/edit-stand';
 import { speciesMixOf } from '@/domain/rules/species-mix';
-import { CUTTING_CLASSES, GOAL_CLASSES, type Stand } from '@/domain/schema/stand';
+import type { FieldSpec } from '@/domain/schema/field-spec';
+import { STAND_FIELDS, STAND_FIGURES, type Stand, type StandFigure } from '@/domain/schema/stand';
 import {
   formValuesOf,
   needsScaling,
@@ -36,10 +35,8 @@ interface Props {
   readonly focus?: string;
 }
 
-/** The known codes, and the stand's own if it comes from a newer server. */
-function codeChoices(codes: readonly string[], own?: string | null): Choice<string>[] {
-  return [...new Set(own ? [...codes, own] : codes)].map((code) => ({ value: code, label: code }));
-}
+const listFigures = (kind: FieldSpec['kind']): StandFigure[] =>
+  STAND_FIGURES.filter((name) => STAND_FIELDS[name].kind === kind);
 
 function StandForm({ stand, focus }: Props): ReactElement {
   const { terms, stands, forms } = useTexts();
@@ -58,7 +55,7 @@ function StandForm({ stand, focus }: Props): ReactElement {
       message: stands.mixOff(totalOf(percents)),
       items: speciesMixOf(sharesIn(percents)).map(
         ({ species, percent }) =>
-          `${terms.species[species]} ${percents[species]} → ${percent}\u00a0%`,
+          `${nameOf(terms.species, species)} ${percents[species]} → ${percent}\u00a0%`,
       ),
       confirmLabel: stands.scaleAndSave,
       cancelLabel: forms.keepEditing,
@@ -68,6 +65,16 @@ function StandForm({ stand, focus }: Props): ReactElement {
     if (needsScaling(values.percents) && !(await confirmScaling(values.percents))) return;
     await save(saveStandForm(stand.id, initial as StandFormValues, values));
   });
+
+  const showInput = (name: StandFigure): ReactElement => (
+    <TableField
+      key={name}
+      name={name}
+      placeholder={name === 'siteIndex' ? stands.siteIndexExample : undefined}
+      autoFocus={name === focus}
+      onSubmit={onSave}
+    />
+  );
 
   return (
     <FormScreen title={title} form={form} problem={problem} onSave={onSave}>
@@ -80,43 +87,11 @@ function StandForm({ stand, focus }: Props): ReactElement {
             autoCorrect={false}
             onSubmitEditing={onSave}
           />
-          <TextField
-            name="siteIndex"
-            label={terms.fields.siteIndex}
-            placeholder={stands.siteIndexExample}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            selectTextOnFocus
-            autoFocus={focus === 'siteIndex'}
-            onSubmitEditing={onSave}
-          />
+          {listFigures('text').map(showInput)}
         </FieldGrid>
         <RepeatedNumberNotice standId={stand.id} />
-        <FieldGrid>
-          {STAND_FIGURES.map(({ field, range }) => (
-            <NumberField
-              key={field}
-              name={field}
-              label={terms.fields[field]}
-              unit={terms.units[field]}
-              range={range}
-              autoFocus={field === focus}
-              onSubmit={onSave}
-            />
-          ))}
-        </FieldGrid>
-        <ChoiceField
-          optional
-          name="cuttingClass"
-          label={terms.fields.cuttingClass}
-          choices={codeChoices(CUTTING_CLASSES, stand.cuttingClass)}
-        />
-        <ChoiceField
-          optional
-          name="goalClass"
-          label={terms.fields.goalClass}
-          choices={codeChoices(GOAL_CLASSES, stand.goalClass)}
-        />
+        <FieldGrid>{listFigures('number').map(showInput)}</FieldGrid>
+        {listFigures('choice').map(showInput)}
       </Card>
       <SpeciesMixFields autoFocus={focus === 'speciesMix'} onSubmit={onSave} />
     </FormScreen>

@@ -8,6 +8,8 @@ export const forms = bilingual(
     number: (min: string, max: string) => `Enter a number from ${min} to ${max}`,
     decimals: (count: number) =>
       `, with at most ${count === 1 ? 'one decimal' : `${count} decimals`}`,
+    ambiguous: (thousands: string, decimals: string) =>
+      `Is this ${thousands} or ${decimals}? Type the one that you mean`,
     checkFields: 'Not saved. Check the marked fields.',
     leaveTitle: 'Discard your changes?',
     leaveMessage: 'They have not been saved.',
@@ -22,6 +24,8 @@ export const forms = bilingual(
     wholeNumber: (min, max) => `Ange ett heltal från ${min} till ${max}`,
     number: (min, max) => `Ange ett tal från ${min} till ${max}`,
     decimals: (count) => `, med högst ${count === 1 ? 'en decimal' : `${count} decimaler`}`,
+    ambiguous: (thousands, decimals) =>
+      `Är det ${thousands} eller ${decimals}? Skriv det som du menar`,
     checkFields: 'Inte sparat. Kontrollera de markerade fälten.',
     leaveTitle: 'Slänga dina ändringar?',
     leaveMessage: 'De är inte sparade.',

@@ -1,4 +1,14 @@
+import type { Unit } from '@/domain/schema/field-spec';
+import type { LabelledField, ValueNames } from '@/domain/schema/field-tables';
+
 import { bilingual } from './bilingual';
+
+/** What the field tables need a name for. */
+interface NeededTerms extends ValueNames {
+  readonly [other: string]: unknown;
+  readonly fields: Record<LabelledField | 'position', string>;
+  readonly units: Record<Unit, string>;
+}
 
 /** The names of the data model's records, fields and values. */
 export const terms = bilingual(
@@ -48,14 +58,15 @@ export const terms = bilingual(
       text: 'Text',
     },
     units: {
-      ageYears: 'years',
-      meanHeightM: 'm',
-      volumeM3ha: 'm³/ha',
-      basalAreaM2: 'm²/ha',
-      meanDiameterCm: 'cm',
-      stemsPerHa: 'per ha',
-      radiusM: 'm',
-      areaSharePct: '%',
+      years: 'years',
+      m: 'm',
+      cm: 'cm',
+      ha: 'ha',
+      m2PerHa: 'm²/ha',
+      m3PerHa: 'm³/ha',
+      perHa: 'per ha',
+      percent: '%',
+      degrees: '°',
     },
     statuses: {
       unvisited: 'Unvisited',
@@ -107,7 +118,7 @@ export const terms = bilingual(
       road: 'Road',
       other: 'Other',
     },
-  },
+  } satisfies NeededTerms,
   {
     standNamed: (number) => `Avdelning ${number}`,
     entities: {
@@ -154,14 +165,15 @@ export const terms = bilingual(
       text: 'Text',
     },
     units: {
-      ageYears: 'år',
-      meanHeightM: 'm',
-      volumeM3ha: 'm³sk/ha',
-      basalAreaM2: 'm²/ha',
-      meanDiameterCm: 'cm',
-      stemsPerHa: 'st/ha',
-      radiusM: 'm',
-      areaSharePct: '%',
+      years: 'år',
+      m: 'm',
+      cm: 'cm',
+      ha: 'ha',
+      m2PerHa: 'm²/ha',
+      m3PerHa: 'm³sk/ha',
+      perHa: 'st/ha',
+      percent: '%',
+      degrees: '°',
     },
     statuses: {
       unvisited: 'Ej besökt',

@@ -1,5 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { LandUseFields } from '@/domain/schema/land-use';
@@ -25,8 +26,8 @@ export function saveStandForm(
   { percents: shownPercents, ...shown }: StandFormValues,
   { percents, ...values }: StandFormValues,
 ): Command {
-  const changed = changedFields(shown, values) as Partial<StandValues>;
-  if (changed.siteIndex === '') changed.siteIndex = null;
+  const typed = mapValues(values, (value) => (value === '' ? null : value));
+  const changed = changedFields(shown, typed) as Partial<StandValues>;
   if (!isEqual(sharesIn(shownPercents), sharesIn(percents)))
     changed.speciesMix = speciesMixOf(sharesIn(percents));
   return editStand(standId, changed);

@@ -1,48 +1,133 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
 
 import { areaM2 } from '@/domain/geometry/area';
-import { RANGES } from '@/domain/schema/limits';
+import { PlanRecords } from '@/domain/records/plan-records';
+import { pickUnknownFields } from '@/domain/schema/payload';
 import type { Species } from '@/domain/schema/species';
-import type { SpeciesShare, Stand, StandFields } from '@/domain/schema/stand';
+import {
+  STAND_FIELD_NAMES,
+  STAND_FIELDS,
+  type MergeRule,
+  type SpeciesShare,
+  type Stand,
+  type StandFields,
+  type StandFieldSpec,
+} from '@/domain/schema/stand';
+
+import { measureProductiveHa } from './productive-area';
 import { speciesMixOf } from './species-mix';
 
-type Figure =
-  'ageYears' | 'meanHeightM' | 'volumeM3ha' | 'basalAreaM2' | 'meanDiameterCm' | 'stemsPerHa';
+type Name = keyof StandFields;
 
-function weightedMix(stands: readonly Stand[]): SpeciesShare[] | undefined {
-  const known = stands.filter(({ speciesMix }) => speciesMix?.length);
-  if (known.length < 2) return known[0]?.speciesMix ?? undefined;
+/** A stand, and how much it has to say: its productive forest in whole m². */
+interface Voice {
+  readonly stand: Stand;
+  readonly weight: number;
+}
+
+/** A figure that one of two forest stands has and the other lacks. */
+export interface LoneFigure {
+  readonly name: Name;
+  readonly stand: Stand;
+}
+
+/** Whether lone figures then describe the whole stand, or are left to be measured. */
+export type LoneFigureAnswer = 'spread' | 'clear';
+
+const isKnown = (value: unknown): boolean => typeof value === 'number' || !isEmpty(value);
+
+/** The kept stand first. Mire and rock have no say beside forest. */
+function listVoices(records: PlanRecords, stands: readonly Stand[]): Voice[] {
+  const forests = stands
+    .map((stand) => ({
+      stand,
+      weight: Math.round(
+        measureProductiveHa(stand, records.children('landUseArea', stand.id)) * 10_000,
+      ),
+    }))
+    .filter(({ weight }) => weight > 0);
+  if (forests.length > 0) return forests;
+  return stands.map((stand) => ({ stand, weight: Math.ceil(areaM2(stand.geometry)) }));
+}
+
+interface Merge {
+  readonly name: Name;
+  /** Those who know the field. */
+  readonly voices: readonly Voice[];
+  readonly stands: readonly Stand[];
+}
+
+function weighMean({ name, voices }: Merge): unknown {
+  const values = voices.map(({ stand }) => stand[name] as number);
+  if (new Set(values).size < 2) return values[0];
+  const spec: StandFieldSpec = STAND_FIELDS[name];
+  const total = sumBy(voices, ({ stand, weight }) => (stand[name] as number) * weight);
+  const decimals = (spec.kind === 'number' ? spec.decimals : undefined) ?? 1;
+  return round(total / sumBy(voices, 'weight'), decimals);
+}
+
+function weighMix({ name, voices }: Merge): unknown {
+  if (voices.length < 2) return voices[0]?.stand[name];
   const amounts: Partial<Record<Species, number>> = {};
-  for (const { geometry, speciesMix } of known) {
-    for (const { species, percent } of speciesMix ?? []) {
-      amounts[species] = (amounts[species] ?? 0) + percent * Math.round(areaM2(geometry));
+  for (const { stand, weight } of voices) {
+    for (const { species, percent } of stand[name] as SpeciesShare[]) {
+      amounts[species] = (amounts[species] ?? 0) + percent * weight;
     }
   }
   return speciesMixOf(amounts);
 }
 
-/**
- * The description of two stands as one. Figures and the mix are weighted by area; classes and
- * site index are the kept stand's. What only one of them knows is taken as it is.
- */
-export function mergedValues(kept: Stand, other: Stand): Partial<StandFields> {
-  const otherShare = areaM2(other.geometry) / (areaM2(kept.geometry) + areaM2(other.geometry));
-  const weighted = (figure: Figure, decimals: number): number | null | undefined => {
-    const [a, b] = [kept[figure], other[figure]];
-    if (typeof a !== 'number' || typeof b !== 'number' || a === b) return a ?? b;
-    return round(a + (b - a) * otherShare, decimals);
-  };
-  return {
-    ageYears: weighted('ageYears', RANGES.ageYears.decimals),
-    volumeM3ha: weighted('volumeM3ha', RANGES.volumeM3ha.decimals),
-    stemsPerHa: weighted('stemsPerHa', RANGES.stemsPerHa.decimals),
-    meanHeightM: weighted('meanHeightM', 1),
-    basalAreaM2: weighted('basalAreaM2', 1),
-    meanDiameterCm: weighted('meanDiameterCm', 1),
-    speciesMix: weightedMix([kept, other]),
-    siteIndex: kept.siteIndex || other.siteIndex,
-    cuttingClass: kept.cuttingClass ?? other.cuttingClass,
-    goalClass: kept.goalClass ?? other.goalClass,
-    status: other.status === 'needsReview' ? other.status : undefined,
-  };
+/** Each gives the merged stand's value; undefined if it is unknown. */
+const RULES: Record<MergeRule, (merge: Merge) => unknown> = {
+  mean: weighMean,
+  mix: weighMix,
+  first: ({ name, voices, stands }) =>
+    voices[0]?.stand[name] ?? stands.map((stand) => stand[name]).find(isKnown),
+  review: ({ stands: [kept, other] }) => (other.status === 'needsReview' ? other : kept).status,
+  unchanged: ({ name, stands: [kept] }) => kept[name],
+};
+
+/** The weighted figures that a merge would have to guess for a part of the forest. */
+export function findLoneFigures(records: PlanRecords, kept: Stand, other: Stand): LoneFigure[] {
+  const stands = [kept, other];
+  const isForest = (stand: Stand): boolean =>
+    measureProductiveHa(stand, records.children('landUseArea', stand.id)) > 0;
+  if (!stands.every(isForest)) return [];
+  return STAND_FIELD_NAMES.flatMap((name) => {
+    const knowing = stands.filter((stand) => isKnown(stand[name]));
+    const isWeighted = ['mean', 'mix'].includes(STAND_FIELDS[name].onMerge);
+    return isWeighted && knowing.length === 1 ? [{ name, stand: knowing[0] }] : [];
+  });
 }
+
+/**
+ * What changes in the kept stand's description, by each field's rule in `STAND_FIELDS`. A field
+ * from a newer release has no rule here: the kept stand's value stays, or else the other's.
+ */
+export function mergeFields(
+  records: PlanRecords,
+  kept: Stand,
+  other: Stand,
+  loneFigures: LoneFigureAnswer = 'spread',
+): Partial<StandFields> {
+  const stands = [kept, other];
+  const all = listVoices(records, stands);
+  const cleared = loneFigures === 'clear' ? findLoneFigures(records, kept, other) : [];
+  const known = STAND_FIELD_NAMES.flatMap((name) => {
+    const isCleared = cleared.some((figure) => figure.name === name);
+    const voices = all.filter(({ stand }) => !isCleared && isKnown(stand[name]));
+    const value = RULES[STAND_FIELDS[name].onMerge]({ name, voices, stands });
+    const isSame = isKnown(value) ? isEqual(value, kept[name]) : !isKnown(kept[name]);
+    return isSame ? [] : [[name, value ?? null]];
+  });
+  const unknown = Object.entries(pickUnknownFields('stand', other)).filter(
+    ([name]) => (kept[name as Name] ?? null) === null,
+  );
+  return Object.fromEntries([...known, ...unknown]);
+}
+
+export const mergedValues = (kept: Stand, other: Stand): Partial<StandFields> =>
+  mergeFields(new PlanRecords(kept.planId), kept, other);

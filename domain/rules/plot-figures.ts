@@ -1,10 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
-import union from 'lodash/union';
 
 import type { BasalArea } from '@/domain/schema/sample-plot';
-import { SPECIES } from '@/domain/schema/species';
 import type { SpeciesShare } from '@/domain/schema/stand';
 import { speciesMixOf } from './species-mix';
 
@@ -26,13 +24,8 @@ function tenthsOf(rows: readonly BasalArea[]): number {
 export function figuresOf(...plots: readonly (readonly BasalArea[])[]): PlotFigures {
   const rows = plots.flat();
   const tenths = mapValues(groupBy(rows, 'species'), tenthsOf);
-  // A species from a newer server comes last.
-  const order = union(
-    SPECIES,
-    rows.map((row) => row.species),
-  );
   return {
-    speciesMix: speciesMixOf(tenths, order),
+    speciesMix: speciesMixOf(tenths),
     basalAreaM2: Math.round(tenthsOf(rows) / Math.max(plots.length, 1)) / 10,
   };
 }

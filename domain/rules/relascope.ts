@@ -1,11 +1,11 @@
 import round from 'lodash/round';
 
-import { RANGES } from '@/domain/schema/limits';
+import { BASAL_AREA_FIELDS } from '@/domain/schema/sample-plot';
 
 /** What one counted tree adds, in m²/ha. */
 export const RELASCOPE_FACTORS = [0.5, 1, 2, 4] as const;
 
-const { min, max, decimals } = RANGES.plotBasalAreaM2;
+const { min, max, decimals } = BASAL_AREA_FIELDS.basalAreaM2;
 
 /** The basal area with one tree more or less; undefined when that tree cannot be counted. */
 export function countTree(basalAreaM2: number, trees: 1 | -1, factor: number): number | undefined {

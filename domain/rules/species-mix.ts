@@ -1,16 +1,15 @@
 import { SPECIES, type Species } from '@/domain/schema/species';
 import type { SpeciesShare } from '@/domain/schema/stand';
+import { withUnknown } from '@/domain/schema/unknown-values';
 import { largestRemainder } from './largest-remainder';
 
 /**
  * Whole percentages that total 100, from whole-number amounts per species. Species with no
- * share are left out, so a zero total gives an empty mix. Of equal remainders, the one
- * that is earlier in `order` gets the extra point.
+ * share are left out, so a zero total gives an empty mix. Of equal remainders, the earlier
+ * species gets the extra point; those from a newer release come last.
  */
-export function speciesMixOf(
-  amounts: Partial<Record<Species, number>>,
-  order: readonly Species[] = SPECIES,
-): SpeciesShare[] {
+export function speciesMixOf(amounts: Partial<Record<Species, number>>): SpeciesShare[] {
+  const order = withUnknown(SPECIES, Object.keys(amounts) as Species[]);
   const percents = largestRemainder(
     order.map((species) => amounts[species] ?? 0),
     100,

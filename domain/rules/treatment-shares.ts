@@ -1,12 +1,11 @@
 import mapValues from 'lodash/mapValues';
 import zipObject from 'lodash/zipObject';
 
-import { RANGES } from '@/domain/schema/limits';
-import type { Treatment } from '@/domain/schema/treatment';
+import { TREATMENT_FIELDS, type Treatment } from '@/domain/schema/treatment';
 import { largestRemainder } from './largest-remainder';
 import { shareTotal } from './treatment-rules';
 
-const { min: LEAST_PCT, max: WHOLE_PCT } = RANGES.areaSharePct;
+const { min: LEAST_PCT, max: WHOLE_PCT } = TREATMENT_FIELDS.areaSharePct;
 
 /** Area shares by treatment id. */
 export type Shares = Readonly<Record<string, number>>;

@@ -10,13 +10,10 @@ import {
   type LandUseArea,
 } from './land-use';
 import type { Stand } from './stand';
-import { choiceSchema } from './stand-form';
 
-const rowSchema = z.object({
+const rowSchema = landUseFieldsSchema.omit({ standId: true }).extend({
   /** Null for a row that is added. */
   recordId: z.string().nullable(),
-  class: choiceSchema,
-  areaHa: landUseFieldsSchema.shape.areaHa,
 });
 export type LandUseRow = z.infer<typeof rowSchema>;
 

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
 import { idSchema, labelSchema, textSchema, timestampSchema, type RecordMeta } from './common';
+import { buildSchema, field, type FieldTable } from './field-spec';
 
 export const NOTE_TARGETS = ['plan', 'stand', 'marker'] as const;
 
-export const noteFieldsSchema = z.object({
-  targetType: z.enum(NOTE_TARGETS),
-  targetId: idSchema,
-  text: textSchema.trim().min(1),
-  templateId: idSchema.nullish(),
-  createdAt: timestampSchema.optional(),
-});
+export const NOTE_FIELDS = {
+  targetType: field.plain('hidden', z.enum(NOTE_TARGETS)),
+  targetId: field.link,
+  text: field.text(textSchema.trim().min(1)),
+  templateId: field.plain('hidden', idSchema.nullish()),
+  createdAt: field.plain('hidden', timestampSchema.optional()),
+} satisfies FieldTable;
+
+export const noteFieldsSchema = buildSchema(NOTE_FIELDS);
 export type NoteFields = z.infer<typeof noteFieldsSchema>;
 export type Note = NoteFields & RecordMeta & { createdAt: string };
 

@@ -1,26 +1,24 @@
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import size from 'lodash/size';
 import { z } from 'zod';
 
 import { ENTITIES, type Entity, type Payload } from './entities';
+import { FIELD_TABLES } from './field-tables';
 import { LIMITS } from './limits';
+import { describeUnknownValue, listRowFields, listRows, pickUnknownKeys } from './unknown-values';
 
-// A field that this version does not know is kept, as long as it is small and flat.
-const unknownScalarSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
-const unknownValueSchema = z
-  .union([
-    unknownScalarSchema,
-    z.array(unknownScalarSchema),
-    z.record(z.string(), unknownScalarSchema),
-  ])
+// What this version does not know is kept, as long as it is small: a value, a flat object,
+// or a list of those.
+const scalarSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const flatSchema = z.union([scalarSchema, z.record(z.string(), scalarSchema)]);
+const unknownFieldSchema = z
+  .union([flatSchema, z.array(flatSchema)], 'An unknown field may not be nested this deep')
   .refine((value) => JSON.stringify(value).length <= LIMITS.unknownFieldLength, 'Too long');
 
 const PAYLOAD_SCHEMAS = mapValues(ENTITIES, ({ fields }) => {
-  const whole = (fields as z.ZodObject).extend({ deleted: z.boolean().optional() });
-  return {
-    whole: whole.catchall(unknownValueSchema),
-    partial: whole.partial().catchall(unknownValueSchema),
-  };
+  const whole = (fields as z.ZodObject).extend({ deleted: z.boolean().optional() }).loose();
+  return { whole, partial: whole.partial() };
 });
 
 /** Drops what only the server may set. */
@@ -38,19 +36,52 @@ export function describeIssues(error: z.ZodError): string {
 
 export type ParsedPayload = { readonly payload: Payload } | { readonly problem: string };
 
-/** Checks and tidies a payload: whole for a new record, partial for one that exists. */
-export function parsePayload(entity: Entity, input: Payload, existing?: object): ParsedPayload {
-  const schemas = PAYLOAD_SCHEMAS[entity];
-  const parsed = (existing ? schemas.partial : schemas.whole).safeParse(
-    writableFields(entity, input),
-  );
-  if (!parsed.success) return { problem: describeIssues(parsed.error) };
+/**
+ * Checks and tidies the fields that this version knows: whole for a new record, partial for one
+ * that exists. All else passes, since on a device it can only have come from the server.
+ */
+export function parseKnownFields(entity: Entity, input: Payload, existing?: object): ParsedPayload {
+  const { whole, partial } = PAYLOAD_SCHEMAS[entity];
+  const parsed = (existing ? partial : whole).safeParse(writableFields(entity, input));
+  return parsed.success ? { payload: parsed.data } : { problem: describeIssues(parsed.error) };
+}
 
-  const unknown = Object.keys(writableFields(entity, { ...existing, ...parsed.data })).filter(
-    (field) => !(field in schemas.whole.shape),
-  );
-  if (unknown.length > LIMITS.unknownFields) {
-    return { problem: `A record may hold at most ${LIMITS.unknownFields} unknown fields` };
+function findOversized(entity: Entity, payload: Payload, existing?: object): string | undefined {
+  const table = FIELD_TABLES[entity];
+  const own = pickUnknownFields(entity, payload);
+  if (size({ ...pickUnknownFields(entity, existing ?? {}), ...own }) > LIMITS.unknownFields) {
+    return `A record may hold at most ${LIMITS.unknownFields} unknown fields`;
   }
-  return { payload: parsed.data };
+  const inRows = listRowFields(table).map(([name, { row }]) => [
+    name,
+    listRows(payload[name]).map((each) => pickUnknownKeys(row, each)),
+  ]);
+  for (const [name, value] of [...Object.entries(own), ...inRows]) {
+    const { error } = unknownFieldSchema.safeParse(value);
+    if (error) return `${name}: ${describeIssues(error)}`;
+  }
+  return undefined;
+}
+
+/** The fields of a record that this version does not know. */
+export function pickUnknownFields(entity: Entity, fields: object): Payload {
+  return pickUnknownKeys(FIELD_TABLES[entity], omit(writableFields(entity, fields), 'deleted'));
+}
+
+/**
+ * Checks and tidies a payload from outside. An unknown value of a choice is more likely a slip
+ * than news, so it passes only if it is passed on from `sources`, records that hold it already.
+ */
+export function parsePayload(
+  entity: Entity,
+  input: Payload,
+  existing?: object,
+  sources: readonly object[] = existing ? [existing] : [],
+): ParsedPayload {
+  const parsed = parseKnownFields(entity, input, existing);
+  if ('problem' in parsed) return parsed;
+  const problem =
+    describeUnknownValue(FIELD_TABLES[entity], parsed.payload, sources) ??
+    findOversized(entity, parsed.payload, existing);
+  return problem ? { problem } : parsed;
 }

@@ -1,23 +1,18 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import {
-  idSchema,
-  labelSchema,
-  latitudeSchema,
-  longitudeSchema,
-  numberIn,
-  type RecordMeta,
-} from './common';
-import { RANGES } from './limits';
+import { labelSchema, type RecordMeta } from './common';
+import { buildSchema, field, type FieldTable } from './field-spec';
 
-export const planSymbolFieldsSchema = z.object({
-  planId: idSchema,
+export const PLAN_SYMBOL_FIELDS = {
+  planId: field.planId,
   // Free text, so that a code from a larger catalogue is kept.
-  symbolCode: labelSchema.min(1),
-  lat: latitudeSchema,
-  lon: longitudeSchema,
-  rotationDeg: numberIn(RANGES.rotationDeg),
-  label: labelSchema.nullish(),
-});
+  symbolCode: field.text(labelSchema.min(1)),
+  lat: field.latitude,
+  lon: field.longitude,
+  rotationDeg: field.number({ min: 0, max: 359, decimals: 0, unit: 'degrees' }),
+  label: field.optional(field.text(labelSchema)),
+} satisfies FieldTable;
+
+export const planSymbolFieldsSchema = buildSchema(PLAN_SYMBOL_FIELDS);
 export type PlanSymbolFields = z.infer<typeof planSymbolFieldsSchema>;
 export type PlanSymbol = PlanSymbolFields & RecordMeta;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { field } from './field-spec';
+
 /** The order matters: on equal remainders, the earlier species gets the extra point. */
 export const SPECIES = [
   'pine',
@@ -14,8 +16,4 @@ export const SPECIES = [
 export const speciesSchema = z.enum(SPECIES);
 export type Species = z.infer<typeof speciesSchema>;
 
-export const SPECIES_REPEATED = 'A species may appear only once';
-
-export function hasEachSpeciesOnce(rows: readonly { species: Species }[]): boolean {
-  return new Set(rows.map((row) => row.species)).size === rows.length;
-}
+export const SPECIES_FIELD = field.choice(SPECIES, 'species');

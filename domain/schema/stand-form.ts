@@ -3,24 +3,12 @@ import pickBy from 'lodash/pickBy';
 import sum from 'lodash/sum';
 import { z } from 'zod';
 
-import { numberIn } from './common';
-import { RANGES } from './limits';
 import { SPECIES, type Species } from './species';
-import { standFieldsSchema, type SpeciesShare, type Stand } from './stand';
-
-/**
- * A class from a newer server must not hold up the rest of a form, so choices are plain text
- * here. `commit` checks those that were changed.
- */
-export const choiceSchema = z.string();
+import { SPECIES_SHARE_FIELDS, standFieldsSchema, type SpeciesShare, type Stand } from './stand';
 
 export const standFormSchema = standFieldsSchema
   .omit({ planId: true, geometry: true, status: true, speciesMix: true })
-  .extend({
-    cuttingClass: choiceSchema.nullable(),
-    goalClass: choiceSchema.nullable(),
-    percents: z.record(z.string(), numberIn(RANGES.percent).nullable()),
-  });
+  .extend({ percents: z.record(z.string(), SPECIES_SHARE_FIELDS.percent.schema.nullable()) });
 export type StandFormValues = z.infer<typeof standFormSchema>;
 
 /** A species mix as the form holds it: one field for each species, empty or half typed at times. */

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { idSchema, numberIn, textSchema, type RecordMeta } from './common';
-import { RANGES } from './limits';
+import { textSchema, type RecordMeta } from './common';
+import { buildSchema, field, type FieldTable } from './field-spec';
 
 export const TREATMENT_CATEGORIES = [
   'noAction',
@@ -22,14 +22,16 @@ export type Season = (typeof SEASONS)[number];
 
 export const PRIORITIES = [1, 2, 3] as const;
 
-export const treatmentFieldsSchema = z.object({
-  standId: idSchema,
-  category: z.enum(TREATMENT_CATEGORIES),
-  season: z.enum(SEASONS),
-  plannedYear: numberIn(RANGES.plannedYear).nullish(),
-  priority: z.literal(PRIORITIES),
-  areaSharePct: numberIn(RANGES.areaSharePct),
-  comment: textSchema.nullish(),
-});
+export const TREATMENT_FIELDS = {
+  standId: field.link,
+  category: field.choice(TREATMENT_CATEGORIES, 'categories'),
+  season: field.choice(SEASONS, 'seasons'),
+  plannedYear: field.figure({ min: 1900, max: 2200, decimals: 0, unit: null }),
+  priority: field.choice(PRIORITIES, null),
+  areaSharePct: field.number({ min: 1, max: 100, decimals: 0, unit: 'percent' }),
+  comment: field.optional(field.text(textSchema)),
+} satisfies FieldTable;
+
+export const treatmentFieldsSchema = buildSchema(TREATMENT_FIELDS);
 export type TreatmentFields = z.infer<typeof treatmentFieldsSchema>;
 export type Treatment = TreatmentFields & RecordMeta;

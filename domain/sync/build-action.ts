@@ -14,8 +14,10 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import type { Violation } from '@/domain/rules/violation';
 import { parentOf, type Payload } from '@/domain/schema/entities';
-import { parsePayload, writableFields } from '@/domain/schema/payload';
+import { FIELD_TABLES } from '@/domain/schema/field-tables';
+import { parseKnownFields, writableFields } from '@/domain/schema/payload';
 import type { StandStatus } from '@/domain/schema/stand';
+import { keepUnknownKeys } from '@/domain/schema/unknown-values';
 import type { Refusal } from '@/domain/schema/wire';
 import type { LocalView, Seen } from './local-view';
 import { BLOCKED, withRefusal, type QueuedAction, type QueuedChange } from './queued-action';
@@ -66,12 +68,15 @@ function effectOf(
 
   const shown = recreates(change, view) ? undefined : held;
   const fields = shown
-    ? changedFields(shown, change.payload ?? {})
+    ? changedFields(
+        shown,
+        keepUnknownKeys(FIELD_TABLES[change.entity], shown, change.payload ?? {}),
+      )
     : { ...writableFields(change.entity, held ?? {}), ...change.payload };
   // An unchanged status still matters beside other edits: it overrules the automatic one.
   const overrulesStatus = change.entity === 'stand' && !(alone && isEmpty(fields));
   if (overrulesStatus && change.payload?.status) fields.status = change.payload.status;
-  const parsed = parsePayload(change.entity, fields, shown);
+  const parsed = parseKnownFields(change.entity, fields, shown);
   if ('problem' in parsed) return { type: 'invalid', problem: parsed.problem };
   return isEmpty(parsed.payload) ? undefined : { ...change, payload: parsed.payload };
 }

@@ -6,19 +6,14 @@ import sumBy from 'lodash/sumBy';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
 import { SPECIES } from '@/domain/schema/species';
-import type { Stand } from '@/domain/schema/stand';
+import { STAND_FIGURES, type Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
+import { withUnknown } from '@/domain/schema/unknown-values';
 
 import type { LoadedPlan } from './load-plan';
 
 type Cell = string | number | null | undefined;
 type Column = readonly [heading: string, cellOf: (stand: Stand, records: PlanRecords) => Cell];
-
-// prettier-ignore
-const STAND_FIELDS = [
-  'status', 'siteIndex', 'ageYears', 'meanHeightM', 'volumeM3ha',
-  'basalAreaM2', 'meanDiameterCm', 'stemsPerHa', 'cuttingClass', 'goalClass',
-] as const;
 
 const hectares = (area: number): string => area.toFixed(2).replace('.', ',');
 
@@ -40,18 +35,25 @@ function describeTreatment({
   ]).join(', ');
 }
 
-const COLUMNS: readonly Column[] = [
+const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
   ['number', (stand) => stand.number],
   ['areaHa', (stand) => hectares(stand.areaHa)],
-  ...STAND_FIELDS.map((field): Column => [field, (stand) => stand[field]]),
-  ...SPECIES.map((species): Column => [
+  ['status', (stand) => stand.status],
+  ...STAND_FIGURES.map((field): Column => [field, (stand) => stand[field]]),
+  ...withUnknown(
+    SPECIES,
+    stands.flatMap(({ speciesMix }) => speciesMix ?? []).map((share) => share.species),
+  ).map((species): Column => [
     species,
     ({ speciesMix }) =>
       speciesMix?.length
         ? (speciesMix.find((share) => share.species === species)?.percent ?? 0)
         : null,
   ]),
-  ...LAND_USE_CLASSES.map((landUse): Column => [
+  ...withUnknown(
+    LAND_USE_CLASSES,
+    all.all('landUseArea').map((row) => row.class),
+  ).map((landUse): Column => [
     `${landUse}Ha`,
     ({ id }, records) => {
       const rows = records.children('landUseArea', id).filter((row) => row.class === landUse);
@@ -75,9 +77,11 @@ const COLUMNS: readonly Column[] = [
 ];
 
 /** The stand table as Swedish Excel opens it: a byte-order mark, semicolons and decimal commas. */
-export function exportCsv({ records, stands }: LoadedPlan): string {
-  const rows = stands.map((stand) => COLUMNS.map(([, cellOf]) => cellOf(stand, records)));
-  return stringify([COLUMNS.map(([heading]) => heading), ...rows], {
+export function exportCsv(plan: LoadedPlan): string {
+  const { records, stands } = plan;
+  const columns = listColumns(plan);
+  const rows = stands.map((stand) => columns.map(([, cellOf]) => cellOf(stand, records)));
+  return stringify([columns.map(([heading]) => heading), ...rows], {
     bom: true,
     delimiter: ';',
     record_delimiter: 'windows',

@@ -1,22 +1,28 @@
 import round from 'lodash/round';
 import { z } from 'zod';
 
-import { parseTypedNumber } from '@/domain/rules/typed-number';
+import { isAmbiguousNumber, parseTypedNumber } from '@/domain/rules/typed-number';
+import type { FieldSpec, NumberRange } from '@/domain/schema/field-spec';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
-import { RANGES, type NumberRange } from '@/domain/schema/limits';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import {
-  CUTTING_CLASSES,
-  GOAL_CLASSES,
-  speciesMixSchema,
+  SPECIES_SHARE_FIELDS,
+  STAND_FIELDS,
   STAND_STATUSES,
-  standFieldsSchema,
+  type StandFields,
 } from '@/domain/schema/stand';
+import { findUnknownValues } from '@/domain/schema/unknown-values';
 
-import { GARBLED, IS_GARBLED, plain, type Field } from './columns';
+import {
+  GARBLED,
+  IMPORTED_STAND_FIELDS,
+  IS_GARBLED,
+  plain,
+  type Field,
+  type ImportedStandField,
+} from './columns';
 
 const EMPTY = /^\s*(|-|–|<?null>?|n\/?a)\s*$/i;
-const THOUSANDS_OR_DECIMALS = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
 /** Enough for any measurement, and few enough to drop the noise of 32-bit columns. */
 const MOST_DECIMALS = 4;
 
@@ -30,14 +36,13 @@ const textCell = z
   .union([z.string(), z.number().transform(String)], 'is not text or a number')
   .refine((text) => !GARBLED.test(text), IS_GARBLED);
 
-function numberCell({ min, max, decimals = MOST_DECIMALS }: NumberRange) {
+function numberCell(range: NumberRange) {
+  const { min, max, decimals = MOST_DECIMALS } = range;
   const outOfRange = `must be from ${min} to ${max}`;
-  const isAmbiguous = (text: string): boolean =>
-    THOUSANDS_OR_DECIMALS.test(text) && Number(text.replace(/\D/g, '')) <= max;
   return z
     .unknown()
     .refine(
-      (value) => typeof value !== 'string' || !isAmbiguous(value),
+      (value) => typeof value !== 'string' || !isAmbiguousNumber(value, range),
       'could mean thousands or decimals; write it with no separator, or with fewer decimals',
     )
     .transform((value) => (typeof value === 'string' ? parseTypedNumber(value) : value))
@@ -59,23 +64,28 @@ function choiceCell<const Value extends string>(
 const shareCell = z.preprocess(
   (value) =>
     typeof value === 'string' ? value.replace(/^\s*x\s*$/i, '10').replace(/%\s*$/, '') : value,
-  numberCell({ ...RANGES.percent, decimals: 2 }),
+  numberCell({ ...SPECIES_SHARE_FIELDS.percent, decimals: 2 }),
 );
 const shareCells = Object.fromEntries(SPECIES.map((species) => [species, shareCell]));
+
+function buildCell(spec: FieldSpec): z.ZodType {
+  if (spec.kind === 'number') return numberCell(spec);
+  if (spec.kind === 'choice') return choiceCell(spec.values.map(String));
+  if (spec.kind === 'text') return textCell.pipe(spec.schema as z.ZodType<string, string>);
+  return spec.schema.refine(
+    (value) => findUnknownValues({ value: spec }, { value }).length === 0,
+    'holds a value that is not known',
+  );
+}
+
+const standCells = Object.fromEntries(
+  IMPORTED_STAND_FIELDS.map((name) => [name, buildCell(STAND_FIELDS[name])]),
+) as { [Name in ImportedStandField]: z.ZodType<NonNullable<StandFields[Name]>> };
 
 /** Turns a row's cells that are not empty into a stand's values. */
 export const cellsSchema = z
   .object({
-    number: textCell.pipe(standFieldsSchema.shape.number),
-    siteIndex: textCell.pipe(standFieldsSchema.shape.siteIndex.unwrap().unwrap()),
-    ageYears: numberCell(RANGES.ageYears),
-    meanHeightM: numberCell(RANGES.meanHeightM),
-    volumeM3ha: numberCell(RANGES.volumeM3ha),
-    basalAreaM2: numberCell(RANGES.standBasalAreaM2),
-    meanDiameterCm: numberCell(RANGES.meanDiameterCm),
-    stemsPerHa: numberCell(RANGES.stemsPerHa),
-    cuttingClass: choiceCell(CUTTING_CLASSES),
-    goalClass: choiceCell(GOAL_CLASSES),
+    ...standCells,
     status: choiceCell(STAND_STATUSES, {
       'Ej besökt': 'unvisited',
       Påbörjad: 'inProgress',
@@ -97,7 +107,6 @@ export const cellsSchema = z
       Annat: 'other',
       Övrigt: 'other',
     }),
-    speciesMix: speciesMixSchema,
     ...(shareCells as Record<Species, typeof shareCell>),
   } satisfies Record<Field, z.ZodType>)
   .partial();

@@ -1,31 +1,20 @@
 import deburr from 'lodash/deburr';
 
+import { STAND_FIELD_NAMES, STAND_FIELDS, type StandFieldWith } from '@/domain/schema/stand';
 import { UserError } from '@/server/user-error';
+
+export type ImportedStandField = StandFieldWith<{ importNames: readonly string[] }>;
+export const IMPORTED_STAND_FIELDS = STAND_FIELD_NAMES.filter(
+  (name): name is ImportedStandField => STAND_FIELDS[name].importNames !== null,
+);
+const STAND_NAMES = Object.fromEntries(
+  IMPORTED_STAND_FIELDS.map((name) => [name, STAND_FIELDS[name].importNames as readonly string[]]),
+) as Record<ImportedStandField, readonly string[]>;
 
 /** Each field that a column can fill, and the names that it goes by besides its own. */
 const OTHER_NAMES = {
-  number: [
-    'AVDNR',
-    'AVD',
-    'AVDELNING',
-    'AVDELNINGSNR',
-    'AVDELNINGSNUMMER',
-    'BESTNR',
-    'NR',
-    'NUMMER',
-  ],
-  siteIndex: ['SI', 'STÅNDORTSINDEX', 'SIH100'],
-  ageYears: ['ÅLDER', 'MEDELÅLDER', 'age'],
-  meanHeightM: ['HÖJD', 'MEDELHÖJD', 'HGV', 'height'],
-  volumeM3ha: ['VOLYM', 'VOLYM_HA', 'M3SK_HA', 'VIRKESFÖRRÅD', 'volume'],
-  basalAreaM2: ['GRUNDYTA', 'GY'],
-  meanDiameterCm: ['DIAMETER', 'MEDELDIAMETER', 'DIAM', 'DGV'],
-  stemsPerHa: ['STAMANTAL', 'STAMMAR', 'STAM_HA'],
-  cuttingClass: ['HKL', 'HUGGNINGSKLASS', 'HUGGKLASS'],
-  goalClass: ['MÅLKLASS', 'MÅLKL'],
+  ...STAND_NAMES,
   landUse: ['ÄGOSLAG'],
-  status: [],
-  speciesMix: [],
   pine: ['TALL'],
   spruce: ['GRAN'],
   birch: ['BJÖRK'],

@@ -8,8 +8,7 @@ import { ChoiceField } from '@/components/Form/ChoiceField';
 import { NumberField } from '@/components/Form/NumberField';
 import { colors, spacing } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
-import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
-import { RANGES } from '@/domain/schema/limits';
+import { LAND_USE_CLASSES, LAND_USE_FIELDS } from '@/domain/schema/land-use';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 
 interface Props {
@@ -42,9 +41,8 @@ export function LandUseRowFields({
         <NumberField
           name={`rows.${index}.areaHa`}
           label={name}
-          unit="ha"
           fixedDecimals
-          range={RANGES.areaHa}
+          spec={LAND_USE_FIELDS.areaHa}
           style={styles.area}
         />
         <RoundButton

@@ -8,7 +8,7 @@ import { NumberField } from '@/components/Form/NumberField';
 import { AppText } from '@/components/Text/AppText';
 import { nameOf } from '@/constants/translations/bilingual';
 import { speciesMixOf } from '@/domain/rules/species-mix';
-import { RANGES } from '@/domain/schema/limits';
+import { SPECIES_SHARE_FIELDS } from '@/domain/schema/stand';
 import {
   needsScaling,
   percentsOf,
@@ -46,8 +46,7 @@ export function SpeciesMixFields({ autoFocus, onSubmit }: Props): ReactElement {
             key={species}
             name={`percents.${species}`}
             label={nameOf(terms.species, species)}
-            unit="%"
-            range={RANGES.percent}
+            spec={SPECIES_SHARE_FIELDS.percent}
             autoFocus={autoFocus && index === 0}
             onSubmit={onSubmit}
           />

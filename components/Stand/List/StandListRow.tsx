@@ -12,6 +12,7 @@ import type { ListedStand } from '@/domain/stand-list/filter-stands';
 import { shownAreaM2 } from '@/domain/stand-list/stand-totals';
 import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { describeFigure } from '@/utils/describe-field';
 
 interface Props {
   readonly listed: ListedStand;
@@ -24,11 +25,12 @@ export const StandListRow = memo(function StandListRow({
   selected,
   onChoose,
 }: Props): ReactElement {
-  const { terms } = useTexts();
+  const texts = useTexts();
+  const { terms } = texts;
   const format = useFormat();
   const unitsHa = useSettings((settings) => settings.unitsHa);
   const figure = (field: 'ageYears' | 'volumeM3ha'): string | false =>
-    typeof stand[field] === 'number' && `${stand[field]} ${terms.units[field]}`;
+    typeof stand[field] === 'number' && describeFigure(field, stand[field], texts, format);
   const facts = [
     format.area(shownAreaM2(stand, unitsHa)),
     stand.cuttingClass,

@@ -1,0 +1,19 @@
+import type { LandUseArea } from '@/domain/schema/land-use';
+import type { Stand } from '@/domain/schema/stand';
+
+import { totalHa } from './land-use';
+
+/**
+ * The hectares that a stand's figures and treatments describe: its productive forest, or all of
+ * it if it has no land-use rows.
+ */
+export function measureProductiveHa(stand: Stand, rows: readonly LandUseArea[]): number {
+  if (rows.length === 0) return stand.areaHa;
+  return totalHa(rows.filter((row) => row.class === 'productiveForest'));
+}
+
+/** The standing volume in m³sk; undefined for forest whose volume is not recorded. */
+export function measureVolumeM3({ volumeM3ha }: Stand, productiveHa: number): number | undefined {
+  if (productiveHa === 0) return 0;
+  return typeof volumeM3ha === 'number' ? volumeM3ha * productiveHa : undefined;
+}
