@@ -9,8 +9,9 @@ import { useRecords } from './useRecords';
 export function useStandList(): { all: ListedStand[]; found: ListedStand[] } {
   const stands = useRecords((records) => records.all('stand'));
   const treatments = useRecords((records) => records.all('treatment'));
+  const landUse = useRecords((records) => records.all('landUseArea'));
   const filter = useStandFilterStore();
-  const all = useMemo(() => listStands(stands, treatments), [stands, treatments]);
+  const all = useMemo(() => listStands(stands, treatments, landUse), [stands, treatments, landUse]);
   const found = useMemo(() => filterStands(all, filter), [all, filter]);
   return { all, found };
 }

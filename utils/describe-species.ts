@@ -10,8 +10,11 @@ export function speciesColor(species: Species): string {
   return speciesColors[species] ?? colors.mutedText;
 }
 
-export function describeShare({ species, percent }: SpeciesShare, { terms, plots }: Texts): string {
-  return `${nameOf(terms.species, species)} ${plots.percent(percent)}`;
+export function describeShare(
+  { species, percent }: SpeciesShare,
+  { terms, common }: Texts,
+): string {
+  return `${nameOf(terms.species, species)} ${common.percent(percent)}`;
 }
 
 export function describeMix(mix: readonly SpeciesShare[], texts: Texts): string {

@@ -8,10 +8,10 @@ export function nameTreatment({ category, plannedYear }: Treatment, { terms }: T
 }
 
 /** "Frozen ground · Priority 1 · 60%" */
-export function describeTreatment(treatment: Treatment, { terms, plots }: Texts): string {
+export function describeTreatment(treatment: Treatment, { terms, common }: Texts): string {
   return [
     nameOf(terms.seasons, treatment.season),
     `${terms.fields.priority} ${treatment.priority}`,
-    plots.percent(treatment.areaSharePct),
+    common.percent(treatment.areaSharePct),
   ].join(' · ');
 }

@@ -65,7 +65,7 @@ export function CountCard({ species, rows }: Props): ReactElement {
         <AppText variant="figure">{format.number(basalAreaM2, 1)}</AppText>
         <AppText variant="secondary">{terms.units.m2PerHa}</AppText>
         <AppText variant="section" style={styles.percent}>
-          {hasMix ? plots.percent(sumBy(speciesMix, 'percent')) : UNKNOWN}
+          {hasMix ? common.percent(sumBy(speciesMix, 'percent')) : UNKNOWN}
         </AppText>
       </Inline>
       <SpeciesBar mix={speciesMix} hideLegend />

@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function CountRow({ species, percent, factor, onRemove }: Props): ReactElement {
-  const { terms, plots } = useTexts();
+  const { terms, plots, common } = useTexts();
   const { getValues, setValue, trigger } = useFormContext();
   const field = `counts.${species}`;
   const shown = useWatch({ name: field });
@@ -57,7 +57,7 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
           onPress={onRemove}
         />
         <AppText variant="section" style={styles.percent}>
-          {percent === undefined ? UNKNOWN : plots.percent(percent)}
+          {percent === undefined ? UNKNOWN : common.percent(percent)}
         </AppText>
       </View>
       <View style={styles.counting}>

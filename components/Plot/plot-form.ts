@@ -10,7 +10,7 @@ import {
   type SamplePlotFields,
 } from '@/domain/schema/sample-plot';
 import type { Settings } from '@/domain/schema/settings';
-import { SPECIES, type Species } from '@/domain/schema/species';
+import { SPECIES } from '@/domain/schema/species';
 
 /** Where the plot lies, and how that is known. */
 export type Place = { readonly position: Position } & (
@@ -26,8 +26,8 @@ export const plotFormSchema = samplePlotFieldsSchema
     /** Null while the stand follows the position. */
     standId: z.string().nullable(),
     place: z.custom<Place | null>(),
-    /** The rows. Open, so that a species from a newer server can stay as it is. */
-    species: z.array(z.custom<Species>()),
+    /** The rows. */
+    species: z.array(basalAreaSchema.shape.species),
     counts: z.record(z.string(), countSchema.nullable()),
   });
 export type PlotFormValues = z.infer<typeof plotFormSchema>;

@@ -14,7 +14,7 @@ interface Props {
 
 /** One line on the treatment that colours a stand. */
 export function UrgentTreatment({ treatments }: Props): ReactElement {
-  const { terms, stands } = useTexts();
+  const { terms, stands, common } = useTexts();
   if (treatments.length === 0) return <AppText variant="secondary">{stands.noTreatment}</AppText>;
 
   const [{ category, season, plannedYear, areaSharePct }, ...others] = treatments;
@@ -22,7 +22,7 @@ export function UrgentTreatment({ treatments }: Props): ReactElement {
     nameOf(terms.categories, category),
     plannedYear,
     season !== 'any' && nameOf(terms.seasons, season),
-    areaSharePct < 100 && `${areaSharePct}\u00a0%`,
+    areaSharePct < 100 && common.percent(areaSharePct),
     others.length > 0 && stands.moreTreatments(others.length),
   ];
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
+import type { Texts } from '@/constants/translations/catalogue';
 import type { Entry } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
@@ -21,8 +22,10 @@ interface Props {
   readonly wording: Wording;
 }
 
-function shareOr(otherwise: string, record: object | undefined): string {
-  return record && 'areaSharePct' in record ? `${record.areaSharePct} %` : otherwise;
+function shareOr(otherwise: string, record: object | undefined, { common }: Texts): string {
+  return record && 'areaSharePct' in record
+    ? common.percent(Number(record.areaSharePct))
+    : otherwise;
 }
 
 function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] {
@@ -35,7 +38,7 @@ function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] 
     return [
       deletedOnServer
         ? [name, sides.present, sides.deleted]
-        : [name, shareOr(sides.added, mine), sides.absent],
+        : [name, shareOr(sides.added, mine, texts), sides.absent],
     ];
   return listShownFields(fields).map((field) => {
     // An area is worded with its unit.
@@ -57,7 +60,7 @@ export function ComparisonTable({ title, comparisons, obstacles, wording }: Prop
     ...obstacles.map(({ entity, record }): Row => [
       recordName(entity, record.id, wording),
       texts.sides.absent,
-      shareOr(texts.sides.added, record),
+      shareOr(texts.sides.added, record, wording.texts),
     ]),
   ];
   const alsoOnServer = comparisons

@@ -9,7 +9,9 @@ import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { treatmentIcons } from '@/constants/icons';
 import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
-import { TREATMENT_CATEGORIES } from '@/domain/schema/treatment';
+import { nameOf } from '@/constants/translations/bilingual';
+import { TREATMENT_CATEGORIES, type TreatmentCategory } from '@/domain/schema/treatment';
+import { useOfferedValues } from '@/hooks/useOfferedValues';
 import { useTexts } from '@/hooks/useTexts';
 
 /** Two fit across a phone; larger text makes it one. */
@@ -23,18 +25,20 @@ export function CategoryField(): ReactElement {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ name: 'category' });
+  const categories = useOfferedValues<TreatmentCategory>(TREATMENT_CATEGORIES, value);
   return (
     <Labelled label={terms.fields.category} error={error && treatments.chooseCategory}>
       <Inline role="radiogroup" aria-label={terms.fields.category}>
-        {TREATMENT_CATEGORIES.map((category) => {
+        {categories.map((category) => {
           const checked = category === value;
-          const color = treatmentColors[category];
+          const color = treatmentColors[category] ?? colors.mutedText;
+          const name = nameOf(terms.categories, category);
           return (
             <Touchable
               key={category}
               role="radio"
               aria-checked={checked}
-              aria-label={terms.categories[category]}
+              aria-label={name}
               onPress={() => onChange(category)}
               style={[
                 styles.tile,
@@ -42,13 +46,16 @@ export function CategoryField(): ReactElement {
                 checked && { backgroundColor: color, borderColor: color },
               ]}
             >
-              <Icon name={treatmentIcons[category]} color={checked ? colors.onDark : color} />
+              <Icon
+                name={treatmentIcons[category] ?? 'help'}
+                color={checked ? colors.onDark : color}
+              />
               <AppText
                 variant="label"
                 color={checked ? colors.onDark : colors.text}
                 style={styles.label}
               >
-                {treatments.withBreaks(terms.categories[category])}
+                {treatments.withBreaks(name)}
               </AppText>
             </Touchable>
           );

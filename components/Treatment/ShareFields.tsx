@@ -17,7 +17,7 @@ const COMMON_SHARES = [25, 50, 75, 100];
 /** This treatment's share, and those of the others on the stand, which can be lowered with it. */
 export function ShareFields({ others }: { readonly others: readonly Treatment[] }): ReactElement {
   const texts = useTexts();
-  const { treatments, plots } = texts;
+  const { treatments, common } = texts;
   const { setValue } = useFormContext();
   const [category, ownShare, otherShares] = useWatch({
     name: ['category', 'areaSharePct', 'otherShares'],
@@ -33,7 +33,7 @@ export function ShareFields({ others }: { readonly others: readonly Treatment[] 
       <TableField name="areaSharePct" />
       <Chips
         label={treatments.commonShares}
-        choices={COMMON_SHARES.map((value) => ({ value, label: plots.percent(value) }))}
+        choices={COMMON_SHARES.map((value) => ({ value, label: common.percent(value) }))}
         selected={[ownShare]}
         onPress={(share) => setValue('areaSharePct', share, { shouldValidate: true })}
       />
@@ -51,7 +51,7 @@ export function ShareFields({ others }: { readonly others: readonly Treatment[] 
             ) : (
               // It arrived after the form opened.
               <AppText key={other.id}>
-                {nameTreatment(other, texts)}: {plots.percent(other.areaSharePct)}
+                {nameTreatment(other, texts)}: {common.percent(other.areaSharePct)}
               </AppText>
             ),
           )}

@@ -9,7 +9,7 @@ export async function askTreatmentQuestion(
   input: TreatmentInput,
   texts: Texts,
 ): Promise<TreatmentInput | undefined> {
-  const { treatments, plots } = texts;
+  const { treatments, common } = texts;
   const { others } = question;
 
   if (question.type === 'removeOthers') {
@@ -33,9 +33,9 @@ export async function askTreatmentQuestion(
     items: [
       ...others.map(
         (other) =>
-          `${nameTreatment(other, texts)}: ${plots.percent(other.areaSharePct)} → ${plots.percent(shares[other.id])}`,
+          `${nameTreatment(other, texts)}: ${common.percent(other.areaSharePct)} → ${common.percent(shares[other.id])}`,
       ),
-      `${treatments.thisTreatment}: ${plots.percent(ownPct)}`,
+      `${treatments.thisTreatment}: ${common.percent(ownPct)}`,
     ],
     confirmLabel: treatments.lowerAndSave,
   });

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -22,10 +23,11 @@ import { SiteStatus } from '@/components/Plot/SiteStatus';
 import { usePlotSite } from '@/components/Plot/usePlotSite';
 import { changedFields } from '@/domain/commands/command';
 import { deletePlot, savePlot } from '@/domain/commands/save-plot';
-import type { PlotFigures } from '@/domain/rules/plot-figures';
+import { figuresOf, type PlotFigures } from '@/domain/rules/plot-figures';
 import type { SamplePlot } from '@/domain/schema/sample-plot';
 import { isSaved } from '@/domain/sync/build-action';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { useRecords } from '@/hooks/useRecords';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
@@ -41,6 +43,7 @@ interface Props {
 function PlotForm({ href, plot, standId }: Props): ReactElement {
   const { terms, plots, common } = useTexts();
   const settings = useSettings();
+  const checkFigures = useFigureCheck();
   const [applying, setApplying] = useState(false);
   const { form, initial, problem, submit, save } = useDraftForm({
     href,
@@ -65,6 +68,8 @@ function PlotForm({ href, plot, standId }: Props): ReactElement {
             values: changedFields(plotFields(opened, opened.standId, opened.place), fields),
           }
         : { values: fields };
+    const totals = [figuresOf(input.values.basalAreas ?? []), apply];
+    if (!(await checkFigures({ ...maxBy(totals, 'basalAreaM2') }))) return;
     const outcome = await save(savePlot({ ...input, apply }), apply && plots.applied(stand.number));
     if (isSaved(outcome) && input.values.radiusM) {
       await changeSetting('lastPlotRadiusM', input.values.radiusM);

@@ -9,6 +9,7 @@ import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
 import { nameOf } from '@/constants/translations/bilingual';
+import { changedFields } from '@/domain/commands/command';
 import { saveStandForm } from '@/domain/commands/edit-stand';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { FieldSpec } from '@/domain/schema/field-spec';
@@ -23,6 +24,7 @@ import {
   type StandFormValues,
 } from '@/domain/schema/stand-form';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
@@ -39,7 +41,8 @@ const listFigures = (kind: FieldSpec['kind']): StandFigure[] =>
   STAND_FIGURES.filter((name) => STAND_FIELDS[name].kind === kind);
 
 function StandForm({ stand, focus }: Props): ReactElement {
-  const { terms, stands, forms } = useTexts();
+  const { terms, stands, forms, common } = useTexts();
+  const checkFigures = useFigureCheck();
   const title = terms.standNamed(stand.number);
   const { form, initial, problem, submit, save } = useDraftForm({
     href: `/stand?id=${stand.id}`,
@@ -55,13 +58,14 @@ function StandForm({ stand, focus }: Props): ReactElement {
       message: stands.mixOff(totalOf(percents)),
       items: speciesMixOf(sharesIn(percents)).map(
         ({ species, percent }) =>
-          `${nameOf(terms.species, species)} ${percents[species]} → ${percent}\u00a0%`,
+          `${nameOf(terms.species, species)} ${percents[species]} → ${common.percent(percent)}`,
       ),
       confirmLabel: stands.scaleAndSave,
       cancelLabel: forms.keepEditing,
     });
 
   const onSave = submit(async (values) => {
+    if (!(await checkFigures(changedFields(initial, values)))) return;
     if (needsScaling(values.percents) && !(await confirmScaling(values.percents))) return;
     await save(saveStandForm(stand.id, initial as StandFormValues, values));
   });

@@ -1,8 +1,10 @@
 import { bilingual } from './bilingual';
+import { percent } from './percent';
 
 export const common = bilingual(
   {
     appName: 'Forestry Planning Field',
+    percent: percent.en,
     save: 'Save',
     saved: 'Saved',
     cancel: 'Cancel',
@@ -29,6 +31,7 @@ export const common = bilingual(
   },
   {
     appName: 'Forestry Planning Field',
+    percent: percent.sv,
     save: 'Spara',
     saved: 'Sparat',
     cancel: 'Avbryt',

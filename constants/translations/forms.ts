@@ -11,6 +11,9 @@ export const forms = bilingual(
     ambiguous: (thousands: string, decimals: string) =>
       `Is this ${thousands} or ${decimals}? Type the one that you mean`,
     checkFields: 'Not saved. Check the marked fields.',
+    unusualTitle: 'Is this right?',
+    unusualMessage: 'Hardly any forest has such a value:',
+    saveAnyway: 'Save anyway',
     leaveTitle: 'Discard your changes?',
     leaveMessage: 'They have not been saved.',
     keepEditing: 'Keep editing',
@@ -27,6 +30,9 @@ export const forms = bilingual(
     ambiguous: (thousands, decimals) =>
       `Är det ${thousands} eller ${decimals}? Skriv det som du menar`,
     checkFields: 'Inte sparat. Kontrollera de markerade fälten.',
+    unusualTitle: 'Stämmer det här?',
+    unusualMessage: 'Nästan ingen skog har ett sådant värde:',
+    saveAnyway: 'Spara ändå',
     leaveTitle: 'Slänga dina ändringar?',
     leaveMessage: 'De är inte sparade.',
     keepEditing: 'Fortsätt ändra',

@@ -1,4 +1,5 @@
 import { bilingual } from './bilingual';
+import { percent } from './percent';
 
 /** Why a save was refused. */
 export const refusals = bilingual(
@@ -16,7 +17,7 @@ export const refusals = bilingual(
       `It overlaps stand ${number} by ${hectares} ha. The limit is 0.01 ha.`,
     noAction: '“No action” cannot be combined with another treatment on the same stand.',
     shareTotal: (total: number) =>
-      `The stand’s treatments would cover ${total}% of it. The limit is 100%.`,
+      `The stand’s treatments would cover ${percent.en(total)} of it. The limit is 100%.`,
     parentMissing: 'The stand or marker that it belongs to has been deleted.',
     childrenRemain: 'Something has been added to it that you have not seen.',
     otherRule: 'It breaks a rule on the server.',
@@ -39,7 +40,7 @@ export const refusals = bilingual(
       `Den överlappar avdelning ${number} med ${hectares} ha. Högst 0,01 ha tillåts.`,
     noAction: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd i samma avdelning.',
     shareTotal: (total) =>
-      `Avdelningens åtgärder skulle täcka ${total} % av den. Högst 100 % tillåts.`,
+      `Avdelningens åtgärder skulle täcka ${percent.sv(total)} av den. Högst 100 % tillåts.`,
     parentMissing: 'Avdelningen eller markeringen som det hör till har tagits bort.',
     childrenRemain: 'Något som du inte har sett har lagts till där.',
     otherRule: 'Det bryter mot en regel på servern.',

@@ -1,4 +1,5 @@
 import { bilingual } from './bilingual';
+import { percent } from './percent';
 
 export const stands = bilingual(
   {
@@ -19,10 +20,10 @@ export const stands = bilingual(
       `Another stand is also numbered ${number}. You can still save.`,
     siteIndexExample: 'e.g. T24',
     editMix: 'Edit species mix',
-    mixTotal: (total: number) => `Total ${total}%`,
+    mixTotal: (total: number) => `Total ${percent.en(total)}`,
     mixUnknown: 'Leave all empty if the mix is unknown.',
     mixOff: (total: number) =>
-      `The mix totals ${total}%, which is ${Math.abs(100 - total)} too ${total < 100 ? 'little' : 'much'}.`,
+      `The mix totals ${percent.en(total)}, which is ${Math.abs(100 - total)} too ${total < 100 ? 'little' : 'much'}.`,
     scaleMix: 'Scale to 100%',
     scaleMixTitle: 'Scale the species mix to 100%?',
     scaleAndSave: 'Scale and save',
@@ -48,6 +49,7 @@ export const stands = bilingual(
     totalArea: 'Total area',
     totalVolume: 'Total volume',
     volumeUnit: 'm³',
+    productiveArea: (area: string) => `Volume and treatments count the productive forest, ${area}.`,
     volumeMissing: (count: number) =>
       `Volume is not recorded for ${count === 1 ? 'one stand' : `${count} stands`}.`,
     treated: (area: string) => `The treatments cover ${area}`,
@@ -73,10 +75,10 @@ export const stands = bilingual(
     numberRepeated: (number) => `En annan avdelning har också nummer ${number}. Du kan spara ändå.`,
     siteIndexExample: 't.ex. T24',
     editMix: 'Ändra trädslagsblandning',
-    mixTotal: (total) => `Summa ${total} %`,
+    mixTotal: (total) => `Summa ${percent.sv(total)}`,
     mixUnknown: 'Lämna alla tomma om blandningen är okänd.',
     mixOff: (total) =>
-      `Summan är ${total} %, alltså ${Math.abs(100 - total)} för ${total < 100 ? 'lite' : 'mycket'}.`,
+      `Summan är ${percent.sv(total)}, alltså ${Math.abs(100 - total)} för ${total < 100 ? 'lite' : 'mycket'}.`,
     scaleMix: 'Räkna om till 100 %',
     scaleMixTitle: 'Räkna om trädslagsblandningen till 100 %?',
     scaleAndSave: 'Räkna om och spara',
@@ -101,6 +103,7 @@ export const stands = bilingual(
     totalArea: 'Total areal',
     totalVolume: 'Total volym',
     volumeUnit: 'm³sk',
+    productiveArea: (area) => `Volym och åtgärder räknas på produktiv skogsmark, ${area}.`,
     volumeMissing: (count) =>
       `Virkesförråd saknas för ${count === 1 ? 'en avdelning' : `${count} avdelningar`}.`,
     treated: (area) => `Åtgärderna omfattar ${area}`,

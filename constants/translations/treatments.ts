@@ -1,4 +1,5 @@
 import { bilingual } from './bilingual';
+import { percent } from './percent';
 
 export const treatments = bilingual(
   {
@@ -16,12 +17,12 @@ export const treatments = bilingual(
     wholeStand: '“No action” covers the whole stand.',
     commonShares: 'Common shares',
     otherShares: 'The stand’s other treatments',
-    total: (totalPct: number) => `Together ${totalPct}% of the stand`,
+    total: (totalPct: number) => `Together ${percent.en(totalPct)} of the stand`,
     tooMuch: (totalPct: number) =>
-      `Together ${totalPct}% of the stand. The limit is 100%, so lower a share.`,
+      `Together ${percent.en(totalPct)} of the stand. The limit is 100%, so lower a share.`,
     lowerTitle: 'Lower the shares to make room?',
     lowerMessage: (totalPct: number) =>
-      `The stand’s treatments would cover ${totalPct}% of it, and the limit is 100%. Saving sets:`,
+      `The stand’s treatments would cover ${percent.en(totalPct)} of it, and the limit is 100%. Saving sets:`,
     thisTreatment: 'This treatment',
     lowerAndSave: 'Lower and save',
   },
@@ -39,12 +40,12 @@ export const treatments = bilingual(
     wholeStand: '”Ingen åtgärd” gäller hela avdelningen.',
     commonShares: 'Vanliga andelar',
     otherShares: 'Avdelningens andra åtgärder',
-    total: (totalPct) => `Tillsammans ${totalPct} % av avdelningen`,
+    total: (totalPct) => `Tillsammans ${percent.sv(totalPct)} av avdelningen`,
     tooMuch: (totalPct) =>
-      `Tillsammans ${totalPct} % av avdelningen. Högst 100 % tillåts, så sänk en andel.`,
+      `Tillsammans ${percent.sv(totalPct)} av avdelningen. Högst 100 % tillåts, så sänk en andel.`,
     lowerTitle: 'Sänka andelarna för att göra plats?',
     lowerMessage: (totalPct) =>
-      `Avdelningens åtgärder skulle täcka ${totalPct} % av den, och högst 100 % tillåts. Detta sparas:`,
+      `Avdelningens åtgärder skulle täcka ${percent.sv(totalPct)} av den, och högst 100 % tillåts. Detta sparas:`,
     thisTreatment: 'Den här åtgärden',
     lowerAndSave: 'Sänk och spara',
   },

@@ -1,4 +1,6 @@
-import { parseTypedNumber } from './typed-number';
+import { STAND_FIELDS } from '@/domain/schema/stand';
+
+import { isAmbiguousNumber, parseTypedNumber } from './typed-number';
 
 it.each([
   ['12,5', 12.5],
@@ -17,4 +19,16 @@ it.each([
   [',', undefined],
 ])('reads %j as %j', (text, value) => {
   expect(parseTypedNumber(text)).toBe(value);
+});
+
+it.each([
+  ['2,000', 'stemsPerHa', true],
+  [' 12.500 ', 'stemsPerHa', true],
+  ['1,000', 'volumeM3ha', true],
+  ['2 000', 'stemsPerHa', false],
+  ['2,00', 'stemsPerHa', false],
+  ['0,500', 'volumeM3ha', false],
+  ['12,500', 'meanHeightM', false],
+])('takes %j in %s to be ambiguous: %s', (text, name, isAmbiguous) => {
+  expect(isAmbiguousNumber(text, STAND_FIELDS[name])).toBe(isAmbiguous);
 });

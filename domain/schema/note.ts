@@ -20,6 +20,6 @@ export type Note = NoteFields & RecordMeta & { createdAt: string };
 export const noteTemplateSchema = z.object({
   id: idSchema,
   title: labelSchema.min(1),
-  body: textSchema.min(1),
+  body: textSchema.trim().min(1),
 });
 export type NoteTemplate = z.infer<typeof noteTemplateSchema>;

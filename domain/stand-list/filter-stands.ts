@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
+import { measureProductiveHa } from '@/domain/rules/productive-area';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
+import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand, StandStatus } from '@/domain/schema/stand';
 import type { Season, Treatment, TreatmentCategory } from '@/domain/schema/treatment';
 
@@ -8,6 +10,7 @@ import { byStandNumber, plainText } from './stand-number';
 
 export interface ListedStand {
   readonly stand: Stand;
+  readonly productiveHa: number;
   /** The most urgent first. */
   readonly treatments: readonly Treatment[];
 }
@@ -33,10 +36,13 @@ export const NO_FILTER: StandFilter = {
 export function listStands(
   stands: readonly Stand[],
   treatments: readonly Treatment[],
+  landUse: readonly LandUseArea[],
 ): ListedStand[] {
   const byStand = groupBy(treatments, 'standId');
+  const rowsByStand = groupBy(landUse, 'standId');
   return byStandNumber(stands).map((stand) => ({
     stand,
+    productiveHa: measureProductiveHa(stand, rowsByStand[stand.id] ?? []),
     treatments: byUrgency(byStand[stand.id] ?? []),
   }));
 }
@@ -81,9 +87,9 @@ export function filterStands(listed: readonly ListedStand[], filter: StandFilter
   );
   if (treatmentChoiceCount(filter) === 0) return found;
   return found
-    .map(({ stand, treatments }) => ({
-      stand,
-      treatments: treatments.filter((treatment) => matchesTreatment(treatment, filter)),
+    .map((each) => ({
+      ...each,
+      treatments: each.treatments.filter((treatment) => matchesTreatment(treatment, filter)),
     }))
     .filter(({ treatments }) => treatments.length > 0);
 }

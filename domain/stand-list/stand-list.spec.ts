@@ -33,6 +33,7 @@ const listed = listStands(
     treatment('16b', { category: 'finalFelling', season: 'frozenGround', plannedYear: 2028 }),
     treatment('16', { category: 'noAction' }),
   ],
+  [],
 );
 const found = (filter) => filterStands(listed, { ...NO_FILTER, ...filter });
 const numbers = (filter) => found(filter).map((each) => each.stand.number);
@@ -88,7 +89,7 @@ describe('the filter', () => {
   });
 
   it("offers the plan's values, a newer server's among them, and what is still chosen", () => {
-    const burnt = listStands([stand('9')], [treatment('9', { category: 'burning' })]);
+    const burnt = listStands([stand('9')], [treatment('9', { category: 'burning' })], []);
     expect(filterChoices([...burnt, ...listed], { ...NO_FILTER, years: [2027] })).toEqual({
       categories: ['noAction', 'thinning', 'finalFelling', 'planting', 'burning'],
       seasons: ['any', 'spring', 'summer', 'autumn', 'winter', 'frozenGround'],
@@ -112,9 +113,31 @@ describe('totals', () => {
     expect(Object.fromEntries(treatedM2)).toEqual({ thinning: 30_000, finalFelling: 40_000 });
   });
 
+  it('count volume and treatments on the productive forest alone', () => {
+    const row = (standId, landUse, areaHa) => ({ standId, class: landUse, areaHa });
+    const partly = listStands(
+      [
+        stand('1', { areaHa: 2.12, volumeM3ha: 330 }),
+        stand('2', { volumeM3ha: 40 }),
+        stand('3', { volumeM3ha: null }),
+      ],
+      [treatment('1', { areaSharePct: 50 })],
+      [
+        row('1', 'productiveForest', 1.52),
+        row('1', 'mire', 0.6),
+        row('2', 'rock', 1),
+        row('3', 'mire', 1),
+      ],
+    );
+    const totals = totalsOf(partly, true);
+    expect(totals).toMatchObject({ areaM2: 41_200, productiveM2: 15_200, unknownVolumeCount: 0 });
+    expect(totals.volumeM3).toBeCloseTo(501.6);
+    expect(totals.treatedM2.get('thinning')).toBe(7_600);
+  });
+
   it('are exact when areas are shown in square metres', () => {
     const geometry = square(0, 0, 100.2);
-    const one = listStands([stand('1', { geometry })], []);
+    const one = listStands([stand('1', { geometry })], [], []);
     expect(totalsOf(one, true).areaM2).toBe(10_000);
     expect(totalsOf(one, false).areaM2).toBe(Math.round(areaM2(geometry)));
   });

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { areaM2 } from '@/domain/geometry/area';
+import { measureVolumeM3 } from '@/domain/rules/productive-area';
 import type { Stand } from '@/domain/schema/stand';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
 
@@ -8,10 +9,11 @@ import type { ListedStand } from './filter-stands';
 
 export interface StandTotals {
   readonly areaM2: number;
-  /** Volume per hectare times area, over the stands whose volume is known. */
+  readonly productiveM2: number;
+  /** Volume per hectare times productive area, over the stands whose volume is known. */
   readonly volumeM3: number;
   readonly unknownVolumeCount: number;
-  /** Each treatment covers its share of its stand's area. */
+  /** Each treatment covers its share of its stand's productive area. */
   readonly treatedM2: ReadonlyMap<TreatmentCategory, number>;
 }
 
@@ -24,19 +26,25 @@ export function doneCountOf(listed: readonly ListedStand[]): number {
   return listed.filter(({ stand }) => stand.status === 'done').length;
 }
 
+function shownProductiveM2({ stand, productiveHa }: ListedStand, unitsHa: boolean): number {
+  const isAllForest = productiveHa === stand.areaHa;
+  return isAllForest ? shownAreaM2(stand, unitsHa) : Math.round(productiveHa * 10_000);
+}
+
 export function totalsOf(listed: readonly ListedStand[], unitsHa: boolean): StandTotals {
-  const stands = listed.map(({ stand }) => stand);
+  const volumes = listed.map(({ stand, productiveHa }) => measureVolumeM3(stand, productiveHa));
   const treatedM2 = new Map<TreatmentCategory, number>();
-  for (const { stand, treatments } of listed) {
-    for (const { category, areaSharePct } of treatments) {
-      const covered = (shownAreaM2(stand, unitsHa) * areaSharePct) / 100;
+  for (const each of listed) {
+    for (const { category, areaSharePct } of each.treatments) {
+      const covered = (shownProductiveM2(each, unitsHa) * areaSharePct) / 100;
       treatedM2.set(category, (treatedM2.get(category) ?? 0) + covered);
     }
   }
   return {
-    areaM2: sumBy(stands, (stand) => shownAreaM2(stand, unitsHa)),
-    volumeM3: sumBy(stands, (stand) => (stand.volumeM3ha ?? 0) * stand.areaHa),
-    unknownVolumeCount: stands.filter((stand) => typeof stand.volumeM3ha !== 'number').length,
+    areaM2: sumBy(listed, ({ stand }) => shownAreaM2(stand, unitsHa)),
+    productiveM2: sumBy(listed, (each) => shownProductiveM2(each, unitsHa)),
+    volumeM3: sumBy(volumes, (volume) => volume ?? 0),
+    unknownVolumeCount: volumes.filter((volume) => volume === undefined).length,
     treatedM2,
   };
 }

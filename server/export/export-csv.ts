@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
 import { SPECIES } from '@/domain/schema/species';
 import { STAND_FIGURES, type Stand } from '@/domain/schema/stand';
@@ -16,6 +17,9 @@ type Cell = string | number | null | undefined;
 type Column = readonly [heading: string, cellOf: (stand: Stand, records: PlanRecords) => Cell];
 
 const hectares = (area: number): string => area.toFixed(2).replace('.', ',');
+
+const measureForest = (stand: Stand, records: PlanRecords): number =>
+  measureProductiveHa(stand, records.children('landUseArea', stand.id));
 
 function describeTreatment({
   category,
@@ -73,6 +77,11 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
       sortBy(records.children('note', id), 'createdAt')
         .map((note) => note.text)
         .join(' | '),
+  ],
+  ['productiveHa', (stand, records) => hectares(measureForest(stand, records))],
+  [
+    'volumeM3',
+    (stand, records) => measureVolumeM3(stand, measureForest(stand, records))?.toFixed(0),
   ],
 ];
 

@@ -59,6 +59,11 @@ export function StandListTotals({ all, found }: Props): ReactElement {
           unit={stands.volumeUnit}
         />
       </Inline>
+      {totals.productiveM2 !== totals.areaM2 && (
+        <AppText variant="secondary">
+          {stands.productiveArea(format.area(totals.productiveM2))}
+        </AppText>
+      )}
       {totals.unknownVolumeCount > 0 && (
         <AppText variant="secondary">{stands.volumeMissing(totals.unknownVolumeCount)}</AppText>
       )}
