@@ -7,7 +7,7 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import { areaHa } from '@/domain/geometry/area';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Entity, Payload } from '@/domain/schema/entities';
+import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
 
@@ -69,13 +69,14 @@ export function wordValue(
   return nameOf(names[field] ?? {}, value);
 }
 
-const NAMING_FIELDS: Partial<Record<Entity, string>> = {
-  landUseArea: 'class',
-  treatment: 'category',
-  marker: 'type',
-  planSymbol: 'symbolCode',
-  note: 'text',
-};
+function whichOne(entity: Entity, record: object, wording: Wording): string {
+  return truncate(wordValue(ENTITIES[entity].namedBy, record, wording), SHORT_TEXT);
+}
+
+/** "Treatment: Thinning", for a list whose stand is known. */
+export function wordEntry({ entity, record }: Entry, wording: Wording): string {
+  return `${wording.texts.terms.entities[entity]}: ${whichOne(entity, record, wording)}`;
+}
 
 /** "Stand 12", or "Stand 12, treatment (Thinning)". */
 export function recordName(entity: Entity, id: string, wording: Wording): string {
@@ -83,11 +84,8 @@ export function recordName(entity: Entity, id: string, wording: Wording): string
   const { records } = wording;
   if (entity === 'stand')
     return terms.standNamed(records.getEvenIfDeleted(entity, id)?.number ?? UNKNOWN);
-  const field = NAMING_FIELDS[entity];
-  const which =
-    field &&
-    truncate(wordValue(field, records.getEvenIfDeleted(entity, id) ?? {}, wording), SHORT_TEXT);
-  const name = terms.entities[entity] + (which ? ` (${which})` : '');
+  const record = records.getEvenIfDeleted(entity, id) ?? {};
+  const name = `${terms.entities[entity]} (${whichOne(entity, record, wording)})`;
   const stand = records.ancestors(entity, id).find((above) => above.entity === 'stand');
   return stand ? `${recordName('stand', stand.record.id, wording)}, ${lowerFirst(name)}` : name;
 }

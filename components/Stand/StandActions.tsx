@@ -1,11 +1,10 @@
-import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { colors } from '@/constants/theme';
-import { nameOf } from '@/constants/translations/bilingual';
-import { deleteStand, whatGoesWith } from '@/domain/commands/delete-stand';
+import { listLosses } from '@/domain/commands/belongings';
+import { deleteStand } from '@/domain/commands/delete-stand';
 import { needsStand, TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
 import type { Stand } from '@/domain/schema/stand';
 import { isSaved } from '@/domain/sync/build-action';
@@ -15,27 +14,21 @@ import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
 import { selectStand } from '@/store/SelectionStore';
+import { wordEntry } from '@/utils/word-changes';
 
 export function StandActions({ stand }: { readonly stand: Stand }): ReactElement {
-  const { terms, stands, common, map } = useTexts();
+  const texts = useTexts();
+  const { terms, stands, common, map } = texts;
   const format = useFormat();
   const save = useSave();
 
   async function confirmAndDelete(): Promise<void> {
-    const going = whatGoesWith(currentRecords(), stand.id);
-    const { entities } = terms;
-    const items = [
-      ...going.landUseAreas.map(
-        (row) => `${entities.landUseArea}: ${nameOf(terms.landUse, row.class)}`,
-      ),
-      ...going.treatments.map(
-        ({ category }) => `${entities.treatment}: ${nameOf(terms.categories, category)}`,
-      ),
-      ...going.samplePlots.map(({ takenAt }) => `${entities.samplePlot}: ${format.date(takenAt)}`),
-      ...going.notes.map(({ text }) => `${entities.note}: ${truncate(text, { length: 50 })}`),
-    ];
+    const records = currentRecords();
+    const items = listLosses(records, stand.id, 'onDelete').map((entry) =>
+      wordEntry(entry, { texts, format, records }),
+    );
     const sentences = [
-      going.markers.length > 0 && stands.markersStay,
+      records.children('marker', stand.id).length > 0 && stands.markersStay,
       items.length > 0 && stands.deletedWithIt,
     ];
     const confirmed = await ask({

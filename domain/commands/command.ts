@@ -1,10 +1,18 @@
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
-import type { Entity, FieldsOf, Payload } from '@/domain/schema/entities';
+import {
+  linkTo,
+  type AnyRecord,
+  type Entity,
+  type FieldsOf,
+  type Payload,
+} from '@/domain/schema/entities';
+import { writableFields } from '@/domain/schema/payload';
 
 /** Clock and id maker, passed in so that commands stay pure. */
 export interface Environment {
@@ -48,6 +56,22 @@ export function upsert<E extends Entity>(
 
 export function remove(entity: Entity, entityId: string): Change {
   return { entity, entityId, op: 'delete' };
+}
+
+/** A new record like `original`, fields that this version does not know included. */
+export function copy(entity: Entity, original: AnyRecord, entityId: string, own: Payload): Change {
+  const fields = omit(writableFields(entity, original), 'deleted');
+  return { entity, entityId, op: 'upsert', payload: { ...fields, ...own } };
+}
+
+export function moveToStand(entity: Entity, entityId: string, standId: string): Change {
+  const payload = linkTo(entity, { entity: 'stand', id: standId });
+  return { entity, entityId, op: 'upsert', payload };
+}
+
+/** Leaves the record in the plan, with no stand. */
+export function release(entity: Entity, entityId: string): Change {
+  return { entity, entityId, op: 'upsert', payload: { standId: null } };
 }
 
 /** The fields of `next` that differ from `shown`. Unset and null are the same. */

@@ -4,12 +4,15 @@ import { polygonOf, withoutRepeats } from '@/domain/geometry/ring';
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
 import type { Polygon } from '@/domain/schema/polygon';
 import { propose, upsert, type Command } from './command';
+import { followGround } from './follow-ground';
 
 /** A new stand with the next free number, all of it productive forest. */
 export function drawStand(drawn: Polygon): Command {
   return (records, { newId }) => {
     const standId = newId();
     const geometry = polygonOf(drawn.coordinates.map(withoutRepeats));
+    // A faulty outline is to be refused for its fault, not for what follows from it.
+    const isSound = !findOutlineFault(geometry);
     return propose('draw', [
       upsert('stand', standId, {
         planId: records.planId,
@@ -20,9 +23,9 @@ export function drawStand(drawn: Polygon): Command {
       upsert('landUseArea', newId(), {
         standId,
         class: 'productiveForest',
-        // A faulty outline is to be refused for its fault, not for the area that follows from it.
-        areaHa: findOutlineFault(geometry) ? 0 : areaHa(geometry),
+        areaHa: isSound ? areaHa(geometry) : 0,
       }),
+      ...(isSound ? followGround(records, { [standId]: geometry }) : []),
     ]);
   };
 }

@@ -1,8 +1,10 @@
 import { areaHa } from '@/domain/geometry/area';
 import type { OutlinesById } from '@/domain/geometry/shared-border';
 import type { Change } from '@/domain/records/apply-changes';
-import { productiveRowTaking } from '@/domain/rules/land-use';
+import { resizedHa } from '@/domain/rules/land-use';
 import { propose, upsert, type Command, type RuleRefusal } from './command';
+import { followGround } from './follow-ground';
+import { resizeRows } from './land-use-changes';
 import { standGone } from './stand-gone';
 
 /** New outlines for a stand and the neighbours that followed it, as one action. */
@@ -15,9 +17,8 @@ export function reshapeStands(outlines: OutlinesById): Command<RuleRefusal> {
       changes.push(upsert('stand', standId, { geometry }));
 
       const rows = records.children('landUseArea', standId);
-      const row = productiveRowTaking(rows, areaHa(geometry) - stand.areaHa);
-      if (row) changes.push(upsert('landUseArea', row.id, { areaHa: row.areaHa }));
+      changes.push(...resizeRows(rows, resizedHa(rows, areaHa(geometry) - stand.areaHa)));
     }
-    return propose('reshape', changes);
+    return propose('reshape', [...changes, ...followGround(records, outlines)]);
   };
 }

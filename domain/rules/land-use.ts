@@ -27,30 +27,38 @@ export function scaledToHa(rows: readonly Sized[], areaHa: number): number[] {
   return largestRemainder(rows.map(ares), ares({ areaHa })).map(hectares);
 }
 
-/** The productive-forest row with a difference added, if there is one that can take it. */
-export function productiveRowTaking(
-  rows: readonly LandUseArea[],
-  differenceHa: number,
-): LandUseArea | undefined {
-  return rows
-    .filter((row) => row.class === 'productiveForest')
-    .map((row) => ({ ...row, areaHa: totalHa([row, { areaHa: differenceHa }]) }))
-    .find((row) => row.areaHa >= 0);
+/**
+ * The rows' hectares with a difference added. Productive forest takes it if there is enough, and
+ * otherwise all rows change in proportion, so that a mire that grows is still a mire.
+ */
+export function resizedHa(rows: readonly LandUseArea[], differenceHa: number): number[] {
+  const added = (row: Sized): number => Math.max(totalHa([row, { areaHa: differenceHa }]), 0);
+  const taker =
+    totalHa(rows) === 0
+      ? rows[0]
+      : rows.find((row) => row.class === 'productiveForest' && row.areaHa > 0 && added(row) > 0);
+  if (!taker) return scaledToHa(rows, added({ areaHa: totalHa(rows) }));
+  return rows.map((row) => (row === taker ? added(row) : row.areaHa));
 }
 
 /**
- * Each row's hectares in the two parts of a split stand. Rows that added up do so in both parts;
+ * Each row's hectares in each part of a split stand. Rows that added up do so in every part;
  * rows that did not keep their total, since only the planner knows what is missing.
  */
 export function shareLandUse(
   stand: Sized,
   rows: readonly Sized[],
-  [keptHa, newHa]: readonly [number, number],
-): { kept: number[]; given: number[] } {
+  [keptHa, ...newHa]: readonly number[],
+): number[][] {
   const addsUp = landUseMismatch(stand, rows) === undefined;
-  const given = scaledToHa(rows, addsUp ? newHa : (totalHa(rows) * newHa) / (keptHa + newHa) || 0);
-  const left = rows.map((row, index) => ({
-    areaHa: Math.max(totalHa([row, { areaHa: -given[index] }]), 0),
-  }));
-  return { kept: scaledToHa(left, addsUp ? keptHa : totalHa(left)), given };
+  const coverage = addsUp ? 1 : totalHa(rows) / (keptHa + sum(newHa)) || 0;
+  let left = rows;
+  const given = newHa.map((partHa) => {
+    const part = scaledToHa(totalHa(left) > 0 ? left : rows, partHa * coverage);
+    left = left.map((row, index) => ({
+      areaHa: Math.max(totalHa([row, { areaHa: -part[index] }]), 0),
+    }));
+    return part;
+  });
+  return [scaledToHa(totalHa(left) > 0 ? left : rows, addsUp ? keptHa : totalHa(left)), ...given];
 }

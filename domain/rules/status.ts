@@ -1,20 +1,22 @@
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { parentOf } from '@/domain/schema/entities';
+import { ENTITIES, parentOf } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 
-function editedStandId(
-  change: Change,
+/** A record that moves is work on both the stand that it leaves and the one that it joins. */
+function editedStandIds(
+  { entity, entityId }: Change,
   before: PlanRecords,
   after: PlanRecords,
-): string | undefined {
-  if (change.entity === 'marker' || change.entity === 'planSymbol') return undefined;
-  if (change.entity === 'stand') {
-    return before.get('stand', change.entityId) ? change.entityId : undefined;
-  }
-  const record = after.getEvenIfDeleted(change.entity, change.entityId);
-  const parent = record && parentOf(change.entity, record);
-  return parent?.entity === 'stand' ? parent.id : undefined;
+): string[] {
+  if (entity === 'stand') return before.get('stand', entityId) ? [entityId] : [];
+  if (!ENTITIES[entity].inStand?.reopens) return [];
+  return [before.get(entity, entityId), after.getEvenIfDeleted(entity, entityId)].flatMap(
+    (record) => {
+      const parent = record && parentOf(entity, record);
+      return parent?.entity === 'stand' ? parent.id : [];
+    },
+  );
 }
 
 /**
@@ -26,7 +28,7 @@ export function standsReopenedBy(
   before: PlanRecords,
   after: PlanRecords,
 ): Stand[] {
-  const editedIds = new Set(changes.map((change) => editedStandId(change, before, after)));
+  const editedIds = new Set(changes.flatMap((change) => editedStandIds(change, before, after)));
   for (const change of changes) {
     const status = change.entity === 'stand' && change.payload?.status;
     // A client that sends the whole stand back has not chosen to leave it unvisited.
@@ -35,7 +37,7 @@ export function standsReopenedBy(
     if (status && !echoed) editedIds.delete(change.entityId);
   }
   return [...editedIds].flatMap((id): Stand[] => {
-    const stand = id ? after.get('stand', id) : undefined;
+    const stand = after.get('stand', id);
     const reopens = stand?.status === 'unvisited' || stand?.status === 'done';
     return reopens ? [{ ...stand, status: 'inProgress' }] : [];
   });

@@ -22,16 +22,90 @@ export type RecordOf<E extends Entity> = RecordTypes[E];
 export type AnyRecord = RecordOf<Entity>;
 export type Payload = Record<string, unknown>;
 
+/** What becomes of a record when its stand is remade. `commands/belongings.ts` carries it out. */
+export interface StandRules {
+  /** `followGround` also holds whenever a border moves. */
+  readonly onSplit: 'stay' | 'copy' | 'shareLandUse' | 'followGround';
+  /** For the records of the stand that is merged away. */
+  readonly onMerge: 'move' | 'delete' | 'addLandUse';
+  /** One that is released stays in the plan, with no stand. */
+  readonly onDelete: 'delete' | 'release';
+  /** Whether a change to it counts as work on its stand, which is then in progress. */
+  readonly reopens: boolean;
+}
+
+interface EntitySpec<E extends Entity> {
+  readonly fields: z.ZodObject;
+  readonly bundleKey: string;
+  /** What it may belong to. With `planId` and an optional `standId`, that is a stand or the plan. */
+  readonly parents: readonly ParentRef['entity'][];
+  /** A point is `lon` and `lat`; the others are `geometry`. */
+  readonly geometry: 'polygon' | 'line' | 'point' | null;
+  /** The field that tells it from others of its kind, in lists and questions. */
+  readonly namedBy: keyof RecordOf<E>;
+  /** Null for what never belongs to a stand. */
+  readonly inStand: StandRules | null;
+}
+
 /** Parents come before their children. */
 export const ENTITIES = {
-  stand: { fields: standFieldsSchema, bundleKey: 'stands' },
-  landUseArea: { fields: landUseFieldsSchema, bundleKey: 'landUseAreas' },
-  treatment: { fields: treatmentFieldsSchema, bundleKey: 'treatments' },
-  samplePlot: { fields: samplePlotFieldsSchema, bundleKey: 'samplePlots' },
-  marker: { fields: markerFieldsSchema, bundleKey: 'markers' },
-  planSymbol: { fields: planSymbolFieldsSchema, bundleKey: 'symbols' },
-  note: { fields: noteFieldsSchema, bundleKey: 'notes' },
-} as const satisfies Record<Entity, { fields: z.ZodObject; bundleKey: string }>;
+  stand: {
+    fields: standFieldsSchema,
+    bundleKey: 'stands',
+    parents: ['plan'],
+    geometry: 'polygon',
+    namedBy: 'number',
+    inStand: null,
+  },
+  landUseArea: {
+    fields: landUseFieldsSchema,
+    bundleKey: 'landUseAreas',
+    parents: ['stand'],
+    geometry: null,
+    namedBy: 'class',
+    inStand: { onSplit: 'shareLandUse', onMerge: 'addLandUse', onDelete: 'delete', reopens: true },
+  },
+  treatment: {
+    fields: treatmentFieldsSchema,
+    bundleKey: 'treatments',
+    parents: ['stand'],
+    geometry: null,
+    namedBy: 'category',
+    inStand: { onSplit: 'copy', onMerge: 'delete', onDelete: 'delete', reopens: true },
+  },
+  samplePlot: {
+    fields: samplePlotFieldsSchema,
+    bundleKey: 'samplePlots',
+    parents: ['stand'],
+    geometry: 'point',
+    namedBy: 'takenAt',
+    inStand: { onSplit: 'followGround', onMerge: 'move', onDelete: 'delete', reopens: true },
+  },
+  marker: {
+    fields: markerFieldsSchema,
+    bundleKey: 'markers',
+    parents: ['stand', 'plan'],
+    geometry: 'point',
+    namedBy: 'type',
+    inStand: { onSplit: 'followGround', onMerge: 'move', onDelete: 'release', reopens: false },
+  },
+  planSymbol: {
+    fields: planSymbolFieldsSchema,
+    bundleKey: 'symbols',
+    parents: ['plan'],
+    geometry: 'point',
+    namedBy: 'symbolCode',
+    inStand: null,
+  },
+  note: {
+    fields: noteFieldsSchema,
+    bundleKey: 'notes',
+    parents: ['marker', 'stand', 'plan'],
+    geometry: null,
+    namedBy: 'text',
+    inStand: { onSplit: 'stay', onMerge: 'move', onDelete: 'delete', reopens: true },
+  },
+} as const satisfies { [E in Entity]: EntitySpec<E> };
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as [Entity, ...Entity[]];
 export type FieldsOf<E extends Entity> = z.infer<(typeof ENTITIES)[E]['fields']>;
@@ -48,12 +122,27 @@ export interface ParentRef {
   readonly id: string;
 }
 
+const hasField = (entity: Entity, field: string): boolean => field in ENTITIES[entity].fields.shape;
+
 /** The parent that a record, or the part of it in a payload, names. */
 export function parentOf(entity: Entity, fields: object): ParentRef | undefined {
   const { planId, standId, targetType, targetId } = fields as Partial<Marker & Note>;
-  if (entity === 'note')
+  if (standId && hasField(entity, 'standId')) return { entity: 'stand', id: standId };
+  if (hasField(entity, 'targetId'))
     return targetId ? { entity: targetType ?? 'stand', id: targetId } : undefined;
-  if (standId && 'standId' in ENTITIES[entity].fields.shape)
-    return { entity: 'stand', id: standId };
   return planId ? { entity: 'plan', id: planId } : undefined;
+}
+
+/** The fields that make a record belong to this parent. */
+export function linkTo(entity: Entity, parent: ParentRef): Payload {
+  if (hasField(entity, 'targetId')) return { targetType: parent.entity, targetId: parent.id };
+  return parent.entity === 'plan' ? { planId: parent.id } : { standId: parent.id };
+}
+
+export function canBelongTo(entity: Entity, parent: string): boolean {
+  return ENTITIES[entity].parents.some((each) => each === parent);
+}
+
+export function canHoldRecords(entity: Entity): boolean {
+  return ENTITY_NAMES.some((child) => canBelongTo(child, entity));
 }

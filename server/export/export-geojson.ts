@@ -25,7 +25,8 @@ function featureOf(records: PlanRecords, entity: Entity, record: AnyRecord): obj
   return {
     type: 'Feature',
     properties: { ...omit(fields, BOOKKEEPING), entity, ...nestedIn(records, record.id) },
-    geometry: entity === 'stand' ? geometry : { type: 'Point', coordinates: [lon, lat] },
+    geometry:
+      ENTITIES[entity].geometry === 'point' ? { type: 'Point', coordinates: [lon, lat] } : geometry,
   };
 }
 

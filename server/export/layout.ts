@@ -1,7 +1,10 @@
-import type { Entity } from '@/domain/schema/entities';
+import partition from 'lodash/partition';
 
-/** In an exported plan these are features, which name their kind in the property `entity`. */
-export const PLACED: readonly Entity[] = ['stand', 'samplePlot', 'marker', 'planSymbol'];
+import { ENTITIES, ENTITY_NAMES } from '@/domain/schema/entities';
 
-/** These have no place of their own, and are listed under their bundle key in their parent. */
-export const NESTED: readonly Entity[] = ['landUseArea', 'treatment', 'note'];
+/**
+ * In an exported plan, `PLACED` records are features, which name their kind in the property
+ * `entity`. `NESTED` ones have no place of their own, and are listed in their parent under their
+ * bundle key.
+ */
+export const [PLACED, NESTED] = partition(ENTITY_NAMES, (entity) => !!ENTITIES[entity].geometry);

@@ -1,13 +1,12 @@
 import sortBy from 'lodash/sortBy';
 
-import { remove, upsert, type Environment } from '@/domain/commands/command';
+import { moveToStand, release, remove, upsert, type Environment } from '@/domain/commands/command';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { areaHa } from '@/domain/geometry/area';
 import { trimToNeighbours } from '@/domain/geometry/trim';
-import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
-import type { Entity } from '@/domain/schema/entities';
+import { ENTITIES, type Entity } from '@/domain/schema/entities';
 import type { ResolutionDraft } from './resolution-draft';
 
 type Broken<Rule extends Violation['rule']> = Extract<Violation, { rule: Rule }>;
@@ -28,22 +27,15 @@ function drop(draft: ResolutionDraft, entity: Entity, id: string): void {
   draft.consequences.push({ type: 'remove', entity, id });
 }
 
-/** The edit that hands a record to another stand, if it is of a kind that a merge moves over. */
-function handedOver(entity: Entity, id: string, standId: string): Change | undefined {
-  if (entity === 'note') return upsert(entity, id, { targetId: standId });
-  if (entity === 'samplePlot' || entity === 'marker') return upsert(entity, id, { standId });
-  return undefined;
-}
-
 function childrenRemain(violation: Broken<'childrenRemain'>, context: RepairContext): void {
   const { draft, result, heirs } = context;
   const heir = result.get('stand', heirs.get(violation.entityId) ?? '');
   for (const { entity, id } of violation.children) {
-    const move = heir && handedOver(entity, id, heir.id);
-    if (move) {
-      draft.add([move]);
+    const rules = ENTITIES[entity].inStand;
+    if (heir && rules?.onMerge === 'move') {
+      draft.add([moveToStand(entity, id, heir.id)]);
       draft.consequences.push({ type: 'move', entity, id, standId: heir.id });
-    } else if (entity === 'marker') draft.add([upsert(entity, id, { standId: null })]);
+    } else if (rules?.onDelete === 'release') draft.add([release(entity, id)]);
     else drop(draft, entity, id);
   }
 }
@@ -54,17 +46,17 @@ function parentMissing(
 ): void {
   const { draft, result } = context;
   if (parent.entity === 'plan') return;
-  // A marker is a place in the plan, and needs no stand.
-  if (result.get('marker', entityId)) draft.add([upsert('marker', entityId, { standId: null })]);
+  const orphans = result.childrenOfAnyKind(parent.id);
+  const orphan = orphans.find(({ record }) => record.id === entityId);
+  if (orphan && ENTITIES[orphan.entity].inStand?.onDelete === 'release')
+    draft.add([release(orphan.entity, entityId)]);
   else if (
     draft.base.getEvenIfDeleted(parent.entity, parent.id)?.deleted &&
     !draft.wasDropped(parent.id)
   )
     draft.restore(parent.entity, parent.id);
   else {
-    const children = result
-      .childrenOfAnyKind(parent.id)
-      .map(({ entity, record }) => ({ entity, id: record.id }));
+    const children = orphans.map(({ entity, record }) => ({ entity, id: record.id }));
     childrenRemain({ rule: 'childrenRemain', entityId: parent.id, children }, context);
   }
 }

@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 
 import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { PlanRecords } from '@/domain/records/plan-records';
-import { parentOf, type Entity } from '@/domain/schema/entities';
+import { canHoldRecords, parentOf, type Entity } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import type { WireChange } from '@/domain/schema/wire';
 import type { HeldPlan, StoredEntry, SyncStorage } from './sync-storage';
@@ -56,7 +56,7 @@ export class WorkingSet {
     const parentIds: string[] = [];
     const reshaped: Stand[] = [];
     for (const { entity, record } of after.ownEntries()) {
-      if (record.deleted && (entity === 'stand' || entity === 'marker')) parentIds.push(record.id);
+      if (record.deleted && canHoldRecords(entity)) parentIds.push(record.id);
       const treatment = entity === 'treatment' && after.get(entity, record.id);
       if (treatment) parentIds.push(treatment.standId);
       const stand = entity === 'stand' && after.get(entity, record.id);
