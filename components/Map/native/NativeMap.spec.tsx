@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import MapView from 'react-native-maps';
 
 import { boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
@@ -13,8 +14,29 @@ const stand = { id: 'a', geometry: square(0, 0), label: MARKUP, color: '#1D6FD1'
 const target = { centre: at(50, 50), metresPerPixel: 0.5 };
 const metres = (position) => localPlaneAt([15, 60]).toMetres(position);
 const near = (x, y) => [expect.closeTo(x, 0), expect.closeTo(y, 0)];
+const cameraAt = (x, y) => [near(x, y), expect.closeTo(0.5, 3)];
+const camerasOf = (onCamera) =>
+  onCamera.mock.calls.map(([{ centre, metresPerPixel }]) => [metres(centre), metresPerPixel]);
+const layer = (id, maxZoom) => ({
+  id,
+  maxZoom,
+  minZoom: 5,
+  bbox: boxOf(stand.geometry),
+  attribution: '© Lantmäteriet',
+  directory: `file:///my%20maps/${id}/`,
+});
 const send = (event, payload) =>
   act(async () => fireEvent(screen.getByTestId('map'), event, payload));
+
+const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+jest.useFakeTimers();
+
+async function start() {
+  await send('layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
+  await send('mapReady');
+  await wait();
+}
 
 async function show(scene = {}) {
   const handlers = {
@@ -27,8 +49,7 @@ async function show(scene = {}) {
     <NativeMap stands={[stand]} target={target} {...handlers} {...scene} {...more} />
   );
   render(map());
-  await send('layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
-  await send('mapReady');
+  await start();
   return { ...handlers, update: (more) => act(async () => screen.rerender(map(more))) };
 }
 
@@ -54,22 +75,40 @@ it('draws a stand with its hole, and its number as text while the map rests', as
 
 it('goes to a new target, and reports where it came to rest', async () => {
   const { onCamera, update } = await show();
-  expect(onCamera.mock.lastCall[0].metresPerPixel).toBeCloseTo(0.5, 3);
   await update({ target: { centre: at(500, 50) } });
-  const { centre, metresPerPixel } = onCamera.mock.lastCall[0];
-  expect(metres(centre)).toEqual(near(500, 50));
-  expect(metresPerPixel).toBeCloseTo(0.5, 3);
+  await wait();
+  expect(camerasOf(onCamera)).toEqual([cameraAt(50, 50), cameraAt(500, 50)]);
+});
+
+it('ends at the last of several quick targets, and reports no other', async () => {
+  const { onCamera, update } = await show();
+  for (const east of [70, 900, 60]) {
+    await update({ target: { centre: at(east, 50) } });
+    await wait(4);
+  }
+  await wait();
+  expect(camerasOf(onCamera)).toEqual([cameraAt(50, 50), cameraAt(60, 50)]);
+  expect(screen.getByText(MARKUP)).toBeOnTheScreen();
+});
+
+it('stays where it was when new tiles replace the native view', async () => {
+  const { onCamera, update } = await show();
+  await update({ tileLayers: [layer('plan', 16)] });
+  await start();
+  expect(camerasOf(onCamera)).toEqual([cameraAt(50, 50), cameraAt(50, 50)]);
+  expect(screen.getByText(MARKUP)).toBeOnTheScreen();
+});
+
+it('shows its labels again after a command that the map ignores', async () => {
+  const { update } = await show();
+  jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementationOnce(() => {});
+  await update({ target: { centre: at(60, 50) } });
+  await send('regionChangeStart');
+  await wait(1100);
+  expect(screen.getByText(MARKUP)).toBeOnTheScreen();
 });
 
 it('reads tiles offline from bare paths, deeper over shallower and under the stands', async () => {
-  const layer = (id, maxZoom) => ({
-    id,
-    maxZoom,
-    minZoom: 5,
-    bbox: boxOf(stand.geometry),
-    attribution: '© Lantmäteriet',
-    directory: `file:///my%20maps/${id}/`,
-  });
   await show({ tileLayers: [layer('plan', 16), layer('county', 11)] });
   const tiles = screen.getAllByTestId('tiles').map(({ props }) => props);
   expect(tiles).toMatchObject([

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { type MapViewProps } from 'react-native-maps';
 
@@ -31,8 +31,7 @@ const BARE_MAP: MapViewProps = {
 
 export function NativeMap(props: MapEngineProps): ReactElement {
   const { stands, shapes = [], points = [], tileLayers = [], onTap, onPointTap, onDrag } = props;
-  const map = useRef<MapView>(null);
-  const { viewport, moving, mapProps } = useNativeCamera(map, props);
+  const { viewport, moving, mapProps } = useNativeCamera(props);
   const labels = useMemo(() => (viewport ? placeLabels(stands, viewport) : []), [stands, viewport]);
   const attribution = viewport && attributionOf(tileLayers, viewport);
 
@@ -51,7 +50,6 @@ export function NativeMap(props: MapEngineProps): ReactElement {
         {...mapProps}
         // On iOS, tiles that are mounted later would cover the stands.
         key={tileLayers.map((layer) => layer.id).join()}
-        ref={map}
         testID="map"
         scrollEnabled={!props.embedded}
         style={StyleSheet.absoluteFill}
