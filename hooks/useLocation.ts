@@ -19,6 +19,10 @@ export function useLocationPermission(): LocationState['permission'] {
   return useLocationStore((state) => state.permission);
 }
 
+export function useIsLocationApproximate(): boolean {
+  return useLocationStore((state) => state.isApproximate);
+}
+
 /** Where the planner is at this moment, for event handlers; null without a fresh fix. */
 export function freshFix(): Fix | null {
   const { fix } = useLocationStore.getState();

@@ -3,7 +3,11 @@ import { create } from 'zustand';
 import { watchLocation } from '@/services/location/watch-location';
 import type { LocationState } from '@/types/location.types';
 
-export const useLocationStore = create<LocationState>(() => ({ permission: 'asking', fix: null }));
+export const useLocationStore = create<LocationState>(() => ({
+  permission: 'asking',
+  isApproximate: false,
+  fix: null,
+}));
 
 let holders = 0;
 let stopWatching: (() => void) | undefined;

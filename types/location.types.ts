@@ -1,8 +1,10 @@
 import type { Fix } from '@/domain/rules/gps-fix';
 
 export interface LocationState {
-  /** `denied` also when location is switched off on the device. */
+  /** `denied` also when location is switched off on the device, or only approximate. */
   readonly permission: 'asking' | 'granted' | 'denied';
+  /** The user allows only a position within kilometres, which comes a few times an hour. */
+  readonly isApproximate: boolean;
   /** The latest fix, of any age: check it with `isFresh` before recording it. */
   readonly fix: Fix | null;
 }

@@ -3,6 +3,7 @@ import { bilingual } from './bilingual';
 export const location = bilingual(
   {
     denied: 'Location is off. Allow it in settings to use your position.',
+    approximate: 'Your position is only approximate. Turn on precise location in settings.',
     openSettings: 'Open settings',
     showSteps: 'How to change settings',
     browserSteps:
@@ -12,6 +13,7 @@ export const location = bilingual(
   },
   {
     denied: 'Platsåtkomst är av. Tillåt den i inställningarna för att använda din position.',
+    approximate: 'Din position är bara ungefärlig. Slå på exakt plats i inställningarna.',
     openSettings: 'Öppna inställningar',
     showSteps: 'Så ändrar du inställningen',
     browserSteps:

@@ -2,14 +2,16 @@ import {
   Accuracy,
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
-  PermissionStatus,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationOptions,
+  type LocationPermissionResponse,
   type LocationSubscription,
 } from 'expo-location';
 
 import type { LocationSensor, ReportLocation } from '@/types/location.types';
+
+import { createFixClock } from './fix-clock';
 
 const OPTIONS: LocationOptions = {
   accuracy: Accuracy.Highest,
@@ -20,15 +22,25 @@ const OPTIONS: LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-let asked = false;
+const toDeviceTime = createFixClock();
 
-async function isAllowed(): Promise<boolean> {
-  let permission = await getForegroundPermissionsAsync();
-  if (permission.status === PermissionStatus.UNDETERMINED && !asked) {
-    asked = true;
-    permission = await requestForegroundPermissionsAsync();
+/** A refusal is not asked about again until the next start; a permission that runs out is. */
+let hasAsked = false;
+
+const isApproximate = ({ granted, android, ios }: LocationPermissionResponse): boolean =>
+  granted && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced');
+const isPrecise = (permission: LocationPermissionResponse): boolean =>
+  permission.granted && !isApproximate(permission);
+
+/** On Android, "Only this time" runs out as a denial, and asking again also offers precision. */
+async function obtainPermission(): Promise<LocationPermissionResponse> {
+  const permission = await getForegroundPermissionsAsync();
+  if (isPrecise(permission)) hasAsked = false;
+  else if (permission.canAskAgain && !hasAsked) {
+    hasAsked = true;
+    return requestForegroundPermissionsAsync();
   }
-  return permission.granted && hasServicesEnabledAsync();
+  return permission;
 }
 
 export function createLocationSensor(report: ReportLocation): LocationSensor {
@@ -42,20 +54,25 @@ export function createLocationSensor(report: ReportLocation): LocationSensor {
   return {
     stop,
     async refresh() {
-      if (!(await isAllowed())) {
+      const permission = await obtainPermission();
+      if (!isPrecise(permission) || !(await hasServicesEnabledAsync())) {
         stop();
-        return report({ permission: 'denied', fix: null });
+        return report({
+          permission: 'denied',
+          isApproximate: isApproximate(permission),
+          fix: null,
+        });
       }
       watch ??= await watchPositionAsync(OPTIONS, ({ coords, timestamp }) =>
         report({
           fix: {
             position: [coords.longitude, coords.latitude],
             accuracyM: coords.accuracy,
-            takenAtMs: timestamp,
+            takenAtMs: toDeviceTime(timestamp, Date.now()),
           },
         }),
       );
-      report({ permission: 'granted' });
+      report({ permission: 'granted', isApproximate: false });
     },
   };
 }

@@ -1,5 +1,7 @@
 import type { LocationSensor, ReportLocation } from '@/types/location.types';
 
+import { createFixClock } from './fix-clock';
+
 // expo-location's web watcher drops errors and goes quiet while the device is at rest, so the
 // browser is asked directly, each time for a position that is not from its cache.
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0, timeout: 10_000 };
@@ -7,6 +9,7 @@ const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0, time
 /** A refusal is not asked about again; only a change in the browser's settings lifts it. */
 let refused = false;
 let lastTimestamp: number | undefined;
+const toDeviceTime = createFixClock();
 
 function readPosition(): Promise<GeolocationPosition | GeolocationPositionError> {
   return new Promise((resolve) =>
@@ -28,7 +31,8 @@ export function createLocationSensor(report: ReportLocation): LocationSensor {
 
       // A browser whose position has not changed confirms its last reading, time and all.
       const { coords, timestamp } = answer;
-      const takenAtMs = timestamp === lastTimestamp ? Date.now() : timestamp;
+      const takenAtMs =
+        timestamp === lastTimestamp ? Date.now() : toDeviceTime(timestamp, Date.now());
       lastTimestamp = timestamp;
       report({
         permission: 'granted',
