@@ -18,6 +18,18 @@ const LOCATION_PURPOSE = {
   en: 'Shows where you are on the map, and places the corners, plots and markers that you add.',
   sv: 'Visar var du är i kartan och placerar de hörn, provytor och markeringar som du lägger till.',
 };
+/** The App Store demands this text, since expo-location links CoreMotion. It is never shown. */
+const MOTION_PURPOSE = {
+  en: 'The app does not use motion data, and never asks for it.',
+  sv: 'Appen använder inga rörelsedata och ber aldrig om dem.',
+};
+
+const purposesIn = (language: 'en' | 'sv') => ({
+  ios: {
+    NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE[language],
+    NSMotionUsageDescription: MOTION_PURPOSE[language],
+  },
+});
 
 const usesApi = (category: string, reason: string) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
@@ -32,10 +44,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   orientation: 'default',
   updates: { enabled: false },
-  locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
-    sv: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.sv } },
-  },
+  locales: { en: purposesIn('en'), sv: purposesIn('sv') },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
@@ -77,6 +86,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
+    // An app that Xcode 27 builds without a scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
@@ -90,7 +101,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE.en,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],

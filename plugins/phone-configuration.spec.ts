@@ -123,7 +123,12 @@ describe.each([
     const purposes = (texts) =>
       Object.keys(texts).filter((key) => key.endsWith('UsageDescription'));
     for (const texts of [infoPlist, config.locales.en.ios, config.locales.sv.ios]) {
-      expect(purposes(texts)).toEqual(['NSLocationWhenInUseUsageDescription']);
+      // The App Store refuses an upload without the motion text.
+      expect(purposes(texts).sort()).toEqual([
+        'NSLocationWhenInUseUsageDescription',
+        'NSMotionUsageDescription',
+      ]);
+      expect(texts.NSMotionUsageDescription).toMatch(/does not use|använder inga/);
     }
     expect(infoPlist.UIBackgroundModes).toBeUndefined();
     expect(infoPlist.GMSApiKey).toBeUndefined();
@@ -132,6 +137,12 @@ describe.each([
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
       NSPrivacyCollectedDataTypes: [],
+    });
+  });
+
+  it('declares a scene, as Xcode 27 demands', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
     });
   });
 
