@@ -63,8 +63,9 @@ export const tileStore: TileStore = {
     return root.exists ? without(map(root.list(), 'name'), TRASH) : [];
   },
   async remove(folder) {
-    trash().create({ idempotent: true });
-    directory(folder).moveSync(trash(randomUUID()));
+    const bin = trash(randomUUID());
+    bin.create({ intermediates: true });
+    directory(folder).moveSync(bin);
     void emptyTrash();
   },
   async freeBytes() {
