@@ -162,6 +162,5 @@ it('refuses to configure a release for a plain HTTP server', () => {
 });
 
 it('ships no tracking package', () => {
-  const shipped = Object.keys(packages).filter((path) => !packages[path].dev);
-  expect(shipped.filter((path) => TRACKERS.test(path))).toEqual([]);
+  expect(Object.keys(packages).filter((path) => TRACKERS.test(path))).toEqual([]);
 });
