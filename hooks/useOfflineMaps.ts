@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { MapPackage, MapPackageState } from '@/domain/schema/map-package';
 import { stateOf, type Download } from '@/domain/tiles/stored-map';
 import { useMapStore } from '@/store/MapStore';
+import { usePlanStore } from '@/store/PlanStore';
 
 export { useMapStore as useMapStatus };
 
@@ -40,9 +41,23 @@ export function useOfferedMaps(): MapPackage[] {
   );
 }
 
-/** The packages whose tiles are all on the device. */
+/**
+ * Only the counties and the open plan's own package belong on the map. iOS fills a package's gaps
+ * with its enlarged tiles, so a nearby plan's would cover this plan's sharp ones.
+ */
+export function useBelongsOnMap(): (mapPackage: MapPackage) => boolean {
+  const openPlanId = usePlanStore((state) => state.view.planId);
+  return ({ planId }) => !planId || planId === openPlanId;
+}
+
+/** The packages on the map, whose tiles are all on the device. */
 export function useCompleteMaps(): MapPackage[] {
+  const belongsOnMap = useBelongsOnMap();
   return useMapStore(
-    useShallow(({ stored }) => Object.values(stored).flatMap(({ complete }) => complete ?? [])),
+    useShallow(({ stored }) =>
+      Object.values(stored)
+        .flatMap(({ complete }) => complete ?? [])
+        .filter(belongsOnMap),
+    ),
   );
 }
