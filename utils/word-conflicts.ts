@@ -1,3 +1,4 @@
+import type { Side } from '@/domain/schema/api-level';
 import type { ConflictCard } from '@/domain/sync/conflicts/cards';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
 import type { Consequence } from '@/domain/sync/conflicts/resolution-draft';
@@ -9,10 +10,13 @@ export function wordCause(
   { cause, kind }: ConflictCard,
   comparisons: readonly Comparison[],
   { texts, format }: Wording,
+  olderSide?: Side,
 ): string {
-  const { causes, refusedAs } = texts.sync;
+  const { causes, refusedAs, mustUpdate } = texts.sync;
   if (!cause) return causes.unknown;
   if (cause.reason === 'forbidden') return causes.forbidden;
+  // The app checks with the server's own schemas, so the two disagree only across releases.
+  if (kind === 'failed' && olderSide && ['invalid', 'rule'].includes(cause.reason)) return mustUpdate[olderSide];
   if (kind === 'failed') return refusedAs(cause.message);
   if (cause.violation) return wordViolation(cause.violation, texts, format);
   if (cause.reason !== 'stale') return refusedAs(cause.message);

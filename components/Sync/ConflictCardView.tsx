@@ -8,6 +8,7 @@ import { Notice } from '@/components/Feedback/Notice';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
+import { olderSideOf } from '@/domain/schema/api-level';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { standIdOf, type ConflictCard } from '@/domain/sync/conflicts/cards';
 import { compare, obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/compare';
@@ -51,7 +52,7 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
         </AppText>
         <Pill label={texts.sync.states[card.kind]} color={colors.errorText} />
       </View>
-      <AppText color={colors.secondaryText}>{wordCause(card, comparisons, wording)}</AppText>
+      <AppText color={colors.secondaryText}>{wordCause(card, comparisons, wording, olderSideOf(local.plan))}</AppText>
       {outlines && <OutlineComparison {...outlines} />}
       {failed ? (
         <AppText variant="strong">

@@ -12,6 +12,7 @@ export function SyncProblemNotice(): ReactElement | null {
   const { failure, detail, at } = problem;
   // No coverage is the normal state in the forest, not an error.
   if (failure === 'network') return <Notice tone="info" text={failures.network} />;
+  if (failure === 'appTooOld') return <Notice text={failures.appTooOld} />;
   const reason = detail === failure ? failures[failure] : `${failures[failure]} (${detail})`;
   return <Notice text={lastError(format.moment(at), reason)} />;
 }

@@ -29,6 +29,11 @@ export const sync = bilingual(
       unknown: 'It builds on work that the server no longer has.',
     },
     refusedAs: (message: string) => `The server did not accept this (${message}).`,
+    mustUpdate: {
+      server:
+        'The server is older than this app and cannot take this yet. Ask your office to update the server, then try again. The change is kept.',
+      app: 'This app is older than the server, which cannot take this from it. Update the app, then try again. The change is kept.',
+    },
     waiting: 'Waiting for the next sync before you can choose.',
     cardChanged: 'The server’s version just changed. Look again and choose.',
     noDifference: 'Both versions have the same values.',
@@ -59,6 +64,7 @@ export const sync = bilingual(
       server: 'The server could not handle the request.',
       badAnswer:
         'The answer did not come from the server. The network may need a sign-in of its own.',
+      appTooOld: 'This app is too old for the server. Update the app. Your changes are kept.',
       storage: 'The device could not store the data. Free some space.',
     },
   },
@@ -90,6 +96,11 @@ export const sync = bilingual(
       unknown: 'Det bygger på arbete som servern inte längre har.',
     },
     refusedAs: (message) => `Servern godtog inte detta (${message}).`,
+    mustUpdate: {
+      server:
+        'Servern är äldre än appen och kan inte ta emot detta än. Be kontoret uppdatera servern och försök sedan igen. Ändringen ligger kvar.',
+      app: 'Appen är äldre än servern, som inte kan ta emot detta från den. Uppdatera appen och försök sedan igen. Ändringen ligger kvar.',
+    },
     waiting: 'Väntar på nästa synk innan du kan välja.',
     cardChanged: 'Serverns version ändrades nyss. Titta igen och välj.',
     noDifference: 'Båda versionerna har samma värden.',
@@ -119,6 +130,7 @@ export const sync = bilingual(
       rejected: 'Servern tog inte emot begäran.',
       server: 'Servern kunde inte hantera begäran.',
       badAnswer: 'Svaret kom inte från servern. Nätverket kan kräva en egen inloggning.',
+      appTooOld: 'Appen är för gammal för servern. Uppdatera appen. Dina ändringar ligger kvar.',
       storage: 'Enheten kunde inte spara data. Frigör utrymme.',
     },
   },

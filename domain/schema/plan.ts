@@ -12,8 +12,18 @@ export const planSchema = z.looseObject({
   standCount: z.number().int(),
   /** Changes when the server is restored from a backup. */
   epoch: z.string(),
+  /** The server's level; see `api-level.ts`. The first release names none. */
+  apiLevel: z.number().int().optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
+
+/** How far a device's copy of a plan reaches. */
+export interface Cursor {
+  readonly epoch: string;
+  readonly version: number;
+  /** The entities that the app could store when it took the copy. */
+  readonly entities?: readonly string[];
+}
 
 /** A plan as one user's device knows it. */
 export interface LocalPlan {
@@ -22,7 +32,7 @@ export interface LocalPlan {
   /** The "Download for offline" switch. */
   readonly wanted: boolean;
   /** The plan version of the last stored bundle; null until one is stored. */
-  readonly cursor: { readonly epoch: string; readonly version: number } | null;
+  readonly cursor: Cursor | null;
   /** True from a refusal until the next pull, which brings what the refusal was about. */
   readonly awaitsPull?: boolean;
   readonly downloadedAt: string | null;

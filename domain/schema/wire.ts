@@ -60,9 +60,12 @@ export type ChangeResult = {
   readonly serverRecord: AnyRecord | null;
 } & ({ readonly status: 'ok' } | ({ readonly status: 'conflict' } & Refusal));
 
+/** A server leaves out the lists of entities that it does not know. */
+const recordListSchema = z.array(serverRecordSchema).optional();
+
 const recordListsShape = Object.fromEntries(
-  ENTITY_NAMES.map((entity) => [ENTITIES[entity].bundleKey, z.array(serverRecordSchema)]),
-) as Record<BundleKey, z.ZodArray<typeof serverRecordSchema>>;
+  ENTITY_NAMES.map((entity) => [ENTITIES[entity].bundleKey, recordListSchema]),
+) as Record<BundleKey, typeof recordListSchema>;
 
 export const bundleSchema = z.looseObject({ plan: planSchema, ...recordListsShape });
 

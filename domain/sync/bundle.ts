@@ -1,6 +1,6 @@
 import { deletedWith } from '@/domain/records/apply-changes';
 import { ENTITIES, ENTITY_NAMES, parentOf, type Entry } from '@/domain/schema/entities';
-import type { Plan } from '@/domain/schema/plan';
+import type { Cursor, Plan } from '@/domain/schema/plan';
 import type { Bundle } from '@/domain/schema/wire';
 import type { CopyEntry, LocalView } from './local-view';
 
@@ -14,7 +14,21 @@ export function bundleOf(plan: Plan, entries: readonly Entry[]): Bundle {
 
 export function entriesOf(bundle: Bundle): Entry[] {
   return ENTITY_NAMES.flatMap((entity) =>
-    bundle[ENTITIES[entity].bundleKey].map((record) => ({ entity, record })),
+    (bundle[ENTITIES[entity].bundleKey] ?? []).map((record) => ({ entity, record })),
+  );
+}
+
+export function cursorAt({ epoch, version }: Plan): Cursor {
+  return { epoch, version, entities: ENTITY_NAMES };
+}
+
+/**
+ * Whether what changed after the cursor makes the copy complete. It does not after a restore of
+ * the server, or when an older app took the copy and passed over entities that it did not know.
+ */
+export function canContinueFrom(cursor: Cursor | null, plan: Plan): cursor is Cursor {
+  return (
+    cursor?.epoch === plan.epoch && ENTITY_NAMES.every((each) => cursor.entities?.includes(each))
   );
 }
 

@@ -1,6 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
+import { joinedJson } from '@/domain/records/geometry-apart';
 import { ENTITIES, ENTITY_NAMES } from '@/domain/schema/entities';
+import { selectRecords } from '@/server/storage/records';
 import type { Database } from '@/server/storage/tables';
 
 import { findPlans } from './plans';
@@ -24,16 +26,14 @@ export function readBundleJson(
     .execute(async (trx) => {
       const [plan] = await findPlans(trx, { planId, accountId });
       if (!plan) return undefined;
-      const rows = await trx
-        .selectFrom('record')
-        .select(['entity', 'json'])
+      const rows = await selectRecords(trx)
         .where('plan_id', '=', planId)
         .where((eb) => (since === undefined ? eb('deleted', '=', 0) : eb('stamp', '>', since)))
         .execute();
       const byEntity = groupBy(rows, 'entity');
       const lists = ENTITY_NAMES.map(
         (entity) =>
-          `"${ENTITIES[entity].bundleKey}":[${(byEntity[entity] ?? []).map((row) => row.json).join()}]`,
+          `"${ENTITIES[entity].bundleKey}":[${(byEntity[entity] ?? []).map((row) => joinedJson(row.fields, row.geometry)).join()}]`,
       );
       return `{"plan":${JSON.stringify(plan)},${lists.join()}}`;
     });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { API_LEVEL } from '@/domain/schema/api-level';
 import type { Entry } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
 import type { Plan } from '@/domain/schema/plan';
@@ -25,7 +26,8 @@ async function dropAbandonedPlans(db: Database): Promise<void> {
     .where('unfinished_since', '<', Date.now() - ABANDONED_AFTER_MS)
     .execute();
   for (const { id } of abandoned) {
-    await db.deleteFrom('record').where('plan_id', '=', id).execute();
+    for (const table of ['record', 'geometry'] as const)
+      await db.deleteFrom(table).where('plan_id', '=', id).execute();
     await db.deleteFrom('plan').where('id', '=', id).execute();
   }
 }
@@ -102,7 +104,7 @@ export async function findPlans(
       .where('active', '=', 1);
     query = query.where('plan.id', 'in', assigned);
   }
-  return query.execute();
+  return (await query.execute()).map((plan) => ({ ...plan, apiLevel: API_LEVEL }));
 }
 
 export const noSuchPlan = (planId: string): UserError =>

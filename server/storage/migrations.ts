@@ -10,6 +10,22 @@ const statements =
     for (const text of texts) await sql.raw(text).execute(db);
   };
 
+/** Done here and not in SQL, since PostgreSQL's JSON refuses some text that notes may hold. */
+async function moveOutlines(db: Database): Promise<void> {
+  const stands = await db
+    .selectFrom('record')
+    .select(['id', 'plan_id'])
+    .where('entity', '=', 'stand')
+    .execute();
+  for (const key of stands) {
+    const isStand = sql<boolean>`id = ${key.id} and plan_id = ${key.plan_id}`;
+    const row = await db.selectFrom('record').select('fields').where(isStand).executeTakeFirstOrThrow();
+    const { geometry, ...fields } = JSON.parse(row.fields);
+    await db.insertInto('geometry').values({ ...key, json: JSON.stringify(geometry) }).execute();
+    await db.updateTable('record').set({ fields: JSON.stringify(fields) }).where(isStand).execute();
+  }
+}
+
 /** Append only: a migration's number is its place in this list, and released ones never change. */
 const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
   async (db) => {
@@ -43,6 +59,16 @@ const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
         primary key (account_id, change_id))`,
     )(db);
     await db.insertInto('server').values({ epoch: randomUUID(), version_floor: 1 }).execute();
+  },
+  async (db) => {
+    await statements(
+      `create table geometry (
+        id text not null, plan_id text not null references plan, json text not null,
+        primary key (id, plan_id))`,
+      // A first-release server that is still running then fails, and serves no stand without outline.
+      `alter table record rename column json to fields`,
+    )(db);
+    await moveOutlines(db);
   },
 ];
 

@@ -2,7 +2,7 @@ import type { SyncStorage } from '@/domain/sync/server/sync-storage';
 import { holdAccount } from '@/server/accounts/accounts';
 
 import { inChunks } from './in-chunks';
-import { entryOf, writeRecords } from './records';
+import { entryOf, selectRecords, writeRecords } from './records';
 import type { Database } from './tables';
 
 // A change's id is any text, but no database keeps a NUL or half a surrogate pair as it came.
@@ -12,7 +12,7 @@ const unescaped = (stored: string): string => JSON.parse(`"${stored}"`);
 /** `trx` must be a write transaction. */
 export async function sqlSyncStorage(trx: Database, accountId: string): Promise<SyncStorage> {
   const server = await trx.selectFrom('server').selectAll().executeTakeFirstOrThrow();
-  const records = trx.selectFrom('record').select(['plan_id', 'entity', 'json']);
+  const records = selectRecords(trx);
   const heldPlanIds = new Set<string>();
   // Filtered here rather than in SQL, where it tempts the planner to scan whole plans.
   const isHeld = (row: { plan_id: string }): boolean => heldPlanIds.has(row.plan_id);

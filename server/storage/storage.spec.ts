@@ -32,7 +32,7 @@ it.each(['a\0b', 'a\uD83Cb', 'a\\"b'])(
 
 it('never shows a plan whose records were not all stored', async () => {
   const plan = rowOfStands(300);
-  const broken = { entity: 'stand', record: { id: randomUUID() } };
+  const broken = { entity: 'stand', record: { id: randomUUID(), geometry: {} } };
   await expect(server.addPlan({ ...plan, entries: [...plan.entries, broken] })).rejects.toThrow();
   expect(await findPlans(server.db, {})).toEqual([]);
 });

@@ -45,8 +45,10 @@ export interface Tables {
     south: number | null;
     east: number | null;
     north: number | null;
-    json: string;
+    /** JSON, without the geometry. */
+    fields: string;
   };
+  geometry: { id: string; plan_id: string; json: string };
   receipt: {
     account_id: string;
     change_id: string;

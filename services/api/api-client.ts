@@ -7,6 +7,7 @@ import {
 } from 'axios';
 import { z } from 'zod';
 
+import { API_LEVEL, API_LEVEL_HEADER } from '@/domain/schema/api-level';
 import { apiErrorSchema, tokensSchema, type Credentials, type Tokens } from '@/domain/schema/auth';
 import { planSchema } from '@/domain/schema/plan';
 import {
@@ -40,6 +41,7 @@ export interface ApiClient {
 function failureOf(status: number, fromApi: boolean): ApiFailure {
   if (status === 413 || (status === 400 && fromApi)) return 'rejected';
   if (status === 404) return 'notFound';
+  if (status === 426 && fromApi) return 'appTooOld';
   if (status === 429) return 'rateLimited';
   if (status === 401 && fromApi) return 'unauthorized';
   // A hotel network's sign-in page must not end the user's session.
@@ -82,7 +84,7 @@ export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiCli
     const send = (config: AxiosRequestConfig): Promise<AxiosResponse> =>
       untilStalled(http, {
         ...config,
-        headers: { ...config.headers, Authorization: `Bearer ${holder.tokens.accessToken}` },
+        headers: { ...config.headers, [API_LEVEL_HEADER]: API_LEVEL, Authorization: `Bearer ${holder.tokens.accessToken}` },
       });
 
     async function request(config: AxiosRequestConfig): Promise<AxiosResponse> {

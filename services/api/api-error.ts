@@ -7,6 +7,8 @@ export type ApiFailure =
   | 'notFound'
   /** The request as such, for its size or form. Sending it again will not help. */
   | 'rejected'
+  /** The server no longer serves this release of the app. */
+  | 'appTooOld'
   /** Any other status. */
   | 'server'
   /** Not what the API sends, such as a hotel network's sign-in page. */

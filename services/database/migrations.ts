@@ -15,6 +15,14 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `create table item (user_id text not null, kind text not null, key text not null,
       json text not null, primary key (user_id, kind, key))`,
   ],
+  [
+    `create table geometry (user_id text not null, plan_id text not null, id text not null,
+      json text not null, primary key (user_id, plan_id, id))`,
+    `insert into geometry select user_id, plan_id, id, json_extract(json, '$.geometry')
+      from record where entity = 'stand'`,
+    `update record set json = json_remove(json, '$.geometry') where entity = 'stand'`,
+    `create table queue_counter (user_id text primary key, last_seq integer not null)`,
+  ],
 ];
 
 export async function migrate(db: Database): Promise<void> {

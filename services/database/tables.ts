@@ -13,10 +13,14 @@ export interface Tables {
     id: string;
     version: number;
     foreign_version: number;
+    /** Every field but the geometry. */
     json: string;
   };
+  geometry: { user_id: string; plan_id: string; id: string; json: string };
   /** The queue. */
   action: { user_id: string; seq: number; json: string };
+  /** The highest key of an action that has left the queue, so that none is used again. */
+  queue_counter: { user_id: string; last_seq: number };
   /** What is never synced, such as settings and drafts. */
   item: { user_id: string; kind: string; key: string; json: string };
 }

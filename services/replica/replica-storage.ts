@@ -1,5 +1,8 @@
 import chunk from 'lodash/chunk';
+import max from 'lodash/max';
 
+import { geometryOf, joinedJson, jsonWithoutGeometry } from '@/domain/records/geometry-apart';
+import type { Entry } from '@/domain/schema/entities';
 import type { LocalPlan } from '@/domain/schema/plan';
 import type { CopyEntry } from '@/domain/sync/local-view';
 import type { QueuedAction } from '@/domain/sync/queued-action';
@@ -28,6 +31,9 @@ export interface ReplicaWrite {
   readonly finishedDraftKey?: string;
 }
 
+/** Whether the plan's stored copy of the record has this very geometry. */
+export type HoldsGeometry = (planId: string, entry: Entry) => boolean;
+
 export class ReplicaStorage {
   constructor(
     private readonly db: Database,
@@ -53,30 +59,55 @@ export class ReplicaStorage {
     return rows.map((row) => JSON.parse(row.json));
   }
 
+  /** The highest key that has left the queue. */
+  async readLastRemovedSeq(): Promise<number> {
+    const row = await this.db
+      .selectFrom('queue_counter')
+      .select('last_seq')
+      .where('user_id', '=', this.userId)
+      .executeTakeFirst();
+    return row?.last_seq ?? 0;
+  }
+
   async readCopy(planId: string): Promise<CopyEntry[]> {
     const rows = await this.db
       .selectFrom('record')
-      .select(['entity', 'foreign_version', 'json'])
-      .where((eb) => eb.and({ user_id: this.userId, plan_id: planId }))
+      .leftJoin('geometry', (join) =>
+        join
+          .onRef('geometry.user_id', '=', 'record.user_id')
+          .onRef('geometry.plan_id', '=', 'record.plan_id')
+          .onRef('geometry.id', '=', 'record.id'),
+      )
+      .select(['entity', 'foreign_version', 'record.json', 'geometry.json as geometry'])
+      .where((eb) => eb.and({ 'record.user_id': this.userId, 'record.plan_id': planId }))
       .execute();
     return rows.map((row) => ({
       entity: row.entity,
-      record: JSON.parse(row.json),
+      record: JSON.parse(joinedJson(row.json, row.geometry)),
       foreignVersion: row.foreign_version,
     }));
   }
 
   /** Whole or not at all, and on disk before it resolves. */
-  write(write: ReplicaWrite): Promise<void> {
+  write(write: ReplicaWrite, holdsGeometry: HoldsGeometry): Promise<void> {
     const user_id = this.userId;
     return this.db.transaction().execute(async (trx) => {
-      for (const copy of write.copies ?? []) await this.writeCopy(trx, copy);
+      for (const copy of write.copies ?? []) await this.writeCopy(trx, copy, holdsGeometry);
       for (const part of chunk(write.removedActions, ROWS_PER_STATEMENT)) {
         const seqs = part.map((action) => action.seq);
         await trx
           .deleteFrom('action')
           .where('user_id', '=', user_id)
           .where('seq', 'in', seqs)
+          .execute();
+        await trx
+          .insertInto('queue_counter')
+          .values({ user_id, last_seq: max(seqs) as number })
+          .onConflict((conflict) =>
+            conflict.column('user_id').doUpdateSet((eb) => ({
+              last_seq: eb.fn('max', ['last_seq', 'excluded.last_seq']),
+            })),
+          )
           .execute();
       }
       for (const part of chunk(write.actions, ROWS_PER_STATEMENT)) {
@@ -106,23 +137,39 @@ export class ReplicaStorage {
     });
   }
 
-  private async writeCopy(trx: Database, { planId, entries, whole }: CopyWrite): Promise<void> {
+  private async writeCopy(
+    trx: Database,
+    { planId, entries, whole }: CopyWrite,
+    holdsGeometry: HoldsGeometry,
+  ): Promise<void> {
     const owner = { user_id: this.userId, plan_id: planId };
-    if (whole)
+    for (const table of whole ? (['record', 'geometry'] as const) : []) {
       await trx
-        .deleteFrom('record')
+        .deleteFrom(table)
         .where((eb) => eb.and(owner))
         .execute();
+    }
     for (const part of chunk(entries, ROWS_PER_STATEMENT)) {
-      const rows = part.map(({ entity, record, foreignVersion }) => ({
+      const rows = part.map((entry) => ({
         ...owner,
-        entity,
-        id: record.id,
-        version: record.version,
-        foreign_version: foreignVersion,
-        json: JSON.stringify(record),
+        entity: entry.entity,
+        id: entry.record.id,
+        version: entry.record.version,
+        foreign_version: entry.foreignVersion,
+        json: jsonWithoutGeometry(entry),
       }));
       await trx.replaceInto('record').values(rows).execute();
+    }
+    const reshaped = entries.filter(
+      (entry) => geometryOf(entry) && (whole || !holdsGeometry(planId, entry)),
+    );
+    for (const part of chunk(reshaped, ROWS_PER_STATEMENT)) {
+      const rows = part.map((entry) => ({
+        ...owner,
+        id: entry.record.id,
+        json: JSON.stringify(geometryOf(entry)),
+      }));
+      await trx.replaceInto('geometry').values(rows).execute();
     }
   }
 }

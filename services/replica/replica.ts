@@ -1,6 +1,9 @@
 import { Mutex } from 'async-mutex';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
+import { geometryOf } from '@/domain/records/geometry-apart';
+import type { Entry } from '@/domain/schema/entities';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { LocalView } from '@/domain/sync/local-view';
 import type { QueuedAction } from '@/domain/sync/queued-action';
@@ -24,15 +27,17 @@ export class Replica {
     private readonly storage: ReplicaStorage,
     public plans: readonly LocalPlan[],
     public queue: readonly QueuedAction[],
+    private lastRemovedSeq: number,
   ) {}
 
   static async open(db: Database, userId: string): Promise<Replica> {
     const storage = new ReplicaStorage(db, userId);
-    return new Replica(storage, await storage.readPlans(), await storage.readQueue());
+    return new Replica(storage, await storage.readPlans(), await storage.readQueue(), await storage.readLastRemovedSeq());
   }
 
+  /** Never one that was used before: a late answer must not remove another action. */
   get nextSeq(): number {
-    return (this.queue.at(-1)?.seq ?? 0) + 1;
+    return Math.max(this.queue.at(-1)?.seq ?? 0, this.lastRemovedSeq) + 1;
   }
 
   plan(planId: string): LocalPlan | undefined {
@@ -70,8 +75,14 @@ export class Replica {
     return view;
   }
 
+  private holdsGeometry(planId: string, entry: Entry): boolean {
+    const { entity } = entry;
+    const record = this.views.get(planId)?.copy.getEvenIfDeleted(entity, entry.record.id);
+    return !!record && isEqual(geometryOf({ entity, record }), geometryOf(entry));
+  }
+
   private async write(write: ReplicaWrite): Promise<void> {
-    await this.storage.write(write);
+    await this.storage.write(write, (planId, entry) => this.holdsGeometry(planId, entry));
     const {
       plans = [],
       removedPlanIds = [],
@@ -88,6 +99,7 @@ export class Replica {
       ];
     }
 
+    for (const { seq } of removedActions) this.lastRemovedSeq = Math.max(this.lastRemovedSeq, seq);
     const onlyAppends =
       copies.length + removedActions.length === 0 &&
       actions.every(({ seq }) => seq >= this.nextSeq);

@@ -1,6 +1,6 @@
 import type { LocalPlan, Plan } from '@/domain/schema/plan';
 import type { Bundle, ChangeResult } from '@/domain/schema/wire';
-import { copyEntriesOf, entriesLostFrom } from '@/domain/sync/bundle';
+import { canContinueFrom, copyEntriesOf, cursorAt, entriesLostFrom } from '@/domain/sync/bundle';
 import type { QueuedAction } from '@/domain/sync/queued-action';
 import { blockedBy, settle } from '@/domain/sync/settle';
 
@@ -9,7 +9,7 @@ import type { Replica } from './replica';
 const NOT_DOWNLOADED = { cursor: null, downloadedAt: null, lastSyncedAt: null } as const;
 
 export function isUpToDate({ plan, cursor }: LocalPlan): boolean {
-  return cursor?.epoch === plan.epoch && cursor.version === plan.version;
+  return canContinueFrom(cursor, plan) && cursor.version === plan.version;
 }
 
 /** `sent` holds one plan's actions. */
@@ -116,14 +116,13 @@ export function storeBundle(
     const view = await access.view(plan.id);
     const incoming = copyEntriesOf(bundle, view);
     const lost = whole ? entriesLostFrom(incoming, view) : [];
-    const cursor = { epoch: plan.epoch, version: plan.version };
     await access.write({
       copies: [{ planId: plan.id, entries: [...incoming, ...lost] }],
       plans: [
         {
           ...local,
           plan,
-          cursor,
+          cursor: cursorAt(plan),
           awaitsPull: false,
           downloadedAt: local.downloadedAt ?? now,
           lastSyncedAt: now,

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { LocalPlan } from '@/domain/schema/plan';
+import { canContinueFrom } from '@/domain/sync/bundle';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
 import type { Replica } from '@/services/replica/replica';
@@ -19,7 +20,7 @@ const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const TOO_LARGE = 'The change is too large to send';
 const POLL_MS = 30_000;
 /** After these, a call about another plan would fare no better. */
-const LINK_FAILURES = ['network', 'unauthorized', 'rateLimited', 'badAnswer'];
+const LINK_FAILURES = ['network', 'unauthorized', 'rateLimited', 'badAnswer', 'appTooOld'];
 
 export interface SyncProblem {
   /** `storage` is this device's own database. */
@@ -165,7 +166,7 @@ export class SyncRunner {
 
   private async pull({ plan, cursor }: LocalPlan): Promise<void> {
     const { api, replica, now } = this.dependencies;
-    const whole = cursor?.epoch !== plan.epoch;
+    const whole = !canContinueFrom(cursor, plan);
     const onProgress = (receivedBytes: number): void =>
       this.report({ download: { planId: plan.id, receivedBytes } });
     if (whole) onProgress(0);

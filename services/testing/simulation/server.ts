@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
 
+import { joinedJson } from '@/domain/records/geometry-apart';
 import { minimalResults } from '@/domain/sync/server/minimal-results';
 import { processSync } from '@/domain/sync/server/process-sync';
 import { accountOfAccessToken, refreshSignIn, startSignIn } from '@/server/accounts/tokens';
@@ -7,6 +8,7 @@ import { readBundleJson } from '@/server/plans/bundle-json';
 import { assignPlan, createPlan, findPlans, unassignPlan } from '@/server/plans/plans';
 import { startEpoch } from '@/server/storage/epoch';
 import { migrate } from '@/server/storage/migrations';
+import { selectRecords } from '@/server/storage/records';
 import { sqlSyncStorage } from '@/server/storage/sql-sync-storage';
 import { sqliteDialect } from '@/server/storage/sqlite-dialect';
 
@@ -41,21 +43,22 @@ export async function simulatedServer(plan, onSync = async () => {}) {
     },
 
     async entries() {
-      const rows = await db.selectFrom('record').select(['entity', 'json']).execute();
+      const rows = await selectRecords(db).execute();
       // Copied, since under jest the driver's arrays are of another realm and equal none of ours.
-      return [...rows].map(({ entity, json }) => ({ entity, record: JSON.parse(json) }));
+      return [...rows].map(({ entity, fields, geometry }) => ({ entity, record: JSON.parse(joinedJson(fields, geometry)) }));
     },
 
     /** Takes a backup, and answers the function that restores it. */
     async backUp() {
       const { version } = await db.selectFrom('plan').select('version').executeTakeFirst();
       const record = await db.selectFrom('record').selectAll().execute();
+      const geometry = await db.selectFrom('geometry').selectAll().execute();
       const receipt = await db.selectFrom('receipt').selectAll().execute();
       return async () => {
         // First, so that the floor lies above every version issued, however fast this runs.
         await startEpoch(db);
         await db.updateTable('plan').set({ version }).execute();
-        for (const [table, rows] of Object.entries({ record, receipt })) {
+        for (const [table, rows] of Object.entries({ record, geometry, receipt })) {
           await db.deleteFrom(table).execute();
           if (rows.length > 0) await db.insertInto(table).values(rows).execute();
         }
