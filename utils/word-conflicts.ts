@@ -16,7 +16,8 @@ export function wordCause(
   if (!cause) return causes.unknown;
   if (cause.reason === 'forbidden') return causes.forbidden;
   // The app checks with the server's own schemas, so the two disagree only across releases.
-  if (kind === 'failed' && olderSide && ['invalid', 'rule'].includes(cause.reason)) return mustUpdate[olderSide];
+  if (kind === 'failed' && olderSide && ['invalid', 'rule'].includes(cause.reason))
+    return mustUpdate[olderSide];
   if (kind === 'failed') return refusedAs(cause.message);
   if (cause.violation) return wordViolation(cause.violation, texts, format);
   if (cause.reason !== 'stale') return refusedAs(cause.message);

@@ -52,7 +52,9 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
         </AppText>
         <Pill label={texts.sync.states[card.kind]} color={colors.errorText} />
       </View>
-      <AppText color={colors.secondaryText}>{wordCause(card, comparisons, wording, olderSideOf(local.plan))}</AppText>
+      <AppText color={colors.secondaryText}>
+        {wordCause(card, comparisons, wording, olderSideOf(local.plan))}
+      </AppText>
       {outlines && <OutlineComparison {...outlines} />}
       {failed ? (
         <AppText variant="strong">

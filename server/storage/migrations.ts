@@ -19,10 +19,21 @@ async function moveOutlines(db: Database): Promise<void> {
     .execute();
   for (const key of stands) {
     const isStand = sql<boolean>`id = ${key.id} and plan_id = ${key.plan_id}`;
-    const row = await db.selectFrom('record').select('fields').where(isStand).executeTakeFirstOrThrow();
+    const row = await db
+      .selectFrom('record')
+      .select('fields')
+      .where(isStand)
+      .executeTakeFirstOrThrow();
     const { geometry, ...fields } = JSON.parse(row.fields);
-    await db.insertInto('geometry').values({ ...key, json: JSON.stringify(geometry) }).execute();
-    await db.updateTable('record').set({ fields: JSON.stringify(fields) }).where(isStand).execute();
+    await db
+      .insertInto('geometry')
+      .values({ ...key, json: JSON.stringify(geometry) })
+      .execute();
+    await db
+      .updateTable('record')
+      .set({ fields: JSON.stringify(fields) })
+      .where(isStand)
+      .execute();
   }
 }
 

@@ -12,7 +12,9 @@ import { inChunks } from './in-chunks';
 import type { Database, Tables } from './tables';
 
 type RecordRow = Insertable<Tables['record']>;
-type WholeRow = Pick<Tables['record'], 'plan_id' | 'entity' | 'fields'> & { geometry: string | null };
+type WholeRow = Pick<Tables['record'], 'plan_id' | 'entity' | 'fields'> & {
+  geometry: string | null;
+};
 
 /** Records, each with its geometry's JSON if it has one. */
 export function selectRecords(db: Database) {

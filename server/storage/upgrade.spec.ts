@@ -102,7 +102,10 @@ it('loses nothing when it is killed halfway through the upgrade', async () => {
     cwd: join(__dirname, '../..'),
     env: { ...process.env, ...storage.environment },
   });
-  const [[, signal], [output]] = await Promise.all([once(child, 'exit'), once(child.stdout, 'data')]);
+  const [[, signal], [output]] = await Promise.all([
+    once(child, 'exit'),
+    once(child.stdout, 'data'),
+  ]);
   expect([signal, String(output)]).toEqual(['SIGKILL', 'halfway']);
   // Migration 2 would fail on a table or column that the killed run had left behind.
   await expectWhole(await upgraded());

@@ -84,7 +84,11 @@ export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiCli
     const send = (config: AxiosRequestConfig): Promise<AxiosResponse> =>
       untilStalled(http, {
         ...config,
-        headers: { ...config.headers, [API_LEVEL_HEADER]: API_LEVEL, Authorization: `Bearer ${holder.tokens.accessToken}` },
+        headers: {
+          ...config.headers,
+          [API_LEVEL_HEADER]: API_LEVEL,
+          Authorization: `Bearer ${holder.tokens.accessToken}`,
+        },
       });
 
     async function request(config: AxiosRequestConfig): Promise<AxiosResponse> {

@@ -25,7 +25,10 @@ it("opens the first release's database whole", async () => {
   const view = await replica.view(planId);
 
   expect(inOrder(view.records.everyEntry())).toMatchObject(inOrder(SHOWN.onDevice));
-  expect(replica.queue.map(({ state }) => state)).toEqual(['conflict', ...Array(4).fill('pending')]);
+  expect(replica.queue.map(({ state }) => state)).toEqual([
+    'conflict',
+    ...Array(4).fill('pending'),
+  ]);
   expect(cardsOf(view, replica.queue)).toMatchObject([{ cause: { reason: 'stale' } }]);
   expect(await userItems(db, userId, 'setting').all()).toEqual({
     relascopeFactor: 2,

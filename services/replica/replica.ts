@@ -32,7 +32,12 @@ export class Replica {
 
   static async open(db: Database, userId: string): Promise<Replica> {
     const storage = new ReplicaStorage(db, userId);
-    return new Replica(storage, await storage.readPlans(), await storage.readQueue(), await storage.readLastRemovedSeq());
+    return new Replica(
+      storage,
+      await storage.readPlans(),
+      await storage.readQueue(),
+      await storage.readLastRemovedSeq(),
+    );
   }
 
   /** Never one that was used before: a late answer must not remove another action. */

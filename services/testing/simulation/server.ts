@@ -45,7 +45,10 @@ export async function simulatedServer(plan, onSync = async () => {}) {
     async entries() {
       const rows = await selectRecords(db).execute();
       // Copied, since under jest the driver's arrays are of another realm and equal none of ours.
-      return [...rows].map(({ entity, fields, geometry }) => ({ entity, record: JSON.parse(joinedJson(fields, geometry)) }));
+      return [...rows].map(({ entity, fields, geometry }) => ({
+        entity,
+        record: JSON.parse(joinedJson(fields, geometry)),
+      }));
     },
 
     /** Takes a backup, and answers the function that restores it. */
