@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, SelectQueryBuilder } from 'kysely';
 import once from 'lodash/once';
 import partition from 'lodash/partition';
 
@@ -17,7 +17,7 @@ type WholeRow = Pick<Tables['record'], 'plan_id' | 'entity' | 'fields'> & {
 };
 
 /** Records, each with its geometry's JSON if it has one. */
-export function selectRecords(db: Database) {
+export function selectRecords(db: Database): SelectQueryBuilder<Tables, 'record', WholeRow> {
   return db
     .selectFrom('record')
     .select(['plan_id', 'entity', 'fields'])
