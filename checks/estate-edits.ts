@@ -113,7 +113,7 @@ const splitEndlessly: Trial = (records, stand, spin) =>
 const merge: Trial = (records, stand, spin) => {
   const other = pick(uniq(compact(neighboursAlong(records, stand))), spin);
   if (!other) return undefined;
-  const outcome = mergeStands(stand.id, other.id)(records, environment);
+  const outcome = mergeStands(stand.id, other.id, 'spread')(records, environment);
   assert.ok(outcome.type === 'action', `Not merged with its neighbour ${other.number}`);
   return judgeEdit(records, outcome);
 };

@@ -1,17 +1,15 @@
 import lowerFirst from 'lodash/lowerFirst';
-import startCase from 'lodash/startCase';
 import truncate from 'lodash/truncate';
-import uniq from 'lodash/uniq';
 
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
-import { areaHa } from '@/domain/geometry/area';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
-import type { Polygon } from '@/domain/schema/polygon';
+import { findFieldSpec } from '@/domain/schema/field-tables';
 import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
 
 import { UNKNOWN, type Format } from './create-format';
+import { describeValue, listShownFields, nameField } from './describe-field';
 
 export interface Wording {
   readonly texts: Texts;
@@ -20,53 +18,19 @@ export interface Wording {
 }
 
 const SHORT_TEXT = { length: 40, omission: '…' };
-const PARENT_FIELDS = ['standId', 'targetId'];
-const UNSHOWN_FIELDS = ['planId', 'targetType', 'templateId', 'createdAt', 'deleted'];
 
-/** The fields as a planner counts them: latitude and longitude are one position. */
-export function shownFields(fields: readonly string[]): string[] {
-  const shown = fields.filter((field) => !UNSHOWN_FIELDS.includes(field));
-  return uniq(shown.map((field) => (field === 'lat' || field === 'lon' ? 'position' : field)));
-}
-
-export function fieldName(field: string, { texts: { terms } }: Wording): string {
-  if (PARENT_FIELDS.includes(field)) return terms.entities.stand;
-  return field in terms.fields ? nameOf(terms.fields, field) : startCase(field);
-}
-
-export function wordValue(
-  field: string,
-  record: object,
-  { texts, format, records }: Wording,
-): string {
-  const { terms } = texts;
+export function wordValue(field: string, record: object, wording: Wording): string {
+  const { texts, format, records } = wording;
   const { [field]: value, lat, lon } = record as Payload;
+  const spec = findFieldSpec(field);
   if (field === 'position') return [lat, lon].map((each) => Number(each).toFixed(5)).join(', ');
-  if (value === null || value === undefined || value === '') return UNKNOWN;
-  if (field === 'geometry') return format.hectares(areaHa(value as Polygon));
-  if (field === 'areaHa') return format.hectares(value as number);
-  if (field === 'takenAt') return format.date(value as string);
-  if (PARENT_FIELDS.includes(field))
+  if (spec?.kind === 'link')
     return records.getEvenIfDeleted('stand', String(value))?.number ?? UNKNOWN;
-  if (typeof value === 'number') return format.number(value);
-  if (field === 'speciesMix' || field === 'basalAreas') {
-    const rows = value as { species: string; percent?: number; basalAreaM2?: number }[];
-    const words = rows.map(
-      (row) =>
-        `${nameOf(terms.species, row.species)} ${format.number(row.percent ?? row.basalAreaM2)}`,
-    );
-    return words.join(' · ') || UNKNOWN;
-  }
-  if (typeof value !== 'string') return JSON.stringify(value);
-  const names: Record<string, Record<string, string>> = {
-    status: terms.statuses,
-    class: terms.landUse,
-    category: terms.categories,
-    season: terms.seasons,
-    type: terms.markerTypes,
-    symbolCode: texts.points.symbols,
-  };
-  return nameOf(names[field] ?? {}, value);
+  if (field === 'symbolCode' && value) return nameOf(texts.points.symbols, String(value));
+  // Unrounded, so that two values that differ never read the same.
+  if (typeof value === 'number')
+    return field === 'areaHa' ? format.hectares(value) : format.number(value);
+  return describeValue(spec, value, texts, format);
 }
 
 function whichOne(entity: Entity, record: object, wording: Wording): string {
@@ -98,10 +62,10 @@ export function wordDifferences(
 ): string {
   const value = (field: string, side: object): string =>
     truncate(wordValue(field, side, wording), SHORT_TEXT);
-  return shownFields(fields)
+  return listShownFields(fields)
     .map(
       (field) =>
-        `${lowerFirst(fieldName(field, wording))} ${value(field, from)} → ${value(field, to)}`,
+        `${lowerFirst(nameField(field, wording.texts))} ${value(field, from)} → ${value(field, to)}`,
     )
     .join(', ');
 }

@@ -28,6 +28,14 @@ export const stands = bilingual(
     scaleMixTitle: 'Scale the species mix to 100%?',
     scaleAndSave: 'Scale and save',
 
+    lone: {
+      title: 'Only one stand has these figures',
+      message: 'Do they hold for the whole merged stand? If not, leave them empty and measure it.',
+      item: (figure: string, number: string) => `${figure} (stand ${number})`,
+      spread: 'Use for the whole stand',
+      clear: 'Leave empty',
+    },
+
     landUseOf: (number: string) => `Land use, stand ${number}`,
     editLandUse: 'Edit land use',
     addLandUse: 'Add land use',
@@ -82,6 +90,14 @@ export const stands = bilingual(
     scaleMix: 'Räkna om till 100 %',
     scaleMixTitle: 'Räkna om trädslagsblandningen till 100 %?',
     scaleAndSave: 'Räkna om och spara',
+
+    lone: {
+      title: 'Bara en avdelning har de här uppgifterna',
+      message: 'Gäller de hela den sammanslagna avdelningen? Lämna dem annars tomma och mät om.',
+      item: (figure, number) => `${figure} (avdelning ${number})`,
+      spread: 'Använd för hela avdelningen',
+      clear: 'Lämna tomma',
+    },
 
     landUseOf: (number) => `Ägoslag, avdelning ${number}`,
     editLandUse: 'Ändra ägoslag',

@@ -1,8 +1,13 @@
 import { mergePolygons } from '@/domain/geometry/merge-polygons';
-import { mergedValues } from '@/domain/rules/merged-values';
+import {
+  findLoneFigures,
+  mergeFields,
+  type LoneFigure,
+  type LoneFigureAnswer,
+} from '@/domain/rules/merged-values';
 
 import { mergeBelongings } from './belongings';
-import { changedFields, propose, remove, upsert, type Command, type RuleRefusal } from './command';
+import { propose, remove, upsert, type Command, type RuleRefusal } from './command';
 import { standGone } from './stand-gone';
 
 export interface MergeRefusal {
@@ -10,17 +15,37 @@ export interface MergeRefusal {
   readonly reason: 'noSharedBorder';
 }
 
+export interface MergeQuestion {
+  readonly type: 'loneFigures';
+  readonly figures: readonly LoneFigure[];
+  answerWith(answer: LoneFigureAnswer): Command<MergeStop>;
+}
+
+type MergeStop = MergeQuestion | MergeRefusal | RuleRefusal;
+
 /** The kept stand keeps its number and treatments, and takes over all else from the other. */
-export function mergeStands(keptId: string, otherId: string): Command<MergeRefusal | RuleRefusal> {
+export function mergeStands(
+  keptId: string,
+  otherId: string,
+  answer?: LoneFigureAnswer,
+): Command<MergeStop> {
   return (records, { newId }) => {
     const kept = records.get('stand', keptId);
     const other = records.get('stand', otherId);
     if (!kept || !other) return standGone(kept ? otherId : keptId);
     const geometry = kept !== other && mergePolygons(kept.geometry, other.geometry);
     if (!geometry) return { type: 'notMerged', reason: 'noSharedBorder' };
+    const figures = answer ? [] : findLoneFigures(records, kept, other);
+    if (figures.length > 0) {
+      return {
+        type: 'loneFigures',
+        figures,
+        answerWith: (given) => mergeStands(keptId, otherId, given),
+      };
+    }
 
     return propose('merge', [
-      upsert('stand', keptId, { ...changedFields(kept, mergedValues(kept, other)), geometry }),
+      upsert('stand', keptId, { ...mergeFields(records, kept, other, answer), geometry }),
       ...mergeBelongings({ records, kept, other, geometry, newId }),
       remove('stand', otherId),
     ]);

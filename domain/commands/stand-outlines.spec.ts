@@ -172,7 +172,7 @@ test('a split leaves id, number and notes with the larger part, and shares or co
   });
 });
 
-test('a merge weights values by area and keeps the chosen number and treatments', () => {
+test('a merge weights values by productive area and keeps the chosen number and treatments', () => {
   const mix = (shares) =>
     Object.entries(shares).map(([species, percent]) => ({ species, percent }));
   run(reshapeStands({ [second]: shape('100,0 150,0 150,100 100,100') }));
@@ -181,16 +181,16 @@ test('a merge weights values by area and keeps the chosen number and treatments'
   put('stand', { ageYears: 90, meanHeightM: 20, volumeM3ha: 200, status: 'needsReview' }, second);
   put('stand', { speciesMix: mix({ spruce: 50, birch: 50 }) }, second);
   const [kept, other] = [furnish(first, 10), furnish(second, 110)];
-  run(mergeStands(first, second));
+  run(mergeStands(first, second, 'spread'));
 
   expect(stand(second)).toBeUndefined();
   expect(stand(first)).toMatchObject({
     number: '1',
     areaHa: 1.5,
-    ageYears: 60,
-    meanHeightM: 13.3,
+    ageYears: 55,
+    meanHeightM: 12.3,
     volumeM3ha: 200,
-    speciesMix: mix({ pine: 67, spruce: 17, birch: 16 }),
+    speciesMix: mix({ pine: 77, spruce: 12, birch: 11 }),
     status: 'needsReview',
   });
   expect(landUse(first)).toEqual({ productiveForest: 1.3, mire: 0.2 });

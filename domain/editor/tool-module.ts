@@ -1,4 +1,5 @@
 import type { Command } from '@/domain/commands/command';
+import type { MergeQuestion } from '@/domain/commands/merge-stand';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -10,6 +11,9 @@ import type { Tool } from './tool';
 
 /** A way out of a refusal, offered as a button beside it. */
 export type Remedy = 'trim';
+
+/** Saves a tool's work, or stops with a refusal or a question. */
+export type ToolCommand = Command<ToolRefusal | MergeQuestion>;
 
 /** What the user does to the open tool. */
 export type ToolEvent =
@@ -39,7 +43,7 @@ export interface ToolModule<T extends Tool = Tool> {
   /** The saved stands that the work holds on to, the one in hand first. */
   standIds(tool: T): string[];
   /** What Save does; undefined while there is nothing to save. Without it there is no Save. */
-  command?(tool: T): Command<ToolRefusal> | undefined;
+  command?(tool: T): ToolCommand | undefined;
   /** For a line or an outline: gives handles, steps to undo and the buttons that place corners. */
   readonly corners?: Corners<T>;
   /** For a single place: the route of the form that it opens. */

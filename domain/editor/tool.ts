@@ -1,12 +1,11 @@
-import type { Command } from '@/domain/commands/command';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Stand } from '@/domain/schema/stand';
 
 import type { Corners } from './corners';
-import type { Editor, ToolRefusal } from './editor';
+import type { Editor } from './editor';
 import type { Path } from './paths';
 import type { Sketch } from './sketch';
-import type { Remedy, ToolModule } from './tool-module';
+import type { Remedy, ToolCommand, ToolModule } from './tool-module';
 import { draw, type DrawTool } from './tools/draw';
 import { merge, type MergeTool } from './tools/merge';
 import { SINGLE_TAP, type PickTool } from './tools/pick';
@@ -70,7 +69,7 @@ export function hasSave(tool: Tool): tool is ToolOf<SavingKind> {
   return !!moduleOf(tool).command;
 }
 
-export function commandOf(tool: Tool): Command<ToolRefusal> | undefined {
+export function commandOf(tool: Tool): ToolCommand | undefined {
   return moduleOf(tool).command?.(tool);
 }
 

@@ -4,7 +4,7 @@ import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
 import { areaM2 } from '@/domain/geometry/area';
-import { PlanRecords } from '@/domain/records/plan-records';
+import type { PlanRecords } from '@/domain/records/plan-records';
 import { pickUnknownFields } from '@/domain/schema/payload';
 import type { Species } from '@/domain/schema/species';
 import {
@@ -128,6 +128,3 @@ export function mergeFields(
   );
   return Object.fromEntries([...known, ...unknown]);
 }
-
-export const mergedValues = (kept: Stand, other: Stand): Partial<StandFields> =>
-  mergeFields(new PlanRecords(kept.planId), kept, other);

@@ -6,7 +6,13 @@ import { z } from 'zod';
 import { ENTITIES, type Entity, type Payload } from './entities';
 import { FIELD_TABLES } from './field-tables';
 import { LIMITS } from './limits';
-import { describeUnknownValue, listRowFields, listRows, pickUnknownKeys } from './unknown-values';
+import {
+  findUnknownValues,
+  listRowFields,
+  listRows,
+  pickUnknownKeys,
+  type UnknownValue,
+} from './unknown-values';
 
 // What this version does not know is kept, as long as it is small: a value, a flat object,
 // or a list of those.
@@ -32,6 +38,11 @@ export function describeIssues(error: z.ZodError): string {
     .slice(0, 5)
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
     .join('; ');
+}
+
+interface Source {
+  readonly entity: Entity;
+  readonly record: object;
 }
 
 export type ParsedPayload = { readonly payload: Payload } | { readonly problem: string };
@@ -68,20 +79,31 @@ export function pickUnknownFields(entity: Entity, fields: object): Payload {
   return pickUnknownKeys(FIELD_TABLES[entity], omit(writableFields(entity, fields), 'deleted'));
 }
 
-/**
- * Checks and tidies a payload from outside. An unknown value of a choice is more likely a slip
- * than news, so it passes only if it is passed on from `sources`, records that hold it already.
- */
+/** An unknown value of a choice is more likely a slip than news, unless it is held already. */
+function findStrayValue(
+  entity: Entity,
+  payload: Payload,
+  held: readonly Source[],
+): string | undefined {
+  const isHeld = ({ spec, value }: UnknownValue): boolean =>
+    held
+      .flatMap((each) => findUnknownValues(FIELD_TABLES[each.entity], each.record))
+      .some((other) => other.spec.values === spec.values && other.value === value);
+  const stray = findUnknownValues(FIELD_TABLES[entity], payload).find((each) => !isHeld(each));
+  return stray && `${stray.path}: expected one of ${stray.spec.values.join(', ')}`;
+}
+
+/** Checks and tidies a payload from outside. It may pass on the unknown values of `sources`. */
 export function parsePayload(
   entity: Entity,
   input: Payload,
   existing?: object,
-  sources: readonly object[] = existing ? [existing] : [],
+  sources: readonly Source[] = [],
 ): ParsedPayload {
   const parsed = parseKnownFields(entity, input, existing);
   if ('problem' in parsed) return parsed;
   const problem =
-    describeUnknownValue(FIELD_TABLES[entity], parsed.payload, sources) ??
+    findStrayValue(entity, parsed.payload, [{ entity, record: existing ?? {} }, ...sources]) ??
     findOversized(entity, parsed.payload, existing);
   return problem ? { problem } : parsed;
 }

@@ -28,7 +28,7 @@ export function listRows(value: unknown): Fields[] {
   return Array.isArray(value) ? value.filter(isPlainObject) : [];
 }
 
-interface UnknownValue {
+export interface UnknownValue {
   readonly path: string;
   readonly spec: ChoiceSpec;
   readonly value: unknown;
@@ -50,21 +50,6 @@ export function findUnknownValues(table: FieldTable, fields: object): UnknownVal
       spec?.kind === 'choice' && (value ?? null) !== null && !spec.values.includes(value);
     return isUnknown ? [{ path: name, spec, value }] : [];
   });
-}
-
-const holds = (source: unknown, value: unknown): boolean =>
-  typeof source === 'object' && source !== null
-    ? Object.values(source).some((inner) => holds(inner, value))
-    : source === value;
-
-/** Words the first unknown value that none of `sources` holds. */
-export function describeUnknownValue(
-  table: FieldTable,
-  fields: object,
-  sources: readonly object[],
-): string | undefined {
-  const found = findUnknownValues(table, fields).find(({ value }) => !holds(sources, value));
-  return found && `${found.path}: expected one of ${found.spec.values.join(', ')}`;
 }
 
 /** The payload, with the unknown keys of each held row put back in the row that replaces it. */

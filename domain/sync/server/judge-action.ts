@@ -2,8 +2,10 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import { describeViolation, type Violation } from '@/domain/rules/violation';
-import { parentOf, type AnyRecord } from '@/domain/schema/entities';
+import { parentOf, type AnyRecord, type Entry } from '@/domain/schema/entities';
+import { FIELD_TABLES } from '@/domain/schema/field-tables';
 import { parsePayload } from '@/domain/schema/payload';
+import { findUnknownValues } from '@/domain/schema/unknown-values';
 import type { WireChange, Refusal, RefusalReason } from '@/domain/schema/wire';
 import type { HeldPlan, Receipt } from './sync-storage';
 import type { WorkingSet } from './working-set';
@@ -64,7 +66,8 @@ function checked(
   change: WireChange,
   base: number,
   current: AnyRecord | undefined,
-  planId?: string,
+  planId: string | undefined,
+  sources: readonly Entry[],
 ): WireChange | Refusal {
   if (!current && (base > 0 || change.op === 'delete')) return UNKNOWN_RECORD;
   if (current && current.version !== base) {
@@ -74,7 +77,7 @@ function checked(
   if (current?.deleted && change.payload?.deleted !== false) {
     return refuse('stale', 'The record is deleted; send "deleted": false to restore it');
   }
-  const parsed = parsePayload(change.entity, change.payload ?? {}, current);
+  const parsed = parsePayload(change.entity, change.payload ?? {}, current, sources);
   if ('problem' in parsed) return refuse('invalid', parsed.problem);
   if ((parsed.payload.planId ?? planId) !== planId) {
     return refuse('forbidden', 'A record cannot move to another plan');
@@ -106,6 +109,10 @@ export async function judgeAction(
   const { workingSet, now } = context;
   const planId = action.map((change) => namedPlanId(change, workingSet)).find(Boolean);
   const before = workingSet.recordsOf(planId ?? '');
+  const hasUnknownValue = action.some(
+    ({ entity, payload }) => findUnknownValues(FIELD_TABLES[entity], payload ?? {}).length > 0,
+  );
+  const sources = hasUnknownValue ? await workingSet.loadSources(before.planId, action) : [];
   const refusals = new Map<WireChange, Refusal>();
   const accepted: WireChange[] = [];
   const versions: number[] = [];
@@ -117,7 +124,8 @@ export async function judgeAction(
     const inAction = latest.get(entityId);
     const current = inAction?.record ?? before.getEvenIfDeleted(entity, entityId);
     const base = accessRefusal(change, planId, context) ?? baseOf(change, earlier, context);
-    const outcome = typeof base === 'number' ? checked(change, base, current, planId) : base;
+    const outcome =
+      typeof base === 'number' ? checked(change, base, current, planId, sources) : base;
     if ('reason' in outcome) {
       refusals.set(change, outcome);
     } else if (inAction && inAction.entity !== entity) {

@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 
 import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { PlanRecords } from '@/domain/records/plan-records';
-import { canHoldRecords, parentOf, type Entity } from '@/domain/schema/entities';
+import { canHoldRecords, parentOf, type Entity, type Entry } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import type { WireChange } from '@/domain/schema/wire';
 import type { HeldPlan, StoredEntry, SyncStorage } from './sync-storage';
@@ -63,13 +63,29 @@ export class WorkingSet {
       if (stand && stand.geometry !== before.get('stand', stand.id)?.geometry) reshaped.push(stand);
     }
 
-    const unloaded = uniq(parentIds).filter((id) => !this.parentsLoaded.has(id));
-    unloaded.forEach((id) => this.parentsLoaded.add(id));
-    if (unloaded.length > 0) this.add(await this.storage.findChildren(unloaded));
+    await this.loadChildren(parentIds);
     if (reshaped.length > 0) {
       const box = boxAroundBoxes(reshaped.map((stand) => boxOf(stand.geometry)));
       if (box.every(Number.isFinite)) this.add(await this.storage.findStands(after.planId, box));
     }
+  }
+
+  /** The records that an action may copy values from: those it changes, and their children. */
+  async loadSources(planId: string, action: readonly WireChange[]): Promise<Entry[]> {
+    const records = this.recordsOf(planId);
+    const changed = action.flatMap(({ entity, entityId }) => {
+      const record = records.getEvenIfDeleted(entity, entityId);
+      return record ? [{ entity, record }] : [];
+    });
+    const ids = changed.map(({ record }) => record.id);
+    await this.loadChildren(ids);
+    return [...changed, ...ids.flatMap((id) => records.childrenOfAnyKind(id))];
+  }
+
+  private async loadChildren(parentIds: readonly string[]): Promise<void> {
+    const unloaded = uniq(parentIds).filter((id) => !this.parentsLoaded.has(id));
+    unloaded.forEach((id) => this.parentsLoaded.add(id));
+    if (unloaded.length > 0) this.add(await this.storage.findChildren(unloaded));
   }
 
   private has({ planId, record }: StoredEntry): boolean {

@@ -78,7 +78,7 @@ export function randomEdit(records, { between, pick }) {
     ['stand', ({ id }) => editStand(id, { meanHeightM: pick([null, whole(1, 30)]) })],
     ['stand', ({ id }) => setStandStatus(id, pick(STAND_STATUSES))],
     ['stand', ({ id }) => deleteStand(id)],
-    ['stand', ({ id }) => mergeStands(id, any('stand').id)],
+    ['stand', ({ id }) => mergeStands(id, any('stand').id, 'spread')],
     ['stand', ({ id }) => fixLandUse(id)],
     ['stand', ({ id }) => note('stand', id)],
     ...[reshape, split, plot, treat, treat, treat].map((command) => ['stand', command]),

@@ -1,0 +1,23 @@
+import type { Texts } from '@/constants/translations/catalogue';
+import type { LoneFigure, LoneFigureAnswer } from '@/domain/rules/merged-values';
+import { ask } from '@/store/QuestionStore';
+import type { Format } from '@/utils/create-format';
+import { describeFigure, nameField } from '@/utils/describe-field';
+
+/** Asks what a merge does with figures that only one stand has. Undefined cancels the merge. */
+export function askLoneFigures(
+  figures: readonly LoneFigure[],
+  texts: Texts,
+  format: Format,
+): Promise<LoneFigureAnswer | undefined> {
+  const { lone } = texts.stands;
+  const items = figures.map(({ name, stand }) =>
+    lone.item(
+      `${nameField(name, texts)}: ${describeFigure(name, stand[name], texts, format)}`,
+      stand.number,
+    ),
+  );
+  return ask({ title: lone.title, message: lone.message, items, confirmLabel: lone.spread }).then(
+    (isAgreed) => (isAgreed ? 'spread' : undefined),
+  );
+}
