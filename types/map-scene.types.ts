@@ -66,6 +66,10 @@ export interface TileLayer {
   /** The deepest stored zoom; its tiles are enlarged beyond it. */
   readonly maxZoom: number;
   readonly attribution: string;
+  /** Lies over the layers that are not, however deep they go. */
+  readonly isOnTop?: boolean;
+  /** A photo. While one is shown, lines are light with a dark edge, and fills are faint. */
+  readonly isDark?: boolean;
   /** On phones: the folder (a path or file URI) of its `z/x/y` files, which have no ending. */
   readonly directory?: string;
 }

@@ -15,6 +15,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
 
+import { LayerChips } from './LayerChips';
 import { MapPanel } from './MapPanel';
 import { colorKeyOf, colorOf, NO_TREATMENT, PALETTES } from './stand-look';
 import { Swatch } from './Swatch';
@@ -59,6 +60,7 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
           </Swatch>
         )}
       </Inline>
+      <LayerChips />
     </MapPanel>
   );
 }

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Button/RoundButton';
 import { sizes, spacing } from '@/constants/theme';
 import type { Box } from '@/domain/geometry/box';
+import { useLayerChoice } from '@/hooks/useBaseMap';
 import { useLocation } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
+import { changeSetting } from '@/store/SettingsStore';
 import { showToast } from '@/store/ToastStore';
 
 import type { MapCamera } from './useMapCamera';
@@ -18,12 +20,13 @@ interface Props {
   readonly planBox: Box;
   /** The height of the uncovered map. Buttons that find no room in it are left out. */
   readonly room: number;
-  /** Absent while something else has the legend's place. */
+  /** Absent while something else has the legend's place. Its button then changes the base map. */
   readonly onLegend?: () => void;
 }
 
 export function MapButtons({ view, planBox, room, onLegend }: Props): ReactElement {
-  const texts = useTexts().map;
+  const { map: texts, offlineMaps } = useTexts();
+  const { names, chosen } = useLayerChoice();
   const { permission, fix } = useLocation();
   const { camera, control } = view;
 
@@ -35,6 +38,14 @@ export function MapButtons({ view, planBox, room, onLegend }: Props): ReactEleme
     if (!fix) return showToast({ text: texts.waitingForPosition });
     control.goTo(fix.position, Math.min(camera?.metresPerPixel ?? Infinity, WALKING_M_PER_PX));
   }
+
+  const next = names[(names.findIndex((name) => name === chosen) + 1) % names.length];
+  const layersButton = onLegend
+    ? { label: texts.legend, onPress: onLegend }
+    : next !== chosen && {
+        label: offlineMaps.showLayer(next),
+        onPress: () => changeSetting('baseLayer', next),
+      };
 
   const fitting = Math.max(0, Math.floor((room + spacing.tight) / (sizes.target + spacing.tight)));
   const main = [
@@ -49,9 +60,7 @@ export function MapButtons({ view, planBox, room, onLegend }: Props): ReactEleme
       label: texts.zoomToPlan,
       onPress: () => control.show({ box: planBox, manner: 'fit' }),
     } as const,
-    ...(onLegend
-      ? [{ icon: 'layers-outline', label: texts.legend, onPress: onLegend } as const]
-      : []),
+    ...(layersButton ? [{ icon: 'layers-outline', ...layersButton } as const] : []),
   ];
   const zooming = [
     { icon: 'remove', label: texts.zoomOut, onPress: () => zoom(1 / 2) } as const,

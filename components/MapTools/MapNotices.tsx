@@ -7,9 +7,9 @@ import { Notice } from '@/components/Feedback/Notice';
 import { LocationPrompt } from '@/components/Location/LocationPrompt';
 import { MissingMapPrompt } from '@/components/OfflineMaps/MissingMapPrompt';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { Position } from '@/domain/schema/polygon';
 import { useLocationPermission } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
+import type { Camera } from '@/types/map-scene.types';
 
 /** The most of the screen's height that notices take from the map; more of them scroll. */
 const HEIGHT_SHARE = 0.3;
@@ -19,7 +19,7 @@ const WIDEST = 480;
 interface Props {
   readonly readOnly: boolean;
   readonly empty: boolean;
-  readonly centre: Position | undefined;
+  readonly camera: Camera | undefined;
   /** A planner who has said no to location should not lose map to it all day. */
   readonly locationDismissed: boolean;
   readonly onDismissLocation: () => void;
@@ -28,7 +28,7 @@ interface Props {
 export function MapNotices({
   readOnly,
   empty,
-  centre,
+  camera,
   locationDismissed,
   onDismissLocation,
 }: Props): ReactElement {
@@ -57,7 +57,7 @@ export function MapNotices({
           />
         </View>
       )}
-      {centre && <MissingMapPrompt centre={centre} />}
+      {camera && <MissingMapPrompt view={camera} />}
     </ScrollView>
   );
 }

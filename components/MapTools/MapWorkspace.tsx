@@ -90,7 +90,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
             <MapNotices
               readOnly={readOnly}
               empty={scene.stands.length === 0}
-              centre={camera?.centre}
+              camera={camera}
               locationDismissed={locationDismissed}
               onDismissLocation={() => setLocationDismissed(true)}
             />

@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { radii, softShadow } from '@/constants/theme';
 import type { MapPackage } from '@/domain/schema/map-package';
-import type { Position } from '@/domain/schema/polygon';
-import { bestPackageFor, covers } from '@/domain/tiles/package-coverage';
+import { lacksMap, packageToOffer, type View } from '@/domain/tiles/package-coverage';
 import {
   useCompleteMaps,
   useMapProgress,
@@ -20,14 +19,14 @@ import { describeProgress } from './describe-progress';
 
 const openOfflineMaps = (): void => router.push('/offline-maps');
 
-/** Shows only where no stored package covers the place. */
-export function MissingMapPrompt({ centre }: { readonly centre: Position }): ReactElement | null {
+/** Shows only where no stored package covers the view. */
+export function MissingMapPrompt({ view }: { readonly view: View }): ReactElement | null {
   const texts = useTexts().offlineMaps;
   const loaded = useMapStatus((status) => status.loaded);
   const complete = useCompleteMaps();
-  const offered = bestPackageFor(useOfferedMaps(), centre);
+  const offered = packageToOffer(useOfferedMaps(), complete, view.centre);
 
-  if (!loaded || complete.some((mapPackage) => covers(mapPackage, centre))) return null;
+  if (!loaded || !lacksMap(complete, view)) return null;
   if (offered) return <PackagePrompt mapPackage={offered} />;
   return <PromptButton label={texts.missing} onPress={openOfflineMaps} />;
 }

@@ -13,6 +13,8 @@ export const offlineMaps = bilingual(
     planMaps: 'Around your plans',
     counties: 'Counties',
     planMap: 'Map',
+    baseMap: 'Base map',
+    showLayer: (name: string) => `Change base map to ${name}`,
     states: {
       notDownloaded: 'Not downloaded',
       downloading: 'Downloading',
@@ -49,6 +51,8 @@ export const offlineMaps = bilingual(
     planMaps: 'Kring dina planer',
     counties: 'Län',
     planMap: 'Karta',
+    baseMap: 'Bakgrundskarta',
+    showLayer: (name) => `Byt bakgrundskarta till ${name}`,
     states: {
       notDownloaded: 'Inte hämtad',
       downloading: 'Hämtar',

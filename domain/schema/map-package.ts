@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+/** What the layer without a name is called, in any language. */
+export const STANDARD_LAYER = 'Standard';
+/** The overview ends here: its data can be a kilometre off, which at this zoom is three pixels. */
+export const OVERVIEW_MAX_ZOOM = 8;
+
 const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 /** Devices name folders after these. */
 const plainNameSchema = z.string().regex(/^[\w-]+$/);
@@ -10,6 +15,12 @@ const packageLayerSchema = z.looseObject({
   minZoom: z.number().int(),
   maxZoom: z.number().int(),
   attribution: z.string(),
+  /** What a planner chooses it by. The standard layer and the overview have none. */
+  name: z.string().optional(),
+  /** Where its `z/x/y` files lie in the package, if not at the top. */
+  folder: plainNameSchema.optional(),
+  /** A photo, on which outlines need light colours. */
+  isDark: z.boolean().optional(),
 });
 export type PackageLayer = z.infer<typeof packageLayerSchema>;
 
@@ -27,6 +38,8 @@ export const mapPackageSchema = z.looseObject({
   /** The ground that the package is for, which is less than its `bbox`. */
   coverage: z.array(boxSchema),
   layers: z.array(packageLayerSchema),
+  /** A county's border, as the rings of its mainland and islands. */
+  borders: z.array(z.array(z.tuple([z.number(), z.number()]))).optional(),
 });
 export type MapPackage = z.infer<typeof mapPackageSchema>;
 

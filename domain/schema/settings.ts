@@ -11,6 +11,7 @@ export const settingsSchema = z.looseObject({
   lastPlotRadiusM: z.number().default(10),
   relascopeFactor: z.number().default(1),
   colorStandsBy: z.enum(['treatment', 'status']).default('treatment'),
+  baseLayer: z.string().nullable().default(null),
   openPlanId: z.string().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,20 +1,64 @@
-import sortBy from 'lodash/sortBy';
+import min from 'lodash/min';
+import minBy from 'lodash/minBy';
 
-import { boxesMeet } from '@/domain/geometry/box';
+import { boxHolds, type Box } from '@/domain/geometry/box';
+import { contains } from '@/domain/geometry/contains';
 import type { MapPackage } from '@/domain/schema/map-package';
 import type { Position } from '@/domain/schema/polygon';
 
-export function covers({ coverage }: MapPackage, [lon, lat]: Position): boolean {
-  return coverage.some((box) => boxesMeet(box, [lon, lat, lon, lat]));
+/** Where a view is sampled, across and down. */
+const SAMPLES = [1 / 6, 1 / 2, 5 / 6];
+
+export interface View {
+  readonly centre: Position;
+  readonly box: Box;
 }
 
-/** A plan's package, being the deepest; else the nearest of the counties, which overlap. */
-export function bestPackageFor(
-  packages: readonly MapPackage[],
+export function covers({ coverage }: MapPackage, place: Position): boolean {
+  return coverage.some((box) => boxHolds(box, place));
+}
+
+/** In degrees of latitude, and nothing within the county. Its coarse border misses many islands. */
+function distanceTo({ borders = [] }: MapPackage, place: Position): number {
+  if (borders.some((ring) => contains({ type: 'Polygon', coordinates: [ring] }, place))) return 0;
+  const squeeze = Math.cos((place[1] * Math.PI) / 180);
+  const away = ([lon, lat]: Position): number =>
+    Math.hypot((lon - place[0]) * squeeze, lat - place[1]);
+  return min(borders.flat().map(away)) ?? Number.MAX_VALUE;
+}
+
+/** Counties' packages overlap, so their borders decide. */
+export function countyAt(packages: readonly MapPackage[], place: Position): MapPackage | undefined {
+  const near = packages.filter((each) => !each.planId && covers(each, place));
+  return minBy(near, (county) => distanceTo(county, place));
+}
+
+/** A plan's package does not serve a view from so far away that most of it lies outside. */
+function serves(
+  mapPackage: MapPackage,
+  { centre, box: [west, south, east, north] }: View,
+): boolean {
+  if (!covers(mapPackage, centre)) return false;
+  if (!mapPackage.planId) return true;
+  const samples = SAMPLES.flatMap((across) =>
+    SAMPLES.map((down): Position => [
+      west + across * (east - west),
+      south + down * (north - south),
+    ]),
+  );
+  return 2 * samples.filter((place) => covers(mapPackage, place)).length > samples.length;
+}
+
+export const lacksMap = (stored: readonly MapPackage[], view: View): boolean =>
+  !stored.some((mapPackage) => serves(mapPackage, view));
+
+/** The package of a plan that lies there, being the deepest, unless that one is already stored. */
+export function packageToOffer(
+  offered: readonly MapPackage[],
+  stored: readonly MapPackage[],
   place: Position,
 ): MapPackage | undefined {
-  const distance = ({ bbox: [west, south, east, north] }: MapPackage): number =>
-    Math.hypot((west + east) / 2 - place[0], (south + north) / 2 - place[1]);
-  const covering = packages.filter((mapPackage) => covers(mapPackage, place));
-  return sortBy(covering, [({ planId }) => !planId, distance])[0];
+  const isStored = ({ id }: MapPackage): boolean => stored.some((each) => each.id === id);
+  const plan = offered.find((each) => each.planId && !isStored(each) && covers(each, place));
+  return plan ?? countyAt(offered, place);
 }

@@ -4,6 +4,8 @@ import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 
 export const TILE_PIXELS = 256;
+/** The grid's width and height in its own metres. */
+export const EQUATOR_M = 2 * Math.PI * 6_378_137;
 
 /** A Web Mercator tile, with rows counted from the north. */
 export interface Tile {

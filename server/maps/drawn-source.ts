@@ -1,6 +1,12 @@
 import { crc32 } from 'node:zlib';
 
-import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import {
+  createCanvas,
+  GlobalFonts,
+  Path2D,
+  type Canvas,
+  type SKRSContext2D,
+} from '@napi-rs/canvas';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 import range from 'lodash/range';
@@ -10,6 +16,7 @@ import type { Position } from '@/domain/schema/polygon';
 import { boxOfTile, pathOf, TILE_PIXELS, toGrid, type Tile } from '@/domain/tiles/tile-grid';
 
 import { giveWay } from './give-way';
+import { encodeTile } from './tile-painting';
 import type { ListedTile, TileSource } from './tile-source';
 
 const FONT = 'Map label';
@@ -20,6 +27,8 @@ const REACH_PIXELS = 8;
 export interface Shape {
   readonly lines: readonly (readonly Position[])[];
   readonly fill?: string;
+  /** Repeated over the shape. It is one tile large. */
+  readonly texture?: Canvas;
   readonly stroke?: string;
   readonly width?: number;
   readonly dash?: number[];
@@ -36,7 +45,7 @@ export interface Label {
   readonly dot?: boolean;
 }
 
-export interface Drawing extends Pick<TileSource, 'attribution' | 'minZoom' | 'maxZoom'> {
+export interface Drawing extends Omit<TileSource, 'list' | 'read'> {
   /** Nothing is drawn outside it. */
   readonly box: Box;
   readonly background: string;
@@ -93,13 +102,15 @@ export function drawnSource({ box, background, shapes, labels, ...rest }: Drawin
   );
 
   function drawShapes(context: SKRSContext2D, tile: Tile): void {
-    for (const { path, origin, pixels, fill, stroke, width = 1, dash = [] } of shapesAt(tile.z)) {
+    for (const { path, origin, pixels, ...style } of shapesAt(tile.z)) {
+      const { texture, stroke, width = 1, dash = [] } = style;
       const [left, top] = [(tile.x - origin.x) * TILE_PIXELS, (tile.y - origin.y) * TILE_PIXELS];
       const far = TILE_PIXELS + REACH_PIXELS;
       if (!boxesMeet(pixels, [left - REACH_PIXELS, top - REACH_PIXELS, left + far, top + far]))
         continue;
       context.save();
       context.translate(-left, -top);
+      const fill = texture ? context.createPattern(texture, 'repeat') : style.fill;
       if (fill) {
         context.fillStyle = fill;
         context.fill(path, 'evenodd');
@@ -127,7 +138,7 @@ export function drawnSource({ box, background, shapes, labels, ...rest }: Drawin
     drawShapes(context, tile);
     for (const label of labels) drawLabel(context, label, tile);
     // Encoding is most of the work, and happens on another thread.
-    return canvas.encode('png');
+    return rest.isDark ? encodeTile(canvas) : canvas.encode('png');
   }, pathOf);
 
   async function listed(tile: Tile): Promise<ListedTile> {

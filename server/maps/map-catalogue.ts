@@ -4,15 +4,16 @@ import memoize from 'lodash/memoize';
 import type { Box } from '@/domain/geometry/box';
 import type { MapPackage } from '@/domain/schema/map-package';
 import type { Plan } from '@/domain/schema/plan';
-import { inventedMapOf } from '@/server/demo/invent-map';
+import { inventedMapsOf } from '@/server/demo/invent-map';
 import { findPlans } from '@/server/plans/plans';
 import type { ServerContext } from '@/server/routes/context';
 
-import { importStamp, openImported } from './imported-source';
+import { openLayers } from './imported-source';
+import { layersStamp } from './layer-files';
 import { naturalEarth } from './natural-earth/natural-earth';
 import { overview } from './overview';
-import { countyArea, planArea } from './tile-area';
-import { makePackage, type TilePackage } from './tile-package';
+import { countyArea, planArea, type TileArea } from './tile-area';
+import { hasGroundIn, makePackage, type TilePackage } from './tile-package';
 import type { TileSource } from './tile-source';
 
 type County = ReturnType<typeof naturalEarth<'county'>>[number];
@@ -26,7 +27,7 @@ const areaOf = memoize(({ geometry }: County) => countyArea(geometry.coordinates
 /** Makes packages when they are asked for, from today's tiles and today's stands. */
 export class MapCatalogue {
   private readonly made = new Map<string, { basis: string; result: MaybePackage }>();
-  private imported: { stamp: string; source?: TileSource } = { stamp: '' };
+  private imported: { stamp: string; layers: TileSource[] } = { stamp: '', layers: [] };
 
   constructor(private readonly context: Storage) {}
 
@@ -49,26 +50,29 @@ export class MapCatalogue {
 
   async drawAhead(): Promise<void> {
     for (const plan of await findPlans(this.context.db, {}))
-      if (inventedMapOf(plan.id)) await this.planPackage(plan);
+      if (inventedMapsOf(plan.id).length > 0) await this.planPackage(plan);
     for (const county of naturalEarth('county')) await this.countyPackage(county);
   }
 
   private countyPackage(county: County): MaybePackage {
-    const identity = { id: countyPackageId(county), name: county.properties.name };
+    const borders = county.geometry.coordinates.map(([outer]) => outer);
+    const identity = { id: countyPackageId(county), name: county.properties.name, borders };
     return this.remember(identity.id, [], (imported) =>
-      makePackage(identity, areaOf(county), compact([overview(), imported])),
+      makePackage(identity, areaOf(county), [overview(), ...imported]),
     );
   }
 
-  /** From the best source that has tiles there. A plan without stands has no package. */
+  /** Every layer that covers it, or else the best there is. A plan without stands has none. */
   private planPackage(plan: Plan): MaybePackage {
     const identity = { id: planPackageId(plan), name: plan.name, planId: plan.id };
     return this.remember(identity.id, [plan.epoch, plan.version, plan.name], async (imported) => {
       const boxes = await this.standBoxes(plan.id);
       if (boxes.length === 0) return undefined;
       const area = planArea(boxes);
-      for (const source of compact([imported, inventedMapOf(plan.id), overview()])) {
-        const made = await makePackage(identity, area, [source]);
+      const covering = await layersOver(area, imported);
+      const standard = imported.filter(({ name }) => !name);
+      for (const sources of [covering, standard, inventedMapsOf(plan.id), [overview()]]) {
+        const made = await makePackage(identity, area, sources);
         if (made) return made;
       }
     });
@@ -83,22 +87,22 @@ export class MapCatalogue {
     return rows.map(({ west, south, east, north }) => [west, south, east, north] as Box);
   }
 
-  /** Makes the package again only if its inputs have changed, or there has been an import. */
+  /** Makes the package again only if its inputs have changed, or the layers have. */
   private remember(
     id: string,
     inputs: readonly unknown[],
-    make: (imported: TileSource | undefined) => MaybePackage,
+    make: (imported: readonly TileSource[]) => MaybePackage,
   ): MaybePackage {
     const { dataDir } = this.context;
-    const stamp = importStamp(dataDir);
+    const stamp = layersStamp(dataDir);
     if (stamp !== this.imported.stamp) {
-      this.imported = { stamp, source: stamp ? openImported(dataDir) : undefined };
+      this.imported = { stamp, layers: openLayers(dataDir) };
       this.made.clear();
     }
     const basis = JSON.stringify(inputs);
     const known = this.made.get(id);
     if (known?.basis === basis) return known.result;
-    const result = make(this.imported.source);
+    const result = make(this.imported.layers);
     this.made.set(id, { basis, result });
     result.catch(() => this.made.delete(id));
     return result;
@@ -109,6 +113,11 @@ export class MapCatalogue {
 export function drawMapsAhead(context: Storage): void {
   // A fault comes back, and is logged, when somebody asks for the maps.
   new MapCatalogue(context).drawAhead().catch(() => undefined);
+}
+
+async function layersOver(area: TileArea, layers: readonly TileSource[]): Promise<TileSource[]> {
+  const covers = await Promise.all(layers.map((layer) => hasGroundIn(area, layer)));
+  return layers.filter((_, index) => covers[index]);
 }
 
 function countiesByName(): County[] {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 import { loadImage } from '@napi-rs/canvas';
@@ -6,13 +7,16 @@ import { extract } from 'tar-stream';
 
 import { propose, upsert } from '@/domain/commands/command';
 import { at, rowOfStands, square } from '@/domain/testing/fixtures';
-import { bestPackageFor, covers } from '@/domain/tiles/package-coverage';
+import { countyAt, covers } from '@/domain/tiles/package-coverage';
+import { ancestorOf, tilesIn } from '@/domain/tiles/tile-grid';
+import { unpackEntries } from '@/domain/tiles/tile-tar';
 import { DEMO_ESTATES, inventPlan } from '@/server/demo/invent-plan';
 import { startTestServer } from '@/server/testing/test-server';
 import { listPackages } from '@/services/tiles/map-api';
 import { testDevice } from '@/services/testing/test-device';
 
-import { importTiles, tilesAround } from './testing/mbtiles-file';
+import { layerPath } from './layer-files';
+import { fakePng, importTiles, tilesAround } from './testing/mbtiles-file';
 
 let server, plan, planner;
 beforeEach(async () => {
@@ -49,8 +53,16 @@ it('offers all of Sweden from the first start, at the sizes that it states', asy
 
   const places = { Norrbottens: [20.55, 69.05], Gotlands: [19.17, 57.95], Skåne: [13.36, 55.34] };
   for (const [name, place] of Object.entries(places))
-    expect(bestPackageFor(counties, place).name).toBe(`${name} län`);
-  expect(bestPackageFor(counties, [10.75, 59.91])).toBeUndefined();
+    expect(countyAt(counties, place).name).toBe(`${name} län`);
+  // Each of these towns lies within a neighbour's package too.
+  const nearBorders = {
+    Jämtlands: [15.42, 62.75],
+    Dalarnas: [15.19, 60.15],
+    Stockholms: [17.95, 58.9],
+  };
+  for (const [name, place] of Object.entries(nearBorders))
+    expect(countyAt(counties, place).name).toBe(`${name} län`);
+  expect(countyAt(counties, [10.75, 59.91])).toBeUndefined();
 
   const [tile] = (await filesOf(counties[0])).values();
   expect((await loadImage(tile)).width).toBe(256);
@@ -110,6 +122,34 @@ it('takes up an import while it runs: counties to zoom 13, plans to the deepest'
   for (const [path, bytes] of files) expect(bytes.equals(imported.get(path))).toBe(true);
 });
 
+it('carries every layer that covers the plan, each in its own folder', async () => {
+  const standard = importTiles(server, tilesAround());
+  const photo = importTiles(server, tilesAround({ edition: 'photo' }), {
+    layer: 'Foto',
+    isDark: true,
+  });
+  // Its shallow tiles reach the plan, but its ground lies 4 km away.
+  const away = [12, 13, 14, 15].flatMap((z) => tilesIn([...at(-4_000, 0), ...at(-3_900, 0)], z));
+  const summaries = [9, 10, 11].map((z) => ancestorOf(away[0], z));
+  const elsewhere = [...summaries, ...away].map((tile) => ({ ...tile, bytes: fakePng('away') }));
+  importTiles(server, elsewhere, { layer: 'Elsewhere' });
+
+  const own = await planPackage();
+  expect(own.layers).toMatchObject([{ maxZoom: 15 }, { name: 'Foto', isDark: true, maxZoom: 15 }]);
+  const files = await filesOf(own);
+  const paths = [...files.keys()].filter((path) => standard.has(path));
+  expect(files.size).toBe(2 * paths.length);
+  for (const path of paths) {
+    expect(files.get(path)).toEqual(standard.get(path));
+    expect(files.get(`${own.layers[1].folder}/${path}`)).toEqual(photo.get(path));
+  }
+  const unpacked = unpackEntries(await bodyOf(get(own.id)));
+  expect(unpacked.files.map(({ path }) => path)).toEqual([...files.keys()]);
+
+  rmSync(layerPath(server.dataDir, 'Foto'));
+  expect((await planPackage()).layers).toHaveLength(1);
+});
+
 it('keeps a shallower layer where the deepest tiles cover only part', async () => {
   importTiles(server, [...tilesAround(), ...tilesAround({ reachM: 100, zooms: [16] })]);
   expect((await planPackage()).layers).toMatchObject([
@@ -147,7 +187,13 @@ it("draws an invented map for the demo's plans and no others", async () => {
   const { api } = await server.addPlanner('demo@example.com', planIds);
 
   expect((await listPackages(api)).filter(({ planId }) => planId)).toMatchObject([
-    { planId: demo.id, layers: [{ maxZoom: 16, attribution: expect.stringMatching(/Invented/) }] },
+    {
+      planId: demo.id,
+      layers: [
+        { maxZoom: 16, attribution: expect.stringMatching(/Invented map/) },
+        { maxZoom: 16, attribution: expect.stringMatching(/Invented photo/), isDark: true },
+      ],
+    },
     { planId: neighbour.id, layers: [{ attribution: 'Natural Earth' }] },
   ]);
 });

@@ -1,8 +1,10 @@
 import once from 'lodash/once';
 
+import { OVERVIEW_MAX_ZOOM } from '@/domain/schema/map-package';
+
 import { drawnSource, type Shape } from './drawn-source';
 import { naturalEarth } from './natural-earth/natural-earth';
-import { OVERVIEW_MAX_ZOOM, SWEDEN_BOX } from './overview-limits';
+import { SWEDEN_BOX } from './overview-limits';
 import type { TileSource } from './tile-source';
 
 const WATER = '#BFDDF2';

@@ -7,9 +7,10 @@ import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { boxAroundBoxes, type Box } from '@/domain/geometry/box';
 import type { MapPackage, PackageLayer } from '@/domain/schema/map-package';
 import { ancestorOf, boxOfTile, pathOf } from '@/domain/tiles/tile-grid';
-import { entryLength, packEntry, TAR_END_BYTES } from '@/domain/tiles/tile-tar';
+import { entryLength, packEntry, pathIn, TAR_END_BYTES } from '@/domain/tiles/tile-tar';
 
 import { giveWay } from './give-way';
+import { folderOfLayer } from './layer-files';
 import { boxesOf, stripsOf, type TileArea } from './tile-area';
 import type { ListedTile, TileSource } from './tile-source';
 
@@ -36,6 +37,8 @@ export interface TilePackage {
 const rounded = (box: Box, decimals: number): Box =>
   box.map((degrees) => round(degrees, decimals)) as Box;
 
+const folderOf = ({ name }: TileSource): string | undefined => name && folderOfLayer(name);
+
 async function levelsOf(area: TileArea, sources: readonly TileSource[]): Promise<Level[]> {
   const levels: Level[] = [];
   for (const source of sources) {
@@ -49,6 +52,26 @@ async function levelsOf(area: TileArea, sources: readonly TileSource[]): Promise
     }
   }
   return levels;
+}
+
+/**
+ * Whether a source has ground in the area. A tile that only sums up deeper ones does not count:
+ * at zoom 9 it is 40 km wide, and its sheet may lie anywhere in it.
+ */
+export async function hasGroundIn(area: TileArea, source: TileSource): Promise<boolean> {
+  const deepest = (await levelsOf(area, [source])).at(-1);
+  if (!deepest) return false;
+  if (deepest.z === area.maxZoom) return true;
+  for (const { z, x, y } of deepest.tiles) {
+    const strips = [0, 1].map((half) => ({
+      z: z + 1,
+      x: 2 * x + half,
+      top: 2 * y,
+      bottom: 2 * y + 1,
+    }));
+    if ((await Promise.all(strips.map(source.list))).flat().length === 0) return true;
+  }
+  return false;
 }
 
 /** A layer ends where the next zoom covers less ground, so that the rest is shown enlarged. */
@@ -65,6 +88,9 @@ function layersOf(levels: readonly Level[]): PackageLayer[] {
       maxZoom: z,
       bbox: rounded(boxAroundBoxes(tiles.map(boxOfTile)), 6),
       attribution: source.attribution,
+      name: source.name,
+      folder: folderOf(source),
+      isDark: source.isDark,
     });
   });
   return layers;
@@ -79,7 +105,8 @@ async function* readEntries(
   const first = sortedLastIndexBy<{ offset: number }>(entries, { offset: start }, 'offset') - 1;
   for (const { offset, source, tile } of entries.slice(first)) {
     if (position > end) return;
-    const entry = packEntry({ path: pathOf(tile), bytes: await source.read(tile) });
+    const path = pathIn(folderOf(source), pathOf(tile));
+    const entry = packEntry({ path, bytes: await source.read(tile) });
     const part = entry.subarray(position - offset, end + 1 - offset);
     position += part.length;
     yield part;
@@ -89,9 +116,9 @@ async function* readEntries(
   if (position <= end) yield new Uint8Array(end + 1 - position);
 }
 
-/** The sources must have no zoom in common. Undefined if they have no tile in the area. */
+/** Sources of one name must have no zoom in common. Undefined if none has a tile in the area. */
 export async function makePackage(
-  identity: { id: string; name: string; planId?: string },
+  identity: Pick<MapPackage, 'id' | 'name' | 'planId' | 'borders'>,
   area: TileArea,
   sources: readonly TileSource[],
 ): Promise<TilePackage | undefined> {

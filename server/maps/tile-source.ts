@@ -1,3 +1,4 @@
+import type { PackageLayer } from '@/domain/schema/map-package';
 import type { Tile } from '@/domain/tiles/tile-grid';
 
 /** Part of one column of tiles, both ends included. */
@@ -13,9 +14,10 @@ export interface ListedTile extends Tile {
   readonly crc: number;
 }
 
+export type LayerFacts = Pick<PackageLayer, 'attribution' | 'name' | 'isDark'>;
+
 /** Where a package's tiles come from. What it has listed, it goes on giving unchanged. */
-export interface TileSource {
-  readonly attribution: string;
+export interface TileSource extends Readonly<LayerFacts> {
   readonly minZoom: number;
   readonly maxZoom: number;
   /** The tiles that it has, from the top down. */

@@ -3,11 +3,18 @@ import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
-import { isDistant, standLook, standsOut } from '@/components/Map/scene/path-look';
+import {
+  isDistant,
+  shapeLook,
+  standLook,
+  standsOut,
+  type PathLook,
+} from '@/components/Map/scene/path-look';
 import { placePoints, type PlacedPoint } from '@/components/Map/scene/place-points';
 import { SLIP } from '@/components/Map/scene/point-look';
 import { sameStand } from '@/components/Map/scene/stand-changes';
 import { placeLabels, type StandLabel } from '@/components/Map/scene/stand-labels';
+import { hasDarkLayer } from '@/components/Map/scene/tile-layers';
 import {
   cameraOf,
   MAX_ZOOM,
@@ -26,10 +33,11 @@ import type {
   TileLayer,
 } from '@/types/map-scene.types';
 
+import { CasedCanvas } from './cased-canvas';
 import { KeyedLayers } from './keyed-layers';
 import { latLngOf } from './lat-lng';
 import { labelMarker, pointMarker } from './markers';
-import { shapePath, standPath } from './paths';
+import { optionsOf, shapePath, standPath } from './paths';
 import { watchGestures } from './point-gestures';
 import { StoredTiles } from './stored-tiles';
 
@@ -67,6 +75,7 @@ export class LeafletScene {
   private viewport?: Viewport;
   private placed: PlacedPoint[] = [];
   private drag?: PointDrag;
+  private isOnDark = false;
 
   constructor(
     private readonly container: HTMLElement,
@@ -79,16 +88,18 @@ export class LeafletScene {
       scrollWheelZoom: !embedded,
     }));
     container.style.touchAction = embedded ? 'pan-y' : 'none';
-    const standCanvas = L.canvas();
+    const standCanvas = new CasedCanvas();
     // On a canvas of their own, a drag frame or a GPS fix repaints no stand.
     map.createPane('shapes').style.zIndex = '450';
-    const shapeCanvas = L.canvas({ pane: 'shapes' });
+    const shapeCanvas = new CasedCanvas({ pane: 'shapes' });
     this.stands = new KeyedLayers(
       map,
-      (stand) => standPath(stand, isDistant(this.viewport), standCanvas),
+      (stand) => standPath(stand, this.lookOf(stand), standCanvas),
       sameStand,
     );
-    this.shapes = new KeyedLayers(map, (shape) => shapePath(shape, shapeCanvas));
+    this.shapes = new KeyedLayers(map, (shape) =>
+      shapePath(shape, shapeLook(shape, this.isOnDark), shapeCanvas),
+    );
     this.labels = new KeyedLayers(
       map,
       labelMarker,
@@ -120,6 +131,11 @@ export class LeafletScene {
   show(scene: MapEngineProps): void {
     const before = this.scene;
     this.scene = scene;
+    if (hasDarkLayer(scene.tileLayers) !== this.isOnDark) {
+      this.isOnDark = !this.isOnDark;
+      this.restyleStands();
+      this.shapes.show([]);
+    }
     if (scene.target !== this.reachedTarget) this.aim();
     if (scene.stands !== before?.stands && this.stands.show(scene.stands)) {
       for (const { id } of scene.stands.filter(standsOut)) this.stands.layerOf(id)?.bringToFront();
@@ -161,7 +177,7 @@ export class LeafletScene {
     };
     // Lets browser tests turn a position into a pixel.
     this.container.dataset.box = this.viewport.box.join();
-    if (isDistant(this.viewport) !== wasDistant) this.setOutlineWidths();
+    if (isDistant(this.viewport) !== wasDistant) this.restyleStands();
     this.drawLabels();
     this.drawPoints();
     this.credit();
@@ -178,10 +194,13 @@ export class LeafletScene {
     this.scene?.onDrag?.(drag);
   }
 
-  private setOutlineWidths(): void {
-    const distant = isDistant(this.viewport);
+  private lookOf(stand: SceneStand): PathLook {
+    return standLook(stand, isDistant(this.viewport), this.isOnDark);
+  }
+
+  private restyleStands(): void {
     for (const stand of this.scene?.stands ?? [])
-      this.stands.layerOf(stand.id)?.setStyle({ weight: standLook(stand, distant).width });
+      this.stands.layerOf(stand.id)?.setStyle(optionsOf(this.lookOf(stand)));
   }
 
   private drawLabels(): void {

@@ -1,14 +1,15 @@
 import L from 'leaflet';
 
-import { shapeLook, standLook, type PathLook } from '@/components/Map/scene/path-look';
+import type { PathLook } from '@/components/Map/scene/path-look';
 import type { Position } from '@/domain/schema/polygon';
 import type { SceneShape, SceneStand } from '@/types/map-scene.types';
 
+import type { CasedOptions } from './cased-canvas';
 import { latLngOf } from './lat-lng';
 
-function optionsOf(look: PathLook, renderer: L.Renderer): L.PathOptions {
+export function optionsOf(look: PathLook): CasedOptions {
   return {
-    renderer,
+    casing: look.casing,
     interactive: false,
     color: look.stroke,
     weight: look.width,
@@ -21,15 +22,12 @@ function optionsOf(look: PathLook, renderer: L.Renderer): L.PathOptions {
 const ringsOf = (rings: readonly (readonly Position[])[]): L.LatLngTuple[][] =>
   rings.map((ring) => ring.map(latLngOf));
 
-export function standPath(stand: SceneStand, distant: boolean, renderer: L.Renderer): L.Path {
-  return L.polygon(
-    ringsOf(stand.geometry.coordinates),
-    optionsOf(standLook(stand, distant), renderer),
-  );
+export function standPath(stand: SceneStand, look: PathLook, renderer: L.Renderer): L.Path {
+  return L.polygon(ringsOf(stand.geometry.coordinates), { ...optionsOf(look), renderer });
 }
 
-export function shapePath(shape: SceneShape, renderer: L.Renderer): L.Path {
-  const options = optionsOf(shapeLook(shape), renderer);
+export function shapePath(shape: SceneShape, look: PathLook, renderer: L.Renderer): L.Path {
+  const options = { ...optionsOf(look), renderer };
   switch (shape.kind) {
     case 'polygon':
       return L.polygon(ringsOf(shape.rings), options);

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 
+import { levelOf } from '@/components/Map/scene/tile-layers';
 import { MAX_ZOOM } from '@/components/Map/scene/viewport';
 import type { ReadTile, TileLayer } from '@/types/map-scene.types';
 
@@ -14,7 +15,7 @@ export class StoredTiles extends L.GridLayer {
       minZoom: layer.minZoom,
       maxZoom: MAX_ZOOM,
       maxNativeZoom: layer.maxZoom,
-      zIndex: layer.maxZoom,
+      zIndex: levelOf(layer),
       noWrap: true,
     });
   }

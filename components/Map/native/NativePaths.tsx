@@ -10,7 +10,7 @@ import type { SceneShape, SceneStand } from '@/types/map-scene.types';
 import { latLngOf } from './lat-lng';
 
 /** Mounting hundreds of native children at once has crashed the iOS map. */
-const STANDS_PER_FRAME = 100;
+const PATHS_PER_FRAME = 100;
 
 function strokeOf({
   stroke,
@@ -42,51 +42,55 @@ function Area({ rings, look, zIndex }: AreaProps): ReactElement | null {
   );
 }
 
+/** The library's paths have one stroke, so a casing is a path of its own, mounted first. */
+function passesOf(look: PathLook, level: number): Omit<AreaProps, 'rings'>[] {
+  const line = { look, zIndex: 2 * level };
+  if (!look.casing) return [line];
+  const casing = { ...look.casing, fill: 'transparent', dashes: undefined };
+  return [{ look: casing, zIndex: line.zIndex - 1 }, line];
+}
+
+interface Backdrop {
+  readonly distant: boolean;
+  readonly isOnDark?: boolean;
+}
+
 const NativeStand = memo(
-  function NativeStand({
-    stand,
-    distant,
-  }: {
-    readonly stand: SceneStand;
-    readonly distant: boolean;
-  }) {
-    return (
-      <Area
-        rings={stand.geometry.coordinates}
-        look={standLook(stand, distant)}
-        zIndex={standsOut(stand) ? 2 : 1}
-      />
+  function NativeStand({ stand, distant, isOnDark }: Backdrop & { readonly stand: SceneStand }) {
+    return passesOf(standLook(stand, distant, isOnDark), standsOut(stand) ? 2 : 1).map(
+      (pass, index) => <Area key={index} rings={stand.geometry.coordinates} {...pass} />,
     );
   },
-  (a, b) => a.distant === b.distant && sameStand(a.stand, b.stand),
+  (a, b) => a.distant === b.distant && a.isOnDark === b.isOnDark && sameStand(a.stand, b.stand),
 );
 
 export const NativeStands = memo(function NativeStands({
   stands,
-  distant,
-}: {
-  readonly distant: boolean;
-  readonly stands: readonly SceneStand[];
-}) {
-  const [mounted, setMounted] = useState(STANDS_PER_FRAME);
+  ...backdrop
+}: Backdrop & { readonly stands: readonly SceneStand[] }) {
+  const perFrame = backdrop.isOnDark ? PATHS_PER_FRAME / 2 : PATHS_PER_FRAME;
+  const [mounted, setMounted] = useState(perFrame);
   useEffect(() => {
     if (mounted >= stands.length) return;
-    const frame = requestAnimationFrame(() => setMounted(mounted + STANDS_PER_FRAME));
+    const frame = requestAnimationFrame(() => setMounted(mounted + perFrame));
     return () => cancelAnimationFrame(frame);
-  }, [mounted, stands.length]);
+  }, [mounted, perFrame, stands.length]);
   return stands
     .slice(0, mounted)
-    .map((stand) => <NativeStand key={stand.id} stand={stand} distant={distant} />);
+    .map((stand) => <NativeStand key={stand.id} stand={stand} {...backdrop} />);
 });
 
-export const NativeShape = memo(function NativeShape({ shape }: { readonly shape: SceneShape }) {
-  const look = shapeLook(shape);
+function ShapePass({
+  shape,
+  look,
+  zIndex,
+}: Omit<AreaProps, 'rings'> & { readonly shape: SceneShape }): ReactElement {
   switch (shape.kind) {
     case 'polygon':
-      return <Area rings={shape.rings} look={look} zIndex={3} />;
+      return <Area rings={shape.rings} look={look} zIndex={zIndex} />;
     case 'line':
       return (
-        <Polyline {...strokeOf(look)} coordinates={shape.positions.map(latLngOf)} zIndex={3} />
+        <Polyline {...strokeOf(look)} coordinates={shape.positions.map(latLngOf)} zIndex={zIndex} />
       );
     case 'circle':
       return (
@@ -95,8 +99,17 @@ export const NativeShape = memo(function NativeShape({ shape }: { readonly shape
           center={latLngOf(shape.centre)}
           radius={shape.radiusM}
           fillColor={look.fill}
-          zIndex={3}
+          zIndex={zIndex}
         />
       );
   }
+}
+
+export const NativeShape = memo(function NativeShape({
+  shape,
+  isOnDark,
+}: Pick<Backdrop, 'isOnDark'> & { readonly shape: SceneShape }) {
+  return passesOf(shapeLook(shape, isOnDark), 3).map((pass, index) => (
+    <ShapePass key={index} shape={shape} {...pass} />
+  ));
 }, isEqual);

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { UrlTile } from 'react-native-maps';
 
+import { levelOf } from '@/components/Map/scene/tile-layers';
 import { MAX_ZOOM, TILE_SIZE } from '@/components/Map/scene/viewport';
 import type { TileLayer } from '@/types/map-scene.types';
 
@@ -31,7 +32,7 @@ export function NativeTiles({ layers }: { readonly layers: readonly TileLayer[] 
         maximumNativeZ={MAX_ZOOM}
         zIndex={-layers.length - 1}
       />
-      {sortBy(layers, 'maxZoom').map(
+      {sortBy(layers, levelOf).map(
         ({ id, directory, minZoom, maxZoom }, index) =>
           directory && (
             <UrlTile

@@ -4,7 +4,7 @@ import { DatabaseSync } from 'node:sqlite';
 
 import { at } from '@/domain/testing/fixtures';
 import { pathOf, tilesIn } from '@/domain/tiles/tile-grid';
-import { importMbtiles } from '@/server/maps/import-mbtiles';
+import { LayerDraft } from '@/server/maps/layer-draft';
 
 /** Begins and ends as a PNG does, around noise that depends on `seed`. */
 export const fakePng = (seed, size = 2_000) =>
@@ -41,7 +41,9 @@ export function writeMbtiles(folder, tiles, metadata = { attribution: '© Test s
   return path;
 }
 
-export function importTiles({ dataDir }, tiles) {
-  importMbtiles(writeMbtiles(dataDir, tiles), dataDir);
+export function importTiles({ dataDir }, tiles, { layer, isDark } = {}) {
+  const draft = new LayerDraft(dataDir, layer);
+  for (const tile of tiles) draft.write(tile, tile.bytes);
+  draft.publish({ attribution: '© Test survey', isDark });
   return new Map(tiles.map((tile) => [pathOf(tile), tile.bytes]));
 }
