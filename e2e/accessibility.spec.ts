@@ -31,7 +31,7 @@ test('the page has a title, and declares the language that the app speaks', asyn
   planner,
   page,
 }) => {
-  await planner.signIn();
+  await planner.startSignedIn();
   await planner.tap('Settings', 'tab');
   await expect(page).toHaveTitle('Forestry Planning Field');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');

@@ -14,11 +14,9 @@ async function editStand(planner, stand, values) {
 test.beforeEach(async ({ planner, page, newPlanner, demo }) => {
   const stand = await demo.stand('2');
   const colleague = await newPlanner();
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.goOffline();
-  await colleague.signIn(DEMO_EMAILS[1]);
-  await colleague.openPlan(demo.plan.name);
+  await colleague.start(demo.plan.name, DEMO_EMAILS[1]);
   await editStand(colleague, stand, { 'Age (years)': '170', 'Mean height (m)': '33' });
   await expect.poll(async () => (await demo.stand('2')).ageYears).toBe(170);
 

@@ -26,8 +26,7 @@ test('edits made offline survive reloads and reach the server by themselves', as
   demo,
 }) => {
   const stand = await demo.stand('2');
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.goOffline();
   await page.reload();
 
@@ -67,8 +66,7 @@ test('a half-filled form asks before it is left, and is offered again after a ki
   page,
   demo,
 }) => {
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.tapStand(await demo.stand('2'));
   await planner.tap(/^Mean height/);
   await page.getByLabel('Mean height (m)').pressSequentially('12,5');
@@ -87,7 +85,7 @@ test('a second tab says why it waits, and takes over when the first closes', asy
   page,
   context,
 }) => {
-  await planner.signIn();
+  await planner.startSignedIn();
   await expect(page.getByText('Lillmossen')).toBeVisible();
   const second = await context.newPage();
   await second.goto('/');
@@ -101,7 +99,7 @@ test('an idle page looks its files up, or a private window would drop the databa
   page,
 }) => {
   await page.clock.install();
-  await planner.signIn();
+  await planner.startSignedIn();
   await expect(page.getByText('Lillmossen')).toBeVisible();
   await page.evaluate(() => {
     const { prototype } = FileSystemDirectoryHandle;

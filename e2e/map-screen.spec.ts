@@ -1,5 +1,4 @@
 import { at, rowOfStands } from '@/domain/testing/fixtures';
-import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect } from './support/fixtures';
 import { tapAt, test } from './support/square-plan';
@@ -90,8 +89,7 @@ test('an empty plan opens where the planner stands', async ({ planner, page, con
   await server.addPlanner('empty@example.com', [await server.addPlan(rowOfStands(0))]);
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(standingAt(0, 0));
-  await planner.signIn('empty@example.com', PASSWORD);
-  await planner.openPlan('Test plan');
+  await planner.start('Test plan', 'empty@example.com');
   await expect(page.getByText('This plan has no stands yet')).toBeVisible();
   await expect(page.getByLabel(/^Scale: \d+ m$/)).toBeVisible();
   await expect(page.getByTestId('map-myPosition')).toBeInViewport();

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 
 import { rowOfStands } from '@/domain/testing/fixtures';
 import { importTiles, tilesAround } from '@/server/maps/testing/mbtiles-file';
-import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect, test } from './support/fixtures';
 
@@ -44,7 +43,7 @@ test('a download that is paused, cut off and killed ends with the tiles of an un
   });
   const row = rowOf(planner, COUNTY);
 
-  await planner.signIn();
+  await planner.startSignedIn();
   await openOfflineMaps(planner);
   await page.getByLabel('Search maps').fill('orebro');
   await planner.tap(`Download ${COUNTY}`);
@@ -65,7 +64,7 @@ test('a download that is paused, cut off and killed ends with the tiles of an un
   expect(0 < paused && paused < cutOff && cutOff < killed).toBe(true);
 
   const unbroken = await newPlanner({ baseURL: server.url, locale: 'en-GB' });
-  await unbroken.signIn();
+  await unbroken.startSignedIn();
   await openOfflineMaps(unbroken);
   await unbroken.tap(`Download ${COUNTY}`);
   await expect(rowOf(unbroken, COUNTY)).toContainText('· Downloaded');
@@ -87,7 +86,7 @@ test("a plan's map comes with it, shows offline after a reload, and goes with it
 }) => {
   const { page } = planner;
   const card = rowOf(planner, 'Lillmossen');
-  await planner.signIn();
+  await planner.startSignedIn();
   await card.getByRole('switch').click();
   await expect(card).toContainText('· Downloaded');
 
@@ -110,7 +109,7 @@ test('low storage stops the download with a message, and it goes on when there i
   await page.addInitScript(() => {
     navigator.storage.estimate = async () => ({ quota: 50e6, usage: 0 });
   });
-  await planner.signIn();
+  await planner.startSignedIn();
   await rowOf(planner, 'Lillmossen').getByRole('switch').click();
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
 
@@ -120,7 +119,7 @@ test('low storage stops the download with a message, and it goes on when there i
 });
 
 test('the map offers to download the base map where it has none', async ({ planner }) => {
-  await planner.signIn();
+  await planner.startSignedIn();
   await rowOf(planner, 'Lillmossen').getByRole('switch').click();
   await expect(rowOf(planner, 'Lillmossen')).toContainText('· Downloaded');
   await openOfflineMaps(planner);
@@ -140,7 +139,7 @@ test('a long plan list can be searched by name and property', async ({ server, p
       await server.addPlan({ ...rowOfStands(1), name, propertyDesignation: `By 3:${index}` }),
     );
   await server.addPlanner('busy@example.com', planIds);
-  await planner.signIn('busy@example.com', PASSWORD);
+  await planner.startSignedIn('busy@example.com');
 
   const search = planner.page.getByLabel('Search plans');
   const cards = planner.page.getByRole('group');

@@ -4,8 +4,7 @@ import { DEMO_EMAILS } from '@/server/demo/demo-accounts';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ planner, demo }) => {
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.goOffline();
   await planner.tapStand(await demo.stand('2'));
   await planner.tap('Needs review', 'radio');

@@ -9,8 +9,7 @@ test('acceptance 9: a template from Settings is offered in a new note and insert
   demo,
 }) => {
   const stand = await demo.stand('2');
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.tap('Settings', 'tab');
   await planner.tap('Add template');
   await page.getByLabel('Title').fill('Browsing');
@@ -37,7 +36,7 @@ test('acceptance 9: a template from Settings is offered in a new note and insert
 });
 
 test('acceptance 12: Settings shows the version and the build', async ({ planner, page }) => {
-  await planner.signIn();
+  await planner.startSignedIn();
   await planner.tap('Settings', 'tab');
   await expect(page.getByText(`Version ${version} (build ${buildNumber})`)).toBeVisible();
 });
@@ -47,8 +46,7 @@ test('templates are changed and deleted, and language and units last across a re
   page,
   demo,
 }) => {
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.tap('Settings', 'tab');
   await planner.tap('Add template');
   await planner.tap('Save');
@@ -80,8 +78,7 @@ test('a marker, a symbol and their notes are added offline, changed and deleted'
 }) => {
   const stand = await demo.stand('5');
   const [lon, lat] = innerPoint(stand.geometry);
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.goOffline();
 
   await page.goto(`/marker?lon=${lon}&lat=${lat}`);

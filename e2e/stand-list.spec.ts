@@ -5,8 +5,7 @@ import { expect, test } from './support/fixtures';
 const rowsOf = (page) => page.getByRole('button', { name: /^Stand \d/ });
 
 async function openList(planner, planName) {
-  await planner.signIn();
-  await planner.openPlan(planName);
+  await planner.start(planName);
   await planner.page.goto('/stands');
 }
 
@@ -58,10 +57,9 @@ test('what can be done on frozen ground in one year is one look', async ({
   await expect(rowsOf(page)).toHaveCount(wanted.length);
 });
 
-test('on a tablet, the list and the detail sit beside the map', async ({ planner, page, demo }) => {
+test('on a tablet, the list and the detail sit beside the map', async ({ planner, page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   await planner.tap(/^Stand 3 /);
   const detail = page.getByRole('region', { name: 'Stand 3' });
   await planner.tap('Needs review', 'radio');

@@ -6,8 +6,7 @@ const sheetOf = (page) => page.getByRole('region', { name: /^(Stand|Avdelning) \
 /** Opens stand 2 from the map, and counts taps from there. */
 async function openStand({ planner, demo }) {
   const stand = await demo.stand('2');
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   planner.taps = 0;
   await planner.tapStand(stand);
   return stand;

@@ -1,25 +1,35 @@
-import { join } from 'node:path';
-
 import { test as base, expect } from '@playwright/test';
 
 import { DEMO_EMAILS, DEMO_PASSWORD } from '@/server/demo/demo-accounts';
-import { seedDemo } from '@/server/demo/seed-demo';
-import { startTestServer } from '@/server/testing/test-server';
 
-import { plannerOn } from './planner';
+import { plannerWithShortCuts, wipeDevice } from './device';
+import { openSite } from './site';
 
 export { expect };
 
-/** Every browser test gets a real server of its own, and fails on a request to any other origin. */
+/**
+ * Every browser test gets a real server and an empty device of its own, and fails on a request
+ * to any other origin.
+ */
 export const test = base.extend({
-  async server({}, provide) {
-    const server = await startTestServer({ webRoot: join(__dirname, '../../dist/web') });
-    await seedDemo(server.db);
+  site: [
+    async ({}, provide) => {
+      const site = await openSite();
+      await provide(site);
+      await site.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  reuseContext: [true, { scope: 'worker', option: true }],
+
+  async server({ site }, provide) {
+    const server = await site.serveDemo();
     await provide(server);
     await server.stop();
   },
 
-  baseURL: ({ server }, provide) => provide(server.url),
+  baseURL: ({ site }, provide) => provide(site.url),
 
   /** Holds a browser context to the app's own origin, and to no uncaught error. */
   async watch({ server }, provide) {
@@ -38,14 +48,21 @@ export const test = base.extend({
 
   context: ({ context, watch }, provide) => provide(watch(context)),
 
-  planner: ({ page }, provide) => provide(plannerOn(page)),
+  async page({ page, site, permissions, geolocation }, provide) {
+    await wipeDevice(page, site.url, { permissions, geolocation });
+    await provide(page);
+    // Or the app would go on calling the next test's server.
+    if (!page.isClosed()) await page.goto('/health');
+  },
+
+  planner: async ({ page, server }, provide) => provide(await plannerWithShortCuts(page, server)),
 
   /** Opens one more device. */
-  async newPlanner({ browser, watch }, provide) {
+  async newPlanner({ browser, server, watch }, provide) {
     const contexts = [];
     await provide(async (options) => {
       contexts.push(watch(await browser.newContext(options)));
-      return plannerOn(await contexts.at(-1).newPage());
+      return plannerWithShortCuts(await contexts.at(-1).newPage(), server);
     });
     await Promise.all(contexts.map((context) => context.close()));
   },

@@ -15,6 +15,9 @@ async function boxAtRest({ dataset }) {
   return dataset.box;
 }
 
+/** A click on a locator waits for the guard against second taps by itself; the mouse does not. */
+const isUnshielded = ({ x, y }) => document.elementFromPoint(x, y)?.dataset.testid !== 'tap-shield';
+
 /** What a planner does with the app, in either language where it only gets them started. */
 export function plannerOn(page) {
   const map = page.getByTestId('map').filter({ visible: true }).last();
@@ -44,12 +47,14 @@ export function plannerOn(page) {
     async pixelOf([lon, lat]) {
       const [west, south, east, north] = (await map.evaluate(boxAtRest)).split(',').map(Number);
       const { x, y, width, height } = await map.boundingBox();
-      return {
+      const pixel = {
         x: x + (width * (lon - west)) / (east - west),
         y:
           y +
           (height * (mercatorY(north) - mercatorY(lat))) / (mercatorY(north) - mercatorY(south)),
       };
+      await page.waitForFunction(isUnshielded, pixel);
+      return pixel;
     },
 
     async tapMap(position) {
@@ -72,6 +77,7 @@ export function plannerOn(page) {
 
     /** Waits until the app itself is cached, so that a reload works. */
     async goOffline() {
+      await page.evaluate(() => window.allowOfflineShell?.());
       await page.waitForFunction(() => navigator.serviceWorker.controller);
       await page.context().setOffline(true);
     },

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { at, rowOfStands } from '@/domain/testing/fixtures';
-import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect } from './fixtures';
 
@@ -20,8 +19,7 @@ export async function openRowPlan(server, planner, seed = (_standIds) => []) {
 
   const seeded = seed(plan.standIds);
   if (seeded.length > 0) await post(seeded);
-  await planner.signIn('planner@example.com', PASSWORD);
-  await planner.openPlan(plan.name);
+  await planner.start(plan.name, 'planner@example.com');
 
   const bundle = () => api.fetchBundle(plan.id);
   return {

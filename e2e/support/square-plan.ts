@@ -1,6 +1,5 @@
 import { at, rowOfStands } from '@/domain/testing/fixtures';
 import { unassignPlan } from '@/server/plans/plans';
-import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect, test as base } from './fixtures';
 
@@ -17,10 +16,7 @@ export const test = base.extend({
       plan,
       bundle,
       unassign: () => unassignPlan(server.db, plan.id, userId),
-      async openOn(planner) {
-        await planner.signIn('squares@example.com', PASSWORD);
-        await planner.openPlan(plan.name);
-      },
+      openOn: (planner) => planner.start(plan.name, 'squares@example.com'),
       /** A colleague's edit, straight to the server. */
       async change(entity, { id, version }, payload) {
         await api.postChanges([

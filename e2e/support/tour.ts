@@ -9,8 +9,7 @@ async function openDemoPlan({ planner, demo }) {
   const [longitude, latitude] = innerPoint(stand.geometry);
   await planner.page.context().grantPermissions(['geolocation']);
   await planner.page.context().setGeolocation({ longitude, latitude, accuracy: 35 });
-  await planner.signIn();
-  await planner.openPlan(demo.plan.name);
+  await planner.start();
   return stand;
 }
 

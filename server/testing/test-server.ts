@@ -1,4 +1,6 @@
-import { addAccount } from '@/server/accounts/accounts';
+import { randomUUID } from 'node:crypto';
+
+import { hashPassword } from '@/server/accounts/passwords';
 import { buildApp } from '@/server/app';
 import { assignPlan, createPlan } from '@/server/plans/plans';
 import { openDatabase } from '@/server/storage/open-database';
@@ -7,6 +9,9 @@ import { createApiClient } from '@/services/api/api-client';
 import { testStorage } from './test-storage';
 
 export const PASSWORD = 'a long test password';
+
+/** A hash names its own cost, so the server checks this one in a moment instead of 0.2 s. */
+export const cheapHashOf = (password) => hashPassword(password, { N: 16, r: 1, p: 1 });
 
 /** The real server, on loopback, with a database of its own. */
 export async function startTestServer(options = {}, givenStorage) {
@@ -28,6 +33,7 @@ export async function startTestServer(options = {}, givenStorage) {
 
   return {
     url,
+    app,
     db,
     dataDir,
     storage,
@@ -35,8 +41,9 @@ export async function startTestServer(options = {}, givenStorage) {
     signIn,
     addPlan: (plan) => createPlan(db, plan),
     async addPlanner(email, planIds = []) {
-      const accountId = await addAccount(db, { email, password: PASSWORD });
-      for (const planId of planIds) await assignPlan(db, planId, accountId);
+      const account = { id: randomUUID(), email, password_hash: await cheapHashOf(PASSWORD) };
+      await db.insertInto('account').values(account).execute();
+      for (const planId of planIds) await assignPlan(db, planId, account.id);
       return signIn(email);
     },
     async stop() {

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { cpSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+
+import { DEMO_PASSWORD } from '@/server/demo/demo-accounts';
+import { seedDemo } from '@/server/demo/seed-demo';
+import { openDatabase } from '@/server/storage/open-database';
+import { cheapHashOf, startTestServer } from '@/server/testing/test-server';
+import { testStorage } from '@/server/testing/test-storage';
+
+const WEB_ROOT = join(__dirname, '../../dist/web');
+
+async function seededStorage() {
+  const storage = await testStorage('');
+  const db = await openDatabase(storage);
+  await seedDemo(db);
+  await db
+    .updateTable('account')
+    .set({ password_hash: await cheapHashOf(DEMO_PASSWORD) })
+    .execute();
+  await db.destroy();
+  return storage;
+}
+
+/**
+ * One address for a worker's tests, behind which each gets a new server with a copy of the demo.
+ * At an address that it knows, the browser starts the app in under half the time.
+ */
+export async function openSite() {
+  const seeded = await seededStorage();
+  let app;
+  const front = createServer((request, response) => {
+    // Packing the app's 5 MB for each page would only cost time on loopback.
+    delete request.headers['accept-encoding'];
+    app.routing(request, response);
+  });
+  await once(front.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${front.address().port}`;
+
+  return {
+    url,
+    async serveDemo() {
+      const storage = await testStorage('');
+      cpSync(seeded.dataDir, storage.dataDir, { recursive: true });
+      const server = await startTestServer({ webRoot: WEB_ROOT }, storage);
+      app = server.app;
+      return { ...server, url };
+    },
+    async close() {
+      front.close().closeAllConnections();
+      await seeded.remove();
+    },
+  };
+}
