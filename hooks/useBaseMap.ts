@@ -7,7 +7,6 @@ import { pathIn } from '@/domain/tiles/tile-tar';
 import { folderOf } from '@/services/tiles/map-library';
 import { tileStore } from '@/services/tiles/tile-store';
 import { useMapStore } from '@/store/MapStore';
-import { usePlanStore } from '@/store/PlanStore';
 import { useSettingsStore } from '@/store/SettingsStore';
 import type { ReadTile, TileLayer } from '@/types/map-scene.types';
 
@@ -21,12 +20,11 @@ const readTile: ReadTile = (layerId, z, x, y) => {
 /** The layers to choose from. A plan that lacks the planner's last choice shows its first. */
 export function useLayerChoice(): { names: readonly string[]; chosen: string | undefined } {
   const packages = useCompleteMaps();
-  const planId = usePlanStore(({ view }) => view.planId);
   const wanted = useSettingsStore((settings) => settings.baseLayer);
   return useMemo(() => {
-    const names = layerNamesFor(packages, planId);
+    const names = layerNamesFor(packages);
     return { names, chosen: names.find((name) => name === wanted) ?? names[0] };
-  }, [packages, planId, wanted]);
+  }, [packages, wanted]);
 }
 
 /** The stored tiles as layers, in drawing order: the chosen and the deepest come last. */

@@ -7,6 +7,7 @@ import { radii, softShadow } from '@/constants/theme';
 import type { MapPackage } from '@/domain/schema/map-package';
 import { lacksMap, packageToOffer, type View } from '@/domain/tiles/package-coverage';
 import {
+  useBelongsOnMap,
   useCompleteMaps,
   useMapProgress,
   useMapStatus,
@@ -24,7 +25,8 @@ export function MissingMapPrompt({ view }: { readonly view: View }): ReactElemen
   const texts = useTexts().offlineMaps;
   const loaded = useMapStatus((status) => status.loaded);
   const complete = useCompleteMaps();
-  const offered = packageToOffer(useOfferedMaps(), complete, view.centre);
+  const candidates = useOfferedMaps().filter(useBelongsOnMap());
+  const offered = packageToOffer(candidates, complete, view.centre);
 
   if (!loaded || !lacksMap(complete, view)) return null;
   if (offered) return <PackagePrompt mapPackage={offered} />;

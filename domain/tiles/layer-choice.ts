@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
@@ -13,15 +14,11 @@ const nameOf = (layer: PackageLayer): string => layer.name ?? STANDARD_LAYER;
 const isOverview = (layer: PackageLayer): boolean => layer.maxZoom <= OVERVIEW_MAX_ZOOM;
 
 /** Those of the plan's own package, or else the counties'. Maps come before photos. */
-export function layerNamesFor(packages: readonly MapPackage[], planId: string): string[] {
-  const layersOf = (owner: string | undefined): PackageLayer[] =>
-    packages
-      .filter((mapPackage) => mapPackage.planId === owner)
-      .flatMap(({ layers }) => layers.filter((layer) => !isOverview(layer)));
-  const own = layersOf(planId);
-  return uniq(
-    sortBy(own.length > 0 ? own : layersOf(undefined), (layer) => !!layer.isDark).map(nameOf),
+export function layerNamesFor(packages: readonly MapPackage[]): string[] {
+  const [own, counties] = partition(packages, 'planId').map((some) =>
+    some.flatMap(({ layers }) => layers.filter((layer) => !isOverview(layer))),
   );
+  return uniq(sortBy(own.length > 0 ? own : counties, (layer) => !!layer.isDark).map(nameOf));
 }
 
 export const isChosen = (layer: PackageLayer, chosen: string | undefined): boolean =>

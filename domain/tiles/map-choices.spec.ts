@@ -26,9 +26,9 @@ const county = (id, west, east) => ({
 const [large, small] = [county('large', 11, 15.06), county('small', 15.06, 15.5)];
 
 it("offers the plan's layers with maps first, or else the counties'", () => {
-  expect(layerNamesFor([large, plan], 'p')).toEqual(['Topo', 'Foto']);
-  expect(layerNamesFor([large, plan], 'another')).toEqual(['Standard']);
-  expect(layerNamesFor([{ layers: [overview] }], 'p')).toEqual([]);
+  expect(layerNamesFor([large, plan])).toEqual(['Topo', 'Foto']);
+  expect(layerNamesFor([large])).toEqual(['Standard']);
+  expect(layerNamesFor([{ layers: [overview] }])).toEqual([]);
 });
 
 it('shows another map only where the chosen layer does not reach, and no photo unasked', () => {

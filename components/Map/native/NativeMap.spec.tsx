@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import MapView from 'react-native-maps';
+import MapView, { UrlTile } from 'react-native-maps';
 
 import { boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
@@ -97,6 +97,17 @@ it('stays where it was when new tiles replace the native view', async () => {
   await start();
   expect(camerasOf(onCamera)).toEqual([cameraAt(50, 50), cameraAt(50, 50)]);
   expect(screen.getByText(MARKUP)).toBeOnTheScreen();
+});
+
+it('lays a chosen photo over a deeper map, and draws light outlines on a dark casing', async () => {
+  const photo = { ...layer('photo', 14), isOnTop: true, isDark: true };
+  await show({ tileLayers: [layer('map', 16), photo] });
+  const tiles = screen.UNSAFE_getAllByType(UrlTile).map(({ props }) => props.tileCachePath);
+  expect(tiles).toEqual([undefined, '/my maps/map', '/my maps/photo']);
+  expect(screen.getAllByTestId('polygon').map(({ props }) => props)).toMatchObject([
+    { strokeColor: '#18181B', strokeWidth: 4, zIndex: 1 },
+    { strokeColor: '#83b0e6', strokeWidth: 2, zIndex: 2, fillColor: '#1D6FD124' },
+  ]);
 });
 
 it('shows its labels again after a command that the map ignores', async () => {

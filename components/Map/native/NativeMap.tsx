@@ -6,6 +6,7 @@ import { attributionOf } from '@/components/Map/scene/attribution';
 import { isDistant } from '@/components/Map/scene/path-look';
 import { placePoints, pointAt } from '@/components/Map/scene/place-points';
 import { placeLabels } from '@/components/Map/scene/stand-labels';
+import { hasDarkLayer } from '@/components/Map/scene/tile-layers';
 import { projectionOf } from '@/components/Map/scene/viewport';
 import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
@@ -34,6 +35,7 @@ export function NativeMap(props: MapEngineProps): ReactElement {
   const { viewport, moving, mapProps } = useNativeCamera(props);
   const labels = useMemo(() => (viewport ? placeLabels(stands, viewport) : []), [stands, viewport]);
   const attribution = viewport && attributionOf(tileLayers, viewport);
+  const isOnDark = hasDarkLayer(tileLayers);
 
   function tap(position: Position): void {
     const hit =
@@ -58,9 +60,9 @@ export function NativeMap(props: MapEngineProps): ReactElement {
         }
       >
         <NativeTiles layers={tileLayers} />
-        <NativeStands stands={stands} distant={isDistant(viewport)} />
+        <NativeStands stands={stands} distant={isDistant(viewport)} isOnDark={isOnDark} />
         {shapes.map((shape) => (
-          <NativeShape key={shape.id} shape={shape} />
+          <NativeShape key={shape.id} shape={shape} isOnDark={isOnDark} />
         ))}
       </MapView>
       {viewport && !moving && (

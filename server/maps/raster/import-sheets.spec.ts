@@ -35,7 +35,9 @@ async function greensOf(layer, z, alpha) {
   const images = await Promise.all(tiles.map(layer.read));
   const pixels = await Promise.all(images.filter(Boolean).map(pixelsOfTile));
   return Buffer.concat(
-    pixels.map((each) => each.filter((_, index) => index % 4 === 1 && each[index + 2] >= alpha)),
+    pixels.map((each) =>
+      Buffer.from(each).filter((_, index) => index % 4 === 1 && each[index + 2] >= alpha),
+    ),
   );
 }
 
