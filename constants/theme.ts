@@ -130,6 +130,10 @@ export const sizes = {
   /** The least for anything tapped, in gloves. */
   target: 48,
   tabBar: 66,
+  /** The top of the window, which a full stand sheet leaves to the toast. */
+  toastBand: 84,
+  /** The stand sheet's width at the left of a phone that is held sideways. */
+  sideSheet: 360,
   icon: 24,
   smallIcon: 18,
   /** Lists and forms stay this narrow on a tablet. */

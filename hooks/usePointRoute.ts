@@ -9,6 +9,8 @@ export interface PointRoute<Point> {
   /** The address's query, which tells one form's draft from another's. */
   readonly query: string;
   readonly position: Position;
+  /** Of the GPS fix that a new one was placed by. */
+  readonly accuracyM?: number;
   readonly existing?: Point;
 }
 
@@ -16,9 +18,13 @@ export interface PointRoute<Point> {
 export function usePointRoute<E extends 'marker' | 'planSymbol'>(
   entity: E,
 ): PointRoute<RecordOf<E>> | undefined {
-  const { id, lon, lat } = useLocalSearchParams<{ id?: string; lon?: string; lat?: string }>();
+  const { id, lon, lat, accuracy } =
+    useLocalSearchParams<Partial<Record<'id' | 'lon' | 'lat' | 'accuracy', string>>>();
   const existing = useRecords((records) => (id ? records.getEvenIfDeleted(entity, id) : undefined));
   if (existing) return { query: `id=${id}`, position: [existing.lon, existing.lat], existing };
   const position: Position = [Number(lon), Number(lat)];
-  return position.every(Number.isFinite) ? { query: `lon=${lon}&lat=${lat}`, position } : undefined;
+  if (!position.every(Number.isFinite)) return undefined;
+  const accuracyM = Number(accuracy) || undefined;
+  const query = `lon=${lon}&lat=${lat}${accuracyM ? `&accuracy=${accuracyM}` : ''}`;
+  return { query, position, accuracyM };
 }

@@ -7,6 +7,9 @@ import { colors, radii, sizes, softShadow } from '@/constants/theme';
 
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** These signs count or step, so every quick tap on them is meant. */
+const STEPPERS: readonly IconName[] = ['add', 'remove', 'arrow-undo-outline', 'arrow-redo-outline'];
+
 interface Props extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   readonly icon: IconName;
@@ -28,6 +31,7 @@ export function RoundButton({
   return (
     <Touchable
       aria-label={label}
+      repeats={STEPPERS.includes(icon)}
       {...rest}
       style={[styles.round, styles[look], active && styles.active, style]}
     >

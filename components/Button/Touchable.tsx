@@ -9,24 +9,31 @@ import {
 } from 'react-native';
 
 import { opacity, sizes } from '@/constants/theme';
+import { guardTap } from '@/store/TapGuardStore';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => unknown;
+  /** For a counter or a stepper, where every quick tap is meant. It must not move when tapped. */
+  readonly repeats?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** The base of everything that is tapped: large enough for gloves, and felt as well as seen. */
-export function Touchable({ onPress, style, disabled, ...rest }: TouchableProps): ReactElement {
+/** The base of everything that is tapped: large enough for gloves, felt, and safe from second taps. */
+export function Touchable(props: TouchableProps): ReactElement {
+  const { onPress, repeats, style, disabled, ...rest } = props;
+
+  function press(): unknown {
+    // Not every device can vibrate.
+    selectionAsync().catch(() => undefined);
+    return onPress();
+  }
+
   return (
     <Pressable
       role="button"
       {...rest}
       disabled={disabled}
-      onPress={() => {
-        // Not every device can vibrate.
-        selectionAsync().catch(() => undefined);
-        onPress();
-      }}
+      onPress={() => guardTap(press, { repeats })}
       style={({ pressed }) => [
         styles.target,
         style,

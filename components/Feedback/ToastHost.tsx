@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
@@ -15,19 +16,22 @@ const LEAST_WIDTH = 230;
 const MOST_WIDTH = 340;
 
 /**
- * Shows what `showToast` was given, one message at a time. It lies over the header's title, and
- * Undo comes first, because a header's buttons stand at the right.
+ * Shows what `showToast` was given, one message at a time. It lies over a header's title, never
+ * over the stand sheet, and Undo comes first, because a header's buttons stand at the right.
  */
 export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useEffect(() => {
     const timer = toast && setTimeout(() => showToast(null), SHOWN_MS);
     return () => clearTimeout(timer ?? undefined);
   }, [toast]);
 
   const right = Math.max(0, Math.min(CORNER, (window.width - LEAST_WIDTH) / 2));
-  const width = Math.min(window.width - 2 * right, MOST_WIDTH * window.fontScale);
+  const left = window.width > window.height ? insets.left + sizes.sideSheet + spacing.gap : right;
+  const room = Math.max(LEAST_WIDTH, window.width - left - right);
+  const width = Math.min(room, MOST_WIDTH * window.fontScale);
   const action = toast?.action;
   return (
     <View style={[styles.frame, { right, width }]}>

@@ -13,6 +13,7 @@ import { currentRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
 import { selectTappedStand } from '@/store/SelectionStore';
+import { guardTap } from '@/store/TapGuardStore';
 import type { ScenePoint, SceneShape } from '@/types/map-scene.types';
 
 import { aimTool } from './aim-tool';
@@ -50,6 +51,7 @@ export function MapCanvas({
   const toolLayer = useToolLayer(editor, camera);
   const planLayer = usePlanPointLayer(scene.points, {
     showsPlots: !editor && !!camera && camera.metresPerPixel < PLOT_SIGNS_BELOW_M_PER_PX,
+    metresPerPixel: camera?.metresPerPixel ?? 0,
     tappable: !editor,
     draggable: !editor && !readOnly,
   });
@@ -88,10 +90,10 @@ export function MapCanvas({
       points={points}
       target={target}
       onCamera={control.onCamera}
-      onTap={onTap}
+      onTap={(position) => guardTap(() => onTap(position))}
       onPointTap={(id) => {
         control.release();
-        layer.onPointTap(id);
+        guardTap(() => layer.onPointTap(id));
       }}
       onDrag={(drag) => {
         control.release();

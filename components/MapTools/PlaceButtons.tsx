@@ -37,7 +37,7 @@ export function PlaceButtons({ editor: { tool, corner }, view }: Props): ReactEl
     if (accuracyM && !isAccurate(accuracyM))
       showToast({ text: texts.poorAccuracy(format.count(accuracyM)) });
     control.goTo(position);
-    aimTool(tool, 'place', { position, reachM: GPS_REACH_M });
+    aimTool(tool, 'place', { position, reachM: GPS_REACH_M }, accuracyM);
   }
 
   return (

@@ -5,11 +5,16 @@ import { moduleOf, type Tool } from '@/domain/editor/tool';
 import { closeTool } from '@/hooks/useMapTool';
 import { dispatch } from '@/store/EditorStore';
 
-/** Gives the open tool a place. A new marker or symbol goes on to its form. */
-export function aimTool(tool: Tool, type: 'tapMap' | 'place', aim: Aim): void {
+/** Gives the open tool a place. A new marker or symbol goes on to its form, which warns of a poor fix. */
+export function aimTool(
+  tool: Tool,
+  type: 'tapMap' | 'place',
+  aim: Aim,
+  accuracyM?: number | null,
+): void {
   const { form } = moduleOf(tool);
   if (!form) return dispatch({ type, aim });
   const [lon, lat] = aim.position;
   void closeTool();
-  router.push(`${form}?lon=${lon}&lat=${lat}`);
+  router.push(`${form}?lon=${lon}&lat=${lat}${accuracyM ? `&accuracy=${accuracyM}` : ''}`);
 }

@@ -16,7 +16,7 @@ import type { ScenePoint, SceneShape, SceneStand } from '@/types/map-scene.types
 import { colorKeyOf, colorOf } from './stand-look';
 
 export type PointEntity = 'marker' | 'planSymbol' | 'samplePlot';
-export type PlanPoint = ScenePoint & { readonly entity: PointEntity };
+export type PlanPoint = Extract<ScenePoint, { kind: 'disc' }> & { readonly entity: PointEntity };
 
 /** The plan as it is saved. */
 export interface PlanScene {

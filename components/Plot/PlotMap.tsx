@@ -9,6 +9,7 @@ import type { Stand } from '@/domain/schema/stand';
 import { useBaseMap } from '@/hooks/useBaseMap';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
+import { guardTap } from '@/store/TapGuardStore';
 import type { CameraTarget } from '@/types/map-scene.types';
 
 import type { PlotSite } from './usePlotSite';
@@ -68,7 +69,7 @@ export function PlotMap({ site, radiusM, onTap }: Props): ReactElement | null {
         shapes={place && radiusM ? [{ ...circle, centre: place.position, radiusM }] : []}
         points={place ? [{ ...centre, position: place.position }] : []}
         target={view.target}
-        onTap={onTap}
+        onTap={(position) => guardTap(() => onTap(position))}
       />
     </View>
   );

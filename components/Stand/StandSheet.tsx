@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '@/components/Button/Touchable';
-import { colors, radii, softShadow, spacing } from '@/constants/theme';
+import { colors, radii, sizes, softShadow, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTexts } from '@/hooks/useTexts';
@@ -18,8 +18,6 @@ import { useSheetDrag } from './useSheetDrag';
 
 /** The most of the map's height that the resting sheet takes; a longer summary scrolls. */
 const RESTING_SHARE = 0.62;
-/** On a phone held sideways, the sheet stands at the left instead. */
-const SIDE_WIDTH = 360;
 
 interface Props {
   readonly stand: Stand;
@@ -40,9 +38,10 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
   const [summaryHeight, setSummaryHeight] = useState(0);
 
   const sideways = window.width > window.height;
-  const fullHeight = Math.max(0, room - insets.top - spacing.tight);
+  const usable = Math.max(0, room - insets.top - spacing.tight);
+  const fullHeight = sideways ? usable : Math.max(0, room - insets.top - sizes.toastBand);
   const wantedHeight = headerHeight + summaryHeight;
-  const restingHeight = Math.min(wantedHeight, sideways ? fullHeight : fullHeight * RESTING_SHARE);
+  const restingHeight = Math.min(wantedHeight, sideways ? usable : usable * RESTING_SHARE);
   const { height, expanded, dragging, drags, setExpanded, newPan } = useSheetDrag({
     restingHeight,
     fullHeight,
@@ -52,7 +51,7 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
   const scrolls = expanded || wantedHeight > restingHeight;
 
   const hiddenHeight = sideways ? 0 : restingHeight;
-  const hiddenWidth = sideways ? insets.left + SIDE_WIDTH : 0;
+  const hiddenWidth = sideways ? insets.left + sizes.sideSheet : 0;
   useEffect(() => void onHeight?.(hiddenHeight), [onHeight, hiddenHeight]);
   useEffect(() => void onWidth?.(hiddenWidth), [onWidth, hiddenWidth]);
   useBackButton(expanded ? () => setExpanded(false) : close);
@@ -80,7 +79,7 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
         aria-label={terms.standNamed(stand.number)}
         style={[
           styles.sheet,
-          sideways && { width: SIDE_WIDTH, marginLeft: insets.left },
+          sideways && { width: sizes.sideSheet, marginLeft: insets.left },
           animatedHeight,
         ]}
       >

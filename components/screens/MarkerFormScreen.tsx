@@ -4,6 +4,7 @@ import { Card } from '@/components/Card/Card';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
 import { NoteList } from '@/components/Note/NoteList';
+import { PoorFixNotice } from '@/components/Point/PoorFixNotice';
 import { SignPicker } from '@/components/Point/SignPicker';
 import { AppText } from '@/components/Text/AppText';
 import { markerSvg } from '@/constants/symbol-catalogue';
@@ -20,7 +21,7 @@ import { GoneScreen } from './GoneScreen';
 
 const schema = markerFieldsSchema.pick({ type: true, label: true });
 
-function MarkerForm({ query, position, existing }: PointRoute<Marker>): ReactElement {
+function MarkerForm({ query, position, accuracyM, existing }: PointRoute<Marker>): ReactElement {
   const { terms, points, common } = useTexts();
   const title = existing ? terms.entities.marker : points.newMarker;
   const { form, initial, problem, submit, save } = useDraftForm({
@@ -64,6 +65,7 @@ function MarkerForm({ query, position, existing }: PointRoute<Marker>): ReactEle
       onSave={onSave}
       onDelete={existing && (() => onDelete(existing))}
     >
+      <PoorFixNotice accuracyM={accuracyM} />
       <Card>
         <SignPicker name="type" label={terms.fields.type} signs={signs} />
         <TextField name="label" label={points.optionalLabel} onSubmitEditing={onSave} />

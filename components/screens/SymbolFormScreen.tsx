@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card/Card';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
+import { PoorFixNotice } from '@/components/Point/PoorFixNotice';
 import { RotationField } from '@/components/Point/RotationField';
 import { SignPicker } from '@/components/Point/SignPicker';
 import { AppText } from '@/components/Text/AppText';
@@ -18,7 +19,12 @@ import { GoneScreen } from './GoneScreen';
 
 const schema = planSymbolFieldsSchema.pick({ symbolCode: true, rotationDeg: true, label: true });
 
-function SymbolForm({ query, position, existing }: PointRoute<PlanSymbol>): ReactElement {
+function SymbolForm({
+  query,
+  position,
+  accuracyM,
+  existing,
+}: PointRoute<PlanSymbol>): ReactElement {
   const { terms, points, common } = useTexts();
   const title = existing ? terms.entities.planSymbol : points.newSymbol;
   const { form, initial, problem, submit, save } = useDraftForm({
@@ -53,6 +59,7 @@ function SymbolForm({ query, position, existing }: PointRoute<PlanSymbol>): Reac
       onSave={onSave}
       onDelete={existing && (() => save(deleteSymbol(existing.id), common.deleted))}
     >
+      <PoorFixNotice accuracyM={accuracyM} />
       <Card>
         <TextField name="label" label={points.optionalLabel} onSubmitEditing={onSave} />
         <RotationField />

@@ -11,6 +11,7 @@ import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { AppText } from '@/components/Text/AppText';
 import { useQueueLength } from '@/hooks/usePlans';
 import { useQueueItems } from '@/hooks/useQueueItems';
+import { useShieldOnChange } from '@/hooks/useShieldOnChange';
 import { useSyncSummary } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
 import { syncNow } from '@/store/plan-actions';
@@ -38,9 +39,12 @@ function NothingPending(): ReactElement | null {
 }
 
 function QueueList(): ReactElement {
+  const items = useQueueItems();
+  // A sync can put another conflict under a finger that is on its way, and a choice has no undo.
+  useShieldOnChange(items.flatMap(({ type, key }) => (type === 'card' ? key : [])).join());
   return (
     <FlatList
-      data={useQueueItems()}
+      data={items}
       renderItem={({ item }) => <QueueRow item={item} />}
       ListHeaderComponent={Summary}
       ListEmptyComponent={NothingPending}

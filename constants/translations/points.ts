@@ -9,6 +9,9 @@ export const points = bilingual(
     turnLeft: 'Turn left',
     turnRight: 'Turn right',
     moveHint: 'To move it, hold it on the map and drag.',
+    whichOne: 'Which one do you want to open?',
+    poorFix: (metres: string) =>
+      `Your GPS position was only good to ±${metres} m, so it may lie in the wrong place.`,
     deleteMarkerTitle: 'Delete the marker and its notes?',
     symbols: {
       ancientMonument: 'Ancient monument',
@@ -45,6 +48,8 @@ export const points = bilingual(
     turnLeft: 'Vrid åt vänster',
     turnRight: 'Vrid åt höger',
     moveHint: 'Håll på tecknet i kartan och dra för att flytta det.',
+    whichOne: 'Vilken vill du öppna?',
+    poorFix: (metres) => `GPS-positionen var bara säker på ±${metres} m, så platsen kan vara fel.`,
     deleteMarkerTitle: 'Ta bort markeringen och dess anteckningar?',
     symbols: {
       ancientMonument: 'Fornlämning',

@@ -39,7 +39,7 @@ export function placePoints(
     });
 }
 
-/** Touch areas overlap, so a touch goes to the nearest point that can use it. */
+/** Touch areas overlap, so a touch goes to the nearest point that can use it, or the top one. */
 export function pointAt(
   placed: readonly PlacedPoint[],
   pixel: Pixel,
@@ -47,7 +47,7 @@ export function pointAt(
 ): PlacedPoint | undefined {
   const away = (each: PlacedPoint): number => distance(each.pixel, pixel);
   return minBy(
-    placed.filter((each) => each.point[ability] && away(each) <= TOUCH_SIZE / 2),
+    placed.filter((each) => each.point[ability] && away(each) <= TOUCH_SIZE / 2).reverse(),
     away,
   );
 }

@@ -14,7 +14,7 @@ export interface PointLook {
   readonly label: string | undefined;
   /** The colour of a ring around the picture, if any. */
   readonly halo: string | undefined;
-  /** Higher lies on top. */
+  /** Higher lies on top. Stand numbers lie at 0. */
   readonly level: number;
 }
 
@@ -24,14 +24,17 @@ const picture = (fill: string, ring: string, sign = ''): string =>
 const sign = (path: string): string =>
   `<path d="${path}" stroke="${colors.onDark}" stroke-width="2.6" stroke-linecap="round"/>`;
 
+/** It lies under markers and stand numbers, so its glow is wide enough to show around them. */
+const MY_POSITION = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 52 52"><circle cx="26" cy="26" r="25" fill="${colors.accent}" fill-opacity="0.25" stroke="${colors.accent}" stroke-width="2"/><circle cx="26" cy="26" r="9" fill="${colors.accent}" stroke="${colors.card}" stroke-width="3.2"/></svg>`;
+
 const PICTURES = {
   midpoint: picture(colors.accent, colors.card, sign('M12 8v8M8 12h8')),
   handle: picture(colors.card, colors.accent),
-  myPosition: picture(colors.accent, colors.card),
+  myPosition: MY_POSITION,
   problem: picture(colors.destructive, colors.card, sign('M12 7v5.5M12 16.6v.1')),
 };
-const SIZES = { disc: 34, myPosition: 22, midpoint: 18, handle: 22, problem: 30 };
-const LEVELS = { disc: 1, myPosition: 2, midpoint: 3, handle: 4, problem: 5 };
+const SIZES = { disc: 34, myPosition: TOUCH_SIZE, midpoint: 18, handle: 22, problem: 30 };
+const LEVELS = { myPosition: -1, disc: 1, midpoint: 2, handle: 3, problem: 4 };
 
 export function pointLook(point: ScenePoint): PointLook {
   const disc = point.kind === 'disc' ? point : undefined;

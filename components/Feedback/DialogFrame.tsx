@@ -1,0 +1,45 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { AppText } from '@/components/Text/AppText';
+import { colors, radii, spacing } from '@/constants/theme';
+import { guardTap } from '@/store/TapGuardStore';
+
+interface Props {
+  readonly title: string;
+  readonly role?: 'dialog' | 'alertdialog';
+  /** A tap outside it, or the back button. */
+  readonly onDismiss: () => unknown;
+  readonly children: ReactNode;
+}
+
+/** What every dialog is made of. It is open for as long as it is mounted. */
+export function DialogFrame({ title, role = 'dialog', onDismiss, children }: Props): ReactElement {
+  // The keyboard could cover its buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Dialog visible onDismiss={() => guardTap(onDismiss)} style={styles.dialog}>
+        <ScrollView role={role} aria-label={title} contentContainerStyle={styles.content}>
+          <AppText variant="section" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 460,
+    maxHeight: '90%',
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.gap, padding: spacing.card, paddingTop: 0 },
+});
