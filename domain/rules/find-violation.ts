@@ -1,6 +1,7 @@
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findOutlineViolation } from './outline-rules';
 import { findParentViolation } from './parent-rules';
+import { findPointViolation } from './point-rules';
 import { findTreatmentViolation } from './treatment-rules';
 import type { Violation } from './violation';
 
@@ -12,6 +13,7 @@ export function findViolation(before: PlanRecords, after: PlanRecords): Violatio
   return (
     findTreatmentViolation(before, after) ??
     findOutlineViolation(before, after) ??
+    findPointViolation(before, after) ??
     findParentViolation(before, after)
   );
 }

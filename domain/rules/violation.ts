@@ -13,6 +13,7 @@ export type Violation = { readonly entityId: string } & (
       readonly overlapHa: number;
       readonly at: Position;
     }
+  | { readonly rule: 'outsideSweden' }
   | { readonly rule: 'noAction'; readonly standId: string; readonly otherIds: string[] }
   | { readonly rule: 'shareTotal'; readonly standId: string; readonly totalPct: number }
   | { readonly rule: 'parentMissing'; readonly parent: ParentRef }
@@ -38,6 +39,8 @@ export function describeViolation(violation: Violation): string {
     }
     case 'overlap':
       return `The outline overlaps stand ${violation.otherNumber} by ${violation.overlapHa.toFixed(3)} ha; the limit is 0.01 ha`;
+    case 'outsideSweden':
+      return 'The position is not within Sweden';
     case 'noAction':
       return '"No action" cannot stand beside another treatment';
     case 'shareTotal':
