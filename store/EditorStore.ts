@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { CATALOGUE, type Texts } from '@/constants/translations/catalogue';
+import { CATALOGUE, inEveryLanguage, type Texts } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
 import { reduceEditor, withoutDeletedStands, type EditorEvent } from '@/domain/editor/reduce';
 import { hasWork, kindOf, standIdsOf } from '@/domain/editor/tool';
@@ -38,11 +38,11 @@ export const currentTexts = (): Texts => CATALOGUE[useLanguageStore.getState().l
 
 function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
   const { tool, past, moveNeighbours } = editor;
-  const { tools } = currentTexts().map;
   return {
     key: editorDraftKey(planId),
     planId,
-    title: tools[kindOf(tool)],
+    title: inEveryLanguage(({ map }) => map.tools[kindOf(tool)]),
+    changedAt: new Date().toISOString(),
     href: '/map',
     seen,
     content: { tool, past: past.slice(-STEPS_IN_DRAFT), future: [], moveNeighbours },

@@ -12,7 +12,7 @@ export interface Format {
   /** A large whole number, with its thousands set apart. */
   count(value: number): string;
   /** In the unit that Settings asks for. */
-  area(squareMetres: number): string;
+  area(squareMetres: number, hectareDecimals?: number): string;
   /** Always in hectares with two decimals. */
   hectares(areaHa: number): string;
   bytes(count: number): string;
@@ -31,8 +31,10 @@ export function createFormat(language: Language, unitsHa: boolean): Format {
       return language === 'sv' ? text.replace('.', ',') : text;
     },
     count: (value) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
-    area: (squareMetres) =>
-      unitsHa ? format.hectares(squareMetres / 10_000) : `${format.count(squareMetres)} m²`,
+    area: (squareMetres, hectareDecimals = 2) =>
+      unitsHa
+        ? `${format.number(squareMetres / 10_000, hectareDecimals)} ha`
+        : `${format.count(squareMetres)} m²`,
     hectares: (areaHa) => `${format.number(areaHa, 2)} ha`,
     bytes: (count) =>
       count < 1e6 ? `${format.count(count / 1e3)} kB` : `${format.number(count / 1e6, 1)} MB`,

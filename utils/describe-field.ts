@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
-import { areaHa } from '@/domain/geometry/area';
+import { areaM2 } from '@/domain/geometry/area';
 import type { ChoiceSpec, FieldSpec, RowsSpec } from '@/domain/schema/field-spec';
 import { findFieldSpec, type ValueNames } from '@/domain/schema/field-tables';
 import type { Polygon } from '@/domain/schema/polygon';
@@ -60,7 +60,7 @@ export function describeValue(
   format: Format,
 ): string {
   if (value === null || value === undefined || value === '') return UNKNOWN;
-  if (spec?.kind === 'outline') return format.hectares(areaHa(value as Polygon));
+  if (spec?.kind === 'outline') return format.area(areaM2(value as Polygon));
   if (spec?.kind === 'date') return format.date(value as string);
   if (spec?.kind === 'choice') return nameValue(spec, value, texts);
   if (spec?.kind === 'rows') return describeRows(spec, value, texts, format) || UNKNOWN;

@@ -1,6 +1,7 @@
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { RuleRefusal } from '@/domain/commands/command';
+import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
 import type { Violation } from '@/domain/rules/violation';
 
 import type { Format } from './create-format';
@@ -12,13 +13,15 @@ export function wordViolation(violation: Violation, { refusals }: Texts, format:
     case 'outline':
       return nameOf(refusals.outline, violation.fault);
     case 'overlap': {
-      // Just past the limit, two decimals would read as the limit itself.
-      const decimals = violation.overlapHa < 0.015 ? 4 : 2;
-      return refusals.overlap(violation.otherNumber, format.number(violation.overlapHa, decimals));
+      // Just past the limit, rounding would make it read as the limit itself.
+      const overlapM2 = Math.max(violation.overlapHa * 10_000, MAX_OVERLAP_M2 + 1);
+      const area = format.area(overlapM2, violation.overlapHa < 0.015 ? 4 : 2);
+      return refusals.overlap(violation.otherNumber, area, format.area(MAX_OVERLAP_M2));
     }
     case 'shareTotal':
       return refusals.shareTotal(violation.totalPct);
     case 'noAction':
+    case 'outsideSweden':
     case 'parentMissing':
     case 'childrenRemain':
       return refusals[violation.rule];
@@ -38,7 +41,8 @@ export function describeRefusal(
     case 'violation':
       return wordViolation(refusal.violation, texts, format);
     case 'readOnly':
-      return texts.refusals.readOnly;
+    case 'removed':
+      return texts.refusals[refusal.type];
     case 'invalid':
     case 'writeFailed':
       return texts.refusals[refusal.type](refusal.problem);

@@ -4,28 +4,33 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button/Button';
 import { Inline } from '@/components/Layout/Inline';
 import { useDrafts } from '@/hooks/useDrafts';
-import { useTexts } from '@/hooks/useTexts';
+import { useFormat, useLanguage, useTexts } from '@/hooks/useTexts';
 import { discardDraft } from '@/store/DraftStore';
 import { openPlan } from '@/store/plan-actions';
 import { ask } from '@/store/QuestionStore';
 import type { Draft } from '@/types/draft.types';
+import { describeDraft } from '@/utils/describe-draft';
 
 import { Notice } from './Notice';
 
 /** Offers again the work that a kill or a reload cut short. */
-export function DraftNotices({ exceptKey }: { readonly exceptKey?: string }): ReactElement {
+export function DraftNotices(): ReactElement {
   const { common, forms } = useTexts();
-  const drafts = useDrafts().filter((draft) => draft.key !== exceptKey);
+  const drafts = useDrafts();
+  const language = useLanguage();
+  const format = useFormat();
+  const nameOf = (draft: Draft): string => describeDraft(draft, language, format);
 
   async function resume(draft: Draft): Promise<void> {
     if (draft.planId) await openPlan(draft.planId);
-    router.navigate(draft.href);
+    // So that the form does not ask once more.
+    router.navigate(`${draft.href}${draft.href.includes('?') ? '&' : '?'}resume=1`);
   }
 
   async function discard(draft: Draft): Promise<void> {
     const question = {
       title: forms.leaveTitle,
-      items: [draft.title],
+      items: [nameOf(draft)],
       confirmLabel: common.discard,
       destructive: true,
     };
@@ -35,7 +40,7 @@ export function DraftNotices({ exceptKey }: { readonly exceptKey?: string }): Re
   return (
     <>
       {drafts.map((draft) => (
-        <Notice key={draft.key} tone="warning" text={forms.unsavedWork(draft.title)}>
+        <Notice key={draft.key} tone="warning" text={forms.unsavedWork(nameOf(draft))}>
           <Inline style={{ justifyContent: 'space-between' }}>
             <Button tone="dangerText" label={common.discard} onPress={() => discard(draft)} />
             <Button label={forms.resume} onPress={() => resume(draft)} />

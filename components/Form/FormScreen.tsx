@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
+import { MarkedFields } from '@/components/Input/marked-fields';
 import { Inline } from '@/components/Layout/Inline';
 import { Screen } from '@/components/Layout/Screen';
+import { spacing } from '@/constants/theme';
 import { useCramped } from '@/hooks/useCramped';
 import { goBack } from '@/hooks/useLeaveGuard';
 import { useTexts } from '@/hooks/useTexts';
+
+import { useRevealError } from './useRevealError';
 
 interface Props<Values> {
   readonly title: string;
@@ -34,6 +38,7 @@ export function FormScreen<Values>({
 }: Props<Values>): ReactElement {
   const { common } = useTexts();
   const cramped = useCramped();
+  const { marked, scrollRef, contentRef } = useRevealError(form.formState.submitCount);
   const between = !cramped && extraAction;
   const footer = (
     <>
@@ -52,8 +57,10 @@ export function FormScreen<Values>({
   );
   return (
     <FormProvider {...form}>
-      <Screen subPage title={title} footer={footer}>
-        {children}
+      <Screen subPage title={title} footer={footer} scrollRef={scrollRef}>
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
+          <MarkedFields value={marked}>{children}</MarkedFields>
+        </View>
         {cramped && extraAction && <Inline>{extraAction}</Inline>}
       </Screen>
     </FormProvider>
@@ -61,6 +68,7 @@ export function FormScreen<Values>({
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: spacing.gap },
   buttons: { justifyContent: 'flex-end' },
   red: { marginRight: 'auto' },
   wide: { flexGrow: 1, maxWidth: 180 },

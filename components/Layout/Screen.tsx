@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -23,6 +23,7 @@ export interface ScreenProps {
   readonly footer?: ReactNode;
   /** Off for a screen that brings its own list; give that list `screenContent`. */
   readonly scrolls?: boolean;
+  readonly scrollRef?: Ref<ScrollView>;
   readonly refreshControl?: ScrollViewProps['refreshControl'];
   readonly children: ReactNode;
 }
@@ -33,6 +34,7 @@ export function Screen({
   action,
   footer,
   scrolls = true,
+  scrollRef,
   refreshControl,
   children,
 }: ScreenProps): ReactElement {
@@ -59,6 +61,7 @@ export function Screen({
         </View>
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={screenContent}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -17,6 +17,7 @@ import { colors, spacing } from '@/constants/theme';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { useQueueLength } from '@/hooks/usePlans';
+import { useStandCount } from '@/hooks/useStandCount';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { keepPlanOffline, openPlan } from '@/store/plan-actions';
 import { ask } from '@/store/QuestionStore';
@@ -27,6 +28,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
   const format = useFormat();
   const { plan, wanted, assigned, cursor } = local;
   const queued = useQueueLength(plan.id);
+  const standCount = useStandCount(local);
   const download = useSyncStore((status) =>
     status.download?.planId === plan.id ? status.download : null,
   );
@@ -73,7 +75,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
           />
         </View>
         <Inline>
-          <FigureTile small label={texts.stands} value={format.count(plan.standCount)} />
+          <FigureTile small label={texts.stands} value={format.count(standCount)} />
           <FigureTile small label={texts.lastSynced} value={format.moment(local.lastSyncedAt)} />
           <FigureTile small label={texts.unsynced} value={format.count(queued)} />
         </Inline>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
+import { DialogFrame } from '@/components/Feedback/DialogFrame';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -52,41 +52,24 @@ export function ApplyDialog({ stand, plotId, rows, onApply, onClose }: Props): R
   const others = useChildren('samplePlot', stand.id).filter((plot) => plot.id !== plotId);
   const own = figuresOf(rows);
   const mean = figuresOf(rows, ...others.map((plot) => plot.basalAreas));
-  const title = plots.applyTitle(stand.number);
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose} style={styles.dialog}>
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
-          <AppText variant="section" role="heading">
-            {title}
-          </AppText>
-          <Figures title={plots.now} figures={stand} />
-          <Figures title={plots.thisPlot} figures={own}>
-            <Button label={plots.applyPlot} onPress={() => onApply(own)} />
-          </Figures>
-          {others.length > 0 && (
-            <Figures title={plots.meanOf(others.length + 1)} figures={mean}>
-              <Button label={plots.applyMean} onPress={() => onApply(mean)} />
-            </Figures>
-          )}
-          <Button tone="grey" label={common.cancel} onPress={onClose} />
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <DialogFrame title={plots.applyTitle(stand.number)} onDismiss={onClose}>
+      <Figures title={plots.now} figures={stand} />
+      <Figures title={plots.thisPlot} figures={own}>
+        <Button label={plots.applyPlot} onPress={() => onApply(own)} />
+      </Figures>
+      {others.length > 0 && (
+        <Figures title={plots.meanOf(others.length + 1)} figures={mean}>
+          <Button label={plots.applyMean} onPress={() => onApply(mean)} />
+        </Figures>
+      )}
+      <Button tone="grey" label={common.cancel} onPress={onClose} />
+    </DialogFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: 480,
-    maxHeight: '90%',
-    borderRadius: radii.dialog,
-    backgroundColor: colors.card,
-  },
-  content: { gap: spacing.gap, padding: spacing.card, paddingTop: 0 },
   figures: {
     gap: spacing.gap,
     padding: spacing.gap,

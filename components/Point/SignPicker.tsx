@@ -29,7 +29,7 @@ export function SignPicker({ name, label, signs }: Props): ReactElement {
     fieldState: { error },
   } = useController({ name });
   return (
-    <Labelled label={label} error={error && forms.required}>
+    <Labelled isTall label={label} error={error && forms.required}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {signs.map((sign) => (
           <Touchable

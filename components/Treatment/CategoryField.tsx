@@ -27,7 +27,7 @@ export function CategoryField(): ReactElement {
   } = useController({ name: 'category' });
   const categories = useOfferedValues<TreatmentCategory>(TREATMENT_CATEGORIES, value);
   return (
-    <Labelled label={terms.fields.category} error={error && treatments.chooseCategory}>
+    <Labelled isTall label={terms.fields.category} error={error && treatments.chooseCategory}>
       <Inline role="radiogroup" aria-label={terms.fields.category}>
         {categories.map((category) => {
           const checked = category === value;

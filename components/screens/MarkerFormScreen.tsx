@@ -6,6 +6,7 @@ import { TextField } from '@/components/Form/TextField';
 import { NoteList } from '@/components/Note/NoteList';
 import { PoorFixNotice } from '@/components/Point/PoorFixNotice';
 import { SignPicker } from '@/components/Point/SignPicker';
+import { withStandAt } from '@/components/Point/with-stand-at';
 import { AppText } from '@/components/Text/AppText';
 import { markerSvg } from '@/constants/symbol-catalogue';
 import { changedFields } from '@/domain/commands/command';
@@ -23,10 +24,10 @@ const schema = markerFieldsSchema.pick({ type: true, label: true });
 
 function MarkerForm({ query, position, accuracyM, existing }: PointRoute<Marker>): ReactElement {
   const { terms, points, common } = useTexts();
-  const title = existing ? terms.entities.marker : points.newMarker;
-  const { form, initial, problem, submit, save } = useDraftForm({
+  const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/marker?${query}`,
-    title,
+    title: (texts) =>
+      withStandAt(position, existing ? texts.terms.entities.marker : texts.points.newMarker, texts),
     schema,
     initial: { type: existing?.type ?? 'point', label: existing?.label ?? null },
     recordIds: existing ? [existing.id] : [],

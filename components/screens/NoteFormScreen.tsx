@@ -36,11 +36,12 @@ function NoteForm({ href, target, existing }: Props): ReactElement {
   const { terms, notes, common } = useTexts();
   const templates = useSettings((settings) => settings.noteTemplates);
   const stand = useRecord('stand', target.targetId);
-  const owner = stand ? terms.standNamed(stand.number) : terms.entities[target.targetType];
-  const title = `${existing ? terms.entities.note : notes.newNote} · ${owner}`;
-  const { form, initial, problem, submit, save } = useDraftForm({
+  const { form, title, initial, problem, submit, save } = useDraftForm({
     href,
-    title,
+    title({ terms: { entities, standNamed }, notes: { newNote } }) {
+      const owner = stand ? standNamed(stand.number) : entities[target.targetType];
+      return `${existing ? entities.note : newNote} · ${owner}`;
+    },
     schema,
     initial: { text: existing?.text, templateId: existing?.templateId ?? null },
     recordIds: existing ? [existing.id] : [],

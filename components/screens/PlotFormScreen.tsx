@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/Form/FormScreen';
 import { ApplyDialog } from '@/components/Plot/ApplyDialog';
 import { CountCard } from '@/components/Plot/CountCard';
 import { DetailsCard } from '@/components/Plot/DetailsCard';
+import { namePlot, standOfPlot } from '@/components/Plot/name-plot';
 import {
   countedRows,
   newPlotValues,
@@ -41,13 +42,14 @@ interface Props {
 }
 
 function PlotForm({ href, plot, standId }: Props): ReactElement {
-  const { terms, plots, common } = useTexts();
+  const texts = useTexts();
+  const { plots, common } = texts;
   const settings = useSettings();
   const checkFigures = useFigureCheck();
   const [applying, setApplying] = useState(false);
   const { form, initial, problem, submit, save } = useDraftForm({
     href,
-    title: terms.entities.samplePlot,
+    title: (each, values) => namePlot(standOfPlot(values as PlotFormValues), each),
     schema: plotFormSchema,
     initial: plot ? savedPlotValues(plot) : newPlotValues(standId, settings),
     recordIds: plot ? [plot.id] : [],
@@ -94,7 +96,7 @@ function PlotForm({ href, plot, standId }: Props): ReactElement {
 
   return (
     <FormScreen
-      title={terms.entities.samplePlot + (stand ? ` · ${terms.standNamed(stand.number)}` : '')}
+      title={namePlot(stand, texts)}
       form={form}
       problem={problem ?? ((form.formState.isSubmitted && lacking) || undefined)}
       extraAction={applyButton}

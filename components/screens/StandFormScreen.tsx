@@ -43,10 +43,9 @@ const listFigures = (kind: FieldSpec['kind']): StandFigure[] =>
 function StandForm({ stand, focus }: Props): ReactElement {
   const { terms, stands, forms, common } = useTexts();
   const checkFigures = useFigureCheck();
-  const title = terms.standNamed(stand.number);
-  const { form, initial, problem, submit, save } = useDraftForm({
+  const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand?id=${stand.id}`,
-    title,
+    title: (texts) => texts.terms.standNamed(stand.number),
     schema: standFormSchema,
     initial: formValuesOf(stand),
     recordIds: [stand.id],

@@ -27,10 +27,9 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   const { stands } = useTexts();
   const format = useFormat();
   const stored = useChildren('landUseArea', stand.id);
-  const title = stands.landUseOf(stand.number);
-  const { form, initial, problem, submit, save } = useDraftForm({
+  const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand-land-use?id=${stand.id}`,
-    title,
+    title: (texts) => texts.stands.landUseOf(stand.number),
     schema: landUseFormSchema,
     initial: { rows: rowsOf(stored) },
     recordIds: stored.map((row) => row.id),

@@ -6,6 +6,7 @@ import { TextField } from '@/components/Form/TextField';
 import { PoorFixNotice } from '@/components/Point/PoorFixNotice';
 import { RotationField } from '@/components/Point/RotationField';
 import { SignPicker } from '@/components/Point/SignPicker';
+import { withStandAt } from '@/components/Point/with-stand-at';
 import { AppText } from '@/components/Text/AppText';
 import { SYMBOL_CODES, symbolSvg } from '@/constants/symbol-catalogue';
 import { changedFields } from '@/domain/commands/command';
@@ -26,10 +27,14 @@ function SymbolForm({
   existing,
 }: PointRoute<PlanSymbol>): ReactElement {
   const { terms, points, common } = useTexts();
-  const title = existing ? terms.entities.planSymbol : points.newSymbol;
-  const { form, initial, problem, submit, save } = useDraftForm({
+  const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/symbol?${query}`,
-    title,
+    title: (texts) =>
+      withStandAt(
+        position,
+        existing ? texts.terms.entities.planSymbol : texts.points.newSymbol,
+        texts,
+      ),
     schema,
     initial: {
       symbolCode: existing?.symbolCode ?? '',

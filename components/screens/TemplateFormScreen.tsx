@@ -20,7 +20,7 @@ export function TemplateFormScreen(): ReactElement {
   );
   const { form, problem, submit, store } = useDraftForm({
     href: id ? `/template?id=${id}` : '/template',
-    title: notes.template,
+    title: (texts) => texts.notes.template,
     schema,
     initial: { title: existing?.title ?? '', body: existing?.body ?? '' },
     recordIds: [],

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
+import { Notice } from '@/components/Feedback/Notice';
 import { ChoiceField } from '@/components/Form/ChoiceField';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
@@ -25,6 +26,7 @@ import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Stand } from '@/domain/schema/stand';
 import { PRIORITIES, SEASONS, type Treatment } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useIsRemovedByMe } from '@/hooks/useIsRemovedByMe';
 import { useChildren, useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -39,14 +41,15 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
   const texts = useTexts();
   const { terms, treatments, common } = texts;
   const onStand = useChildren('treatment', stand.id);
+  const isRemoved = useIsRemovedByMe('treatment', treatment?.id);
   const others = byUrgency(onStand.filter((other) => other.id !== treatment?.id));
-  const title = `${terms.entities.treatment} · ${terms.standNamed(stand.number)}`;
-  const { form, initial, problem, submit, save } = useDraftForm<TreatmentFormValues>({
+  const { form, title, initial, problem, submit, save } = useDraftForm<TreatmentFormValues>({
     href: treatment ? `/treatment?id=${treatment.id}` : `/treatment?standId=${stand.id}`,
-    title,
+    title: (each) => `${each.terms.entities.treatment} · ${each.terms.standNamed(stand.number)}`,
     schema: treatmentFormSchema,
     initial: initialTreatmentValues(treatment, others),
     recordIds: onStand.map((each) => each.id),
+    yielding: ['otherShares'],
   });
 
   async function saveOrAsk(input: TreatmentInput): Promise<void> {
@@ -58,7 +61,7 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
 
   const onSave = submit(({ otherShares, ...values }) =>
     saveOrAsk({
-      ...(treatment
+      ...(treatment && !isRemoved
         ? { id: treatment.id, values: changedFields(initial, values) }
         : { values: { ...values, standId: stand.id } }),
       otherShares: changedFields(initial.otherShares ?? {}, otherShares) as Shares,
@@ -71,8 +74,13 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
       form={form}
       problem={problem}
       onSave={onSave}
-      onDelete={treatment && (() => save(deleteTreatment(treatment.id), common.deleted))}
+      onDelete={
+        treatment && !isRemoved
+          ? () => save(deleteTreatment(treatment.id), common.deleted)
+          : undefined
+      }
     >
+      {isRemoved && <Notice tone="warning" text={texts.drafts.treatmentRemoved} />}
       <Card>
         <CategoryField />
         <ChoiceField

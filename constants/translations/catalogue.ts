@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
 import { common } from './common';
+import { drafts } from './drafts';
 import { forms } from './forms';
 import { location } from './location';
 import { map } from './map';
@@ -20,6 +21,7 @@ import { treatments } from './treatments';
 
 const SECTIONS = {
   common,
+  drafts,
   forms,
   location,
   map,
@@ -44,3 +46,8 @@ export type Texts = { readonly [Name in keyof typeof SECTIONS]: (typeof SECTIONS
 const textsIn = (language: Language): Texts => mapValues(SECTIONS, language) as Texts;
 
 export const CATALOGUE: Record<Language, Texts> = { en: textsIn('en'), sv: textsIn('sv') };
+
+/** For words that are stored, and may be shown after the language has changed. */
+export function inEveryLanguage(word: (texts: Texts) => string): Record<Language, string> {
+  return mapValues(CATALOGUE, (texts) => word(texts));
+}

@@ -13,8 +13,10 @@ export const refusals = bilingual(
       tooSmall: 'The outline covers less than 1 m².',
       outsideSweden: 'The outline is not within Sweden.',
     },
-    overlap: (number: string, hectares: string) =>
-      `It overlaps stand ${number} by ${hectares} ha. The limit is 0.01 ha.`,
+    overlap: (number: string, area: string, limit: string) =>
+      `It overlaps stand ${number} by ${area}. The limit is ${limit}.`,
+    outsideSweden: 'The position is not within Sweden.',
+    removed: 'You have deleted this since you began, so it cannot be saved.',
     noAction: '“No action” cannot be combined with another treatment on the same stand.',
     shareTotal: (total: number) =>
       `The stand’s treatments would cover ${percent.en(total)} of it. The limit is 100%.`,
@@ -36,8 +38,10 @@ export const refusals = bilingual(
       tooSmall: 'Ytan är mindre än 1 m².',
       outsideSweden: 'Ytan ligger inte inom Sverige.',
     },
-    overlap: (number, hectares) =>
-      `Den överlappar avdelning ${number} med ${hectares} ha. Högst 0,01 ha tillåts.`,
+    overlap: (number, area, limit) =>
+      `Den överlappar avdelning ${number} med ${area}. Högst ${limit} tillåts.`,
+    outsideSweden: 'Positionen ligger inte inom Sverige.',
+    removed: 'Du har tagit bort det här sedan du började, så det kan inte sparas.',
     noAction: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd i samma avdelning.',
     shareTotal: (total) =>
       `Avdelningens åtgärder skulle täcka ${percent.sv(total)} av den. Högst 100 % tillåts.`,

@@ -34,6 +34,8 @@ export interface Action {
 export type RuleRefusal =
   | { readonly type: 'violation'; readonly violation: Violation }
   | { readonly type: 'invalid'; readonly problem: string }
+  /** The user has deleted the record since the work on it began. */
+  | { readonly type: 'removed' }
   | { readonly type: 'readOnly' };
 
 /** Reads the plan and proposes one action, or stops with its own question or refusal. */

@@ -33,6 +33,9 @@ export const NO_FILTER: StandFilter = {
   years: [],
 };
 
+/** The list says "Stand 12" or "Avdelning 12", so that is typed too. */
+const STAND_WORD = /^(stand|avdelning|avd\.?)/;
+
 export function listStands(
   stands: readonly Stand[],
   treatments: readonly Treatment[],
@@ -81,7 +84,7 @@ function matchesTreatment(treatment: Treatment, filter: StandFilter): boolean {
  * chosen, each stand keeps only the treatments that meet them.
  */
 export function filterStands(listed: readonly ListedStand[], filter: StandFilter): ListedStand[] {
-  const search = plainText(filter.search);
+  const search = plainText(filter.search).replace(STAND_WORD, '');
   const found = listed.filter(
     ({ stand }) => allows(filter.statuses, stand.status) && matchesSearch(stand, search),
   );

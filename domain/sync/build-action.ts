@@ -65,6 +65,9 @@ function effectOf(
 ): Change | RuleRefusal | undefined {
   const held = view.records.getEvenIfDeleted(change.entity, change.entityId);
   if (change.op === 'delete') return held && !held.deleted ? change : undefined;
+  // Queued, it would come back as a conflict that blames a colleague.
+  if (change.payload?.deleted !== false && view.isRemovedByMe(change.entity, change.entityId))
+    return { type: 'removed' };
 
   const shown = recreates(change, view) ? undefined : held;
   const fields = shown
@@ -84,8 +87,7 @@ function effectOf(
 /** Work on something that a colleague deleted is queued all the same, and becomes a conflict. */
 function isColleaguesDeletion(violation: Violation, view: LocalView): boolean {
   if (violation.rule !== 'parentMissing' || violation.parent.entity === 'plan') return false;
-  const parent = view.copy.getEvenIfDeleted(violation.parent.entity, violation.parent.id);
-  return !!parent?.deleted && view.foreignVersionOf(parent.id) === parent.version;
+  return view.isDeletedByColleague(violation.parent.entity, violation.parent.id);
 }
 
 function chained(

@@ -1,6 +1,6 @@
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
-import type { Entry } from '@/domain/schema/entities';
+import type { Entity, Entry } from '@/domain/schema/entities';
 import { isRefused, type QueuedAction, type QueuedChange } from './queued-action';
 
 /** The last server copy of a record. One that the server has lost is kept as deleted, at version 0. */
@@ -81,6 +81,16 @@ export class LocalView {
 
   foreignVersionOf(recordId: string): number {
     return this.foreignVersions.get(recordId) ?? 0;
+  }
+
+  isDeletedByColleague(entity: Entity, id: string): boolean {
+    const record = this.copy.getEvenIfDeleted(entity, id);
+    return !!record?.deleted && this.foreignVersionOf(id) === record.version;
+  }
+
+  isRemovedByMe(entity: Entity, id: string): boolean {
+    const isDeleted = !!this.records.getEvenIfDeleted(entity, id)?.deleted;
+    return isDeleted && !this.isDeletedByColleague(entity, id);
   }
 
   seen(recordIds: readonly string[]): Seen {

@@ -1,0 +1,17 @@
+import type { Texts } from '@/constants/translations/catalogue';
+import { standAt } from '@/domain/geometry/stand-at';
+import type { Stand } from '@/domain/schema/stand';
+import { currentRecords } from '@/hooks/useRecords';
+
+import type { PlotFormValues } from './plot-form';
+
+export function namePlot(stand: Stand | undefined, { terms }: Texts): string {
+  return terms.entities.samplePlot + (stand ? ` · ${terms.standNamed(stand.number)}` : '');
+}
+
+/** The stand that a plot form's values would be saved in. */
+export function standOfPlot({ standId, place }: PlotFormValues): Stand | undefined {
+  const records = currentRecords();
+  if (standId) return records.getEvenIfDeleted('stand', standId);
+  return place ? standAt(records, place.position) : undefined;
+}

@@ -1,0 +1,130 @@
+import { at } from '@/domain/testing/fixtures';
+
+import { expect, test } from './support/fixtures';
+import { gloveOn } from './support/glove';
+import { openRowPlan } from './support/row-plan';
+
+const [longitude, latitude] = at(50, 50);
+test.use({ hasTouch: true, permissions: ['geolocation'], geolocation: { longitude, latitude } });
+
+test('only the first of two taps takes effect, in every form, dialog and card', async ({
+  planner,
+  page,
+  server,
+}) => {
+  test.slow();
+  const { tapTwice, tapMapTwice, centreOf } = await gloveOn(planner);
+  const plan = await openRowPlan(server, planner);
+  await planner.goOffline();
+  const named = (role) => (name) => page.getByRole(role, { name, exact: true }).last();
+  const [button, radio, heading, tab] = ['button', 'radio', 'heading', 'tab'].map(named);
+  const dialog = page.getByRole('alertdialog');
+  const pending = (count) => button(`Offline – ${count} changes pending`);
+  const save = (count) => tapTwice(button('Save'), pending(count));
+
+  await test.step('a sample plot, where quick counting loses no tree', async () => {
+    await tapTwice(button('Add sample plot'), heading(/^Sample plot/));
+    const { x, y } = await centreOf(button('Count one Pine'));
+    for (let tree = 0; tree < 8; tree++) await page.touchscreen.tap(x, y);
+    await expect(page.getByLabel('Pine (m²/ha)')).toHaveValue('8');
+    await tapTwice(radio('× 2'), dialog);
+    await tapTwice(button('Recalculate'), page.getByText('16.0'));
+    await page.getByTestId('plot-map').click();
+    await tapTwice(button('Apply to stand'), page.getByRole('dialog'));
+    await tapTwice(button('Apply this plot'), pending(1));
+  });
+
+  await test.step('the stand sheet and its forms', async () => {
+    await tapMapTwice(at(50, 50), heading('Stand 1'));
+    await tapTwice(button(/^Age/), page.getByLabel('Age (years)'));
+    await page.getByLabel('Age (years)').fill('50');
+    await tapTwice(button('Cancel'), dialog);
+    await tapTwice(button('Keep editing'), button('Save'));
+    await save(2);
+    await tapTwice(button('Add treatment'), radio('Thinning'));
+    await tapTwice(radio('Thinning'), radio('Thinning'));
+    await save(3);
+    await tapTwice(button('Add treatment'), radio('No action'));
+    await radio('No action').click();
+    await tapTwice(button('Save'), dialog);
+    await tapTwice(button('Remove and save'), pending(4));
+    await tapTwice(button('Show all details'), button('Show less'));
+    await tapTwice(button('Edit land use'), button('Add land use'));
+    await tapTwice(button('Add land use'), page.getByLabel(/\(ha\)/).nth(1));
+    await page
+      .getByLabel(/\(ha\)/)
+      .nth(1)
+      .fill('0.01');
+    await save(5);
+    await tapTwice(radio('Done'), button('Undo'));
+    await tapTwice(button('Close'), pending(6));
+  });
+
+  await test.step('a marker, its note and a symbol', async () => {
+    await tapTwice(button('Add marker'), button('At crosshair'));
+    await tapMapTwice(at(250, 50), heading(/^New marker/));
+    await save(7);
+    await tapMapTwice(at(250, 50), button('Delete'));
+    await tapTwice(button('Add note'), heading(/^New note/));
+    await tapTwice(button('Cancel'), button('Delete'));
+    await button('Add note').click();
+    await page.getByRole('textbox', { name: 'Text' }).fill('Wasps');
+    await tapTwice(button('Save'), button(/^Wasps/));
+    await tapTwice(button('Delete'), dialog);
+    await tapTwice(dialog.getByRole('button', { name: 'Delete' }), pending(9));
+    await tapTwice(button('Add symbol'), button('At crosshair'));
+    await tapTwice(button('At crosshair'), heading(/^New symbol/));
+    await radio('Cairn').click();
+    await save(10);
+  });
+
+  await test.step('a map tool', async () => {
+    await tapTwice(button('Draw stand'), button('At crosshair'));
+    await tapMapTwice(at(20, -20), page.getByText('1 corner'));
+    await planner.tapMap(at(120, -20));
+    await planner.tapMap(at(70, -80));
+    await save(11);
+    await expect(heading('Stand 4')).toBeVisible();
+    await tapTwice(button('Close'), button('Draw stand'));
+  });
+
+  await test.step('a template, and the plan card', async () => {
+    await tab('Settings').click();
+    await tapTwice(button('Add template'), page.getByLabel('Title'));
+    await page.getByLabel('Title').fill('Wet');
+    await page.getByRole('textbox', { name: 'Text' }).fill('Wet ground');
+    await tapTwice(button('Save'), button(/^Wet/));
+    await tapTwice(button('Sign out'), dialog);
+    await tapTwice(button('Cancel'), heading('Settings'));
+    await tab('Plans').click();
+    await tapTwice(button('Open Test plan'), pending(11));
+  });
+
+  await planner.goOnline();
+  await plan.expectOnServer('stands').toHaveLength(4);
+  await plan.expectOnServer('planSymbols').toHaveLength(1);
+  await plan.expectOnServer('treatments').toMatchObject([{ category: 'noAction' }]);
+  await plan.expectOnServer('samplePlots').toMatchObject([{ basalAreas: [{ basalAreaM2: 16 }] }]);
+});
+
+test('a second tap does not settle the next conflict', async ({ planner, page, server }) => {
+  const { tapTwice } = await gloveOn(planner);
+  const plan = await openRowPlan(server, planner);
+  await planner.goOffline();
+  for (const x of [50, 150, 250]) {
+    await planner.tapMap(at(x, 50));
+    await planner.tap('Done', 'radio');
+  }
+  const theirs = { entity: 'stand', payload: { status: 'needsReview' } };
+  const { stands } = await plan.bundle();
+  await plan.post(
+    stands.map(({ id, version }) => ({ ...theirs, entityId: id, baseVersion: version })),
+  );
+  await planner.goOnline();
+  await planner.tap('3 changes need your attention');
+
+  const first = (name) => page.getByRole('button', { name }).first();
+  await tapTwice(first('Use server'), page.getByText('2 changes need your attention').last());
+  await tapTwice(first('Keep mine'), page.getByText('1 change needs your attention').last());
+  await expect(page.getByRole('button', { name: 'Use server' })).toHaveCount(1);
+});
