@@ -5,6 +5,29 @@ import { openRowPlan } from './support/row-plan';
 
 const gpsAt = (x, y) => ({ longitude: at(x, y)[0], latitude: at(x, y)[1], accuracy: 5 });
 
+/** Counts the database's unanswered calls. */
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    window['calls'] = 0;
+    window.Worker = class extends Worker {
+      postMessage(message) {
+        window['calls'] += 1;
+        super.postMessage(message);
+      }
+      constructor(url, options) {
+        super(url, options);
+        this.addEventListener('message', () => (window['calls'] -= 1));
+      }
+    };
+  }),
+);
+
+/** Kills the app once the draft is on disk, and starts it again at an address. */
+async function restartAt(page, address) {
+  await page.waitForFunction(() => window['calls'] === 0);
+  await page.goto(address);
+}
+
 test('a plot that was cut short is named, and a new one can start where the planner now is', async ({
   planner,
   page,
@@ -19,11 +42,11 @@ test('a plot that was cut short is named, and a new one can start where the plan
   await planner.tap('Count one Pine');
   const question = page.getByRole('alertdialog');
 
-  await page.reload();
+  await restartAt(page, page.url());
   await expect(page.getByLabel('Pine (m²/ha)')).toHaveValue('1');
   await expect(question).toHaveCount(0);
 
-  await page.goto('/settings');
+  await restartAt(page, '/settings');
   await planner.tap('Svenska', 'radio');
   await planner.tap('Karta', 'tab');
   const name = /Provyta · Avdelning 3 · \d\d:\d\d/;
@@ -33,8 +56,9 @@ test('a plot that was cut short is named, and a new one can start where the plan
   await expect(question).toContainText(name);
   await page.getByTestId('modal-backdrop').click({ position: { x: 20, y: 20 } });
 
-  await addPlot();
   await context.setGeolocation(gpsAt(50, 50));
+  await planner.expectBanner('Du är i avdelning 1');
+  await addPlot();
   await planner.tap('Börja om');
   await expect(page.getByRole('heading', { name: 'Provyta · Avdelning 1' })).toBeVisible();
   await expect(page.getByLabel('Tall (m²/ha)')).toHaveValue('');
@@ -65,14 +89,14 @@ test('a treatment draft shows today’s shares, and can bring back a removed tre
   await page.getByLabel('Comment').fill('Spruce');
   await expect(page.getByLabel(/^Thinning.*\(%\)/)).toHaveValue('80');
 
-  await page.goto(`/treatment?id=${await idOf('thinning')}`);
+  await restartAt(page, `/treatment?id=${await idOf('thinning')}`);
   await page.getByLabel('Area share (%)').fill('40');
   await planner.tap('Save');
   await planner.tap('Continue');
   await expect(page.getByLabel('Comment')).toHaveValue('Spruce');
   await expect(page.getByLabel(/^Thinning.*\(%\)/)).toHaveValue('40');
 
-  await page.goto(`/treatment?standId=${plan.standIds[0]}`);
+  await restartAt(page, `/treatment?standId=${plan.standIds[0]}`);
   await planner.tap('No action', 'radio');
   await planner.tap('Save');
   await planner.tap('Remove and save');

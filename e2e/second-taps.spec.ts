@@ -35,7 +35,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
   });
 
   await test.step('the stand sheet and its forms', async () => {
-    await tapMapTwice(at(50, 50), heading('Stand 1'));
+    await tapMapTwice(at(15, 15), heading('Stand 1'));
     await tapTwice(button(/^Age/), page.getByLabel('Age (years)'));
     await page.getByLabel('Age (years)').fill('50');
     await tapTwice(button('Cancel'), dialog);
@@ -94,7 +94,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await page.getByLabel('Title').fill('Wet');
     await page.getByRole('textbox', { name: 'Text' }).fill('Wet ground');
     await tapTwice(button('Save'), button(/^Wet/));
-    await tapTwice(button('Sign out'), dialog);
+    await tapTwice(button(/^Sign out/), dialog);
     await tapTwice(button('Cancel'), heading('Settings'));
     await tab('Plans').click();
     await tapTwice(button('Open Test plan'), pending(11));
