@@ -46,13 +46,13 @@ function checkShapefile(stands: readonly Stand[], fromShapefile: readonly Stand[
   );
 }
 
-function checkRoundTrip({ id, entries }: ImportedPlan): void {
+async function checkRoundTrip({ id, entries }: ImportedPlan): Promise<void> {
   const records = new PlanRecords(id);
   records.putAll(entries);
   const stands = standsAmong(entries);
   const names = { name: 'Estate', propertyDesignation: '', ownerRef: '' };
   const plan = { id, ...names, version: 1, standCount: stands.length, epoch: '' };
-  const again = importPlan(readGeoJson(Buffer.from(exportGeoJson({ plan, records, stands }))));
+  const again = await importPlan(readGeoJson(exportGeoJson({ plan, records, stands })));
   const [before, after] = [entries, again.entries].map((all) =>
     all.map(({ record }) => omit(record, 'id', 'planId', 'standId')),
   );
@@ -61,9 +61,11 @@ function checkRoundTrip({ id, entries }: ImportedPlan): void {
 }
 
 export async function checkEstateAreas(folder: string): Promise<void> {
-  const estate = importPlan(await readSource(join(folder, 'estate/estate.geojson')));
-  const shapefile = importPlan(await readSource(join(folder, 'estate/estate-sweref99tm.zip')));
+  const estate = await importPlan(await readSource(join(folder, 'estate/estate.geojson')));
+  const shapefile = await importPlan(
+    await readSource(join(folder, 'estate/estate-sweref99tm.zip')),
+  );
   checkAreas(standsAmong(estate.entries), join(folder, 'estate/areas.csv'));
   checkShapefile(standsAmong(estate.entries), standsAmong(shapefile.entries));
-  checkRoundTrip(estate);
+  await checkRoundTrip(estate);
 }

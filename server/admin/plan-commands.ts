@@ -32,8 +32,14 @@ export function addPlanCommands(program: Command): void {
     );
 
   newPlanCommand('import')
-    .description('make a plan from GeoJSON or a zipped Shapefile, and print its id')
-    .argument('<file>', 'a .geojson, .json or .zip file', userPath)
+    .description('make a plan from a file of stands, and print its id')
+    .argument(
+      '<file>',
+      'a .gpkg, .shp, .geojson, .kml or .kmz file, or a zip or folder with one',
+      userPath,
+    )
+    .option('--layer <name>', 'the layer with the stands, if several have polygons')
+    .option('--crs <code>', 'the coordinate system, such as EPSG:3006, if the file does not say')
     .option(
       '--column <field=COLUMN>',
       `the column that holds a field; "field=" leaves it out. Repeat for more. Fields: ${FIELDS.join(', ')}`,

@@ -9,23 +9,26 @@ import { exportGeoJson } from '@/server/export/export-geojson';
 import { loadPlan } from '@/server/export/load-plan';
 import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
 import { readSource } from '@/server/import/read-source';
-import type { Source } from '@/server/import/source';
+import type { Source, SourceOptions } from '@/server/import/source';
 import { createPlan } from '@/server/plans/plans';
 import { UserError } from '@/server/user-error';
+import { writeThenRename } from '@/server/write-then-rename';
 
 import { withDatabase } from './with-database';
 
-export interface PlanOptions {
+export interface PlanOptions extends SourceOptions {
   readonly name: string;
   readonly property?: string;
   readonly column?: readonly string[];
-  readonly encoding?: string;
 }
 
 /** Smaller files are done before a bar could be read. */
 const FEATURES_WORTH_A_BAR = 1000;
 
-function importWithProgress(source: Source, columnChoices?: readonly string[]): ImportedPlan {
+async function importWithProgress(
+  source: Source,
+  columnChoices?: readonly string[],
+): Promise<ImportedPlan> {
   if (source.features.length < FEATURES_WORTH_A_BAR) return importPlan(source, { columnChoices });
   const bar = new SingleBar({ format: '{stage} [{bar}] {value}/{total}', noTTYOutput: true });
   const onStage = (stage: string, steps: number): (() => void) => {
@@ -34,20 +37,19 @@ function importWithProgress(source: Source, columnChoices?: readonly string[]): 
     return () => bar.increment();
   };
   try {
-    return importPlan(source, { columnChoices, onStage });
+    return await importPlan(source, { columnChoices, onStage });
   } finally {
     bar.stop();
   }
 }
 
-function report({ columns, ignoredColumns, warnings, entries }: ImportedPlan): string[] {
-  const used = Object.entries(columns).flatMap(([field, column]) => {
-    if (!column) return [];
-    return column === field ? field : `${column} as ${field}`;
-  });
+function report({ usedColumns, ignoredColumns, warnings, entries }: ImportedPlan): string[] {
+  const used = usedColumns.map(({ column, field }) =>
+    column === field ? field : `${column} as ${field}`,
+  );
   const stands = standsAmong(entries);
   return [
-    `Columns used: ${used.join(', ') || 'all, since the file is an exported plan'}`,
+    `Columns used: ${used.join(', ') || 'none'}`,
     `Columns ignored: ${ignoredColumns.join(', ') || 'none'}`,
     ...warnings,
     `Imported ${stands.length} stands, ${sumBy(stands, 'areaHa').toFixed(2)} ha, as the plan`,
@@ -55,9 +57,9 @@ function report({ columns, ignoredColumns, warnings, entries }: ImportedPlan): s
 }
 
 export async function importFile(file: string, options: PlanOptions): Promise<void> {
-  const source = await readSource(file, options.encoding);
+  const source = await readSource(file, options);
   await withDatabase(async (db) => {
-    const imported = importWithProgress(source, options.column);
+    const imported = await importWithProgress(source, options.column);
     const id = await createPlan(db, {
       id: imported.id,
       entries: imported.entries,
@@ -79,7 +81,7 @@ export async function exportFile(planId: string, file: string): Promise<void> {
   if (!format) throw new UserError('The file after --out must end in .geojson or .csv');
   await withDatabase(async (db) => {
     const loaded = await loadPlan(db, planId);
-    await writeFile(file, format(loaded));
+    await writeThenRename(file, (draft) => writeFile(draft, format(loaded), { flush: true }));
     console.log(`Wrote ${loaded.stands.length} stands to ${file}`);
   });
 }

@@ -51,8 +51,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 it('exports GeoJSON that imports again as an equal plan with new ids', async () => {
-  const source = readGeoJson(Buffer.from(exportGeoJson(loaded)));
-  const { id, entries } = importPlan(source);
+  const source = readGeoJson(exportGeoJson(loaded));
+  const { id, entries } = await importPlan(source);
   const again = await loadPlan(
     server.db,
     await createPlan(server.db, { ...source.plan, id, entries }),
@@ -62,12 +62,12 @@ it('exports GeoJSON that imports again as an equal plan with new ids', async () 
   expect(again.records.getEvenIfDeleted('stand', loaded.stands[0].id)).toBeUndefined();
 });
 
-it('refuses an exported plan that was edited into breaking the rules', () => {
+it('refuses an exported plan that was edited into breaking the rules', async () => {
   const file = JSON.parse(exportGeoJson(loaded));
   const { properties } = file.features.find((each) => each.properties.number === '1');
   properties.treatments.push({ ...properties.treatments[0], category: 'noAction' });
   properties.id = 'changed';
-  expect(() => importPlan(readGeoJson(Buffer.from(JSON.stringify(file))))).toThrow(
+  await expect(importPlan(readGeoJson(JSON.stringify(file)))).rejects.toThrow(
     /\(stand 1\): "No action".*\n.*Its stand is not in the file/,
   );
 });

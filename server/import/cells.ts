@@ -4,32 +4,19 @@ import { z } from 'zod';
 import { isAmbiguousNumber, parseTypedNumber } from '@/domain/rules/typed-number';
 import type { FieldSpec, NumberRange } from '@/domain/schema/field-spec';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
-import { SPECIES, type Species } from '@/domain/schema/species';
-import {
-  SPECIES_SHARE_FIELDS,
-  STAND_FIELDS,
-  STAND_STATUSES,
-  type StandFields,
-} from '@/domain/schema/stand';
+import { SPECIES_SHARE_FIELDS, STAND_FIELDS } from '@/domain/schema/stand';
 import { findUnknownValues } from '@/domain/schema/unknown-values';
 
-import {
-  GARBLED,
-  IMPORTED_STAND_FIELDS,
-  IS_GARBLED,
-  plain,
-  type Field,
-  type ImportedStandField,
-} from './columns';
+import { FIELDS, GARBLED, IS_GARBLED, isSpecies, plain, type Field } from './columns';
 
 const EMPTY = /^\s*(|-|–|<?null>?|n\/?a)\s*$/i;
 /** Enough for any measurement, and few enough to drop the noise of 32-bit columns. */
 const MOST_DECIMALS = 4;
 
-/** Tools write an unknown value in all these ways. An empty number in a Shapefile reads as NaN. */
+/** Tools write an unknown value in all these ways. */
 export function isEmptyCell(value: unknown): boolean {
   if (typeof value === 'string') return EMPTY.test(value);
-  return value === null || value === undefined || Number.isNaN(value);
+  return value === null || value === undefined;
 }
 
 const textCell = z
@@ -50,63 +37,81 @@ function numberCell(range: NumberRange) {
     .transform((value) => round(value, decimals));
 }
 
-function choiceCell<const Value extends string>(
-  values: readonly Value[],
-  otherNames: Readonly<Record<string, NoInfer<Value>>> = {},
-) {
-  const names = [...values.map((value) => [value, value]), ...Object.entries(otherNames)];
-  const byName = new Map(names.map(([name, value]) => [plain(name), value]));
+/** The other ways that plans write a field's values. */
+// prettier-ignore
+const OTHER_VALUES: Partial<Record<Field, Readonly<Record<string, readonly string[]>>>> = {
+  status: {
+    unvisited: ['Ej besökt'],
+    inProgress: ['Påbörjad'],
+    done: ['Klar'],
+    needsReview: ['Behöver granskas'],
+  },
+  // K, for combined goals, is the older name.
+  goalClass: { PF: ['K'] },
+  landUse: {
+    // Systems agree on the code for forest, and on no other.
+    productiveForest: ['Skog', 'Skogsmark', 'Produktiv skogsmark', 'Prod. skogsmark', '1'],
+    lowProductive: ['Impediment', 'Skogligt impediment', 'Improduktiv skogsmark'],
+    mire: ['Myr', 'Myrmark', 'Myrimpediment', 'Kärr', 'Mosse'],
+    rock: ['Berg', 'Bergimpediment', 'Hällmark'],
+    other: [
+      'Inäga', 'Inägomark', 'Åker', 'Åkermark', 'Bete', 'Betesmark', 'Vatten', 'Sjö', 'Väg',
+      'Kraftledning', 'Väg och kraftledning', 'Linjeavdrag', 'Tomt', 'Annat', 'Annan mark', 'Övrigt',
+      'Övrig mark',
+    ],
+  },
+};
+
+/** Also reads "Myr/kärr/mosse", whose words agree, and "NO,b", whose letter only qualifies it. */
+function choiceCell(field: Field, values: readonly string[]) {
+  const byName = new Map(
+    values.flatMap((value) =>
+      [value, ...(OTHER_VALUES[field]?.[value] ?? [])].map((name) => [plain(name), value] as const),
+    ),
+  );
+  const valueOf = (text: string): string | undefined => {
+    const words = text.split(/[/,;()]/).map(plain);
+    const meant = words.filter((word) => byName.has(word) || !/^[a-z]?$/.test(word));
+    const found = new Set(meant.map((word) => byName.get(word)));
+    return byName.get(plain(text)) ?? (found.size === 1 ? [...found][0] : undefined);
+  };
   const hint = `must be one of ${values.join(', ')}`;
-  return z.preprocess((value) => byName.get(plain(String(value))), z.enum(values, hint));
+  return z.preprocess((value) => valueOf(String(value)), z.enum(values, hint));
 }
 
 /** In tenths or percent. Swedish plans write ten tenths as X. */
-const shareCell = z.preprocess(
+export const shareCell = z.preprocess(
   (value) =>
     typeof value === 'string' ? value.replace(/^\s*x\s*$/i, '10').replace(/%\s*$/, '') : value,
   numberCell({ ...SPECIES_SHARE_FIELDS.percent, decimals: 2 }),
 );
-const shareCells = Object.fromEntries(SPECIES.map((species) => [species, shareCell]));
 
-function buildCell(spec: FieldSpec): z.ZodType {
-  if (spec.kind === 'number') return numberCell(spec);
-  if (spec.kind === 'choice') return choiceCell(spec.values.map(String));
-  if (spec.kind === 'text') return textCell.pipe(spec.schema as z.ZodType<string, string>);
-  return spec.schema.refine(
-    (value) => findUnknownValues({ value: spec }, { value }).length === 0,
-    'holds a value that is not known',
-  );
+/** A GIS turns a list into JSON text. */
+export function parsedOrAsItIs(value: unknown): unknown {
+  try {
+    return typeof value === 'string' ? JSON.parse(value) : value;
+  } catch {
+    return value;
+  }
 }
 
-const standCells = Object.fromEntries(
-  IMPORTED_STAND_FIELDS.map((name) => [name, buildCell(STAND_FIELDS[name])]),
-) as { [Name in ImportedStandField]: z.ZodType<NonNullable<StandFields[Name]>> };
+function buildCell(field: Field): z.ZodType {
+  if (isSpecies(field)) return shareCell;
+  if (field === 'landUse') return choiceCell(field, LAND_USE_CLASSES);
+  const spec: FieldSpec = STAND_FIELDS[field];
+  if (spec.kind === 'number') return numberCell(spec);
+  if (spec.kind === 'choice') return choiceCell(field, spec.values.map(String));
+  if (spec.kind === 'text') return textCell.pipe(spec.schema as z.ZodType<string, string>);
+  return z
+    .preprocess(parsedOrAsItIs, spec.schema)
+    .refine(
+      (value) => findUnknownValues({ value: spec }, { value }).length === 0,
+      'holds a value that is not known',
+    );
+}
 
-/** Turns a row's cells that are not empty into a stand's values. */
-export const cellsSchema = z
-  .object({
-    ...standCells,
-    status: choiceCell(STAND_STATUSES, {
-      'Ej besökt': 'unvisited',
-      Påbörjad: 'inProgress',
-      Klar: 'done',
-      'Behöver granskas': 'needsReview',
-    }),
-    landUse: choiceCell(LAND_USE_CLASSES, {
-      Skog: 'productiveForest',
-      Skogsmark: 'productiveForest',
-      'Produktiv skogsmark': 'productiveForest',
-      Impediment: 'lowProductive',
-      'Skogligt impediment': 'lowProductive',
-      Myr: 'mire',
-      Berg: 'rock',
-      Inäga: 'other',
-      Vatten: 'other',
-      Väg: 'other',
-      Kraftledning: 'other',
-      Annat: 'other',
-      Övrigt: 'other',
-    }),
-    ...(shareCells as Record<Species, typeof shareCell>),
-  } satisfies Record<Field, z.ZodType>)
-  .partial();
+/** Each turns a cell that is not empty into its field's value. */
+export const CELLS = Object.fromEntries(FIELDS.map((field) => [field, buildCell(field)])) as Record<
+  Field,
+  z.ZodType
+>;

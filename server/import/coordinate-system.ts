@@ -1,55 +1,67 @@
-import round from 'lodash/round';
-import proj4 from 'proj4';
-
+import type { Position } from '@/domain/schema/polygon';
+import { transformToWgs84, wktOf, type Transform } from '@/server/gdal/coordinate-system';
+import { startGdal } from '@/server/gdal/start-gdal';
 import { UserError } from '@/server/user-error';
 
-import type { ToDegrees } from './source';
+import { positionsIn } from './geometry-parts';
+import type { SourceFeature } from './source';
 
-const SWEREF_99_TM = '+proj=utm +zone=33 +ellps=GRS80 +units=m';
-/** EPSG codes, with and without heights. SWEREF 99 and ETRS89 lie within a metre of WGS84. */
-const SWEREF_99_TM_NAME = /EPSG\b.*\b(3006|5845)\b/i;
-const DEGREES_NAME = /CRS:?84|EPSG\b.*\b(4326|4979|4619|4258)\b/i;
-/** Others, such as RT 90, need a datum shift that a .prj leaves out, and would land 200 m off. */
-const KNOWN_DATUM = /DATUM\["[^"]*(SWEREF.?99|WGS.?(19)?84|ETRS.?(19)?89|European.Terrestrial)/i;
-/** About a millimetre. */
-const DECIMALS = 8;
+/** These need no transformation, which spares starting GDAL. */
+const WGS84_NAME = /^[^[]*(CRS:?84|EPSG:+4326)$/i;
+const MODERN_ELLIPSOID = /SPHEROID\["[^"]*",6378137[,.]/;
+/** Steps of about a millimetre. */
+const STEPS_PER_DEGREE = 1e8;
+const REMEDY =
+  'Name the right one, as in --crs EPSG:3006 (SWEREF 99 TM) or EPSG:3021 (RT 90 2.5 gon V)';
 
-const unsupported = (name: string): UserError =>
-  new UserError(`The coordinate system ${name} is not supported. Save as SWEREF 99 TM or WGS84`);
+const nameOf = (system: string): string => system.match(/"([^"]+)"/)?.[1] ?? system;
+const isInDegrees = ([x, y]: Position): boolean => Math.abs(x) <= 180 && Math.abs(y) <= 180;
 
-function degreesOnly(complaint: string): ToDegrees {
-  return (position) => {
-    if (position.some((value) => Math.abs(value) > 180)) throw new UserError(complaint);
-    return position;
-  };
+async function transformFrom(system: string, sample: Position): Promise<Transform> {
+  const gdal = await startGdal();
+  const [wkt, transform] = [wktOf(gdal, system), transformToWgs84(gdal, system)];
+  if (!wkt || !transform) {
+    throw new UserError(`The coordinate system ${nameOf(system)} is not known. ${REMEDY}`);
+  }
+  if (MODERN_ELLIPSOID.test(wkt)) return transform;
+
+  // PROJ takes a datum that it does not know for WGS84, which puts RT 90 some 200 m off.
+  const nameless = wkt
+    .replace(/,(AUTHORITY|TOWGS84)\[[^\]]*\]/g, '')
+    .replace(/(PROJCS|GEOGCS|DATUM)\["[^"]*"/g, '$1["unknown"');
+  const [placed] = transform([sample]);
+  const [unshifted] = transformToWgs84(gdal, nameless)?.([sample]) ?? [placed];
+  if (Math.hypot(placed[0] - unshifted[0], placed[1] - unshifted[1]) < 1 / STEPS_PER_DEGREE) {
+    throw new UserError(
+      `The coordinate system ${nameOf(system)} does not say how it lies against WGS84. ${REMEDY}`,
+    );
+  }
+  return transform;
 }
 
-function projectedFrom(definition: string): ToDegrees {
-  const { inverse } = proj4(definition);
-  return (position) => {
-    const [lon, lat] = inverse(position);
-    return [round(lon, DECIMALS), round(lat, DECIMALS)];
-  };
-}
-
-export function undeclaredSystem(remedy: string): ToDegrees {
-  return degreesOnly(
-    `The coordinates are in metres, but the file declares no coordinate system. ${remedy}`,
-  );
-}
-
-/** By the name in a GeoJSON file's `crs`. */
-export function systemNamed(name: string): ToDegrees {
-  if (SWEREF_99_TM_NAME.test(name)) return projectedFrom(SWEREF_99_TM);
-  if (!DEGREES_NAME.test(name)) throw unsupported(name);
-  return degreesOnly(`The coordinates are in metres, but the file declares ${name}, in degrees`);
-}
-
-/** By the text of a Shapefile's .prj. */
-export function systemDescribed(wkt: string): ToDegrees {
-  if (!KNOWN_DATUM.test(wkt)) throw unsupported(wkt.match(/"[^"]+"/)?.[0] ?? 'in the .prj file');
-  if (wkt.split('[').length !== wkt.split(']').length)
-    throw new UserError('The .prj file is cut short');
-  if (/PROJC(R)?S\[/.test(wkt)) return projectedFrom(wkt);
-  return degreesOnly('The coordinates are in metres, but the .prj file declares degrees');
+/** Rewrites the features' positions as WGS84, in place, since a copy would double the memory. */
+export async function moveToWgs84(
+  features: readonly SourceFeature[],
+  system: string | undefined,
+): Promise<void> {
+  let transform: Transform | undefined;
+  for (const [index, { geometry }] of features.entries()) {
+    const positions = positionsIn(geometry);
+    if (positions.length === 0) continue;
+    if (system && !WGS84_NAME.test(system)) transform ??= await transformFrom(system, positions[0]);
+    const moved = transform?.(positions) ?? positions;
+    const stray = positions[moved.findIndex((position) => !isInDegrees(position))];
+    if (stray) {
+      const cause = system
+        ? `which does not fit the coordinate system ${nameOf(system)}`
+        : 'which is not in degrees, and the file declares no coordinate system';
+      throw new UserError(`Feature ${index + 1} lies at ${stray.join(', ')}, ${cause}. ${REMEDY}`);
+    }
+    positions.forEach((position, at) => {
+      const [lon, lat] = moved[at];
+      if (lon === position[0] && lat === position[1]) return;
+      position[0] = Math.round(lon * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+      position[1] = Math.round(lat * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+    });
+  }
 }

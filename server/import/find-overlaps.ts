@@ -5,14 +5,16 @@ import { overlapM2 } from '@/domain/geometry/overlap';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
 import type { Stand } from '@/domain/schema/stand';
 
-/** For each stand that overlaps others by more than the app allows, one of those overlaps in words. */
-export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<string, string> {
+import { DOUBTS, type Doubt } from './doubts';
+
+/** For each stand that overlaps others by more than the app allows, one of those overlaps. */
+export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<string, Doubt> {
   const items = stands.map((stand, index) => {
     const [minX, minY, maxX, maxY] = boxOf(stand.geometry);
     return { minX, minY, maxX, maxY, stand, index };
   });
   const tree = new RBush<(typeof items)[number]>().load(items);
-  const found = new Map<string, string>();
+  const found = new Map<string, Doubt>();
   for (const item of items) {
     const { stand } = item;
     for (const { stand: other, index } of tree.search(item)) {
@@ -20,8 +22,8 @@ export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<
       const areaM2 = overlapM2(stand.geometry, other.geometry);
       if (areaM2 <= MAX_OVERLAP_M2) continue;
       const hectares = (areaM2 / 10_000).toFixed(3);
-      found.set(stand.id, `It overlaps stand ${other.number} by ${hectares} ha`);
-      found.set(other.id, `It overlaps stand ${stand.number} by ${hectares} ha`);
+      found.set(stand.id, DOUBTS.overlap(other.number, hectares));
+      found.set(other.id, DOUBTS.overlap(stand.number, hectares));
     }
     onStep();
   }

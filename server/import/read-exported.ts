@@ -1,19 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import omit from 'lodash/omit';
-import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
+import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { findTreatmentViolation } from '@/domain/rules/treatment-rules';
 import { describeViolation } from '@/domain/rules/violation';
 import { timestampSchema } from '@/domain/schema/common';
-import { ENTITIES, type Entity, type ParentRef } from '@/domain/schema/entities';
+import {
+  canBelongTo,
+  ENTITIES,
+  linkTo,
+  type Entity,
+  type ParentRef,
+} from '@/domain/schema/entities';
 import { parsePayload } from '@/domain/schema/payload';
 import { NESTED, PLACED } from '@/server/export/layout';
 
-import { readOutlines, readPoint } from './outlines';
+import { isPosition, partsOf } from './geometry-parts';
+import type { Ground } from './outlines';
 import type { ReadContext, Reading } from './reading';
 import type { Properties, SourceFeature } from './source';
 
@@ -33,7 +40,7 @@ export interface ExportContext extends ReadContext {
 
 /** The kind of record that a feature is, if `plan export` wrote it. */
 export function exportedEntityOf({ properties }: SourceFeature): Entity | undefined {
-  return PLACED.find((entity) => entity === properties.entity);
+  return PLACED.find((entity) => entity === (properties.entity ?? properties.ENTITY));
 }
 
 function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | string {
@@ -42,13 +49,10 @@ function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | stri
     const { bundleKey } = ENTITIES[entity];
     const list = listSchema.safeParse(properties[bundleKey]);
     if (!list.success) return `${bundleKey} is not a list of records`;
-    if (list.data?.length && parent.entity !== 'stand' && entity !== 'note') {
-      return `Only a stand can have ${bundleKey}`;
+    if (list.data?.length && !canBelongTo(entity, parent.entity)) {
+      return `A ${parent.entity} cannot have ${bundleKey}`;
     }
-    const link =
-      entity === 'note'
-        ? { targetType: parent.entity, targetId: parent.id }
-        : { standId: parent.id };
+    const link = linkTo(entity, parent);
     for (const fields of list.data ?? []) {
       drafts.push({ entity, id: randomUUID(), fields: { ...fields, ...link } });
     }
@@ -62,12 +66,7 @@ function readDrafts(drafts: readonly Draft[], { planId, now }: ReadContext): Rea
   const records = empty.layer();
   const problems: string[] = [];
   for (const { entity, id, fields } of drafts) {
-    // A GIS that saves the file gives every feature every column.
-    const own = omitBy(
-      omit(fields, NOT_FIELDS),
-      (value, name) => value === null && !(name in ENTITIES[entity].fields.shape),
-    );
-    const parsed = parsePayload(entity, own);
+    const parsed = parsePayload(entity, omit(fields, NOT_FIELDS));
     if ('problem' in parsed) {
       problems.push(`${entity} ${parsed.problem}`);
     } else {
@@ -81,27 +80,24 @@ function readDrafts(drafts: readonly Draft[], { planId, now }: ReadContext): Rea
   return { entries: records.ownEntries(), problems };
 }
 
-function placeOf(
-  entity: Entity,
-  geometry: unknown,
-  { toDegrees }: ReadContext,
-): Properties | string {
-  if (entity !== 'stand') {
-    const point = readPoint(geometry, toDegrees);
-    return typeof point === 'string' ? point : { lon: point[0], lat: point[1] };
-  }
-  const outlines = readOutlines(geometry, toDegrees);
-  if (typeof outlines === 'string') return outlines;
-  return outlines.length === 1 ? { geometry: outlines[0] } : 'An exported stand must have one part';
+function placeOf(entity: Entity, geometry: unknown, { outlines }: Ground): Properties | string {
+  const shape: string | null = ENTITIES[entity].geometry;
+  const parts =
+    shape === 'polygon' ? outlines : partsOf(geometry, shape === 'line' ? 'LineString' : 'Point');
+  if (parts.length !== 1) return `An exported ${entity} must be one ${shape}, not ${parts.length}`;
+  if (shape === 'polygon') return { geometry: polygonOf(insideOnTheLeft(outlines[0])) };
+  if (shape === 'line') return { geometry: { type: 'LineString', coordinates: parts[0] } };
+  const [lon, lat] = isPosition(parts[0]) ? parts[0] : [];
+  return { lon, lat };
 }
 
 /** One record of an exported plan, with those listed in it. */
 export function readExportedFeature(
   { properties, geometry }: SourceFeature,
-  { entity, id }: Pick<Draft, 'entity' | 'id'>,
+  { entity, id, ground }: { entity: Entity; id: string; ground: Ground },
   context: ExportContext,
 ): Reading {
-  const place = placeOf(entity, geometry, context);
+  const place = placeOf(entity, geometry, ground);
   if (typeof place === 'string') return { problems: [place] };
   const fields: Record<string, unknown> = { ...properties, ...place };
   if ('planId' in ENTITIES[entity].fields.shape) fields.planId = context.planId;
@@ -109,8 +105,7 @@ export function readExportedFeature(
     fields.standId = context.standIds.get(properties.standId);
     if (!fields.standId) return { problems: ['Its stand is not in the file'] };
   }
-  const holdsRecords = entity === 'stand' || entity === 'marker';
-  const nested = holdsRecords ? nestedDrafts(properties, { entity, id }) : [];
+  const nested = nestedDrafts(properties, { entity, id } as ParentRef);
   if (typeof nested === 'string') return { problems: [nested] };
   return readDrafts([{ entity, id, fields }, ...nested], context);
 }

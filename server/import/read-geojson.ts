@@ -3,37 +3,38 @@ import { z } from 'zod';
 import { describeIssues } from '@/domain/schema/payload';
 import { messageOf, UserError } from '@/server/user-error';
 
-import { systemNamed, undeclaredSystem } from './coordinate-system';
-import type { Source } from './source';
+import { partsOf } from './geometry-parts';
+import { columnsOf, type Layer, type Source } from './source';
 
 const featureSchema = z.object({
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: z.unknown().optional(),
 });
 
+export const planSchema = z
+  .looseObject({ propertyDesignation: z.string().optional(), ownerRef: z.string().optional() })
+  .optional();
+
 const collectionSchema = z.object({
   features: z.array(featureSchema),
   crs: z.object({ properties: z.object({ name: z.string() }) }).nullish(),
-  plan: z
-    .looseObject({ propertyDesignation: z.string().optional(), ownerRef: z.string().optional() })
-    .optional(),
+  plan: planSchema,
 });
 
-function parseJson(bytes: Uint8Array, encoding: string): unknown {
-  const decoder = new TextDecoder(encoding, { fatal: true });
+function parseJson(text: string): { type?: unknown; crs?: unknown } | null {
   try {
-    return JSON.parse(decoder.decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
-    throw new UserError(
-      (error as Error).name === 'SyntaxError'
-        ? `The file is not valid JSON: ${messageOf(error).replace(/\s+/g, ' ')}`
-        : `The file is not ${decoder.encoding} text. Name its encoding, as in --encoding windows-1252`,
-    );
+    throw new UserError(`The file is not valid JSON: ${messageOf(error).replace(/\s+/g, ' ')}`);
   }
 }
 
-export function readGeoJson(bytes: Uint8Array, encoding = 'utf-8'): Source {
-  const collection = collectionSchema.safeParse(parseJson(bytes, encoding));
+/** Not through GDAL, which takes several times as long and turns a plan's lists into text. */
+export function readGeoJson(text: string): Source & Pick<Layer, 'system'> {
+  const json = parseJson(text);
+  const collection = collectionSchema.safeParse(
+    json?.type === 'Feature' ? { features: [json], crs: json.crs } : json,
+  );
   if (!collection.success) {
     throw new UserError(
       `The file is not a GeoJSON FeatureCollection: ${describeIssues(collection.error)}`,
@@ -45,9 +46,18 @@ export function readGeoJson(bytes: Uint8Array, encoding = 'utf-8'): Source {
       properties: properties ?? {},
       geometry,
     })),
-    toDegrees: crs
-      ? systemNamed(crs.properties.name)
-      : undeclaredSystem('Save it with a "crs" such as EPSG:3006, or in WGS84'),
+    system: crs?.properties.name,
     plan,
+  };
+}
+
+/** A layer of features that are already in memory. */
+export function layerOf(name: string, source: Source & Pick<Layer, 'system'>): Layer {
+  return {
+    name,
+    hasPolygons: source.features.some(({ geometry }) => partsOf(geometry, 'Polygon').length > 0),
+    columns: columnsOf(source.features),
+    system: source.system,
+    read: async () => source,
   };
 }

@@ -1,11 +1,10 @@
 import type { Entry } from '@/domain/schema/entities';
 
-import type { ToDegrees } from './source';
+import type { Doubt } from './doubts';
 
 export interface ReadContext {
   readonly planId: string;
   readonly now: string;
-  readonly toDegrees: ToDegrees;
 }
 
 /** What one feature gave. */
@@ -14,5 +13,7 @@ export interface Reading {
   /** Any of these refuses the whole file. */
   readonly problems?: readonly string[];
   /** Why a planner should look at its stands. */
-  readonly doubt?: string;
+  readonly doubts?: readonly Doubt[];
+  /** What was put right or left out, for the operator. */
+  readonly remarks?: readonly string[];
 }

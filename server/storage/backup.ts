@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import { DatabaseSync } from 'node:sqlite';
 
 import { UserError } from '@/server/user-error';
+import { writeThenRename } from '@/server/write-then-rename';
 
 import { sqlitePathIn, type Storage } from './open-database';
 
@@ -13,19 +13,12 @@ export async function backUp({ dataDir, databaseUrl }: Storage, target: string):
   const source = sqlitePathIn(dataDir);
   if (!existsSync(source)) throw new UserError(`There is no database at ${source}. Check DATA_DIR`);
   if (existsSync(target)) throw new UserError(`${target} exists already. Name a new file`);
-  if (!existsSync(dirname(target))) throw new UserError(`There is no folder ${dirname(target)}`);
 
-  // The file gets its name last, so that a copy cut short never passes for a backup.
-  const folder = await mkdtemp(`${target}.partial-`);
-  try {
-    const draft = join(folder, 'copy');
+  await writeThenRename(target, async (draft) => {
     await writeFile(draft, '', { mode: 0o600 });
     runOn(source, 'vacuum into ?', draft);
     runOn(draft, 'update server set is_backup = 1');
-    await rename(draft, target);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  });
 }
 
 function runOn(path: string, statement: string, ...values: string[]): void {

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import truncate from 'lodash/truncate';
+
+import { upsert } from '@/domain/commands/command';
+import { applyChanges } from '@/domain/records/apply-changes';
+import { PlanRecords } from '@/domain/records/plan-records';
+import type { Entry } from '@/domain/schema/entities';
+import { LIMITS } from '@/domain/schema/limits';
+
+import type { ReadContext } from './reading';
+
+/** Something that a planner should look at. It is stored as a note, which has no language setting. */
+export interface Doubt {
+  readonly en: string;
+  readonly sv: string;
+}
+
+const withComma = (number: number | string): string => String(number).replace('.', ',');
+
+export const DOUBTS = {
+  overlap: (number: string, hectares: string): Doubt => ({
+    en: `It overlaps stand ${number} by ${hectares} ha`,
+    sv: `Den överlappar avdelning ${number} med ${withComma(hectares)} ha`,
+  }),
+  repairedOutline: (fromHa: string, toHa: string): Doubt => ({
+    en: `A flaw in its outline was repaired, which changed its area from ${fromHa} to ${toHa} ha`,
+    sv: `Ett fel i gränsen har lagats, vilket ändrade arealen från ${withComma(fromHa)} till ${withComma(toHa)} ha`,
+  }),
+  speciesTotal: (shares: string, total: number, scale: number): Doubt => ({
+    en: `Its species (${shares}) total ${total}, not ${scale}, and were scaled to 100%`,
+    sv: `Trädslagen (${shares}) ger summan ${withComma(total)}, inte ${scale}, och har räknats om till 100 %`,
+  }),
+  unreadSpecies: (cell: string): Doubt => ({
+    en: `${cell} looks like a species, and is not in the mix`,
+    sv: `${cell} ser ut som ett trädslag och ingår inte i blandningen`,
+  }),
+  unknownClass: (cell: string): Doubt => ({
+    en: `${cell} is not a known class, so the field is empty`,
+    sv: `${cell} är ingen känd klass, så fältet är tomt`,
+  }),
+  unknownLandUse: (cell: string): Doubt => ({
+    en: `${cell} is not a known land use, so the stand counts as productive forest for now`,
+    sv: `${cell} är inget känt ägoslag, så avdelningen räknas tills vidare som produktiv skogsmark`,
+  }),
+  cutList: (column: string, kept: number): Doubt => ({
+    en: `The file cut "${column}" short, as a Shapefile does. Whole records left: ${kept}`,
+    sv: `Filen har kortat av ”${column}”, som en shapefil gör. Hela poster kvar: ${kept}`,
+  }),
+  noGround: (numbers: string): Doubt => ({
+    en: `These stands have no outline of 1 m² or more, and were left out: ${numbers}`,
+    sv: `Dessa avdelningar saknar gräns kring minst 1 m² och togs inte med: ${numbers}`,
+  }),
+};
+
+/** The note that tells the planner why, in the app. */
+export function reviewNote(
+  target: { targetType: 'stand' | 'plan'; targetId: string },
+  doubts: readonly Doubt[],
+  { planId, now }: ReadContext,
+): Entry[] {
+  const textIn = (language: keyof Doubt): string =>
+    truncate(doubts.map((doubt) => `${doubt[language]}.`).join(' '), {
+      length: LIMITS.textLength / 3,
+    });
+  const text = `Granska efter import: ${textIn('sv')}\n\nReview after import: ${textIn('en')}`;
+  const note = upsert('note', randomUUID(), { ...target, text });
+  return applyChanges(new PlanRecords(planId), [note], now).ownEntries();
+}

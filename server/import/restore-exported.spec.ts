@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { dirname } from 'node:path';
+
+import { upsert } from '@/domain/commands/command';
+import { applyChanges } from '@/domain/records/apply-changes';
+import { PlanRecords } from '@/domain/records/plan-records';
+import { at, NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
+import { exportGeoJson } from '@/server/export/export-geojson';
+import { comparablePlan } from '@/server/testing/comparable-plan';
+
+import { imported, newPath, savedAs, written } from './testing/files';
+
+const { id: planId, standIds, records } = rowOfStands();
+const [lon, lat] = at(50, 50);
+const add = (entity, fields) => upsert(entity, randomUUID(), fields);
+const FIGURES = {
+  meanHeightM: 12.5,
+  basalAreaM2: 21,
+  meanDiameterCm: 17.3,
+  cuttingClass: 'G1',
+  speciesMix: [{ species: 'oak', percent: 100 }],
+};
+const PLOT = { radiusM: 10, takenAt: NOW, basalAreas: [{ species: 'pine', basalAreaM2: 12 }] };
+const changes = [
+  upsert('stand', standIds[0], FIGURES),
+  add('samplePlot', { standId: standIds[0], lon, lat, ...PLOT }),
+  add('marker', { planId, lon, lat, type: 'hazard', label: '12' }),
+  add('treatment', treatment(standIds[1], { areaSharePct: 50 })),
+  add('treatment', treatment(standIds[1], { areaSharePct: 50, comment: 'Spara {ek}' })),
+  add('note', { targetType: 'plan', targetId: planId, text: 'Ring ägaren' }),
+];
+records.putAll(applyChanges(records, changes, NOW).ownEntries());
+const stands = standIds.map((id) => records.get('stand', id));
+const EXPORT = written('plan.geojson', exportGeoJson({ plan: { id: planId }, records, stands }));
+
+/** With no ids, and with an empty field the same as one left out. */
+function treeOf({ id, entries }) {
+  const all = new PlanRecords(id);
+  all.putAll(JSON.parse(JSON.stringify(entries, (_, value) => value ?? undefined)));
+  return comparablePlan({ plan: { id }, records: all });
+}
+
+const only = (entities) => ['-where', `entity ${entities} 'stand'`];
+
+it.each(['plan.gpkg', 'plan.geojson'])('is the same plan after a trip as %s', async (name) => {
+  const again = await imported(await savedAs(EXPORT, newPath(name)));
+  expect(treeOf(again)).toEqual(treeOf(await imported(EXPORT)));
+  expect([again.warnings, again.ignoredColumns]).toEqual([[], []]);
+});
+
+it('finds the cut names and the points of Shapefiles, and marks what they cut short', async () => {
+  const shp = await savedAs(EXPORT, newPath('a.shp'), ...only('='), '-t_srs', 'EPSG:3006');
+  await savedAs(EXPORT, shp.replace('a.shp', 'points.shp'), ...only('<>'));
+  const again = await imported(dirname(shp));
+  const recordsOf = (kind) => again.entries.filter(({ entity }) => entity === kind);
+
+  expect(again.stands[0]).toMatchObject({ ...FIGURES, status: stands[0].status, areaHa: 1 });
+  expect(again.stands[0]).not.toHaveProperty('meanHeight');
+  expect(again.usedColumns).toContainEqual({ column: 'meanHeight', field: 'meanHeightM' });
+  expect(again.landUse).toHaveLength(records.all('landUseArea').length);
+  expect(recordsOf('marker')).toMatchObject([{ record: { label: '12' } }]);
+  expect(recordsOf('samplePlot')).toMatchObject([
+    {
+      record: {
+        ...PLOT,
+        takenAt: expect.stringContaining(NOW.slice(0, 10)),
+        standId: again.stands[0].id,
+      },
+    },
+  ]);
+  expect(again.warnings).toEqual([expect.stringMatching(/stand 2.*cut "treatments".*needsReview/)]);
+  expect(again.notes).toMatchObject([{ targetId: again.stands[1].id }]);
+});
+
+it("ignores a GIS's own columns, and says so", async () => {
+  const sql = "SELECT *, 1.5 AS Shape_Area FROM plan WHERE entity = 'stand'";
+  const again = await imported(await savedAs(EXPORT, newPath('a.shp'), '-sql', sql));
+  expect(again.ignoredColumns).toEqual(['Shape_Area']);
+  expect(again.stands[0]).not.toHaveProperty('Shape_Area');
+});
