@@ -28,5 +28,11 @@ export function browserPath() {
 
 export const launchOptions = {
   executablePath: browserPath(),
-  args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    // As on a phone; the shell would otherwise set text a little wider.
+    '--font-render-hinting=none',
+  ],
 };
