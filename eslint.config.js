@@ -51,6 +51,26 @@ const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => ({
   },
 }));
 
+/** Whatever is tapped goes through `guardTap`, which these two files call. */
+const tapGuardRules = {
+  files: ['{app,components}/**/*.tsx'],
+  ignores: [...TESTS, 'components/Button/Touchable.tsx', 'components/Feedback/DialogFrame.tsx'],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: '^react-native(-paper|-gesture-handler)?$',
+            importNamePattern: '^(Pressable|Touchable.*|.*Button|Switch|Chip|Dialog|Modal)$',
+            message: 'Use Touchable or DialogFrame, which guard against second taps.',
+          },
+        ],
+      },
+    ],
+  },
+};
+
 const PHONE_FOLDERS = Object.keys(LAYERS).filter((layer) => layer !== 'server');
 const MAKES_ITERATOR =
   "[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!='Object']";
@@ -121,5 +141,6 @@ module.exports = defineConfig([
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js', 'testing/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   ...layerRules,
+  tapGuardRules,
   hermesRules,
 ]);

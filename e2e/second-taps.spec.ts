@@ -97,6 +97,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await tapTwice(button(/^Sign out/), dialog);
     await tapTwice(button('Cancel'), heading('Settings'));
     await tab('Plans').click();
+    await expect(button('Open Test plan')).toContainText(/Stands\s*4/);
     await tapTwice(button('Open Test plan'), pending(11));
   });
 

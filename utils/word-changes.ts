@@ -29,7 +29,7 @@ export function wordValue(field: string, record: object, wording: Wording): stri
   if (field === 'symbolCode' && value) return nameOf(texts.points.symbols, String(value));
   // Unrounded, so that two values that differ never read the same.
   if (typeof value === 'number')
-    return field === 'areaHa' ? format.hectares(value) : format.number(value);
+    return field === 'areaHa' ? format.area(value * 10_000) : format.number(value);
   return describeValue(spec, value, texts, format);
 }
 
@@ -54,19 +54,27 @@ export function recordName(entity: Entity, id: string, wording: Wording): string
   return stand ? `${recordName('stand', stand.record.id, wording)}, ${lowerFirst(name)}` : name;
 }
 
+/** Long texts are shown from just before the place where they differ. */
+function shortenBoth(from: string, to: string): string[] {
+  let same = 0;
+  while (same < from.length && from[same] === to[same]) same += 1;
+  const isInView =
+    same < SHORT_TEXT.length / 2 || Math.max(from.length, to.length) <= SHORT_TEXT.length;
+  if (isInView) return [from, to].map((text) => truncate(text, SHORT_TEXT));
+  const lead = from.slice(same - SHORT_TEXT.length / 2, same).replace(/^\S*\s+(?=\S)/, '');
+  return [from, to].map((text) => truncate(`…${lead}${text.slice(same)}`, SHORT_TEXT));
+}
+
 /** "age 45 → 50, mean height 12 → 14". */
 export function wordDifferences(
   fields: readonly string[],
   [from, to]: readonly [object, object],
   wording: Wording,
 ): string {
-  const value = (field: string, side: object): string =>
-    truncate(wordValue(field, side, wording), SHORT_TEXT);
+  const wordSides = (field: string): string =>
+    shortenBoth(wordValue(field, from, wording), wordValue(field, to, wording)).join(' → ');
   return listShownFields(fields)
-    .map(
-      (field) =>
-        `${lowerFirst(nameField(field, wording.texts))} ${value(field, from)} → ${value(field, to)}`,
-    )
+    .map((field) => `${lowerFirst(nameField(field, wording.texts))} ${wordSides(field)}`)
     .join(', ');
 }
 

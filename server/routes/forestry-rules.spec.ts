@@ -25,6 +25,7 @@ const addPlot = (fields) =>
     basalAreas: [],
     ...fields,
   });
+const OSLO = { planId: plan.id, lon: 10.75, lat: 59.91 };
 const pines = (...values) => ({
   basalAreas: values.map((basalAreaM2) => ({ species: 'pine', basalAreaM2 })),
 });
@@ -62,6 +63,8 @@ it.each([
   ['a basal area of -1', () => addPlot(pines(-1)), 'invalid', /basalAreaM2/],
   ['two decimals', () => addPlot(pines(1.25)), 'invalid', /decimals/],
   ['a repeated species', () => addPlot(pines(1, 2)), 'invalid', /only once/],
+  ['a marker in Oslo', () => add('marker', { ...OSLO, type: 'point' }), 'rule', /Sweden/],
+  ['a symbol in Oslo', () => add('planSymbol', { ...OSLO, symbolCode: 'cairn', rotationDeg: 0 }), 'rule', /Sweden/],
   ['a radius of 0', () => addPlot({ radiusM: 0 }), 'invalid', /radiusM/],
 ])('POST /sync refuses %s with its reason, and stores nothing', async (_, change, reason, message) => {
   const before = await api.fetchBundle(plan.id);

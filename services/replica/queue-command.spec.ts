@@ -1,7 +1,10 @@
 import { propose, upsert } from '@/domain/commands/command';
+import { addMarker } from '@/domain/commands/edit-point';
 import { editStand, setStandStatus } from '@/domain/commands/edit-stand';
+import { movePoint } from '@/domain/commands/move-point';
+import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
 import { undo } from '@/domain/commands/undo';
-import { NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
+import { at, NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
 import { createStandIn } from '@/services/api/stand-in';
 import { testDevice } from '@/services/testing/test-device';
 
@@ -80,4 +83,20 @@ it('undoes an action that has already synced, status included', async () => {
   await device.sync();
   expect((await api.fetchBundle(planId)).treatments).toEqual([]);
   expect((await onServer()).status).toBe('unvisited');
+});
+
+it.each([false, true])('refuses a change to what I have removed (synced: %s)', async (isSynced) => {
+  const { entityId: id } = (await device.run(addThinning)).action.changes[0];
+  await device.run(deleteTreatment(id));
+  if (isSynced) await device.sync();
+  const outcome = await device.run(saveTreatment({ id, values: { comment: 'From a draft' } }));
+  expect(outcome).toEqual({ type: 'removed' });
+});
+
+it('neither places a marker outside Sweden nor moves one there', async () => {
+  const refused = { violation: { rule: 'outsideSweden' } };
+  expect(await device.run(addMarker([10.75, 59.91], { type: 'point' }))).toMatchObject(refused);
+  const { action } = await device.run(addMarker(at(50, 50), { type: 'point' }));
+  const move = movePoint('marker', action.changes[0].entityId, [10.75, 59.91]);
+  expect(await device.run(move)).toMatchObject(refused);
 });

@@ -66,19 +66,15 @@ export function NativeMap(props: MapEngineProps): ReactElement {
         ))}
       </MapView>
       {viewport && !moving && (
-        <>
-          <View style={styles.labels}>
-            {labels.map(({ id, text, pixel, flagged }) => (
-              <MapLabel key={id} text={text} centre={pixel} flagged={flagged} />
-            ))}
-          </View>
-          <PointOverlay
-            points={points}
-            viewport={viewport}
-            onTap={(pixel) => tap(projectionOf(viewport).toPosition(pixel))}
-            onDrag={onDrag}
-          />
-        </>
+        <PointOverlay
+          points={points}
+          viewport={viewport}
+          labels={labels.map(({ id, text, pixel, flagged }) => (
+            <MapLabel key={id} text={text} centre={pixel} flagged={flagged} />
+          ))}
+          onTap={(pixel) => tap(projectionOf(viewport).toPosition(pixel))}
+          onDrag={onDrag}
+        />
       )}
       {!!attribution && (
         <AppText color={colors.secondaryText} style={styles.attribution}>
@@ -91,7 +87,6 @@ export function NativeMap(props: MapEngineProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.mapGround },
-  labels: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   attribution: {
     position: 'absolute',
     right: 0,

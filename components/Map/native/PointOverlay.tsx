@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -13,6 +13,8 @@ import { PointPicture } from './PointPicture';
 interface Props {
   readonly points: readonly ScenePoint[];
   readonly viewport: Viewport;
+  /** Drawn among the points, each of which has its level. */
+  readonly labels: ReactNode;
   readonly onTap: (pixel: Pixel) => void;
   readonly onDrag?: (drag: PointDrag) => void;
 }
@@ -25,7 +27,7 @@ interface Slide {
 const HALF = TOUCH_SIZE / 2;
 
 /** Points as ordinary views over the map, since native markers lose their drags to panning. */
-export function PointOverlay({ points, viewport, onTap, onDrag }: Props): ReactElement {
+export function PointOverlay({ points, viewport, labels, onTap, onDrag }: Props): ReactElement {
   // The touch areas stay as they were during a drag: a gesture ends when its view goes.
   const [drag, setDrag] = useState<{ lifted: PlacedPoint; areas: PlacedPoint[] }>();
   const grip = useSharedValue<{ id: string; pixel: Pixel } | null>(null);
@@ -81,7 +83,8 @@ export function PointOverlay({ points, viewport, onTap, onDrag }: Props): ReactE
 
   return (
     <>
-      <View style={styles.pictures}>
+      <View collapsable={false} style={styles.pictures}>
+        {labels}
         {placed.map(
           (each) =>
             each.point.id !== drag?.lifted.point.id && (
