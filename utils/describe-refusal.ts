@@ -8,14 +8,17 @@ import type { Format } from './create-format';
 
 export type SaveRefusal = RuleRefusal | { readonly type: 'writeFailed'; readonly problem: string };
 
+export function wordOverlapArea(overlapHa: number, format: Format): string {
+  // Just past the limit, rounding would make it read as the limit itself.
+  return format.area(Math.max(overlapHa * 10_000, MAX_OVERLAP_M2 + 1), overlapHa < 0.015 ? 4 : 2);
+}
+
 export function wordViolation(violation: Violation, { refusals }: Texts, format: Format): string {
   switch (violation.rule) {
     case 'outline':
       return nameOf(refusals.outline, violation.fault);
     case 'overlap': {
-      // Just past the limit, rounding would make it read as the limit itself.
-      const overlapM2 = Math.max(violation.overlapHa * 10_000, MAX_OVERLAP_M2 + 1);
-      const area = format.area(overlapM2, violation.overlapHa < 0.015 ? 4 : 2);
+      const area = wordOverlapArea(violation.overlapHa, format);
       return refusals.overlap(violation.otherNumber, area, format.area(MAX_OVERLAP_M2));
     }
     case 'shareTotal':

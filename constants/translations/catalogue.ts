@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
 import { common } from './common';
+import { conflicts } from './conflicts';
 import { drafts } from './drafts';
 import { forms } from './forms';
 import { location } from './location';
@@ -21,6 +22,7 @@ import { treatments } from './treatments';
 
 const SECTIONS = {
   common,
+  conflicts,
   drafts,
   forms,
   location,

@@ -22,12 +22,14 @@ export interface Environment {
 
 /** Names an action whose edits alone would not tell a planner what they did. */
 export type ActionKind =
-  'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo' | 'keepMine';
+  'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo' | 'keepMine' | 'reconcile';
 
 export interface Action {
   readonly type: 'action';
   readonly kind: ActionKind;
   readonly changes: readonly Change[];
+  /** What the planner answered to a merge's question, so that a conflict can redo it. */
+  readonly answer?: string;
 }
 
 /** What every command can be refused for; `commit` checks these itself. */

@@ -44,10 +44,11 @@ export function mergeStands(
       };
     }
 
-    return propose('merge', [
+    const merge = propose('merge', [
       upsert('stand', keptId, { ...mergeFields(records, kept, other, answer), geometry }),
       ...mergeBelongings({ records, kept, other, geometry, newId }),
       remove('stand', otherId),
     ]);
+    return { ...merge, answer };
   };
 }

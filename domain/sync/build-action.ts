@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 
 import {
@@ -13,7 +14,7 @@ import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
 import type { Violation } from '@/domain/rules/violation';
-import { parentOf, type Payload } from '@/domain/schema/entities';
+import { ENTITIES, parentOf, type Payload } from '@/domain/schema/entities';
 import { FIELD_TABLES } from '@/domain/schema/field-tables';
 import { parseKnownFields, writableFields } from '@/domain/schema/payload';
 import type { StandStatus } from '@/domain/schema/stand';
@@ -90,6 +91,12 @@ function isColleaguesDeletion(violation: Violation, view: LocalView): boolean {
   return view.isDeletedByColleague(violation.parent.entity, violation.parent.id);
 }
 
+/** A deletion remembers the whole description, to tell later what a colleague has changed in it. */
+function valuesBefore({ entity, op, payload }: Change, shown: Payload): Payload {
+  const fields = op === 'delete' ? omit(ENTITIES[entity].fields.shape, 'geometry') : payload;
+  return mapValues(fields, (_, field) => shown[field] ?? null);
+}
+
 function chained(
   change: Change,
   view: LocalView,
@@ -118,7 +125,7 @@ function chained(
       ? seenVersion
       : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
     after: buildsOn.length > 0 ? uniq(buildsOn.map((change) => change.id)) : undefined,
-    before: shown ? mapValues(change.payload, (_, field) => shown[field] ?? null) : null,
+    before: shown ? valuesBefore(change, shown) : null,
     refusal: stale ? OVERTAKEN : blocked,
   };
 }
