@@ -9,6 +9,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/Button/RoundButton';
+import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { AppText } from '@/components/Text/AppText';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { goBack } from '@/hooks/useLeaveGuard';
@@ -63,7 +64,7 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             contentContainerStyle={screenContent}
-            keyboardShouldPersistTaps="handled"
+            {...keyboardInScroll}
             refreshControl={refreshControl}
           >
             {children}

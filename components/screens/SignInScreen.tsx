@@ -14,6 +14,7 @@ import { Button } from '@/components/Button/Button';
 import { RoundButton } from '@/components/Button/RoundButton';
 import { Notice } from '@/components/Feedback/Notice';
 import { Input } from '@/components/Input/Input';
+import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, signInColors, sizes, spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/useSignIn';
@@ -34,7 +35,7 @@ export function SignInScreen(): ReactElement {
     <LinearGradient colors={signInColors.gradient} style={styles.fill}>
       <SafeAreaView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
+          <ScrollView contentContainerStyle={styles.page} {...keyboardInScroll}>
             <View style={styles.card}>
               <Image source={require('@/assets/images/icon.png')} aria-hidden style={styles.logo} />
               <AppText variant="figure" role="heading" color={colors.onDark} style={styles.centred}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/Feedback/EmptyState';
+import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { screenContent } from '@/components/Layout/Screen';
 import { spacing } from '@/constants/theme';
 import { useStandList } from '@/hooks/useStandList';
@@ -40,7 +41,7 @@ export function StandList({ onChoose }: Props): ReactElement {
         <EmptyState icon="search-outline" title={stands.noMatch} message={stands.noMatchHint} />
       }
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      {...keyboardInScroll}
       contentContainerStyle={[screenContent, styles.rows]}
     />
   );
