@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/Feedback/EmptyState';
+import { AwakeWhileDrawing } from '@/components/MapTools/AwakeWhileDrawing';
 import { MapWorkspace } from '@/components/MapTools/MapWorkspace';
 import { usePlanScene } from '@/components/MapTools/usePlanScene';
 import { StandPanel } from '@/components/Stand/StandPanel';
@@ -18,6 +19,7 @@ function PlanMap({ local }: { readonly local: LocalPlan }): ReactElement {
   const wide = useWideScreen();
   return (
     <View style={styles.row}>
+      <AwakeWhileDrawing />
       {wide && <StandPanel />}
       <MapWorkspace planId={local.plan.id} scene={scene} readOnly={!local.assigned} />
     </View>
