@@ -3,6 +3,8 @@ import { api } from '@/services/api/api';
 import type { TokenHolder } from '@/services/api/api-client';
 import { watchConnection } from '@/services/connection';
 import { openDatabase } from '@/services/database/open-database';
+import { persistStorage } from '@/services/database/persist-storage';
+import { faultOf } from '@/services/database/storage-error';
 import type { Database } from '@/services/database/tables';
 import { environment } from '@/services/environment';
 import { cacheAppShell } from '@/services/offline-shell';
@@ -88,17 +90,27 @@ async function leave({ expired }: { expired: boolean }): Promise<void> {
   setWorkspace(null);
 }
 
+/**
+ * Runs once in a runtime. JavaScript outlives a re-created Android activity, which mounts the app
+ * again, and a second sync runner would clear rows of the first one's queue.
+ */
 export async function startApp(): Promise<void> {
+  if (useSessionStore.getState().hasStarted) return;
+  useSessionStore.setState({ hasStarted: true, phase: 'starting' });
   try {
     cacheAppShell();
     watchConnection((connected) => useConnectionStore.setState({ connected }));
     await loadLanguage();
     db = await openDatabase(() => useSessionStore.setState({ phase: 'waitingForOtherTab' }));
+    // Firefox answers only when the user has.
+    persistStorage().then((storageRisk) => useSessionStore.setState({ storageRisk }), console.warn);
     const session = await readSession();
     if (session) await enter(session);
     else useSessionStore.setState({ phase: 'signedOut' });
   } catch (error) {
-    useSessionStore.setState({ phase: 'storageFailed', storageProblem: (error as Error).message });
+    const storageProblem = { fault: faultOf(error as Error), detail: (error as Error).message };
+    // No runner is going, so the next mount may try again.
+    useSessionStore.setState({ hasStarted: false, phase: 'storageFailed', storageProblem });
   }
 }
 

@@ -14,9 +14,12 @@ import { QuestionDialog } from '@/components/Feedback/QuestionDialog';
 import { ToastHost } from '@/components/Feedback/ToastHost';
 import { colors, fonts } from '@/constants/theme';
 import { usePageLanguage } from '@/hooks/usePageLanguage';
+import { useAwakeWhileDownloading } from '@/hooks/useScreenAwake';
 import { useTexts } from '@/hooks/useTexts';
 import { startApp } from '@/store/session-actions';
 import { useSessionStore } from '@/store/SessionStore';
+
+import { StorageFailure } from './StorageFailure';
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
 
@@ -39,6 +42,7 @@ export function AppShell({ children }: { readonly children: ReactNode }): ReactE
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(() => void startApp(), []);
   usePageLanguage();
+  useAwakeWhileDownloading();
 
   function content(): ReactNode {
     if (phase === 'starting' || !(fontsLoaded || fontError)) return null;
@@ -50,14 +54,7 @@ export function AppShell({ children }: { readonly children: ReactNode }): ReactE
           message={texts.otherTabMessage}
         />
       );
-    if (phase === 'storageFailed')
-      return (
-        <EmptyState
-          icon="warning-outline"
-          title={texts.storageFailedTitle}
-          message={storageProblem}
-        />
-      );
+    if (phase === 'storageFailed' && storageProblem) return <StorageFailure {...storageProblem} />;
     return children;
   }
 

@@ -15,6 +15,7 @@ import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, spacing } from '@/constants/theme';
 import type { LocalPlan } from '@/domain/schema/plan';
+import { useDownloadPlan } from '@/hooks/useDownloadPlan';
 import { useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { useQueueLength } from '@/hooks/usePlans';
 import { useStandCount } from '@/hooks/useStandCount';
@@ -26,6 +27,7 @@ import { useSyncStore } from '@/store/SyncStore';
 export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement {
   const texts = useTexts().plans;
   const format = useFormat();
+  const downloadPlan = useDownloadPlan();
   const { plan, wanted, assigned, cursor } = local;
   const queued = useQueueLength(plan.id);
   const standCount = useStandCount(local);
@@ -36,19 +38,20 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
   const map = useOfferedMaps().find(({ planId }) => planId === plan.id);
 
   async function open(): Promise<void> {
-    if (!cursor) return keepPlanOffline(plan.id, true);
+    if (!cursor) return downloadPlan(plan.id);
     await openPlan(plan.id);
     router.navigate('/map');
   }
 
   async function toggle(on: boolean): Promise<void> {
+    if (on) return downloadPlan(plan.id);
     const question = {
       title: texts.removeTitle,
       message: texts.removeMessage,
       confirmLabel: texts.remove,
       destructive: true,
     };
-    if (on || !cursor || (await ask(question))) await keepPlanOffline(plan.id, on);
+    if (!cursor || (await ask(question))) await keepPlanOffline(plan.id, false);
   }
 
   return (

@@ -9,6 +9,7 @@ import { DraftNotices } from '@/components/Feedback/DraftNotices';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { SearchField } from '@/components/Input/SearchField';
 import { Screen } from '@/components/Layout/Screen';
+import { InstallNotice } from '@/components/Plan/InstallNotice';
 import { PlanCard } from '@/components/Plan/PlanCard';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { usePlans } from '@/hooks/usePlans';
@@ -54,6 +55,7 @@ export function PlanListScreen(): ReactElement {
     >
       <SyncProblemNotice />
       <DraftNotices />
+      <InstallNotice />
       <Group>
         <Row
           icon="map-outline"

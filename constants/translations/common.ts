@@ -22,6 +22,17 @@ export const common = bilingual(
     otherTabMessage:
       'Close the other tab and this one takes over. One tab at a time keeps your work safe.',
     storageFailedTitle: 'The stored data could not be opened',
+    storageFaults: {
+      insecure:
+        'The browser stores data only for an address that starts with https://. Ask your office for that address.',
+      refused:
+        'The browser does not let this page store data. Open it in a window that is not private, and allow site data.',
+      newerApp:
+        'It was saved by a newer version of the app. Update the app; your work is untouched.',
+      full: 'The device is full. Free some space, then start the app again.',
+      unknown:
+        'Start the app again. Do not uninstall it or clear its data: that would erase unsynced work.',
+    },
     crashTitle: 'Something went wrong on this screen',
     crashMessage:
       'Your saved changes and drafts are safe on this device. Nothing was reported to anyone.',
@@ -49,6 +60,16 @@ export const common = bilingual(
     otherTabMessage:
       'Stäng den andra fliken så tar den här över. En flik i taget skyddar ditt arbete.',
     storageFailedTitle: 'Sparade data gick inte att öppna',
+    storageFaults: {
+      insecure:
+        'Webbläsaren sparar bara data för en adress som börjar med https://. Be kontoret om den adressen.',
+      refused:
+        'Webbläsaren låter inte sidan spara data. Öppna den i ett fönster som inte är privat och tillåt webbplatsdata.',
+      newerApp: 'De sparades av en nyare version av appen. Uppdatera appen; ditt arbete är orört.',
+      full: 'Enheten är full. Frigör utrymme och starta appen igen.',
+      unknown:
+        'Starta appen igen. Avinstallera den inte och rensa inte dess data, för då försvinner osynkat arbete.',
+    },
     crashTitle: 'Något gick fel på den här sidan',
     crashMessage:
       'Dina sparade ändringar och utkast finns kvar på enheten. Inget har rapporterats till någon.',

@@ -1,3 +1,5 @@
+import { StorageError } from './storage-error';
+
 const LOCK = 'forestry-database';
 /** A reloaded page lets go of the lock within moments; only a longer wait means another tab. */
 const PATIENCE_MS = 1000;
@@ -12,9 +14,12 @@ async function keepFilesAlive(): Promise<void> {
 }
 
 /** Waits until no other tab has the database, then keeps it for the life of this page. */
-export function claimStorage(onWaiting: () => void): Promise<void> {
-  if (!window.isSecureContext) throw new Error('The browser stores data only for an HTTPS address');
-  void navigator.storage.persist();
+export async function claimStorage(onWaiting: () => void): Promise<void> {
+  if (!window.isSecureContext) throw new StorageError('insecure', 'Not an HTTPS address');
+  // Safari's and Firefox's private windows have no file system.
+  await navigator.storage.getDirectory().catch((error: Error) => {
+    throw new StorageError('refused', error.message);
+  });
   const waiting = setTimeout(onWaiting, PATIENCE_MS);
   return new Promise((claimed) => {
     void navigator.locks.request(LOCK, () => {
