@@ -50,7 +50,7 @@ test('a download that is paused, cut off and killed ends with the tiles of an un
   await expect.poll(() => offsets.length).toBe(2);
   await planner.tap(`Pause ${COUNTY}`);
   await page.reload();
-  await expect(row).toContainText(/Paused [1-9]\d\s%/);
+  await expect(row).toContainText(/Paused [1-9]\d%/);
 
   await planner.tap(`Resume ${COUNTY}`);
   await expect(row).toContainText('Waiting for a connection');

@@ -39,13 +39,14 @@ test('what can be done on frozen ground in one year is one look', async ({
   demo,
 }) => {
   const plan = (await demo.api.listPlans()).find(({ name }) => name === 'Tjäderåsen');
-  const { stands, treatments } = await demo.api.fetchBundle(plan.id);
+  const { landUseAreas, treatments } = await demo.api.fetchBundle(plan.id);
   const frozen = treatments.filter(({ season }) => season === 'frozenGround');
   const wanted = frozen.filter(({ plannedYear }) => plannedYear === frozen[0].plannedYear);
+  const forests = landUseAreas.filter((row) => row.class === 'productiveForest');
   const coveredHa = sumBy(
     wanted,
     ({ standId, areaSharePct }) =>
-      (stands.find(({ id }) => id === standId).areaHa * areaSharePct) / 100,
+      (forests.find((row) => row.standId === standId).areaHa * areaSharePct) / 100,
   );
 
   await openList(planner, 'Tjäderåsen');

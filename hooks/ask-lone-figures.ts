@@ -1,6 +1,6 @@
 import type { Texts } from '@/constants/translations/catalogue';
 import type { LoneFigure, LoneFigureAnswer } from '@/domain/rules/merged-values';
-import { ask } from '@/store/QuestionStore';
+import { choose } from '@/store/QuestionStore';
 import type { Format } from '@/utils/create-format';
 import { describeFigure, nameField } from '@/utils/describe-field';
 
@@ -17,7 +17,9 @@ export function askLoneFigures(
       stand.number,
     ),
   );
-  return ask({ title: lone.title, message: lone.message, items, confirmLabel: lone.spread }).then(
-    (isAgreed) => (isAgreed ? 'spread' : undefined),
-  );
+  return choose<LoneFigureAnswer | undefined>({ title: lone.title, message: lone.message, items }, [
+    { value: 'spread', label: lone.spread },
+    { value: 'clear', label: lone.clear },
+    { value: undefined, tone: 'grey' },
+  ]);
 }

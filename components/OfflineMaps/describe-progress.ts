@@ -7,5 +7,5 @@ export function describeProgress(
 ): string {
   if (outdated) return texts.outdated;
   if (state === 'ready' || state === 'notDownloaded') return texts.states[state];
-  return `${waiting ? texts.waiting : texts.states[state]} ${progressPct}\u00a0%`;
+  return texts.progress(waiting ? texts.waiting : texts.states[state], progressPct);
 }

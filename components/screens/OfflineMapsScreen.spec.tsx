@@ -58,13 +58,13 @@ it('stores every tile as a loose file, through a pause, a lost connection and a 
   await openOfflineMaps();
 
   await press('Download Örebro län');
-  await screen.findByText(/Downloading 24\s%/);
+  await screen.findByText(/Downloading 24%/);
   await press('Pause Örebro län');
-  await screen.findByText(/Paused 24\s%/);
+  await screen.findByText(/Paused 24%/);
 
   await press('Resume Örebro län');
-  await screen.findByText(/Waiting for a connection 49\s%/);
-  await screen.findByText(/Downloading 74\s%/, {}, { timeout: 20_000, interval: 1_000 });
+  await screen.findByText(/Waiting for a connection 49%/);
+  await screen.findByText(/Downloading 74%/, {}, { timeout: 20_000, interval: 1_000 });
 
   await act(signOut);
   await openOfflineMaps();

@@ -1,4 +1,5 @@
 import { bilingual } from './bilingual';
+import { percent } from './percent';
 
 export const offlineMaps = bilingual(
   {
@@ -22,6 +23,7 @@ export const offlineMaps = bilingual(
       ready: 'Downloaded',
       failed: 'Stopped',
     },
+    progress: (state: string, pct: number) => `${state} ${percent.en(pct)}`,
     waiting: 'Waiting for a connection',
     outdated: 'Update available',
     problems: {
@@ -60,6 +62,7 @@ export const offlineMaps = bilingual(
       ready: 'Hämtad',
       failed: 'Stoppad',
     },
+    progress: (state, pct) => `${state} ${percent.sv(pct)}`,
     waiting: 'Väntar på anslutning',
     outdated: 'Uppdatering finns',
     problems: {
