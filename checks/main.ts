@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { runCommand } from '@/server/run-command';
 
 import { checkEstateAreas } from './estate-areas';
+import { checkEstateBorders } from './estate-borders';
 import { checkEstateEdits } from './estate-edits';
 import { checkSwedishOutlines } from './swedish-outlines';
 
@@ -11,6 +12,7 @@ const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
   checkEstateAreas,
   checkSwedishOutlines,
   checkEstateEdits,
+  checkEstateBorders,
 ];
 
 runCommand(async () => {

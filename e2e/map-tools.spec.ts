@@ -95,7 +95,7 @@ test('a split explains a line that stops short, and previews both parts', async 
 
   await tapAt(planner, [130, 110]);
   await expect(page.getByRole('region', { name: 'Split stand' })).toContainText(
-    /Stand 2 0\.(69|7\d) haNew stand 0\.(29|3\d) ha/,
+    /Stand 2 0\.(69|7\d) ha \(−.+\)New stand 0\.(29|3\d) ha/,
   );
   await planner.tap('Save');
   await squares.expectHectares({ 1: 1, 2: 0.7, 3: 1, 4: 0.3 });

@@ -101,9 +101,11 @@ export function wordAction({ kind, changes }: QueuedAction, wording: Wording): s
   const { splitOff, mergedWith } = wording.texts.sync;
   const stands = changes.filter((change) => change.entity === 'stand');
   const kept = stands.find((change) => change.before && change.op === 'upsert');
-  const other = stands.find((change) => !change.before || change.op === 'delete');
-  if (kept && other && (kind === 'split' || kind === 'merge')) {
-    const number = wording.records.getEvenIfDeleted('stand', other.entityId)?.number ?? UNKNOWN;
+  const others = stands.filter((change) => !change.before || change.op === 'delete');
+  if (kept && others.length > 0 && (kind === 'split' || kind === 'merge')) {
+    const number = others
+      .map(({ entityId }) => wording.records.getEvenIfDeleted('stand', entityId)?.number ?? UNKNOWN)
+      .join(', ');
     const what = kind === 'split' ? splitOff(number) : mergedWith(number);
     return [`${recordName('stand', kept.entityId, wording)}: ${what}`];
   }

@@ -26,6 +26,7 @@ const OPTIONS: { [Kind in Tool['kind']]: ComponentType<Props<ToolOf<Kind>>> | nu
   pick: null,
   draw: null,
   reshape: ReshapeOptions,
+  redraw: null,
   split: null,
   merge: MergeOptions,
   marker: null,

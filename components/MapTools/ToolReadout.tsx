@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
-import type { Sketch } from '@/domain/editor/sketch';
+import type { Sketch, SketchedStand } from '@/domain/editor/sketch';
 import { pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
 import { areaM2, flatAreaM2 } from '@/domain/geometry/area';
 import { currentRecords, useRecord } from '@/hooks/useRecords';
@@ -10,7 +10,7 @@ import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
 import { UNKNOWN } from '@/utils/create-format';
 
-import { RESULT_COLORS } from './editor-scene';
+import { resultColor } from './editor-scene';
 import { Swatch } from './Swatch';
 
 interface Props {
@@ -29,16 +29,23 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
     const number = id && currentRecords().get('stand', id)?.number;
     return number ? terms.standNamed(number) : map.newStand;
   };
+  const describeChange = ({ standId, outline }: SketchedStand): string => {
+    const saved = standId && currentRecords().get('stand', standId);
+    if (!saved) return '';
+    const changeM2 = areaM2(outline) - areaM2(saved.geometry);
+    return ` (${changeM2 < 0 ? '−' : '+'}${format.area(Math.abs(changeM2))})`;
+  };
   const { results } = dragged ?? sketch;
   const measure = dragged ? flatAreaM2 : areaM2;
   const areas = results.map(({ outline }) => format.area(Math.abs(measure(outline))));
   if (results.length > 1)
     return (
       <View style={styles.readout}>
-        {results.map(({ standId }, index) => (
-          <Swatch key={index} color={RESULT_COLORS[index]}>
-            <AppText variant="secondary">{nameOfStand(standId)}</AppText>{' '}
+        {results.map((result, index) => (
+          <Swatch key={index} color={resultColor(index)}>
+            <AppText variant="secondary">{nameOfStand(result.standId)}</AppText>{' '}
             <AppText variant="strong">{areas[index]}</AppText>
+            <AppText variant="secondary">{describeChange(result)}</AppText>
           </Swatch>
         ))}
       </View>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icons';
 import { colors, radii, softShadow } from '@/constants/theme';
-import { needsStand, TOOL_KINDS, TOOLS, type ToolKind } from '@/domain/editor/tool';
+import { TOOL_KINDS, TOOLS, type ToolKind } from '@/domain/editor/tool';
 import { startTool } from '@/hooks/useMapTool';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -16,9 +16,12 @@ type Entry = ToolKind | 'plot';
 const iconOf = (entry: Entry): IconName => (entry === 'plot' ? 'disc-outline' : TOOLS[entry].icon);
 const OUTLINES = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'outlines');
 const POINTS = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'points');
-/** Each group is one row on a phone. */
+/** Each group is one row on a phone, which scrolls if it must. */
 const ALL: Entry[][] = [OUTLINES, [...POINTS, 'plot']];
-const FOR_A_STAND: Entry[][] = [[...OUTLINES.filter(needsStand), ...POINTS]];
+const FOR_A_STAND: Entry[][] = [[...OUTLINES, ...POINTS]];
+
+/** A row that scrolls gives its names no width to wrap at. */
+const inTwoLines = (name: string): string => name.replace(/ (?=\S+$)/, '\n');
 
 interface Props {
   readonly standId: string | undefined;
@@ -37,7 +40,14 @@ export function Toolbar({ standId, brief }: Props): ReactElement {
   return (
     <View role="toolbar" aria-label={texts.toolbar} style={styles.bar}>
       {(brief ? FOR_A_STAND : ALL).map((group) => (
-        <View key={group[0]} style={styles.group}>
+        <ScrollView
+          key={group[0]}
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          style={styles.group}
+          contentContainerStyle={styles.tools}
+        >
           {group.map((kind) => (
             <Touchable
               key={kind}
@@ -52,11 +62,11 @@ export function Toolbar({ standId, brief }: Props): ReactElement {
                 maxFontSizeMultiplier={1.3}
                 style={styles.name}
               >
-                {texts.tools[kind]}
+                {inTwoLines(texts.tools[kind])}
               </AppText>
             </Touchable>
           ))}
-        </View>
+        </ScrollView>
       ))}
     </View>
   );
@@ -71,7 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...softShadow,
   },
-  group: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row' },
+  group: { flexGrow: 1, maxWidth: '100%' },
+  tools: { flexGrow: 1 },
   tool: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,10 +1,19 @@
-import { colors } from '@/constants/theme';
+import { colors, treatmentColors } from '@/constants/theme';
 import type { Handle } from '@/domain/editor/handles';
 import type { Sketch } from '@/domain/editor/sketch';
 import type { SceneShape } from '@/types/map-scene.types';
 
-/** For the stand in hand, and for the new part of a split. */
-export const RESULT_COLORS = [colors.accent, colors.warning] as const;
+const OTHER_COLORS = [
+  colors.warning,
+  treatmentColors.conservation,
+  colors.success,
+  treatmentColors.other,
+];
+
+/** The stand in hand has the accent, and the other results take turns with the rest. */
+export function resultColor(index: number): string {
+  return index === 0 ? colors.accent : OTHER_COLORS[(index - 1) % OTHER_COLORS.length];
+}
 
 export function handleIdOf({ kind, corner }: Handle): string {
   return `${kind} ${corner.ring} ${corner.index}`;
@@ -25,7 +34,7 @@ export function shapesOf({ results, neighbours = [], line = [] }: Sketch): Scene
       id: `result ${index}`,
       kind: 'polygon',
       rings: outline.coordinates,
-      color: RESULT_COLORS[index],
+      color: resultColor(index),
     })),
   ];
   if (line.length > 1)

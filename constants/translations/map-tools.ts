@@ -6,6 +6,7 @@ export const mapTools = bilingual(
     tools: {
       draw: 'Draw stand',
       reshape: 'Edit geometry',
+      redraw: 'Redraw border',
       split: 'Split stand',
       merge: 'Merge',
       marker: 'Add marker',
@@ -16,6 +17,10 @@ export const mapTools = bilingual(
       pick: { start: 'Tap the stand' },
       draw: { start: 'Tap each corner of the stand', ready: 'Tap more corners, or save' },
       reshape: { start: 'Drag a corner, or tap the border to add one' },
+      redraw: {
+        start: 'Tap out the new stretch, from border to border',
+        ready: 'Go on, adjust the line, or save',
+      },
       split: { start: 'Tap a line right across the stand', ready: 'Adjust the line, or save' },
       merge: {
         start: 'Tap the neighbour to merge with',
@@ -48,8 +53,10 @@ export const mapTools = bilingual(
       tooFewPoints: 'The line needs at least 2 points.',
       missesStand: 'The line does not go through the stand.',
       notAcross: 'The line stops inside the stand. Draw it right across, from border to border.',
-      crossesItself: 'The line crosses itself inside the stand.',
-      tooManyParts: 'The line cuts the stand into more than two parts. Split off one at a time.',
+      crossesItself: 'The line crosses itself.',
+      looseEnd: 'Start and end the line on this stand’s border.',
+      sameBorder: 'The line follows the present border, so nothing would change.',
+      coversStand: 'Nothing would be left of the marked stand. To take all of it, use Merge.',
       partTooSmall: 'One of the parts would cover less than 1 m².',
       noSharedBorder: 'Those stands do not share a border. Tap one that lies next to it.',
       tooFewCorners: 'A stand would be left with fewer than 3 corners.',
@@ -60,6 +67,7 @@ export const mapTools = bilingual(
     saved: {
       draw: 'Stand drawn',
       reshape: 'Outline saved',
+      redraw: 'Border redrawn',
       split: 'Stand split',
       merge: 'Stands merged',
     },
@@ -69,6 +77,7 @@ export const mapTools = bilingual(
     tools: {
       draw: 'Rita avdelning',
       reshape: 'Ändra gräns',
+      redraw: 'Rita om gräns',
       split: 'Dela avdelning',
       merge: 'Slå ihop',
       marker: 'Ny markering',
@@ -82,6 +91,10 @@ export const mapTools = bilingual(
         ready: 'Tryck på fler hörn, eller spara',
       },
       reshape: { start: 'Dra ett hörn, eller tryck på gränsen för ett nytt' },
+      redraw: {
+        start: 'Tryck ut den nya sträckan, från gräns till gräns',
+        ready: 'Fortsätt, justera linjen eller spara',
+      },
       split: {
         start: 'Tryck ut en linje tvärs över avdelningen',
         ready: 'Justera linjen, eller spara',
@@ -117,8 +130,11 @@ export const mapTools = bilingual(
       tooFewPoints: 'Linjen behöver minst 2 punkter.',
       missesStand: 'Linjen går inte genom avdelningen.',
       notAcross: 'Linjen slutar inne i avdelningen. Dra den tvärs över, från gräns till gräns.',
-      crossesItself: 'Linjen korsar sig själv inne i avdelningen.',
-      tooManyParts: 'Linjen delar avdelningen i fler än två delar. Dela av en i taget.',
+      crossesItself: 'Linjen korsar sig själv.',
+      looseEnd: 'Börja och sluta linjen på den här avdelningens gräns.',
+      sameBorder: 'Linjen följer nuvarande gräns, så inget skulle ändras.',
+      coversStand:
+        'Inget skulle bli kvar av den markerade avdelningen. Använd Slå ihop för att ta hela.',
       partTooSmall: 'En av delarna skulle bli mindre än 1 m².',
       noSharedBorder: 'De avdelningarna har ingen gemensam gräns. Tryck på en som ligger intill.',
       tooFewCorners: 'En avdelning skulle få färre än 3 hörn.',
@@ -129,6 +145,7 @@ export const mapTools = bilingual(
     saved: {
       draw: 'Avdelningen är ritad',
       reshape: 'Gränsen är sparad',
+      redraw: 'Gränsen är omritad',
       split: 'Avdelningen är delad',
       merge: 'Avdelningarna är sammanslagna',
     },

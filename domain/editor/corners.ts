@@ -29,6 +29,8 @@ export interface ToolPaths<T> {
   withPaths(tool: T, paths: readonly Path[]): T;
   /** Whether a new corner goes after the last one, rather than into an edge. */
   isGrowing(tool: T): boolean;
+  /** How much of the usual reach its corners snap within; all of it by default. */
+  readonly snapShare?: number;
 }
 
 export interface Corners<T extends Tool> extends ToolPaths<T> {
@@ -49,6 +51,10 @@ function spliced<T>(
   return withPaths(tool, copies);
 }
 
+function snapped<T>({ snapShare = 1 }: ToolPaths<T>, aim: Aim, records: PlanRecords): Position {
+  return snap({ ...aim, reachM: aim.reachM * snapShare }, records);
+}
+
 /** Corners that belong to the tool alone, so that no stand follows them. */
 export function freeCorners<T extends Tool>(own: ToolPaths<T>): Corners<T> {
   return {
@@ -58,7 +64,7 @@ export function freeCorners<T extends Tool>(own: ToolPaths<T>): Corners<T> {
       const corner = { ...hold.corner, index: hold.corner.index + Number(isNew) };
       const movedTo = (position: Position): T =>
         spliced(own, editor.tool, corner, isNew ? 0 : 1, position);
-      return (aim) => withStep(editor, movedTo(snap(aim, records)), corner);
+      return (aim) => withStep(editor, movedTo(snapped(own, aim, records)), corner);
     },
     remove(editor, corner) {
       const { tool } = editor;
@@ -101,7 +107,7 @@ export function reduceCorners<T extends Tool>(
         const position = paths[corner.ring][corner.index];
         return put({ kind: 'handle', corner, position }, aim, false);
       }
-      if (isGrowing) return append(corners, editor, snap(aim, records));
+      if (isGrowing) return append(corners, editor, snapped(corners, aim, records));
 
       const edge = nearestOnEdge(paths, aim.position);
       if (edge && event.type === 'place') return put({ kind: 'midpoint', ...edge }, aim, false);

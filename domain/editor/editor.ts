@@ -1,5 +1,6 @@
 import type { RuleRefusal } from '@/domain/commands/command';
 import type { MergeRefusal } from '@/domain/commands/merge-stand';
+import type { RedrawRefusal } from '@/domain/geometry/redraw';
 import type { Removal } from '@/domain/geometry/shared-border';
 import type { SplitRefusal } from '@/domain/geometry/split-polygon';
 import type { Position } from '@/domain/schema/polygon';
@@ -10,6 +11,7 @@ import type { Tool } from './tool';
 export type ToolRefusal =
   | RuleRefusal
   | SplitRefusal
+  | RedrawRefusal
   | MergeRefusal
   | Extract<Removal, { type: 'notRemoved' }>
   | { readonly type: 'notTrimmed'; readonly reason: 'nothingLeft' }

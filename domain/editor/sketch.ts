@@ -1,3 +1,4 @@
+import type { PiecesById } from '@/domain/geometry/give-way';
 import type { OutlinesById } from '@/domain/geometry/shared-border';
 import type { Polygon } from '@/domain/schema/polygon';
 
@@ -22,3 +23,10 @@ export interface Sketch {
 }
 
 export const NO_SKETCH: Sketch = { results: [] };
+
+/** Each stand keeps its largest piece, and the others become new stands. */
+export function sketchPieces(pieces: PiecesById): SketchedStand[] {
+  return Object.entries(pieces).flatMap(([standId, outlines]) =>
+    outlines.map((outline, index) => (index === 0 ? { standId, outline } : { outline })),
+  );
+}

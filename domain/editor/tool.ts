@@ -10,19 +10,20 @@ import { draw, type DrawTool } from './tools/draw';
 import { merge, type MergeTool } from './tools/merge';
 import { SINGLE_TAP, type PickTool } from './tools/pick';
 import { marker, symbol, type MarkerTool, type SymbolTool } from './tools/place-point';
+import { redraw, type RedrawTool } from './tools/redraw';
 import { reshape, type ReshapeTool } from './tools/reshape';
 import { split, type SplitTool } from './tools/split';
 
 /** A tool with the work done in it so far. Plain data, since it is stored as a draft. */
 export type Tool =
-  DrawTool | ReshapeTool | SplitTool | MergeTool | MarkerTool | SymbolTool | PickTool;
+  DrawTool | ReshapeTool | RedrawTool | SplitTool | MergeTool | MarkerTool | SymbolTool | PickTool;
 
 /** The tools that a user can open. */
 export type ToolKind = Exclude<Tool['kind'], 'pick'>;
 export type ToolOf<Kind extends Tool['kind']> = Extract<Tool, { kind: Kind }>;
 
 /** In the toolbar's order. */
-export const TOOLS = { draw, reshape, split, merge, marker, symbol } satisfies {
+export const TOOLS = { draw, reshape, redraw, split, merge, marker, symbol } satisfies {
   [Kind in ToolKind]: ToolModule<ToolOf<Kind>>;
 };
 export const TOOL_KINDS = Object.keys(TOOLS) as ToolKind[];

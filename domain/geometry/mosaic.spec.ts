@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
 
+import { cutOutStand } from '@/domain/commands/cut-out-stand';
 import { mergeStands } from '@/domain/commands/merge-stand';
+import { redrawBorder } from '@/domain/commands/redraw-border';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { splitStand } from '@/domain/commands/split-stand';
 import { at, environment, polygon, square } from '@/domain/testing/fixtures';
@@ -11,6 +13,7 @@ import { turfOverlapM2, turfPiecesM2 } from '@/domain/testing/turf-oracle';
 import { findOutlineFault } from './outline-fault';
 import { overlapM2 } from './overlap';
 import { grabCorner, grabEdge, removeCorner } from './shared-border';
+import { splitPolygon } from './split-polygon';
 import { trimToNeighbours } from './trim';
 
 const between = (min, max) =>
@@ -57,13 +60,30 @@ const middleCorner = (outlines, spin) => ({
   index: spin % (outlines[4].coordinates[0].length - 1),
 });
 
-test('a split gives two sound parts exactly when Turf finds two', () => {
+test('a split gives sound parts, one for each that Turf finds but for crumbs', () => {
   holds(fc.tuple(step(45), step(30), step(45)), (outlines, [[west], [x, y], [east]]) => {
     const line = [at(50, 150 + west), at(150 + x, 150 + y), at(250, 150 + east)];
-    const pieces = turfPiecesM2(outlines[4], line);
-    const command = splitStand('4', line);
-    if (pieces.length === 2) expectSound(outlines, command);
-    else expect(command(planOf(outlines), environment).reason).toBe('tooManyParts');
+    const pieces = turfPiecesM2(outlines[4], line).filter((areaM2) => areaM2 >= 100);
+    expectSound(outlines, splitStand('4', line));
+    expect(splitPolygon(outlines[4], line).parts).toHaveLength(Math.max(pieces.length, 2));
+  });
+});
+
+test('a redrawn border leaves no gap or overlap', () => {
+  holds(fc.tuple(fc.nat(), several(step(30), 2)), (outlines, [spin, [a, b]]) => {
+    const corners = outlines[4].coordinates[0].slice(0, -1);
+    const [start, ...rest] = range(4).map((index) => corners[(spin + index) % corners.length]);
+    const shifted = ([lon, lat], [x, y]) => [lon + at(x, y)[0] - 15, lat + at(x, y)[1] - 60];
+    const command = redrawBorder('4', [start, shifted(rest[0], a), shifted(rest[1], b), rest[2]]);
+    const outcome = command(planOf(outlines), environment);
+    fc.pre(outcome.reason !== 'crossesItself');
+    expectSound(outlines, command);
+  });
+});
+
+test('a patch that is cut out leaves no gap or overlap', () => {
+  holds(fc.tuple(step(60), between(20, 100)), (outlines, [[x, y], side]) => {
+    expectSound(outlines, cutOutStand(square(150 + x - side / 2, 150 + y - side / 2, side)));
   });
 });
 

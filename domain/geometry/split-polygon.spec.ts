@@ -21,10 +21,21 @@ test.each([
   ['through a hole', HOLED, '45,-5 45,105', [5200, 4400]],
   ['from a hole back to it', HOLED, '45,50 45,80 55,80 55,50', [9400, 200]],
   ['one arm of a concave stand', HORSESHOE, '-5,60 50,60', [6000, 1200]],
+  ['both arms of a concave stand', HORSESHOE, '-5,60 105,60', [4800, 1200, 1200]],
+  ['leaving a crumb with the part beside it', HORSESHOE, '-5,21 76,102', [5430, 1770]],
+  ['from 9 m short to 9 m short', SQUARE, '30,9 30,91', [7000, 3000]],
+  ['straight on, though the side is nearer', SQUARE, '5,-5 5,92', [9500, 500]],
+  [
+    'to the nearest border when it is not heading for one',
+    SQUARE,
+    '30,-5 30,97 60,93',
+    [6850, 3150],
+  ],
+  ['and leaves an arm that it only pokes into', HORSESHOE, '-5,60 73,60', [6000, 1200]],
 ])('splits %s', (_, outline, stroke, areas) => {
   const { parts } = splitPolygon(outline, line(stroke));
   expect(parts.map(roughM2)).toEqual(areas);
-  expect(parts.map(findOutlineFault)).toEqual([undefined, undefined]);
+  expect(parts.filter(findOutlineFault)).toEqual([]);
   expect(parts.flatMap((part) => part.coordinates.flat())).toEqual(
     expect.arrayContaining(outline.coordinates.flat()),
   );
@@ -37,7 +48,8 @@ test.each([
   ['notAcross', SQUARE, '30,-5 30,50'],
   ['notAcross', HOLED, '50,-5 50,50'],
   ['crossesItself', SQUARE, '30,-5 30,60 50,60 50,40 -5,40'],
-  ['tooManyParts', HORSESHOE, '-5,60 105,60'],
+  ['notAcross', SQUARE, '30,-5 30,89'],
+  ['notAcross', SQUARE, '30,-5 35,8'],
   ['partTooSmall', SQUARE, '-1,2 2,-1'],
 ])('explains %s', (reason, outline, stroke) => {
   expect(splitPolygon(outline, line(stroke))).toMatchObject({ type: 'notSplit', reason });

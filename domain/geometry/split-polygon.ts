@@ -1,22 +1,21 @@
-import minBy from 'lodash/minBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import { flatAreaM2, MIN_AREA_M2 } from './area';
 import { assemblePolygons } from './assemble';
 import { contains } from './contains';
-import { edgesOf, nearestEdge, pathAlong, reaches, type Edge } from './edges';
+import { edgesOf, nearestEdge, pathAlong, type Edge } from './edges';
 import { walkFaces } from './faces';
 import { innerPoint } from './inner-point';
+import { carryEnds } from './line-ends';
+import { findSelfCrossing, joinLine, ontoBorder, TOUCH_M } from './line-on-border';
+import { isCrumb, withoutCrumbs } from './pieces';
 import { insideOnTheLeft, withoutRepeats } from './ring';
-import { BORDER_TOLERANCE_M, rulerAt, type Ruler } from './ruler';
-import { crossingOf, keyOf, pointBetween } from './segment';
-
-/** Nearer than this, the line goes through a corner instead of making a new one beside it. */
-const TOUCH_M = 0.001;
+import { rulerAt, type Ruler } from './ruler';
+import { keyOf, pointBetween } from './segment';
 
 export type SplitReason =
-  'tooFewPoints' | 'missesStand' | 'notAcross' | 'crossesItself' | 'tooManyParts' | 'partTooSmall';
+  'tooFewPoints' | 'missesStand' | 'notAcross' | 'crossesItself' | 'partTooSmall';
 
 export interface SplitRefusal {
   readonly type: 'notSplit';
@@ -26,8 +25,10 @@ export interface SplitRefusal {
 
 export interface SplitParts {
   readonly type: 'parts';
-  /** The larger first. */
-  readonly parts: readonly [Polygon, Polygon];
+  /** Two or more, the largest first. */
+  readonly parts: readonly Polygon[];
+  /** The line that cut them, with its ends carried to the border. */
+  readonly line: readonly Position[];
 }
 
 const refuse = (reason: SplitReason, at?: Position): SplitRefusal => ({
@@ -36,68 +37,33 @@ const refuse = (reason: SplitReason, at?: Position): SplitRefusal => ({
   at,
 });
 
-/** A point that was meant to be on the border is put on it, so that a line may end there. */
-function ontoBorder(point: Position, border: readonly Edge[], ruler: Ruler): Position {
-  const near = nearestEdge(border, point, BORDER_TOLERANCE_M, ruler);
-  if (!near) return point;
-  const corner = minBy([near.edge.from, near.edge.to], (end) => ruler.distanceM(end, point));
-  return corner && ruler.distanceM(corner, point) <= BORDER_TOLERANCE_M
-    ? corner
-    : near.foot.position;
+function edgesByRing(polygon: Polygon): Edge[][] {
+  return insideOnTheLeft(polygon).map((ring) => edgesOf(withoutRepeats(ring)));
 }
 
-/** Gives both edges a corner wherever they meet. */
-function joinAtMeetings(a: Edge, b: Edge, ruler: Ruler): void {
-  const endsOn = (edge: Edge, { from, to }: Edge): Position[] =>
-    [from, to].filter((end) => ruler.footOn(edge.from, edge.to, end).distanceM < TOUCH_M);
-  const onA = endsOn(a, b);
-  const onB = endsOn(b, a);
-  const crossing = onA.length + onB.length === 0 && crossingOf(a.from, a.to, b.from, b.to);
-  a.inserted.push(...(crossing ? [crossing] : onA));
-  b.inserted.push(...(crossing ? [crossing] : onB));
-}
-
-function findSelfCrossing(cuts: readonly Edge[]): Position | undefined {
-  for (const [index, cut] of cuts.entries()) {
-    for (const earlier of cuts.slice(0, index)) {
-      const crossing = crossingOf(cut.from, cut.to, earlier.from, earlier.to);
-      if (crossing) return crossing;
-    }
-  }
-  return undefined;
-}
-
-/** Cuts a sound outline along a line. Its corners keep their exact coordinates. */
-export function splitPolygon(
+function cutAlong(
   polygon: Polygon,
   line: readonly Position[],
+  ruler: Ruler,
 ): SplitParts | SplitRefusal {
-  const ruler = rulerAt(polygon.coordinates[0][0]);
-  const rings = insideOnTheLeft(polygon).map((ring) => edgesOf(withoutRepeats(ring)));
+  const rings = edgesByRing(polygon);
   const border = rings.flat();
-  const strokes = edgesOf(withoutRepeats(line.map((point) => ontoBorder(point, border, ruler))));
-  if (strokes.length === 0) return refuse('tooFewPoints');
-
-  for (const stroke of strokes) {
-    const box = ruler.boxNear([stroke.from, stroke.to], TOUCH_M);
-    for (const edge of border) {
-      if (reaches(edge.from, edge.to, box)) joinAtMeetings(edge, stroke, ruler);
-    }
-  }
+  const strokes = edgesOf(withoutRepeats(line));
+  joinLine(strokes, border, ruler);
   const cuts = edgesOf(pathAlong(strokes, ruler)).filter(({ from, to }) => {
     const middle = pointBetween(from, to, 0.5);
     return contains(polygon, middle) && !nearestEdge(border, middle, TOUCH_M / 100, ruler);
   });
   if (cuts.length === 0) return refuse('missesStand');
   const crossing = findSelfCrossing(cuts);
-  if (crossing) return refuse('crossesItself', crossing);
+  if (crossing) return refuse('crossesItself', crossing.at);
 
   const edges = [
     ...rings.flatMap((ring) => edgesOf(pathAlong(ring, ruler))),
     ...cuts.flatMap(({ from, to }) => edgesOf([from, to, from])),
   ];
-  const parts = assemblePolygons(
-    walkFaces(uniqBy(edges, ({ from, to }) => `${keyOf(from)} ${keyOf(to)}`)),
+  const parts = withoutCrumbs(
+    assemblePolygons(walkFaces(uniqBy(edges, ({ from, to }) => `${keyOf(from)} ${keyOf(to)}`))),
   );
   if (parts.length < 2) {
     const ends = [cuts[cuts.length - 1].to, cuts[0].from];
@@ -107,7 +73,28 @@ export function splitPolygon(
     );
   }
   const smallest = parts[parts.length - 1];
-  if (parts.length > 2) return refuse('tooManyParts', innerPoint(smallest));
   if (flatAreaM2(smallest) < MIN_AREA_M2) return refuse('partTooSmall', innerPoint(smallest));
-  return { type: 'parts', parts: [parts[0], smallest] };
+  return { type: 'parts', parts, line };
+}
+
+/** Cuts a sound outline along a line. Its corners keep their exact coordinates. */
+export function splitPolygon(
+  polygon: Polygon,
+  drawn: readonly Position[],
+): SplitParts | SplitRefusal {
+  const ruler = rulerAt(polygon.coordinates[0][0]);
+  const border = edgesByRing(polygon).flat();
+  const line = withoutRepeats(drawn.map((point) => ontoBorder(point, border, ruler)));
+  if (line.length < 2) return refuse('tooFewPoints');
+
+  const ahead = carryEnds(line, polygon, { border, ruler, way: 'ahead' });
+  const split = cutAlong(polygon, ahead, ruler);
+  if (split.type === 'parts' || split.reason !== 'notAcross') return split;
+  const sideways = cutAlong(
+    polygon,
+    carryEnds(ahead, polygon, { border, ruler, way: 'nearest' }),
+    ruler,
+  );
+  // An end that is carried back to where the line came in cuts off nothing that was meant.
+  return sideways.type === 'parts' && !isCrumb(sideways.parts[1]) ? sideways : split;
 }

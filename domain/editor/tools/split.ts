@@ -2,7 +2,7 @@ import { splitStand } from '@/domain/commands/split-stand';
 import { freeCorners, reduceCorners } from '@/domain/editor/corners';
 import type { Editor } from '@/domain/editor/editor';
 import type { Path } from '@/domain/editor/paths';
-import type { Sketch } from '@/domain/editor/sketch';
+import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
 import type { ToolModule } from '@/domain/editor/tool-module';
 import { splitPolygon } from '@/domain/geometry/split-polygon';
 
@@ -31,11 +31,7 @@ export const split = {
     const stand = stands.find(({ id }) => id === standId);
     const cut = stand && splitPolygon(stand.geometry, line);
     if (cut?.type !== 'parts') return { results: [], line };
-    const [largest, ...others] = cut.parts;
-    return {
-      results: [{ standId, outline: largest }, ...others.map((outline) => ({ outline }))],
-      line,
-    };
+    return { results: sketchPieces({ [standId]: cut.parts }), line: cut.line };
   },
   command: ({ standId, line }) => (line.length > 0 ? splitStand(standId, line) : undefined),
 } as const satisfies ToolModule<SplitTool>;

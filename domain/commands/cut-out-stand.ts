@@ -1,0 +1,83 @@
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+
+import { areaHa, flatAreaM2 } from '@/domain/geometry/area';
+import { cutOut } from '@/domain/geometry/cut-out';
+import type { CoverRefusal, PiecesById } from '@/domain/geometry/give-way';
+import { findOutlineFault } from '@/domain/geometry/outline-fault';
+import { totalM2 } from '@/domain/geometry/pieces';
+import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import { scaledToHa, totalHa } from '@/domain/rules/land-use';
+import type { LandUseFields } from '@/domain/schema/land-use';
+import type { Polygon } from '@/domain/schema/polygon';
+import type { Stand } from '@/domain/schema/stand';
+
+import { propose, upsert, type Command } from './command';
+import { drawStand } from './draw-stand';
+import { outlinesById, resizeStands, rowsHaFor, withGroundFollowed } from './move-ground';
+import { copyStand, type Part } from './split-stand';
+
+type Row = Pick<LandUseFields, 'class' | 'areaHa'>;
+
+/** The stand that gives the most ground. */
+export function findMainGiver(stands: readonly Stand[], pieces: PiecesById): Stand | undefined {
+  return maxBy(
+    stands.filter(({ id }) => id in pieces),
+    ({ id, geometry }) => flatAreaM2(geometry) - totalM2(pieces[id]),
+  );
+}
+
+/** What the givers' rows lose. The rest of the patch counts as productive forest. */
+function landUseOf(
+  patch: Part,
+  records: PlanRecords,
+  pieces: PiecesById,
+  newId: () => string,
+): Change[] {
+  const given = records
+    .all('stand')
+    .filter(({ id }) => id in pieces)
+    .flatMap((stand) => {
+      const left = rowsHaFor(records, stand, pieces[stand.id]);
+      return records
+        .children('landUseArea', stand.id)
+        .map((row, index): Row => ({ class: row.class, areaHa: row.areaHa - left[index] }));
+    })
+    .filter((row) => row.areaHa > 0);
+  const patchHa = areaHa(patch.geometry);
+  const restHa = totalHa([{ areaHa: patchHa - totalHa(given) }]);
+  // A single are is rounding, and must not put forest into a patch of mire.
+  if (restHa > 0.01 || given.length === 0)
+    given.push({ class: 'productiveForest', areaHa: restHa });
+
+  const rows = Object.values(groupBy(given, 'class')).map((same) => ({
+    ...same[0],
+    areaHa: totalHa(same),
+  }));
+  const hectares = scaledToHa(rows, patchHa);
+  return rows.map((row, index) =>
+    upsert('landUseArea', newId(), { ...row, standId: patch.id, areaHa: hectares[index] }),
+  );
+}
+
+/** A new stand, taken out of those it lies over. It gets the main giver's figures and no treatments. */
+export function cutOutStand(drawn: Polygon): Command<CoverRefusal> {
+  return (records, environment) => {
+    const stands = records.all('stand');
+    // A faulty outline is refused as any drawn one is.
+    const cut = findOutlineFault(drawn) ? undefined : cutOut(drawn, outlinesById(stands));
+    if (cut?.type === 'notTaken') return cut;
+    const giver = cut && findMainGiver(stands, cut.pieces);
+    if (!giver) return drawStand(drawn)(records, environment);
+
+    const { newId, now } = environment;
+    const patch = { id: newId(), geometry: cut.taker[0] };
+    const created = [
+      ...copyStand(records, giver, [patch]),
+      ...landUseOf(patch, records, cut.pieces, newId),
+    ];
+    const resized = resizeStands(applyChanges(records, created, now()), cut.pieces, environment);
+    return propose('draw', withGroundFollowed(records, [...created, ...resized]));
+  };
+}

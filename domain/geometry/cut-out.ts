@@ -1,0 +1,43 @@
+import { ClipType } from 'clipper2-ts';
+
+import type { Polygon } from '@/domain/schema/polygon';
+import { overlay } from './clip';
+import { edgesOf, pathAlong } from './edges';
+import { settleGround, type CoverRefusal, type GivenWay } from './give-way';
+import { joinLine, ontoBorder } from './line-on-border';
+import { overlapM2 } from './overlap';
+import { ringsOf } from './pieces';
+import { polygonOf } from './ring';
+import { rulerAt } from './ruler';
+import type { OutlinesById } from './shared-border';
+import { weld } from './weld';
+
+/** A stand that the patch only grazes by less than this is not edited for it. */
+const GRAZE_M2 = 0.05;
+
+/** Takes a sound outline out of every stand that it lies over. */
+export function cutOut(patch: Polygon, stands: OutlinesById): GivenWay | CoverRefusal {
+  const covered = Object.entries(stands).filter(
+    ([, outline]) => overlapM2(patch, outline) > GRAZE_M2,
+  );
+  const ruler = rulerAt(patch.coordinates[0][0]);
+  const outlines = covered.map(([, outline]) => outline);
+  // A corner that only just misses a border goes onto it, so that the border need not bend.
+  const border = ringsOf(outlines).flatMap(edgesOf);
+  const fitted = polygonOf(
+    patch.coordinates.map((ring) => ring.map((corner) => ontoBorder(corner, border, ruler))),
+  );
+  // Last, so that it is the patch that gives way where corners nearly coincide.
+  const edges = weld([...outlines, fitted]).map((rings) => rings.map(edgesOf));
+  joinLine(edges[covered.length].flat(), edges.slice(0, -1).flat(2), ruler);
+  const rings = edges.map((outline) => outline.map((ring) => pathAlong(ring, ruler)));
+  const taker = rings[covered.length];
+  return settleGround(
+    taker,
+    covered.map(([id, outline], index) => ({
+      id,
+      outline,
+      left: overlay(ClipType.Difference, rings[index], taker),
+    })),
+  );
+}

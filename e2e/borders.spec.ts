@@ -1,0 +1,27 @@
+import { expect } from './support/fixtures';
+import { tapAt, test } from './support/square-plan';
+
+test.beforeEach(({ planner, squares }) => squares.openOn(planner));
+
+test('a stretch is redrawn offline in 2 taps plus its points, as one change with Undo', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  await planner.goOffline();
+  await tapAt(planner, [150, 50]);
+  planner.taps = 0;
+  await planner.tap('Redraw border');
+  await tapAt(planner, [103, 10], [140, 10], [140, 90], [97, 90]);
+  await expect(page.getByRole('region', { name: 'Redraw border' })).toContainText(
+    /Stand 2 0\.6\d ha \(−0\.3\d ha\)Stand 1 1\.3\d ha \(\+0\.3\d ha\)/,
+  );
+  await planner.tap('Save');
+  expect(planner.taps).toBe(2 + 4);
+  await planner.expectBanner('Offline – 1 changes pending');
+
+  await planner.goOnline();
+  await squares.expectHectares({ 1: 1.32, 2: 0.68, 3: 1 });
+  await planner.tap('Undo');
+  await squares.expectHectares({ 1: 1, 2: 1, 3: 1 });
+});
