@@ -4,7 +4,7 @@ import { writeRecords } from '@/server/storage/records';
 import { expect, test } from './support/fixtures';
 
 const PLAIN_HTTP_HEADERS =
-  /^(accept.*|connection|content-(type|length)|host|origin|referer|user-agent|sec-.*|range|if-match|prefer|api-level)$/;
+  /^(accept.*|connection|content-(type|length)|host|origin|referer|user-agent|sec-.*|range|if-match|prefer|api-level|plan-reached)$/;
 
 test('calls to the API carry no identifier, and no position that was not saved', async ({
   planner,

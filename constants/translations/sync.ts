@@ -65,6 +65,7 @@ export const sync = bilingual(
       badAnswer:
         'The answer did not come from the server. The network may need a sign-in of its own.',
       appTooOld: 'This app is too old for the server. Update the app. Your changes are kept.',
+      restored: 'The server was restored from a backup, and the plan is being brought up to date.',
       storage: 'The device could not store the data. Free some space.',
     },
   },
@@ -131,6 +132,7 @@ export const sync = bilingual(
       server: 'Servern kunde inte hantera begäran.',
       badAnswer: 'Svaret kom inte från servern. Nätverket kan kräva en egen inloggning.',
       appTooOld: 'Appen är för gammal för servern. Uppdatera appen. Dina ändringar ligger kvar.',
+      restored: 'Servern har återställts från en säkerhetskopia, och planen håller på att uppdateras.',
       storage: 'Enheten kunde inte spara data. Frigör utrymme.',
     },
   },

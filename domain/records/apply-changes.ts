@@ -23,6 +23,8 @@ function changedRecord(before: AnyRecord | undefined, change: Change, now: strin
     record.status ??= 'unvisited';
     if (change.payload?.geometry) record.areaHa = areaHa(record.geometry as Polygon);
   }
+  // Only the server names the author.
+  if ('updatedBy' in record) record.updatedBy = undefined;
   if (!record.deleted) delete record.deletedWith;
   if (change.entity === 'note') record.createdAt ??= now;
   return (change.entity === 'treatment' ? withSettledShare(record) : record) as AnyRecord;

@@ -13,5 +13,7 @@ export const recordMetaSchema = z.object({
   version: z.number().int().min(0),
   deleted: z.boolean(),
   updatedAt: timestampSchema,
+  /** The e-mail address of the planner who made this version. Absent on an imported record. */
+  updatedBy: z.string().optional(),
 });
 export type RecordMeta = z.infer<typeof recordMetaSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from './common';
+import { pointOf, type Point, type Reached } from './standing';
 
 export const planSchema = z.looseObject({
   id: idSchema,
@@ -9,6 +10,8 @@ export const planSchema = z.looseObject({
   ownerRef: z.string(),
   /** Rises with every change in the plan. */
   version: z.number().int(),
+  /** When `version` was made. Null before the plan's first action. */
+  changedAt: z.string().nullish(),
   standCount: z.number().int(),
   /** Changes when the server is restored from a backup. */
   epoch: z.string(),
@@ -18,12 +21,17 @@ export const planSchema = z.looseObject({
 export type Plan = z.infer<typeof planSchema>;
 
 /** How far a device's copy of a plan reaches. */
-export interface Cursor {
+export interface Cursor extends Point {
   readonly epoch: string;
-  readonly version: number;
   /** The entities that the app could store when it took the copy. */
   readonly entities?: readonly string[];
 }
+
+export type PlanNotice = { readonly at: string } & {
+  readonly type: 'restored';
+  /** How many acknowledged actions the server had lost. */
+  readonly lostCount: number;
+};
 
 /** A plan as one user's device knows it. */
 export interface LocalPlan {
@@ -33,8 +41,21 @@ export interface LocalPlan {
   readonly wanted: boolean;
   /** The plan version of the last stored bundle; null until one is stored. */
   readonly cursor: Cursor | null;
+  /** The furthest point that the server has told of, by a bundle or an answer to changes. */
+  readonly reached?: Point;
   /** True from a refusal until the next pull, which brings what the refusal was about. */
   readonly awaitsPull?: boolean;
+  /** The server has lost the plan, or that it was this planner's. It stays until it is removed. */
+  readonly isLost?: boolean;
+  /** The plan version against which lost work was last weighed. */
+  readonly weighedAtVersion?: number;
+  /** What sync did that the planner has not yet dismissed. */
+  readonly notices?: readonly PlanNotice[];
   readonly downloadedAt: string | null;
   readonly lastSyncedAt: string | null;
+}
+
+export function reachedOf({ plan, reached, cursor }: LocalPlan): Reached | undefined {
+  const point = reached ?? cursor;
+  return point ? { planId: plan.id, ...pointOf(point) } : undefined;
 }

@@ -10,7 +10,9 @@ import {
   type Entity,
   type RecordOf,
 } from './entities';
+import { originSchema } from './history';
 import { planSchema, type Plan } from './plan';
+import { pointSchema } from './standing';
 
 const changeIdSchema = z.string().min(1).max(100);
 
@@ -23,6 +25,9 @@ export const wireChangeSchema = z.object({
   id: changeIdSchema.optional(),
   groupId: changeIdSchema.optional(),
   after: z.array(changeIdSchema).max(100).optional(),
+  // For the history, and read from an action's first change only.
+  kind: z.string().max(40).optional(),
+  origin: originSchema.optional(),
 });
 export type WireChange = z.infer<typeof wireChangeSchema>;
 
@@ -43,11 +48,17 @@ export interface Refusal {
   readonly violation?: Violation;
 }
 
+/** Where the plan stands after a request, and whom its changes were put down to. */
+const answeredSchema = pointSchema.extend({ epoch: z.string(), by: z.string() });
+export type Answered = z.infer<typeof answeredSchema>;
+
 export const changeResultSchema = z.looseObject({
   id: z.string().optional(),
   status: z.enum(['ok', 'conflict']),
   serverVersion: z.number(),
   serverRecord: serverRecordSchema.nullable(),
+  at: z.string().optional(),
+  plan: answeredSchema.optional(),
   reason: z.string().optional(),
   message: z.string().optional(),
   violation: z.looseObject({ rule: z.string() }).optional(),
@@ -58,6 +69,10 @@ export type ChangeResult = {
   /** For `ok`, the version that the change made; otherwise the current one. */
   readonly serverVersion: number;
   readonly serverRecord: AnyRecord | null;
+  /** For `ok`, when it was applied. */
+  readonly at?: string;
+  /** On the first result of a request that named the point reached. */
+  readonly plan?: Answered;
 } & ({ readonly status: 'ok' } | ({ readonly status: 'conflict' } & Refusal));
 
 /** A server leaves out the lists of entities that it does not know. */

@@ -18,8 +18,8 @@ export function entriesOf(bundle: Bundle): Entry[] {
   );
 }
 
-export function cursorAt({ epoch, version }: Plan): Cursor {
-  return { epoch, version, entities: ENTITY_NAMES };
+export function cursorAt({ epoch, version, changedAt }: Plan): Cursor {
+  return { epoch, version, changedAt, entities: ENTITY_NAMES };
 }
 
 /**

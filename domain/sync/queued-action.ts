@@ -1,9 +1,11 @@
 import type { ActionKind } from '@/domain/commands/command';
 import type { Payload } from '@/domain/schema/entities';
+import type { Applied, Origin } from '@/domain/schema/history';
+import { pointOf, type Point } from '@/domain/schema/standing';
 import type { StandStatus } from '@/domain/schema/stand';
 import type { WireChange, Refusal } from '@/domain/schema/wire';
 
-export interface QueuedChange extends Omit<WireChange, 'groupId'> {
+export interface QueuedChange extends Omit<WireChange, 'groupId' | 'kind' | 'origin'> {
   readonly id: string;
   /** The values that the user saw in the changed fields; null for a new record. */
   readonly before: Payload | null;
@@ -27,6 +29,15 @@ export interface QueuedAction {
   readonly changes: readonly QueuedChange[];
   /** The earlier status of each stand that the action touched, for undo. */
   readonly statusesBefore: Readonly<Record<string, StandStatus>>;
+  /** Set while it is being sent again, after a restore of the server. */
+  readonly origin?: Origin;
+}
+
+/** An action that the server has acknowledged. */
+export interface SentAction extends QueuedAction {
+  readonly applied: Applied;
+  /** A point in the plan's history that includes it. */
+  readonly reached: Point;
 }
 
 export const BLOCKED: Refusal = {
@@ -43,13 +54,22 @@ export function isRefused(action: QueuedAction): boolean {
   return action.state !== 'pending';
 }
 
+export function asSent(action: QueuedAction, applied: Applied, reached: Point): SentAction {
+  return { ...action, origin: undefined, applied, reached: pointOf(reached) };
+}
+
 export function changesOf(actions: readonly QueuedAction[]): QueuedChange[] {
   return actions.flatMap((action) => action.changes);
 }
 
 export function wireChangesOf(action: QueuedAction): WireChange[] {
   const groupId = action.changes.length > 1 ? action.id : undefined;
-  return action.changes.map(({ id, entity, entityId, op, payload, baseVersion, after }) => ({
+  const { kind, origin } = action;
+  const about = {
+    kind: kind === 'edit' ? undefined : kind,
+    origin,
+  };
+  return action.changes.map(({ id, entity, entityId, op, payload, baseVersion, after }, index) => ({
     id,
     groupId,
     entity,
@@ -58,5 +78,6 @@ export function wireChangesOf(action: QueuedAction): WireChange[] {
     payload,
     baseVersion,
     after,
+    ...(index === 0 && about),
   }));
 }

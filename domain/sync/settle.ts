@@ -10,12 +10,14 @@ import { lostEntry } from './bundle';
 import { isRepairable } from './conflicts/repairs';
 import type { CopyEntry, LocalView } from './local-view';
 import {
+  asSent,
   BLOCKED,
   changesOf,
   isRefused,
   withRefusal,
   type QueuedAction,
   type QueuedChange,
+  type SentAction,
 } from './queued-action';
 
 /** What the server's answer does to one plan's copy and queue. */
@@ -23,6 +25,8 @@ export interface Settlement {
   readonly entries: CopyEntry[];
   readonly applied: QueuedAction[];
   readonly refused: QueuedAction[];
+  /** Those applied that can be told from a restore's losses. The first release's cannot. */
+  readonly kept: SentAction[];
 }
 
 function refusalOf(result: ChangeResult | undefined): Refusal {
@@ -57,16 +61,20 @@ export function settle(
 ): Settlement {
   const copy = view.copy.layer();
   const foreignVersions = new Map<string, number>();
+  const answered = results.get(sent[0].changes[0].id)?.plan;
+  const kept: SentAction[] = [];
 
   /**
    * The copy moves only to the version that the action made. A record that has moved further
    * may hold this device's later changes or a colleague's; their answers or the pull tell which.
    */
   function apply(action: QueuedAction): void {
-    copy.putAll(applyChanges(copy, action.changes, action.createdAt).ownEntries());
+    const at = results.get(action.changes[0].id)?.at;
+    if (at && answered) kept.push(asSent(action, { at, epoch: answered.epoch }, answered));
+    copy.putAll(applyChanges(copy, action.changes, at ?? action.createdAt).ownEntries());
     for (const { id, entity, entityId } of action.changes) {
       const { serverVersion: version, serverRecord } = results.get(id) as ChangeResult;
-      const made = { ...(copy.getEvenIfDeleted(entity, entityId) as AnyRecord), version };
+      const made = { ...(copy.getEvenIfDeleted(entity, entityId) as AnyRecord), version, updatedBy: answered?.by };
       copy.put(entity, serverRecord?.version === version ? serverRecord : made);
     }
   }
@@ -102,7 +110,7 @@ export function settle(
     ...entry,
     foreignVersion: foreignVersions.get(entry.record.id) ?? view.foreignVersionOf(entry.record.id),
   }));
-  return { entries, applied, refused };
+  return { entries, applied, refused, kept };
 }
 
 /** The pending actions that build on newly refused ones. The server would block them all. */

@@ -9,7 +9,7 @@ import type { Stand } from '@/domain/schema/stand';
 import { NESTED, PLACED } from './layout';
 import type { LoadedPlan } from './load-plan';
 
-const BOOKKEEPING = ['planId', 'version', 'deleted'];
+const BOOKKEEPING = ['planId', 'version', 'deleted', 'updatedBy'];
 
 function nestedIn(records: PlanRecords, parentId: string): object {
   return Object.fromEntries(

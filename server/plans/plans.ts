@@ -82,6 +82,7 @@ export async function findPlans(
       'property_designation as propertyDesignation',
       'owner_ref as ownerRef',
       'version',
+      'changed_at as changedAt',
       eb
         .selectFrom('record')
         .select(eb.fn.countAll<number>().as('count'))
@@ -105,6 +106,15 @@ export async function findPlans(
     query = query.where('plan.id', 'in', assigned);
   }
   return (await query.execute()).map((plan) => ({ ...plan, apiLevel: API_LEVEL }));
+}
+
+export async function isAssigned(db: Database, planId: string, accountId: string): Promise<boolean> {
+  const assignment = await db
+    .selectFrom('assignment')
+    .select('active')
+    .where((eb) => eb.and({ plan_id: planId, account_id: accountId }))
+    .executeTakeFirst();
+  return !!assignment?.active;
 }
 
 export const noSuchPlan = (planId: string): UserError =>

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/domain/schema/limits';
 import { minimalResults } from '@/domain/sync/server/minimal-results';
-import { processSync } from '@/domain/sync/server/process-sync';
-import { sqlSyncStorage } from '@/server/storage/sql-sync-storage';
+import { applySync } from '@/server/plans/apply-sync';
 
 import type { Routes } from './context';
+import { reachedIn } from './reached-header';
 
 // Items are checked one by one later, so that one bad change does not fail the others.
 const body = z
@@ -15,8 +15,8 @@ const body = z
 export const syncRoutes: Routes = async (app, { db, clock }) => {
   app.post('/sync', { bodyLimit: LIMITS.requestBytes, schema: { body } }, (request) =>
     db.transaction().execute(async (trx) => {
-      const storage = await sqlSyncStorage(trx, request.accountId);
-      const results = await processSync(storage, request.body, new Date(clock()).toISOString());
+      const { accountId, body: changes } = request;
+      const results = await applySync(trx, { accountId, changes, clock, reached: reachedIn(request) });
       return request.headers.prefer === 'return=minimal' ? minimalResults(results) : results;
     }),
   );

@@ -78,6 +78,14 @@ const MIGRATIONS: readonly ((db: Database) => Promise<void>)[] = [
         primary key (id, plan_id))`,
       // A first-release server that is still running then fails, and serves no stand without outline.
       `alter table record rename column json to fields`,
+      `create table history (
+        plan_id text not null, version bigint not null, at text not null, epoch text not null,
+        account_id text not null, json text not null, primary key (plan_id, version))`,
+      `create table stand_history (
+        plan_id text not null, stand_id text not null, version bigint not null,
+        primary key (stand_id, version, plan_id))`,
+      `alter table plan add column changed_at text`,
+      `alter table receipt add column at text`,
     )(db);
     await moveOutlines(db);
   },

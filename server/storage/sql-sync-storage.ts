@@ -1,6 +1,9 @@
+import keyBy from 'lodash/keyBy';
+
 import type { SyncStorage } from '@/domain/sync/server/sync-storage';
 import { holdAccount } from '@/server/accounts/accounts';
 
+import { writeHistory } from './history';
 import { inChunks } from './in-chunks';
 import { entryOf, selectRecords, writeRecords } from './records';
 import type { Database } from './tables';
@@ -11,7 +14,7 @@ const unescaped = (stored: string): string => JSON.parse(`"${stored}"`);
 
 /** `trx` must be a write transaction. */
 export async function sqlSyncStorage(trx: Database, accountId: string): Promise<SyncStorage> {
-  const server = await trx.selectFrom('server').selectAll().executeTakeFirstOrThrow();
+  const server = await trx.selectFrom(['server', 'account']).select(['version_floor', 'epoch', 'email']).where('account.id', '=', accountId).executeTakeFirstOrThrow();
   const records = selectRecords(trx);
   const heldPlanIds = new Set<string>();
   // Filtered here rather than in SQL, where it tempts the planner to scan whole plans.
@@ -19,6 +22,8 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
 
   return {
     versionFloor: server.version_floor,
+    epoch: server.epoch,
+    author: server.email,
 
     async holdPlans() {
       // A repeated request must find the first one's receipts, even if the user has no plan.
@@ -27,12 +32,12 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
         .selectFrom('plan')
         .innerJoin('assignment', 'assignment.plan_id', 'plan.id')
         .where('account_id', '=', accountId)
-        .select(['plan.id', 'plan.version', 'assignment.active'])
+        .select(['plan.id', 'plan.version', 'changed_at as changedAt', 'assignment.active'])
         .orderBy('plan.id')
         .forNoKeyUpdate('plan')
         .execute();
       rows.forEach((row) => heldPlanIds.add(row.id));
-      return rows.map(({ id, version, active }) => ({ id, version, assigned: active === 1 }));
+      return rows.map(({ active, ...plan }) => ({ ...plan, assigned: active === 1 }));
     },
 
     async findRecords(ids) {
@@ -72,11 +77,12 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
         entity: row.entity,
         entityId: row.entity_id,
         version: row.version,
+        at: row.at ?? undefined,
         refusal: row.refusal ? JSON.parse(row.refusal) : undefined,
       }));
     },
 
-    async write({ entries, receipts, planVersions }) {
+    async write({ entries, receipts, history }) {
       await writeRecords(trx, entries);
       const receiptRows = receipts.map((receipt) => ({
         account_id: accountId,
@@ -84,11 +90,13 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
         entity: receipt.entity,
         entity_id: receipt.entityId,
         version: receipt.version,
+        at: receipt.at ?? null,
         refusal: receipt.refusal ? JSON.stringify(receipt.refusal) : null,
       }));
       await inChunks(receiptRows, (part) => trx.insertInto('receipt').values(part).execute());
-      for (const [planId, version] of planVersions) {
-        await trx.updateTable('plan').set({ version }).where('id', '=', planId).execute();
+      await writeHistory(trx, history, { account_id: accountId, epoch: server.epoch });
+      for (const { planId, version, at } of Object.values(keyBy(history, 'planId'))) {
+        await trx.updateTable('plan').set({ version, changed_at: at }).where('id', '=', planId).execute();
       }
     },
   };

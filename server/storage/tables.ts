@@ -29,6 +29,8 @@ export interface Tables {
     property_designation: string;
     owner_ref: string;
     version: number;
+    /** When `version` was made; null before the first action in `history`. */
+    changed_at: string | null;
     /** Set while its records are being written. Until then the plan is shown to nobody. */
     unfinished_since: number | null;
   };
@@ -55,8 +57,19 @@ export interface Tables {
     entity: Entity;
     entity_id: string;
     version: number;
+    at: string | null;
     refusal: string | null;
   };
+  /** Every applied action, under the plan version that it made. */
+  history: {
+    plan_id: string;
+    version: number;
+    at: string;
+    epoch: string;
+    account_id: string;
+    json: string;
+  };
+  stand_history: { plan_id: string; stand_id: string; version: number };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
-const IDS = ['id', 'planId', 'standId', 'targetId', 'version'];
+const IDS = ['id', 'planId', 'standId', 'targetId', 'version', 'updatedBy', 'changedAt'];
 
 /** A loaded plan as a tree with no ids, so that equal plans compare equal. */
 export function comparablePlan({ plan, records }) {

@@ -9,7 +9,9 @@ import { z } from 'zod';
 
 import { API_LEVEL, API_LEVEL_HEADER } from '@/domain/schema/api-level';
 import { apiErrorSchema, tokensSchema, type Credentials, type Tokens } from '@/domain/schema/auth';
+import { historyEntrySchema, type HistoryEntry } from '@/domain/schema/history';
 import { planSchema } from '@/domain/schema/plan';
+import { REACHED_HEADER, standingSchema, type Reached } from '@/domain/schema/standing';
 import {
   bundleSchema,
   changeResultSchema,
@@ -41,6 +43,7 @@ export interface ApiClient {
 function failureOf(status: number, fromApi: boolean): ApiFailure {
   if (status === 413 || (status === 400 && fromApi)) return 'rejected';
   if (status === 404) return 'notFound';
+  if (status === 409 && fromApi) return 'restored';
   if (status === 426 && fromApi) return 'appTooOld';
   if (status === 429) return 'rateLimited';
   if (status === 401 && fromApi) return 'unauthorized';
@@ -67,6 +70,9 @@ function answerOf<T>(schema: z.ZodType<T>, { data }: AxiosResponse): T {
   if (!schema.safeParse(data).success) throw new ApiError('badAnswer');
   return data;
 }
+
+const headerOf = (reached?: Reached): Record<string, string> =>
+  reached ? { [REACHED_HEADER]: JSON.stringify(reached) } : {};
 
 /** The app's one way out: a single axios instance, aimed at its own API. */
 export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiClient {
@@ -107,21 +113,32 @@ export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiCli
       request,
       listPlans: async () => answerOf(z.array(planSchema), await request({ url: '/plans' })),
 
-      async fetchBundle(planId, { since, onProgress } = {}) {
+      async fetchBundle(planId, { since, reached, onProgress } = {}) {
         const response = await request({
           url: `/plans/${planId}/bundle`,
           params: { since },
+          headers: headerOf(reached),
           onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
         });
         return answerOf(bundleSchema, response) as unknown as Bundle;
       },
 
-      async postChanges(changes, { timeoutMs = TIMEOUT_MS, minimal } = {}) {
+      async fetchHistory(planId, params = {}) {
+        const response = await request({ url: `/plans/${planId}/history`, params });
+        return answerOf(z.array(historyEntrySchema), response) as HistoryEntry[];
+      },
+
+      async fetchStanding(reached) {
+        const url = `/plans/${reached.planId}/standing`;
+        return answerOf(standingSchema, await request({ url, headers: headerOf(reached) })).standing;
+      },
+
+      async postChanges(changes, { timeoutMs = TIMEOUT_MS, minimal, reached } = {}) {
         const response = await request({
           method: 'POST',
           url: '/sync',
           data: changes,
-          headers: minimal ? { Prefer: 'return=minimal' } : {},
+          headers: { ...headerOf(reached), ...(minimal && { Prefer: 'return=minimal' }) },
           timeout: timeoutMs,
         });
         const results = answerOf(z.array(changeResultSchema).length(changes.length), response);

@@ -9,6 +9,8 @@ export type ApiFailure =
   | 'rejected'
   /** The server no longer serves this release of the app. */
   | 'appTooOld'
+  /** The server lacks the point in a plan's history that this device has reached. */
+  | 'restored'
   /** Any other status. */
   | 'server'
   /** Not what the API sends, such as a hotel network's sign-in page. */

@@ -21,8 +21,13 @@ export interface Tables {
   action: { user_id: string; seq: number; json: string };
   /** The highest key of an action that has left the queue, so that none is used again. */
   queue_counter: { user_id: string; last_seq: number };
+  /** Actions that the server has acknowledged, by its time of applying them. */
+  sent_action: { user_id: string; plan_id: string; at: string; seq: number; json: string };
   /** What is never synced, such as settings and drafts. */
   item: { user_id: string; kind: string; key: string; json: string };
 }
 
 export type Database = Kysely<Tables>;
+
+/** Keeps each statement well under SQLite's limit on parameters. */
+export const ROWS_PER_STATEMENT = 500;

@@ -5,11 +5,12 @@ import { geometryOf, joinedJson, jsonWithoutGeometry } from '@/domain/records/ge
 import type { Entry } from '@/domain/schema/entities';
 import type { LocalPlan } from '@/domain/schema/plan';
 import type { CopyEntry } from '@/domain/sync/local-view';
-import type { QueuedAction } from '@/domain/sync/queued-action';
-import type { Database } from '@/services/database/tables';
+import type { QueuedAction, SentAction } from '@/domain/sync/queued-action';
+import { ROWS_PER_STATEMENT, type Database } from '@/services/database/tables';
 import { userItems } from '@/services/database/user-items';
 
-const ROWS_PER_STATEMENT = 500;
+import { forgetSentActions, keepSentActions, readSentActions } from './sent-actions';
+
 export const DRAFT_ITEMS = 'draft';
 
 export interface CopyWrite {
@@ -27,6 +28,8 @@ export interface ReplicaWrite {
   /** New actions, and new states of queued ones. */
   readonly actions?: readonly QueuedAction[];
   readonly removedActions?: readonly QueuedAction[];
+  readonly sent?: readonly SentAction[];
+  readonly forgottenSent?: readonly SentAction[];
   /** The draft that this write turns into saved work. */
   readonly finishedDraftKey?: string;
 }
@@ -57,6 +60,10 @@ export class ReplicaStorage {
       .orderBy('seq')
       .execute();
     return rows.map((row) => JSON.parse(row.json));
+  }
+
+  readSent(planId: string, limit?: number): Promise<SentAction[]> {
+    return readSentActions(this.db, { user_id: this.userId, plan_id: planId }, limit);
   }
 
   /** The highest key that has left the queue. */
@@ -118,6 +125,8 @@ export class ReplicaStorage {
         }));
         await trx.replaceInto('action').values(rows).execute();
       }
+      await forgetSentActions(trx, user_id, write.forgottenSent ?? []);
+      await keepSentActions(trx, user_id, write.sent ?? []);
       for (const part of chunk(write.plans, ROWS_PER_STATEMENT)) {
         const rows = part.map((local) => ({
           user_id,

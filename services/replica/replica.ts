@@ -6,7 +6,7 @@ import { geometryOf } from '@/domain/records/geometry-apart';
 import type { Entry } from '@/domain/schema/entities';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { LocalView } from '@/domain/sync/local-view';
-import type { QueuedAction } from '@/domain/sync/queued-action';
+import type { QueuedAction, SentAction } from '@/domain/sync/queued-action';
 import type { Database } from '@/services/database/tables';
 
 import { ReplicaStorage, type ReplicaWrite } from './replica-storage';
@@ -51,6 +51,11 @@ export class Replica {
 
   queueOf(planId: string): QueuedAction[] {
     return this.queue.filter((action) => action.planId === planId);
+  }
+
+  /** The plan's acknowledged actions of the last 90 days, oldest first; or the newest `limit`. */
+  readSent(planId: string, limit?: number): Promise<SentAction[]> {
+    return this.storage.readSent(planId, limit);
   }
 
   /** The same object every time, kept up to date. */

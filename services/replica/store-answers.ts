@@ -1,4 +1,5 @@
 import type { LocalPlan, Plan } from '@/domain/schema/plan';
+import { isSamePoint, pointOf } from '@/domain/schema/standing';
 import type { Bundle, ChangeResult } from '@/domain/schema/wire';
 import { canContinueFrom, copyEntriesOf, cursorAt, entriesLostFrom } from '@/domain/sync/bundle';
 import type { QueuedAction } from '@/domain/sync/queued-action';
@@ -8,8 +9,8 @@ import type { Replica } from './replica';
 
 const NOT_DOWNLOADED = { cursor: null, downloadedAt: null, lastSyncedAt: null } as const;
 
-export function isUpToDate({ plan, cursor }: LocalPlan): boolean {
-  return canContinueFrom(cursor, plan) && cursor.version === plan.version;
+export function isUpToDate({ plan, cursor, reached }: LocalPlan): boolean {
+  return canContinueFrom(cursor, plan) && isSamePoint(cursor, plan) && isSamePoint(reached ?? cursor, plan);
 }
 
 /** `sent` holds one plan's actions. */
@@ -21,13 +22,15 @@ export function storeResults(
   const byChangeId = new Map(results.map((result) => [result.id ?? '', result]));
   return replica.exclusively(async (access) => {
     const { planId } = sent[0];
-    const { entries, applied, refused } = settle(await access.view(planId), sent, byChangeId);
+    const { entries, applied, refused, kept } = settle(await access.view(planId), sent, byChangeId);
     const local = replica.plan(planId);
+    const reached = results[0].plan ? pointOf(results[0].plan) : local?.reached;
     await access.write({
       copies: [{ planId, entries }],
       removedActions: applied,
       actions: [...refused, ...blockedBy(refused, replica.queue)],
-      plans: local && refused.length > 0 ? [{ ...local, awaitsPull: true }] : [],
+      sent: kept,
+      plans: local ? [{ ...local, reached, awaitsPull: local.awaitsPull || refused.length > 0 }] : [],
     });
   });
 }
@@ -62,6 +65,7 @@ export function storePlanList(
         ...replica.plan(plan.id),
         plan,
         assigned: true,
+        isLost: false,
       };
       return isUpToDate(local) ? { ...local, awaitsPull: false, lastSyncedAt: now } : local;
     });
@@ -77,7 +81,7 @@ export function dropUnusedPlans(replica: Replica): Promise<void> {
   return replica.exclusively(async ({ write }) => {
     for (const local of replica.plans) {
       const planId = local.plan.id;
-      const unused = !local.assigned || (!local.wanted && local.cursor);
+      const unused = local.assigned ? !local.wanted && local.cursor : !local.isLost;
       if (!unused || replica.queueOf(planId).length > 0) continue;
       const copies = [{ planId, entries: [], whole: true }];
       await write(
@@ -89,15 +93,35 @@ export function dropUnusedPlans(replica: Replica): Promise<void> {
   });
 }
 
+export function changePlan(
+  replica: Replica,
+  planId: string,
+  changeOf: (local: LocalPlan) => Partial<LocalPlan>,
+): Promise<void> {
+  return replica.exclusively(async ({ write }) => {
+    const local = replica.plan(planId);
+    if (local) await write({ plans: [{ ...local, ...changeOf(local) }] });
+  });
+}
+
+/** Takes a plan that the server has lost off the device, with its unsynced work. */
+export function removeLostPlan(replica: Replica, planId: string): Promise<void> {
+  return replica.exclusively(async ({ write }) => {
+    if (!replica.plan(planId)?.isLost) return;
+    await write({
+      copies: [{ planId, entries: [], whole: true }],
+      removedActions: replica.queueOf(planId),
+      removedPlanIds: [planId],
+    });
+  });
+}
+
 export async function setPlanWanted(
   replica: Replica,
   planId: string,
   wanted: boolean,
 ): Promise<void> {
-  await replica.exclusively(async ({ write }) => {
-    const local = replica.plan(planId);
-    if (local) await write({ plans: [{ ...local, wanted }] });
-  });
+  await changePlan(replica, planId, () => ({ wanted }));
   await dropUnusedPlans(replica);
 }
 
@@ -123,6 +147,7 @@ export function storeBundle(
           ...local,
           plan,
           cursor: cursorAt(plan),
+          reached: pointOf(plan),
           awaitsPull: false,
           downloadedAt: local.downloadedAt ?? now,
           lastSyncedAt: now,

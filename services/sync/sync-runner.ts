@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import type { LocalPlan } from '@/domain/schema/plan';
+import { reachedOf, type LocalPlan } from '@/domain/schema/plan';
 import { canContinueFrom } from '@/domain/sync/bundle';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
@@ -15,6 +15,7 @@ import {
 } from '@/services/replica/store-answers';
 
 import { Batcher, exceedsLimits, type Batch } from './batcher';
+import { Recovery } from './recovery';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const TOO_LARGE = 'The change is too large to send';
@@ -48,6 +49,9 @@ interface Dependencies {
   readonly onStatus: (status: SyncStatus) => void;
 }
 
+/** One part of a round for one plan. It answers true if it has queued something to send. */
+type Step = () => Promise<boolean | void>;
+
 /** One loop, one request at a time: push the queue, then pull the plans that changed. */
 export class SyncRunner {
   private readonly batcher = new Batcher();
@@ -58,7 +62,11 @@ export class SyncRunner {
   private failedRounds = 0;
   private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  private readonly recovery: Recovery;
+
+  constructor(private readonly dependencies: Dependencies) {
+    this.recovery = new Recovery({ ...dependencies, isStopped: () => this.stopped });
+  }
 
   /** Resolves, and never rejects, when a round that began after this call has ended. */
   syncNow(): Promise<void> {
@@ -113,27 +121,33 @@ export class SyncRunner {
   private async round(): Promise<void> {
     const { api, replica, now } = this.dependencies;
     const errors = new Map<string, unknown>();
-    const attempt = async (planId: string, step: () => Promise<void>): Promise<void> => {
+    const attempt = async (planId: string, step: Step): Promise<void> => {
       // Pulling past an unanswered change would take this device's own edit for a colleague's.
       if (this.stopped || errors.has(planId)) return;
-      await step().catch((error) => {
+      const hasMore = await step().catch((error) => this.recovery.recoverFrom(error, planId)).catch((error) => {
         if (error instanceof ApiError && LINK_FAILURES.includes(error.failure)) throw error;
         errors.set(planId, error);
       });
+      if (hasMore) this.wanted = true;
     };
 
-    for (const { plan } of replica.plans) await attempt(plan.id, () => this.push(plan.id));
+    for (const { plan, isLost } of replica.plans) if (!isLost) await attempt(plan.id, () => this.push(plan.id));
     if (this.stopped) return;
     const assigned = await api.listPlans();
+    await this.recovery.keepLostPlans(assigned);
     if (this.stopped) return;
     await storePlanList(replica, assigned, now());
     await dropUnusedPlans(replica);
+    for (const local of replica.plans.filter(({ cursor }) => !cursor))
+      await attempt(local.plan.id, () => this.recovery.checkSwitchedOff(local));
     const behind = replica.plans.filter(
       (local) => local.assigned && (local.wanted || local.cursor) && !isUpToDate(local),
     );
     // Small updates go before whole downloads.
     for (const local of sortBy(behind, ({ cursor }) => !cursor))
       await attempt(local.plan.id, () => this.pull(local));
+    for (const local of replica.plans.filter((each) => each.assigned))
+      await attempt(local.plan.id, () => this.recovery.weighClashes(local));
     if (errors.size > 0) throw [...errors.values()][0];
   }
 
@@ -149,10 +163,12 @@ export class SyncRunner {
   private async send(batch: Batch): Promise<void> {
     const { api, replica } = this.dependencies;
     const { actions, changes, timeoutMs } = batch;
+    const local = replica.plan(actions[0].planId);
+    const reached = local && reachedOf(local);
     const startedAt = Date.now();
     let results;
     try {
-      results = await api.postChanges(changes, { timeoutMs, minimal: true });
+      results = await api.postChanges(changes, { timeoutMs, reached, minimal: true });
     } catch (error) {
       this.batcher.failed(batch, Date.now() - startedAt, error);
       if (this.stopped || !(error instanceof ApiError && error.failure === 'rejected')) throw error;
@@ -164,7 +180,8 @@ export class SyncRunner {
     if (!this.stopped) await storeResults(replica, actions, results);
   }
 
-  private async pull({ plan, cursor }: LocalPlan): Promise<void> {
+  private async pull(local: LocalPlan): Promise<void> {
+    const { plan, cursor } = local;
     const { api, replica, now } = this.dependencies;
     const whole = !canContinueFrom(cursor, plan);
     const onProgress = (receivedBytes: number): void =>
@@ -174,7 +191,7 @@ export class SyncRunner {
     const options = whole
       ? { since: cursor ? 0 : undefined, onProgress }
       : { since: cursor.version };
-    const bundle = await api.fetchBundle(plan.id, options);
+    const bundle = await api.fetchBundle(plan.id, { ...options, reached: reachedOf(local) });
     // A restore between the two calls makes `since` meaningless, so the next round starts over.
     if (bundle.plan.epoch !== plan.epoch) this.wanted = true;
     else if (!this.stopped) await storeBundle(replica, bundle, whole, now());

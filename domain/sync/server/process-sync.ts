@@ -1,9 +1,11 @@
 import uniq from 'lodash/uniq';
 
+import type { PlanRecords } from '@/domain/records/plan-records';
 import type { WireChange, ChangeResult, Refusal } from '@/domain/schema/wire';
+import { historyOf } from './history-of';
 import { judgeAction, type JudgeContext } from './judge-action';
 import { readActions, type ReceivedChange } from './read-actions';
-import type { Receipt, StampedEntry, SyncStorage } from './sync-storage';
+import type { HeldPlan, HistoryWrite, Receipt, StampedEntry, SyncStorage } from './sync-storage';
 import { WorkingSet } from './working-set';
 
 const BLOCKED: Refusal = {
@@ -11,7 +13,7 @@ const BLOCKED: Refusal = {
   message: 'Another change in its group did not apply',
 };
 
-type Outcome = Pick<Receipt, 'version' | 'refusal'>;
+type Outcome = Pick<Receipt, 'version' | 'at' | 'refusal'>;
 const refusedAs = (refusal: Refusal): Outcome => ({ version: 0, refusal });
 
 /** Why a received change cannot be judged at all. Such a refusal leaves no receipt. */
@@ -44,7 +46,7 @@ function knownOutcomes(
 
 function resultOf(
   { id, change }: ReceivedChange,
-  { version, refusal }: Outcome,
+  { version, at, refusal }: Outcome,
   context: JudgeContext,
 ): ChangeResult {
   const planId = change && context.workingSet.planOf(change.entityId);
@@ -61,17 +63,19 @@ function resultOf(
         serverRecord,
         ...refusal,
       }
-    : { id, status: 'ok', serverVersion: version, serverRecord };
+    : { id, status: 'ok', serverVersion: version, serverRecord, at };
 }
 
 /**
  * Answers one `POST /sync`. The real server and the in-memory stand-in both call this, within
  * one transaction. Each action applies whole or not at all, and a repeat applies nothing.
+ * With `reachedPlanId`, the first result also tells where that plan now stands.
  */
 export async function processSync(
   storage: SyncStorage,
   body: readonly unknown[],
   now: string,
+  reachedPlanId?: string,
 ): Promise<ChangeResult[]> {
   const actions = readActions(body);
   const changes = actions.flat().flatMap((received) => received.change ?? []);
@@ -83,29 +87,34 @@ export async function processSync(
   const workingSet = new WorkingSet(storage, plans);
   await workingSet.loadRecords(changes);
 
-  const { versionFloor } = storage;
+  const { versionFloor, epoch, author } = storage;
   const context: JudgeContext = { workingSet, plans, receipts, versionFloor, now };
   const written = new Map<string, StampedEntry>();
   const newReceipts: Receipt[] = [];
-  const planVersions = new Map<string, number>();
+  const history: HistoryWrite[] = [];
+
+  function apply(action: readonly WireChange[], after: PlanRecords): void {
+    const { planId } = after;
+    const plan = plans.get(planId) as HeldPlan;
+    const version = Math.max(plan.version + 1, versionFloor);
+    plans.set(planId, { ...plan, version, changedAt: now });
+    history.push({ planId, version, at: now, ...historyOf(action, workingSet.recordsOf(planId), after) });
+    const changedIds = new Set(action.map((change) => change.entityId));
+    for (const { entity, record } of after.ownEntries()) {
+      const signed = changedIds.has(record.id) ? { ...record, updatedBy: author } : record;
+      const stamped = { entity, record: signed, planId, stamp: version };
+      workingSet.put(stamped);
+      written.set(`${planId}/${record.id}`, stamped);
+    }
+  }
 
   async function judge(action: readonly WireChange[]): Promise<Outcome[]> {
     const verdict = await judgeAction(action, context);
-    if ('after' in verdict) {
-      const { planId } = verdict.after;
-      const previous = planVersions.get(planId) ?? plans.get(planId)?.version ?? 0;
-      const stamp = Math.max(previous + 1, versionFloor);
-      planVersions.set(planId, stamp);
-      for (const entry of verdict.after.ownEntries()) {
-        const stamped = { ...entry, planId, stamp };
-        workingSet.put(stamped);
-        written.set(`${planId}/${entry.record.id}`, stamped);
-      }
-    }
+    if ('after' in verdict) apply(action, verdict.after);
     return action.map((change, index) => {
       const outcome =
         'after' in verdict
-          ? { version: verdict.versions[index] }
+          ? { version: verdict.versions[index], at: now }
           : refusedAs(verdict.refusals.get(change) ?? BLOCKED);
       if (change.id) {
         const receipt = {
@@ -130,6 +139,12 @@ export async function processSync(
       (received, position) => (outcomes[received.index] = [received, judged[position]]),
     );
   }
-  await storage.write({ entries: [...written.values()], receipts: newReceipts, planVersions });
-  return outcomes.map(([received, outcome]) => resultOf(received, outcome, context));
+  await storage.write({ entries: [...written.values()], receipts: newReceipts, history });
+  const results = outcomes.map(([received, outcome]) => resultOf(received, outcome, context));
+  const plan = plans.get(reachedPlanId ?? '');
+  if (plan?.assigned && results[0]) {
+    const { version, changedAt } = plan;
+    results[0] = { ...results[0], plan: { version, changedAt, epoch, by: author } };
+  }
+  return results;
 }

@@ -1,5 +1,6 @@
 import type { Box } from '@/domain/geometry/box';
 import type { Entity, Entry } from '@/domain/schema/entities';
+import type { HistoryEntry } from '@/domain/schema/history';
 import type { Refusal } from '@/domain/schema/wire';
 
 export interface StoredEntry extends Entry {
@@ -18,20 +19,34 @@ export interface Receipt {
   readonly entityId: string;
   /** The version that the change made; 0 when it was refused. */
   readonly version: number;
+  /** When it was applied. The first release did not keep that. */
+  readonly at?: string;
   readonly refusal?: Refusal;
 }
 
 export interface HeldPlan {
   readonly id: string;
   readonly version: number;
+  readonly changedAt: string | null;
   /** False for a plan that the user once had. */
   readonly assigned: boolean;
+}
+
+export interface HistoryWrite {
+  readonly planId: string;
+  /** The plan version that the action made. */
+  readonly version: number;
+  readonly at: string;
+  readonly action: Pick<HistoryEntry, 'kind' | 'origin' | 'changes'>;
+  /** The stands whose history shows it. */
+  readonly standIds: readonly string[];
 }
 
 export interface SyncWrites {
   readonly entries: readonly StampedEntry[];
   readonly receipts: readonly Receipt[];
-  readonly planVersions: ReadonlyMap<string, number>;
+  /** In order. Each plan moves to the version and time of its last. */
+  readonly history: readonly HistoryWrite[];
 }
 
 /**
@@ -41,6 +56,9 @@ export interface SyncWrites {
 export interface SyncStorage {
   /** No version below this is issued; a restored backup raises it. */
   readonly versionFloor: number;
+  readonly epoch: string;
+  /** The user's e-mail address. */
+  readonly author: string;
   /** Keeps others from writing to the user's plans until the transaction ends. */
   holdPlans(): Promise<HeldPlan[]>;
   findRecords(ids: readonly string[]): Promise<StoredEntry[]>;

@@ -2,15 +2,20 @@ import { Kysely } from 'kysely';
 
 import { joinedJson } from '@/domain/records/geometry-apart';
 import { minimalResults } from '@/domain/sync/server/minimal-results';
-import { processSync } from '@/domain/sync/server/process-sync';
 import { accountOfAccessToken, refreshSignIn, startSignIn } from '@/server/accounts/tokens';
+import { applySync } from '@/server/plans/apply-sync';
 import { readBundleJson } from '@/server/plans/bundle-json';
-import { assignPlan, createPlan, findPlans, unassignPlan } from '@/server/plans/plans';
+import { assignPlan, createPlan, findPlans, isAssigned, unassignPlan } from '@/server/plans/plans';
+import { requireReached, standingOf } from '@/server/plans/standing';
+import { HttpError } from '@/server/routes/errors';
+import { reachedIn } from '@/server/routes/reached-header';
 import { startEpoch } from '@/server/storage/epoch';
+import { readHistoryJson } from '@/server/storage/history';
 import { migrate } from '@/server/storage/migrations';
 import { selectRecords } from '@/server/storage/records';
-import { sqlSyncStorage } from '@/server/storage/sql-sync-storage';
 import { sqliteDialect } from '@/server/storage/sqlite-dialect';
+
+const PLAN_TABLES = ['record', 'geometry', 'receipt', 'history', 'stand_history'];
 
 const refusal = (status, error) => ({ status, data: JSON.stringify({ error, message: error }) });
 const answer = (body) => ({ status: 200, data: JSON.stringify(body) });
@@ -22,15 +27,29 @@ export async function simulatedServer(plan, onSync = async () => {}) {
   await createPlan(db, plan);
   const time = { ms: Date.parse('2027-05-03T08:00:00Z') };
 
-  const sync = (accountId, changes, dies) =>
-    db.transaction().execute(async (trx) => {
-      const storage = await sqlSyncStorage(trx, accountId);
-      const results = await processSync(storage, changes, new Date(time.ms).toISOString());
-      if (dies) throw dies;
-      return results;
-    });
+  async function route(accountId, { url, data, params, headers }, dies) {
+    const reached = reachedIn({ headers });
+    if (url === '/plans') return answer(await findPlans(db, { accountId }));
+    if (url === '/sync') {
+      const changes = JSON.parse(data);
+      const results = await db.transaction().execute(async (trx) => {
+        const applied = await applySync(trx, { accountId, changes, reached, clock: () => time.ms });
+        if (dies) throw dies;
+        return applied;
+      });
+      await onSync(accountId, changes, results);
+      return answer(headers.Prefer ? minimalResults(results) : results);
+    }
+    if (url.endsWith('standing')) return answer({ standing: await standingOf(db, accountId, reached) });
+    await requireReached(db, accountId, reached);
+    const json = url.endsWith('history')
+      ? (await isAssigned(db, plan.id, accountId)) && (await readHistoryJson(db, plan.id, params))
+      : await readBundleJson(db, { planId: plan.id, accountId, since: params.since });
+    return json ? { status: 200, data: json } : refusal(404, 'notFound');
+  }
 
   const server = {
+    db,
     time,
     close: () => db.destroy(),
     assign: (accountId, assigned) => (assigned ? assignPlan : unassignPlan)(db, plan.id, accountId),
@@ -51,25 +70,26 @@ export async function simulatedServer(plan, onSync = async () => {}) {
       }));
     },
 
-    /** Takes a backup, and answers the function that restores it. */
+    /** Takes a backup, and answers the function that restores it, with or without a new epoch. */
     async backUp() {
-      const { version } = await db.selectFrom('plan').select('version').executeTakeFirst();
-      const record = await db.selectFrom('record').selectAll().execute();
-      const geometry = await db.selectFrom('geometry').selectAll().execute();
-      const receipt = await db.selectFrom('receipt').selectAll().execute();
-      return async () => {
+      const point = await db.selectFrom('plan').select(['version', 'changed_at']).executeTakeFirst();
+      const epoch = await db.selectFrom('server').selectAll().executeTakeFirst();
+      const copies = await Promise.all(PLAN_TABLES.map((table) => db.selectFrom(table).selectAll().execute()));
+      return async ({ isAnnounced = true } = {}) => {
+        time.ms += 1;
         // First, so that the floor lies above every version issued, however fast this runs.
-        await startEpoch(db);
-        await db.updateTable('plan').set({ version }).execute();
-        for (const [table, rows] of Object.entries({ record, geometry, receipt })) {
+        await (isAnnounced ? startEpoch(db) : db.updateTable('server').set({ ...epoch }).execute());
+        await db.updateTable('plan').set({ ...point }).execute();
+        for (const [index, table] of PLAN_TABLES.entries()) {
           await db.deleteFrom(table).execute();
-          if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+          if (copies[index].length > 0) await db.insertInto(table).values(copies[index]).execute();
         }
       };
     },
 
     /** Answers an axios request. `dies` is thrown just before the commit. */
-    async handle({ url, data, params, headers }, dies) {
+    async handle(request, dies) {
+      const { url, data, headers } = request;
       time.ms += 1;
       if (url === '/auth/refresh') {
         const tokens = await refreshSignIn(db, JSON.parse(data).refreshToken, time.ms);
@@ -78,15 +98,10 @@ export async function simulatedServer(plan, onSync = async () => {}) {
       const token = headers.Authorization.replace('Bearer ', '');
       const accountId = await accountOfAccessToken(db, token, time.ms);
       if (!accountId) return refusal(401, 'unauthorized');
-      if (url === '/plans') return answer(await findPlans(db, { accountId }));
-      if (url === '/sync') {
-        const changes = JSON.parse(data);
-        const results = await sync(accountId, changes, dies);
-        await onSync(accountId, changes, results);
-        return answer(headers.Prefer ? minimalResults(results) : results);
-      }
-      const json = await readBundleJson(db, { planId: plan.id, accountId, since: params.since });
-      return json ? { status: 200, data: json } : refusal(404, 'notFound');
+      return route(accountId, request, dies).catch((error) => {
+        if (error instanceof HttpError) return refusal(error.statusCode, error.code);
+        throw error;
+      });
     },
   };
   return server;

@@ -1,0 +1,127 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import { applyChanges } from '@/domain/records/apply-changes';
+import { parentOf } from '@/domain/schema/entities';
+import type { Origin } from '@/domain/schema/history';
+import type { Refusal } from '@/domain/schema/wire';
+import type { LocalView } from '@/domain/sync/local-view';
+import {
+  BLOCKED,
+  withRefusal,
+  type QueuedAction,
+  type QueuedChange,
+} from '@/domain/sync/queued-action';
+import { firstIdOf, nextIdOf } from './attempt-ids';
+import type { LaterHistory } from './later-history';
+import { weighChange, type Weighed } from './weigh-change';
+
+const CLASH: Refusal = { reason: 'stale', message: 'The server has another value, or no record' };
+
+/** An old edit must not reopen a stand that a colleague went on to finish. */
+function keepingStatuses(
+  weighed: Weighed[],
+  origin: Origin,
+  view: LocalView,
+  history: LaterHistory,
+): Weighed[] {
+  const changes = weighed.map(({ change }) => change);
+  return applyChanges(view.records, changes, '')
+    .ownEntries()
+    .reduce((all, { entity, record: { id: entityId } }) => {
+      const status = entity === 'stand' && view.records.get(entity, entityId)?.status;
+      if (status !== 'done' || !history.othersWritesTo(entityId, origin).replacing.has('status'))
+        return all;
+      const own = all.find(({ change }) => change.entityId === entityId);
+      if (own?.change.op === 'delete') return all;
+      const id = changes[0].id.replace(firstIdOf(changes[0].id), (first) => `${first.slice(0, 36)}/${entityId}`);
+      const change: QueuedChange = {
+        ...(own?.change ?? { id, entity, entityId, op: 'upsert', baseVersion: 0 }),
+        payload: { ...own?.change.payload, status },
+        before: { ...own?.change.before, status },
+      };
+      return [...all.filter((each) => each !== own), { change, clashes: !!own?.clashes }];
+    }, weighed);
+}
+
+function weighAction(action: QueuedAction, view: LocalView, history: LaterHistory): Weighed[] {
+  const { origin, kind, changes } = action;
+  // What was in conflict before the restore stays so, and what only waited behind it is free.
+  if (!origin) {
+    return changes.map((change) => ({ change, clashes: hasOwnFault(change) }));
+  }
+  const weighed = changes.flatMap((change) => {
+    const writes = history.othersWritesTo(change.entityId, origin);
+    const outcome = weighChange(change, writes, view);
+    // A merged stand's figures were worked out from all the values of both.
+    const isOutdated = kind === 'merge' && change.entity === 'stand' && writes.rival.size > 0;
+    return outcome ? { ...outcome, clashes: outcome.clashes || isOutdated } : [];
+  });
+  return keepingStatuses(weighed, origin, view, history);
+}
+
+export function hasOwnFault({ refusal }: QueuedChange): boolean {
+  return refusal?.reason === 'stale' || refusal?.reason === 'rule';
+}
+
+function rechained({ change, clashes }: Weighed, action: QueuedAction, view: LocalView): QueuedChange {
+  const { entity, entityId, payload } = change;
+  const held = view.records.getEvenIfDeleted(entity, entityId);
+  const parent = parentOf(entity, { ...held, ...payload });
+  const buildsOn = compact([
+    !clashes && view.lastChangeTo(entityId),
+    parent && view.creationOf(parent.id),
+  ]);
+  const fault = (!action.origin && change.refusal) || CLASH;
+  const blocked = buildsOn.some(({ refusal }) => refusal) ? BLOCKED : undefined;
+  return {
+    ...change,
+    id: nextIdOf(change.id),
+    // No record has a version this high, so "Try again" cannot get a clash through.
+    baseVersion: clashes
+      ? Number.MAX_SAFE_INTEGER
+      : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
+    after: buildsOn.length > 0 ? uniq(buildsOn.map(({ id }) => id)) : undefined,
+    refusal: clashes ? fault : blocked,
+    serverBefore: undefined,
+  };
+}
+
+/**
+ * The actions, in order, made ready to queue on top of `view`, to which they are added. One
+ * whose values clash with the server's comes out as a conflict; one that later work has wholly
+ * replaced is left out.
+ */
+export function sendAgain(
+  actions: readonly QueuedAction[],
+  view: LocalView,
+  history: LaterHistory,
+): QueuedAction[] {
+  return actions.flatMap((action) => {
+    const changes = weighAction(action, view, history).map((each) => rechained(each, action, view));
+    if (changes.length === 0) return [];
+    const isRefused = changes.some(({ refusal }) => refusal);
+    const again: QueuedAction = {
+      ...action,
+      id: nextIdOf(action.id),
+      state: isRefused ? 'conflict' : 'pending',
+      changes: isRefused ? changes.map(withRefusal) : changes,
+    };
+    view.append(again);
+    return again;
+  });
+}
+
+/** Marks the changes that a colleague's edit overtook before they were sent. */
+export function markOvertaken(
+  action: QueuedAction,
+  foreignVersionOf: (recordId: string) => number,
+): QueuedAction {
+  if (action.origin) return action;
+  const changes = action.changes.map((change) =>
+    !hasOwnFault(change) && foreignVersionOf(change.entityId) > change.baseVersion
+      ? { ...change, refusal: CLASH }
+      : change,
+  );
+  return { ...action, changes };
+}
