@@ -10,8 +10,10 @@ import {
   tokensSchema,
 } from '@/domain/schema/auth';
 import { ENTITIES } from '@/domain/schema/entities';
+import { historyEntrySchema } from '@/domain/schema/history';
 import { mapPackageSchema } from '@/domain/schema/map-package';
 import { planSchema } from '@/domain/schema/plan';
+import { REACHED_HEADER, reachedSchema, standingSchema } from '@/domain/schema/standing';
 import { bundleSchema, changeResultSchema, wireChangeSchema } from '@/domain/schema/wire';
 
 const schemaOf = (schema: z.ZodType): object =>
@@ -39,7 +41,13 @@ const answers = (schema: z.ZodType): object => ({
 });
 const OPEN = { security: [] };
 const ID = { name: 'id', in: 'path', required: true, schema: { type: 'string' } };
-const SINCE = { name: 'since', in: 'query', schema: { type: 'integer', minimum: 0 } };
+const [SINCE, BEFORE, LIMIT] = ['since', 'before', 'limit'].map((name) => ({
+  name,
+  in: 'query',
+  schema: { type: 'integer', minimum: 0 },
+}));
+const STAND_ID = { name: 'standId', in: 'query', schema: { type: 'string' } };
+const REACHED = { name: REACHED_HEADER, in: 'header', content: json(reachedSchema) };
 const RANGE = ['Range', 'If-Range'].map((name) => ({
   name,
   in: 'header',
@@ -83,12 +91,25 @@ export const OPENAPI = {
     '/plans': { get: operation('The assigned plans', { responses: answers(z.array(planSchema)) }) },
     '/plans/{id}/bundle': {
       get: operation("A plan's records, or those changed after a plan version", {
-        parameters: [ID, SINCE],
+        parameters: [ID, SINCE, REACHED],
         responses: answers(bundleSchema),
+      }),
+    },
+    '/plans/{id}/history': {
+      get: operation("A page of a plan's or a stand's actions, newest first", {
+        parameters: [ID, STAND_ID, BEFORE, LIMIT],
+        responses: answers(z.array(historyEntrySchema)),
+      }),
+    },
+    '/plans/{id}/standing': {
+      get: operation('Whether the server still has the plan, and the point reached in it', {
+        parameters: [ID, REACHED],
+        responses: answers(standingSchema),
       }),
     },
     '/sync': {
       post: operation("Apply changes. A payload has the fields of its entity's schema", {
+        parameters: [REACHED],
         body: z.array(wireChangeSchema),
         responses: answers(z.array(changeResultSchema)),
       }),

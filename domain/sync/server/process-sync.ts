@@ -142,7 +142,7 @@ export async function processSync(
   await storage.write({ entries: [...written.values()], receipts: newReceipts, history });
   const results = outcomes.map(([received, outcome]) => resultOf(received, outcome, context));
   const plan = plans.get(reachedPlanId ?? '');
-  if (plan?.assigned && results[0]) {
+  if (plan && results[0]) {
     const { version, changedAt } = plan;
     results[0] = { ...results[0], plan: { version, changedAt, epoch, by: author } };
   }

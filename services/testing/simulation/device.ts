@@ -14,7 +14,7 @@ export const fingerprint = (entries) =>
   entries
     .filter(({ record }) => !record.deleted)
     .map(({ record }) =>
-      JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1))),
+      JSON.stringify(Object.entries(record).filter(([, value]) => value !== undefined).sort(([a], [b]) => (a < b ? -1 : 1))),
     )
     .sort();
 
@@ -39,15 +39,16 @@ function checkOnlyMyFields({ removed, added }, agreed = []) {
 export async function simulatedDevice({ db, userId, planId, api, environment, referee }) {
   let replica, runner, status;
   const view = () => replica.view(planId);
-  const versionsIn =
+  const copiesIn =
     ({ copy }) =>
     (entity, id) =>
-      copy.getEvenIfDeleted(entity, id)?.version ?? 0;
+      copy.getEvenIfDeleted(entity, id);
 
   const device = {
     userId,
     view,
     queue: () => replica.queue,
+    sent: () => replica.readSent(planId),
     problem: () => status.problem,
     cards: async () => cardsOf(await view(), replica.queue),
     sync: () => runner.syncNow(),
@@ -70,7 +71,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     async open({ command, entity, id }) {
       const opened = await view();
       const seen = opened.seen(id ? [id] : []);
-      const shown = id && versionsIn(opened)(entity, id);
+      const shown = id && copiesIn(opened)(entity, id);
       return async () => {
         const now = await view();
         const gone = id && !now.records.get(entity, id);
@@ -80,7 +81,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
         const { action } = await queueCommand(replica, command, { planId, environment, seen });
         if (action)
           referee.saved(userId, action, (kind, each) =>
-            each === id ? shown : versionsIn(now)(kind, each),
+            each === id ? shown : copiesIn(now)(kind, each),
           );
         return action;
       };
@@ -96,14 +97,14 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       if (outcome.type !== 'resolved') return outcome;
       checkOnlyMyFields(outcome, agreed);
       outcome.removed.forEach((action) => referee.withdrawn(action));
-      const shownVersionOf = versionsIn(await view());
-      outcome.added.forEach((action) => referee.saved(userId, action, shownVersionOf));
+      const shownCopyOf = copiesIn(await view());
+      outcome.added.forEach((action) => referee.saved(userId, action, shownCopyOf));
       return outcome;
     },
 
     async check() {
       const { queue } = replica;
-      referee.checkQueue(userId, queue);
+      referee.checkHeld(userId, queue, await device.sent());
       const stored = await (await Replica.open(db, userId)).view(planId);
       assert.deepEqual(
         fingerprint((await view()).records.everyEntry()),

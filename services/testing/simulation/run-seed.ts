@@ -38,9 +38,10 @@ export async function runSeed(seed, clockShiftMs = 0) {
       await server.entries(),
     );
   });
-  const operatorActs = chance(0.3);
+  const operatorActs = chance(0.4);
   const [devices, disks, late, forms] = [[], [], [], new Map()];
-  let [faultRate, restore, broken] = [0];
+  const backups = [];
+  let [faultRate, mayRestore, broken] = [0, true];
 
   async function edit(device) {
     const chosen = randomEdit((await device.view()).records, random);
@@ -116,9 +117,14 @@ export async function runSeed(seed, clockShiftMs = 0) {
     await server.assign(userId, !unassigned.has(userId));
   }
   async function backUpOrRestore() {
-    if (restore) late.length = 0;
-    for (const step of restore ?? []) await step();
-    restore = restore ? undefined : [await server.backUp(), referee.backUp()];
+    if (!mayRestore) return;
+    if (backups.length === 0 || chance(0.2))
+      return void backups.push([await server.backUp(), referee.backUp()]);
+    // After a restore that starts no epoch, a second one cannot tell the two histories apart.
+    const isAnnounced = (mayRestore = chance(0.5));
+    late.length = 0;
+    trace.push(isAnnounced ? 'announced restore' : 'unannounced restore');
+    for (const step of pick(backups)) await step({ isAnnounced });
   }
   const editTwice = (device) => edit(device).then(() => edit(device));
   const sync = (device) => device.sync();
@@ -128,7 +134,7 @@ export async function runSeed(seed, clockShiftMs = 0) {
     ...[decide, decide, decide, decide, saveForm, saveForm, dieDuring],
     () => late.splice(Math.floor(between(0, late.length)), 1)[0]?.(),
     () => (server.time.ms += ACCESS_TOKEN_LIFETIME_MS),
-    ...(operatorActs ? [toggleAccess, backUpOrRestore, (device) => device.download()] : []),
+    ...(operatorActs ? [toggleAccess, ...Array(3).fill(backUpOrRestore), (device) => device.download()] : []),
   ];
 
   async function checked(device, step) {
@@ -152,6 +158,7 @@ export async function runSeed(seed, clockShiftMs = 0) {
 
   try {
     await downloadEverywhere();
+    if (operatorActs && chance(0.5)) await backUpOrRestore();
     faultRate = pick([0.1, 0.3, 0.5]);
     for (let step = 0; step < STEPS; step++) await checked(pick(devices), pick(steps));
 
@@ -175,6 +182,7 @@ export async function runSeed(seed, clockShiftMs = 0) {
         'A device differs from the server',
       );
     }
+    referee.checkNothingLost();
     return trace;
   } catch (error) {
     error.message = `Seed ${seed}: ${error.message}`;
