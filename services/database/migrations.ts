@@ -22,6 +22,8 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       from record where entity = 'stand'`,
     `update record set json = json_remove(json, '$.geometry') where entity = 'stand'`,
     `create table queue_counter (user_id text primary key, last_seq integer not null)`,
+    `create table sent_action (user_id text not null, plan_id text not null, at text not null,
+      seq integer not null, json text not null, primary key (user_id, plan_id, at, seq))`,
   ],
 ];
 
