@@ -132,7 +132,8 @@ export const sync = bilingual(
       server: 'Servern kunde inte hantera begäran.',
       badAnswer: 'Svaret kom inte från servern. Nätverket kan kräva en egen inloggning.',
       appTooOld: 'Appen är för gammal för servern. Uppdatera appen. Dina ändringar ligger kvar.',
-      restored: 'Servern har återställts från en säkerhetskopia, och planen håller på att uppdateras.',
+      restored:
+        'Servern har återställts från en säkerhetskopia, och planen håller på att uppdateras.',
       storage: 'Enheten kunde inte spara data. Frigör utrymme.',
     },
   },

@@ -30,7 +30,14 @@ const PAYLOAD_SCHEMAS = mapValues(ENTITIES, ({ fields }) => {
 /** Drops what only the server may set. */
 export function writableFields(entity: Entity, fields: object): Payload {
   const derived = entity === 'stand' ? ['areaHa'] : [];
-  return omit(fields as Payload, ['id', 'version', 'updatedAt', 'updatedBy', 'deletedWith', ...derived]);
+  return omit(fields as Payload, [
+    'id',
+    'version',
+    'updatedAt',
+    'updatedBy',
+    'deletedWith',
+    ...derived,
+  ]);
 }
 
 export function describeIssues(error: z.ZodError): string {

@@ -55,7 +55,6 @@ export interface LocalPlan {
   readonly lastSyncedAt: string | null;
 }
 
-export function reachedOf({ plan, reached, cursor }: LocalPlan): Reached | undefined {
-  const point = reached ?? cursor;
-  return point ? { planId: plan.id, ...pointOf(point) } : undefined;
+export function reachedOf({ plan, reached, cursor }: LocalPlan): Reached {
+  return { planId: plan.id, ...pointOf(reached ?? cursor ?? { version: 0 }) };
 }

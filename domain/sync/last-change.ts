@@ -12,7 +12,10 @@ export interface LastChange {
 export function lastChangeOf(standId: string, view: LocalView): LastChange | undefined {
   const { records } = view;
   const stand = records.getEvenIfDeleted('stand', standId);
-  const all = [...(stand ? [stand] : []), ...records.childEntries(standId).map(({ record }) => record)];
+  const all = [
+    ...(stand ? [stand] : []),
+    ...records.childEntries(standId).map(({ record }) => record),
+  ];
   const unsynced = maxBy(
     all.filter(({ id }) => view.lastChangeTo(id)),
     'updatedAt',

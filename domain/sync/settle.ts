@@ -74,7 +74,11 @@ export function settle(
     copy.putAll(applyChanges(copy, action.changes, at ?? action.createdAt).ownEntries());
     for (const { id, entity, entityId } of action.changes) {
       const { serverVersion: version, serverRecord } = results.get(id) as ChangeResult;
-      const made = { ...(copy.getEvenIfDeleted(entity, entityId) as AnyRecord), version, updatedBy: answered?.by };
+      const made = {
+        ...(copy.getEvenIfDeleted(entity, entityId) as AnyRecord),
+        version,
+        updatedBy: answered?.by,
+      };
       copy.put(entity, serverRecord?.version === version ? serverRecord : made);
     }
   }

@@ -108,7 +108,11 @@ export async function findPlans(
   return (await query.execute()).map((plan) => ({ ...plan, apiLevel: API_LEVEL }));
 }
 
-export async function isAssigned(db: Database, planId: string, accountId: string): Promise<boolean> {
+export async function isAssigned(
+  db: Database,
+  planId: string,
+  accountId: string,
+): Promise<boolean> {
   const assignment = await db
     .selectFrom('assignment')
     .select('active')

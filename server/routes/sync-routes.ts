@@ -16,7 +16,12 @@ export const syncRoutes: Routes = async (app, { db, clock }) => {
   app.post('/sync', { bodyLimit: LIMITS.requestBytes, schema: { body } }, (request) =>
     db.transaction().execute(async (trx) => {
       const { accountId, body: changes } = request;
-      const results = await applySync(trx, { accountId, changes, clock, reached: reachedIn(request) });
+      const results = await applySync(trx, {
+        accountId,
+        changes,
+        clock,
+        reached: reachedIn(request),
+      });
       return request.headers.prefer === 'return=minimal' ? minimalResults(results) : results;
     }),
   );

@@ -39,7 +39,11 @@ export async function readHistoryJson(
     .limit(limit);
   if (standId !== undefined) {
     const ofStand = db.selectFrom('stand_history').select('stand_history.version');
-    page = page.where('version', 'in', ofStand.where('stand_id', '=', standId).where('stand_history.plan_id', '=', planId));
+    page = page.where(
+      'version',
+      'in',
+      ofStand.where('stand_id', '=', standId).where('stand_history.plan_id', '=', planId),
+    );
   }
 
   // Outlines make some entries large, so a page also ends at a size.

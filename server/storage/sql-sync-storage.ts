@@ -14,7 +14,11 @@ const unescaped = (stored: string): string => JSON.parse(`"${stored}"`);
 
 /** `trx` must be a write transaction. */
 export async function sqlSyncStorage(trx: Database, accountId: string): Promise<SyncStorage> {
-  const server = await trx.selectFrom(['server', 'account']).select(['version_floor', 'epoch', 'email']).where('account.id', '=', accountId).executeTakeFirstOrThrow();
+  const server = await trx
+    .selectFrom(['server', 'account'])
+    .select(['version_floor', 'epoch', 'email'])
+    .where('account.id', '=', accountId)
+    .executeTakeFirstOrThrow();
   const records = selectRecords(trx);
   const heldPlanIds = new Set<string>();
   // Filtered here rather than in SQL, where it tempts the planner to scan whole plans.
@@ -96,7 +100,11 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
       await inChunks(receiptRows, (part) => trx.insertInto('receipt').values(part).execute());
       await writeHistory(trx, history, { account_id: accountId, epoch: server.epoch });
       for (const { planId, version, at } of Object.values(keyBy(history, 'planId'))) {
-        await trx.updateTable('plan').set({ version, changed_at: at }).where('id', '=', planId).execute();
+        await trx
+          .updateTable('plan')
+          .set({ version, changed_at: at })
+          .where('id', '=', planId)
+          .execute();
       }
     },
   };

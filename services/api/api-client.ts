@@ -130,7 +130,8 @@ export function createApiClient(baseURL: string, adapter?: AxiosAdapter): ApiCli
 
       async fetchStanding(reached) {
         const url = `/plans/${reached.planId}/standing`;
-        return answerOf(standingSchema, await request({ url, headers: headerOf(reached) })).standing;
+        return answerOf(standingSchema, await request({ url, headers: headerOf(reached) }))
+          .standing;
       },
 
       async postChanges(changes, { timeoutMs = TIMEOUT_MS, minimal, reached } = {}) {

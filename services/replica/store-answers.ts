@@ -10,7 +10,11 @@ import type { Replica } from './replica';
 const NOT_DOWNLOADED = { cursor: null, downloadedAt: null, lastSyncedAt: null } as const;
 
 export function isUpToDate({ plan, cursor, reached }: LocalPlan): boolean {
-  return canContinueFrom(cursor, plan) && isSamePoint(cursor, plan) && isSamePoint(reached ?? cursor, plan);
+  return (
+    canContinueFrom(cursor, plan) &&
+    isSamePoint(cursor, plan) &&
+    isSamePoint(reached ?? cursor, plan)
+  );
 }
 
 /** `sent` holds one plan's actions. */
@@ -30,7 +34,9 @@ export function storeResults(
       removedActions: applied,
       actions: [...refused, ...blockedBy(refused, replica.queue)],
       sent: kept,
-      plans: local ? [{ ...local, reached, awaitsPull: local.awaitsPull || refused.length > 0 }] : [],
+      plans: local
+        ? [{ ...local, reached, awaitsPull: local.awaitsPull || refused.length > 0 }]
+        : [],
     });
   });
 }
@@ -57,10 +63,14 @@ export function storePlanList(
   assigned: readonly Plan[],
   now: string,
 ): Promise<void> {
-  return replica.exclusively(({ write }) => {
+  return replica.exclusively(async ({ write }) => {
+    // A plan that was taken back has left its sent work here, which a restore may since have lost.
+    const newIds = assigned.map(({ id }) => id).filter((id) => !replica.plan(id));
+    const lastSent = (await Promise.all(newIds.map((id) => replica.readSent(id, 1)))).flat();
     const listed = assigned.map((plan): LocalPlan => {
       const local = {
         wanted: false,
+        reached: lastSent.find(({ planId }) => planId === plan.id)?.reached,
         ...NOT_DOWNLOADED,
         ...replica.plan(plan.id),
         plan,

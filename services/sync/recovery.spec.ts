@@ -65,7 +65,9 @@ describe.each([
     await colleague.runAndSync(edit({ ageYears: 60 }));
     await me.sync();
     expect(await me.cards()).toMatchObject([{ kind: 'conflict', actions: [{}] }]);
-    expect([(await stand(first)).ageYears, (await stand(plan.standIds[1])).ageYears]).toEqual([60, 51]);
+    expect([(await stand(first)).ageYears, (await stand(plan.standIds[1])).ageYears]).toEqual([
+      60, 51,
+    ]);
     await me.choose('keepMine');
     await expectAllAgree();
     expect((await stand(first)).ageYears).toBe(50);
@@ -103,7 +105,11 @@ describe.each([
     await me.sync();
     await me.run(edit({ meanHeightM: 12 }));
     const values = (entries) =>
-      fingerprint(entries.map(({ record }) => ({ record: { ...record, version: 0, updatedAt: '', updatedBy: '' } })));
+      fingerprint(
+        entries.map(({ record }) => ({
+          record: { ...record, version: 0, updatedAt: '', updatedBy: '' },
+        })),
+      );
     const before = values((await me.records()).everyEntry());
 
     await restore();
@@ -139,7 +145,9 @@ it('sends the same work again after each of two restores', async () => {
     await me.runAndSync(editStand(plan.standIds[1], { ageYears }));
   }
   await expectAllAgree();
-  expect([(await stand(first)).ageYears, (await stand(plan.standIds[1])).ageYears]).toEqual([50, 52]);
+  expect([(await stand(first)).ageYears, (await stand(plan.standIds[1])).ageYears]).toEqual([
+    50, 52,
+  ]);
 });
 
 describe('a plan that the server has lost', () => {
@@ -158,7 +166,10 @@ describe('a plan that the server has lost', () => {
       expect(await device.run(edit({ ageYears: 1 }))).toEqual({ type: 'readOnly' });
     }
     await me.restart();
-    expect((await me.records()).get('stand', first)).toMatchObject({ ageYears: 50, meanHeightM: 12 });
+    expect((await me.records()).get('stand', first)).toMatchObject({
+      ageYears: 50,
+      meanHeightM: 12,
+    });
     await removeLostPlan(me.replica, plan.id);
     expect([me.replica.plans, me.replica.queue]).toEqual([[], []]);
   });

@@ -23,9 +23,8 @@ export class Recovery {
   /** Deals with a call's failure if a restore caused it, and otherwise throws it on. */
   async recoverFrom(error: unknown, planId: string): Promise<boolean> {
     const local = this.dependencies.replica.plan(planId);
-    const reached = local && reachedOf(local);
-    if (!(reached && error instanceof ApiError && error.failure === 'restored')) throw error;
-    const standing = await this.standingOf(reached);
+    if (!(local && error instanceof ApiError && error.failure === 'restored')) throw error;
+    const standing = await this.standingOf(reachedOf(local));
     if (standing !== 'restored' && standing !== 'lost') throw error;
     return this.follow(local, standing);
   }
@@ -34,19 +33,18 @@ export class Recovery {
   async keepLostPlans(listed: readonly Plan[]): Promise<void> {
     for (const local of this.dependencies.replica.plans) {
       const isMissing = local.assigned && !listed.some(({ id }) => id === local.plan.id);
-      const reached = isMissing && local.cursor && reachedOf(local);
-      if (reached && (await this.standingOf(reached)) === 'lost') await this.follow(local, 'lost');
+      if (isMissing && local.cursor && (await this.standingOf(reachedOf(local))) === 'lost')
+        await this.follow(local, 'lost');
     }
   }
 
   /** A plan that is switched off has no pull to notice a restore, yet its sent work is still here. */
   async checkSwitchedOff(local: LocalPlan): Promise<boolean> {
     const { replica, isStopped } = this.dependencies;
-    const { plan } = local;
-    const [newest] = await replica.readSent(plan.id, 1);
-    const point = newest && (local.reached ?? newest.reached);
-    if (!point || isSamePoint(point, plan)) return false;
-    const standing = await this.standingOf({ planId: plan.id, ...point });
+    const { plan, reached } = local;
+    if (!reached || isSamePoint(reached, plan)) return false;
+    if ((await replica.readSent(plan.id, 1)).length === 0) return false;
+    const standing = await this.standingOf(reachedOf(local));
     if (standing === 'held' && !isStopped())
       await changePlan(replica, plan.id, () => ({ reached: pointOf(plan) }));
     return this.follow(local, standing);
@@ -66,7 +64,11 @@ export class Recovery {
       const current = replica.plan(plan.id);
       if (isStopped() || !current?.cursor) return false;
       const held = await this.heldOf(current);
-      const { actions, replaced, sent } = weighAgain({ ...held, view: await access.view(plan.id) }, plan, entries);
+      const { actions, replaced, sent } = weighAgain(
+        { ...held, view: await access.view(plan.id) },
+        plan,
+        entries,
+      );
       const plans = [{ ...current, weighedAtVersion: plan.version }];
       await access.write({ actions, removedActions: replaced, sent, plans });
       return actions.some(({ state }) => state === 'pending');
@@ -76,7 +78,7 @@ export class Recovery {
   private async follow(local: LocalPlan, standing: Standing): Promise<boolean> {
     const { replica, isStopped } = this.dependencies;
     if (standing === 'restored') await this.recover(local);
-    if (standing === 'lost' && local.cursor && !isStopped())
+    if (standing === 'lost' && !isStopped())
       await changePlan(replica, local.plan.id, () => ({ assigned: false, isLost: true }));
     return standing === 'restored';
   }

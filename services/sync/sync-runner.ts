@@ -124,14 +124,17 @@ export class SyncRunner {
     const attempt = async (planId: string, step: Step): Promise<void> => {
       // Pulling past an unanswered change would take this device's own edit for a colleague's.
       if (this.stopped || errors.has(planId)) return;
-      const hasMore = await step().catch((error) => this.recovery.recoverFrom(error, planId)).catch((error) => {
-        if (error instanceof ApiError && LINK_FAILURES.includes(error.failure)) throw error;
-        errors.set(planId, error);
-      });
+      const hasMore = await step()
+        .catch((error) => this.recovery.recoverFrom(error, planId))
+        .catch((error) => {
+          if (error instanceof ApiError && LINK_FAILURES.includes(error.failure)) throw error;
+          errors.set(planId, error);
+        });
       if (hasMore) this.wanted = true;
     };
 
-    for (const { plan, isLost } of replica.plans) if (!isLost) await attempt(plan.id, () => this.push(plan.id));
+    for (const { plan, isLost } of replica.plans)
+      if (!isLost) await attempt(plan.id, () => this.push(plan.id));
     if (this.stopped) return;
     const assigned = await api.listPlans();
     await this.recovery.keepLostPlans(assigned);

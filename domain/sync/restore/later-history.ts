@@ -26,7 +26,10 @@ function fieldsWrittenBy({ op, before, after, derived = [] }: HistoryChange): st
 }
 
 /** The place in `sent` of the newest action that the entries hold; -1 if they hold none. */
-export function findNewestKept(sent: readonly SentAction[], entries: readonly HistoryEntry[]): number {
+export function findNewestKept(
+  sent: readonly SentAction[],
+  entries: readonly HistoryEntry[],
+): number {
   const ids = new Set(entries.flatMap(({ changes }) => changes.map(({ id }) => id)));
   return findLastIndex(sent, ({ changes }) => ids.has(changes[0].id));
 }
@@ -60,7 +63,9 @@ export class LaterHistory {
     const others = entries.flatMap((entry, index) => {
       const ids = entry.changes.flatMap(({ id }) => (id ? firstIdOf(id) : []));
       ids.forEach((id) => this.entriesByChangeId.set(id, entry));
-      return ids.some((id) => myIds.has(id)) ? [] : entry.changes.map((change) => ({ index, change }));
+      return ids.some((id) => myIds.has(id))
+        ? []
+        : entry.changes.map((change) => ({ index, change }));
     });
     this.othersChanges = groupBy(others, 'change.entityId');
   }

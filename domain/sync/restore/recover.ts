@@ -9,7 +9,13 @@ import type { Bundle } from '@/domain/schema/wire';
 import { entriesLostFrom, entriesOf } from '@/domain/sync/bundle';
 import { cardsOf } from '@/domain/sync/conflicts/cards';
 import { LocalView, type CopyEntry } from '@/domain/sync/local-view';
-import { asSent, changesOf, isRefused, type QueuedAction, type SentAction } from '@/domain/sync/queued-action';
+import {
+  asSent,
+  changesOf,
+  isRefused,
+  type QueuedAction,
+  type SentAction,
+} from '@/domain/sync/queued-action';
 import { findNewestKept, LaterHistory, originOf } from './later-history';
 import { hasOwnFault, markOvertaken, sendAgain } from './send-again';
 

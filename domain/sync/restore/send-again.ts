@@ -34,7 +34,10 @@ function keepingStatuses(
         return all;
       const own = all.find(({ change }) => change.entityId === entityId);
       if (own?.change.op === 'delete') return all;
-      const id = changes[0].id.replace(firstIdOf(changes[0].id), (first) => `${first.slice(0, 36)}/${entityId}`);
+      const id = changes[0].id.replace(
+        firstIdOf(changes[0].id),
+        (first) => `${first.slice(0, 36)}/${entityId}`,
+      );
       const change: QueuedChange = {
         ...(own?.change ?? { id, entity, entityId, op: 'upsert', baseVersion: 0 }),
         payload: { ...own?.change.payload, status },
@@ -64,7 +67,11 @@ export function hasOwnFault({ refusal }: QueuedChange): boolean {
   return refusal?.reason === 'stale' || refusal?.reason === 'rule';
 }
 
-function rechained({ change, clashes }: Weighed, action: QueuedAction, view: LocalView): QueuedChange {
+function rechained(
+  { change, clashes }: Weighed,
+  action: QueuedAction,
+  view: LocalView,
+): QueuedChange {
   const { entity, entityId, payload } = change;
   const held = view.records.getEvenIfDeleted(entity, entityId);
   const parent = parentOf(entity, { ...held, ...payload });

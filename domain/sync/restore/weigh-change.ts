@@ -38,5 +38,8 @@ export function weighChange(
     !isEqual(present(field), payload[field] ?? null) &&
     !(before && isEqual(present(field), before[field] ?? null));
   const isGone = held.deleted && payload.deleted !== false;
-  return { change: { ...change, payload }, clashes: isGone || Object.keys(payload).some(disagrees) };
+  return {
+    change: { ...change, payload },
+    clashes: isGone || Object.keys(payload).some(disagrees),
+  };
 }

@@ -28,7 +28,8 @@ interface Sent {
 
 function changeOf({ entity, record }: Entry, old: object | undefined, sent: Sent): HistoryChange {
   const about = { id: sent.id, entity, entityId: record.id };
-  if (record.deleted) return { ...about, op: 'delete', before: wholeOf(old ?? record), after: null };
+  if (record.deleted)
+    return { ...about, op: 'delete', before: wholeOf(old ?? record), after: null };
   if (!old) return { ...about, op: 'upsert', before: null, after: wholeOf(record) };
 
   const [from, to] = [old, record] as Payload[];
@@ -64,7 +65,11 @@ export function historyOf(
   const isSentAgain = !!origin;
   const sent = new Map<string, Sent>();
   for (const { id, entityId, payload } of action) {
-    sent.set(entityId, { id, isSentAgain, payload: { ...sent.get(entityId)?.payload, ...payload } });
+    sent.set(entityId, {
+      id,
+      isSentAgain,
+      payload: { ...sent.get(entityId)?.payload, ...payload },
+    });
   }
   const entries = after.ownEntries();
   const changes = entries.map((entry) =>

@@ -98,7 +98,12 @@ export async function processSync(
     const plan = plans.get(planId) as HeldPlan;
     const version = Math.max(plan.version + 1, versionFloor);
     plans.set(planId, { ...plan, version, changedAt: now });
-    history.push({ planId, version, at: now, ...historyOf(action, workingSet.recordsOf(planId), after) });
+    history.push({
+      planId,
+      version,
+      at: now,
+      ...historyOf(action, workingSet.recordsOf(planId), after),
+    });
     const changedIds = new Set(action.map((change) => change.entityId));
     for (const { entity, record } of after.ownEntries()) {
       const signed = changedIds.has(record.id) ? { ...record, updatedBy: author } : record;

@@ -14,7 +14,11 @@ export const fingerprint = (entries) =>
   entries
     .filter(({ record }) => !record.deleted)
     .map(({ record }) =>
-      JSON.stringify(Object.entries(record).filter(([, value]) => value !== undefined).sort(([a], [b]) => (a < b ? -1 : 1))),
+      JSON.stringify(
+        Object.entries(record)
+          .filter(([, value]) => value !== undefined)
+          .sort(([a], [b]) => (a < b ? -1 : 1)),
+      ),
     )
     .sort();
 

@@ -56,14 +56,20 @@ export function createReferee(plan) {
       const isUnseen = write.userId === userId ? write.order > order : !known.has(write.id);
       assert(
         !isUnseen || !overwrites(write, change, { record, origin, before }),
-        write.userId === userId ? '6: an older edit beat a newer' : '5: overwrote what was never shown',
+        write.userId === userId
+          ? '6: an older edit beat a newer'
+          : '5: overwrote what was never shown',
       );
     }
   }
 
   function apply(change, { serverVersion: version, at }, origin) {
     const { entityId } = change;
-    const last = { record: { id: entityId, deleted: false }, writes: [], ...expected.get(entityId) };
+    const last = {
+      record: { id: entityId, deleted: false },
+      writes: [],
+      ...expected.get(entityId),
+    };
     const own = saved.get(firstIdOf(change.id));
     const values = valuesOf(change);
     // An action that is sent again may add a change that keeps a stand's status as it is.
@@ -86,7 +92,9 @@ export function createReferee(plan) {
       actions.set(action.id, entry);
       for (const change of action.changes) {
         const shown = shownCopyOf(change.entity, change.entityId);
-        const known = new Set((writesBehind.get(shown && stateKey(shown)) ?? []).map(({ id }) => id));
+        const known = new Set(
+          (writesBehind.get(shown && stateKey(shown)) ?? []).map(({ id }) => id),
+        );
         saved.set(change.id, { ...change, userId, entry, order: actions.size, known });
       }
     },
@@ -104,10 +112,16 @@ export function createReferee(plan) {
 
     answered({ userId, assigned }, changes, results, entries) {
       const groups = Object.values(Object.groupBy(changes, ({ groupId, id }) => groupId ?? id));
-      const origins = new Map(groups.flatMap((group) => group.map(({ id }) => [id, group[0].origin])));
+      const origins = new Map(
+        groups.flatMap((group) => group.map(({ id }) => [id, group[0].origin])),
+      );
       changes.forEach((change, index) => {
         const { status, serverVersion, serverRecord } = results[index];
-        assert.equal(saved.get(firstIdOf(change.id))?.userId ?? userId, userId, '8: sent as another user');
+        assert.equal(
+          saved.get(firstIdOf(change.id))?.userId ?? userId,
+          userId,
+          '8: sent as another user',
+        );
         assert(assigned || !serverRecord, '8: a record was shown without access');
         if (applied.has(change.id))
           assert.deepEqual(
@@ -161,7 +175,9 @@ export function createReferee(plan) {
           (other) => other.entityId === change.entityId && other.known.has(id),
         );
         for (const field of Object.keys(valuesOf(change))) {
-          const isReplaced = replacers.some((other) => other.op === 'delete' || field in other.payload);
+          const isReplaced = replacers.some(
+            (other) => other.op === 'delete' || field in other.payload,
+          );
           assert(field in kept || isReplaced, '10: a restore lost work that a device still had');
         }
       }

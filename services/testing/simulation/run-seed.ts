@@ -134,7 +134,9 @@ export async function runSeed(seed, clockShiftMs = 0) {
     ...[decide, decide, decide, decide, saveForm, saveForm, dieDuring],
     () => late.splice(Math.floor(between(0, late.length)), 1)[0]?.(),
     () => (server.time.ms += ACCESS_TOKEN_LIFETIME_MS),
-    ...(operatorActs ? [toggleAccess, ...Array(3).fill(backUpOrRestore), (device) => device.download()] : []),
+    ...(operatorActs
+      ? [toggleAccess, ...Array(3).fill(backUpOrRestore), (device) => device.download()]
+      : []),
   ];
 
   async function checked(device, step) {

@@ -40,7 +40,8 @@ export async function simulatedServer(plan, onSync = async () => {}) {
       await onSync(accountId, changes, results);
       return answer(headers.Prefer ? minimalResults(results) : results);
     }
-    if (url.endsWith('standing')) return answer({ standing: await standingOf(db, accountId, reached) });
+    if (url.endsWith('standing'))
+      return answer({ standing: await standingOf(db, accountId, reached) });
     await requireReached(db, accountId, reached);
     const json = url.endsWith('history')
       ? (await isAssigned(db, plan.id, accountId)) && (await readHistoryJson(db, plan.id, params))
@@ -72,14 +73,27 @@ export async function simulatedServer(plan, onSync = async () => {}) {
 
     /** Takes a backup, and answers the function that restores it, with or without a new epoch. */
     async backUp() {
-      const point = await db.selectFrom('plan').select(['version', 'changed_at']).executeTakeFirst();
+      const point = await db
+        .selectFrom('plan')
+        .select(['version', 'changed_at'])
+        .executeTakeFirst();
       const epoch = await db.selectFrom('server').selectAll().executeTakeFirst();
-      const copies = await Promise.all(PLAN_TABLES.map((table) => db.selectFrom(table).selectAll().execute()));
+      const copies = await Promise.all(
+        PLAN_TABLES.map((table) => db.selectFrom(table).selectAll().execute()),
+      );
       return async ({ isAnnounced = true } = {}) => {
         time.ms += 1;
         // First, so that the floor lies above every version issued, however fast this runs.
-        await (isAnnounced ? startEpoch(db) : db.updateTable('server').set({ ...epoch }).execute());
-        await db.updateTable('plan').set({ ...point }).execute();
+        await (isAnnounced
+          ? startEpoch(db)
+          : db
+              .updateTable('server')
+              .set({ ...epoch })
+              .execute());
+        await db
+          .updateTable('plan')
+          .set({ ...point })
+          .execute();
         for (const [index, table] of PLAN_TABLES.entries()) {
           await db.deleteFrom(table).execute();
           if (copies[index].length > 0) await db.insertInto(table).values(copies[index]).execute();
