@@ -1,7 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import compact from 'lodash/compact';
 import inRange from 'lodash/inRange';
 import sumBy from 'lodash/sumBy';
@@ -9,6 +5,7 @@ import uniq from 'lodash/uniq';
 
 import { boxesMeet } from '@/domain/geometry/box';
 import { boxOfTile } from '@/domain/tiles/tile-grid';
+import { withScratchFolder } from '@/server/gdal/scratch-folder';
 import { startGdal } from '@/server/gdal/start-gdal';
 import { UserError } from '@/server/user-error';
 
@@ -17,6 +14,7 @@ import { cleanLayerName } from './layer-files';
 import { naming, surveyFiles, USEFUL_TILES } from './map-files';
 import { MAX_IMPORT_ZOOM, MIN_IMPORT_ZOOM, SWEDEN_BOX } from './overview-limits';
 import { paintSheet, tileCountOf } from './raster/paint-sheet';
+import type { Workshop } from './raster/raster-info';
 import type { Sheet } from './raster/sheets';
 import { openMbtiles } from './read-mbtiles';
 import { looksDark, paintParents, pasteTile } from './tile-painting';
@@ -65,20 +63,20 @@ async function copyTiles(draft: LayerDraft, path: string, onTiles: OnTiles): Pro
 }
 
 /** From the deepest zoom up: each starts as a reduction of the last, under its own sheets. */
-async function paintSheets(draft: LayerDraft, sheets: Sheet[], onTiles: OnTiles): Promise<void> {
-  const workshop = { gdal: await startGdal(), scratch: mkdtempSync(join(tmpdir(), 'forestry-')) };
-  try {
-    const start = draft.mark();
-    for (let z = MAX_IMPORT_ZOOM; z >= MIN_IMPORT_ZOOM; z--) {
-      for (const tiles of draft.pairsSince(start, z + 1)) {
-        await paintParents(draft, tiles);
-        onTiles(tiles.length / 4);
-      }
-      for (const sheet of sheets.filter(({ zoom }) => zoom === z))
-        await naming(sheet.path, () => paintSheet(workshop, draft, sheet, onTiles));
+async function paintSheets(
+  workshop: Workshop,
+  draft: LayerDraft,
+  sheets: Sheet[],
+  onTiles: OnTiles,
+): Promise<void> {
+  const start = draft.mark();
+  for (let z = MAX_IMPORT_ZOOM; z >= MIN_IMPORT_ZOOM; z--) {
+    for (const tiles of draft.pairsSince(start, z + 1)) {
+      await paintParents(draft, tiles);
+      onTiles(tiles.length / 4);
     }
-  } finally {
-    rmSync(workshop.scratch, { recursive: true });
+    for (const sheet of sheets.filter(({ zoom }) => zoom === z))
+      await naming(sheet.path, () => paintSheet(workshop, draft, sheet, onTiles));
   }
 }
 
@@ -101,7 +99,10 @@ export async function importMaps(
     const start = draft.mark();
     let skipped = 0;
     for (const { path } of tileSets) skipped += await copyTiles(draft, path, onTiles);
-    if (sheets.length > 0) await paintSheets(draft, sheets, onTiles);
+    if (sheets.length > 0) {
+      const gdal = await startGdal();
+      await withScratchFolder((scratch) => paintSheets({ gdal, scratch }, draft, sheets, onTiles));
+    }
     const kept = draft.countSince(start);
     if (kept === 0) {
       const files = paths.length === 1 ? `${paths[0]} has` : 'The files have';

@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
+import { pathToFileURL } from 'node:url';
 
 import type { Box } from '@/domain/geometry/box';
 import { UserError } from '@/server/user-error';
@@ -16,7 +18,10 @@ type Numbers = Record<string, number>;
 
 /** From coarse to fine. A file may span all of Sweden and hold tiles of one parish. */
 export function readLevels(path: string): Level[] {
-  const file = new DatabaseSync(path, { readOnly: true });
+  // GDAL as WebAssembly sees no file locks, and would delete the other program's -wal file.
+  if (existsSync(`${path}-wal`))
+    throw new UserError('has a -wal file beside it, so a program has it open. Close that first');
+  const file = new DatabaseSync(`${pathToFileURL(path)}?immutable=1`, { readOnly: true });
   try {
     const tables = file
       .prepare("select table_name from gpkg_contents where data_type = 'tiles'")
@@ -40,7 +45,12 @@ export function readLevels(path: string): Level[] {
       group by tile_column / ${PATCH_TILES}, tile_row / ${PATCH_TILES}`);
     const levels = (matrices.all(table) as Numbers[]).map(
       ({ zoom_level, min_x, max_y, width, height }) => ({
-        openOptions: [`TABLE=${table}`, `ZOOM_LEVEL=${zoom_level}`, 'BAND_COUNT=4'],
+        openOptions: [
+          `TABLE=${table}`,
+          `ZOOM_LEVEL=${zoom_level}`,
+          'BAND_COUNT=4',
+          'IMMUTABLE=YES',
+        ],
         patches: (patches.all(zoom_level) as Numbers[]).map(({ west, south, east, north }): Box => [
           min_x + west * width,
           max_y - south * height,

@@ -156,6 +156,16 @@ it("takes each zoom from a GeoPackage's own level, where it has one", async () =
     expect(await colourAt(layer, at(0, 0), z)).toEqual(opaque([200, 220, 250]));
 });
 
+it('leaves alone a GeoPackage that a GIS has open', async () => {
+  const path = await sheet({ ending: 'gpkg' });
+  const gis = new DatabaseSync(path);
+  gis.exec('pragma journal_mode = wal; select * from gpkg_contents');
+  await expect(layerOf([path])).rejects.toThrow(/a program has it open/);
+  expect(statSync(`${path}-wal`).isFile()).toBe(true);
+  gis.close();
+  for (const add of [false, true]) expect((await layerOf([path], { add })).maxZoom).toBe(17);
+});
+
 async function cutShort() {
   const path = await sheet();
   truncateSync(path, statSync(path).size >> 1);
