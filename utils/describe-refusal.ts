@@ -2,11 +2,13 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { RuleRefusal } from '@/domain/commands/command';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
-import type { Violation } from '@/domain/rules/violation';
+import { sumOverlapHa, type Violation } from '@/domain/rules/violation';
 
 import type { Format } from './create-format';
 
 export type SaveRefusal = RuleRefusal | { readonly type: 'writeFailed'; readonly problem: string };
+
+const MOST_NAMED = 12;
 
 export function wordOverlapArea(overlapHa: number, format: Format): string {
   // Just past the limit, rounding would make it read as the limit itself.
@@ -18,8 +20,14 @@ export function wordViolation(violation: Violation, { refusals }: Texts, format:
     case 'outline':
       return nameOf(refusals.outline, violation.fault);
     case 'overlap': {
-      const area = wordOverlapArea(violation.overlapHa, format);
-      return refusals.overlap(violation.otherNumber, area, format.area(MAX_OVERLAP_M2));
+      const area = wordOverlapArea(sumOverlapHa(violation), format);
+      const limit = format.area(MAX_OVERLAP_M2);
+      const { otherNumber, further = [] } = violation;
+      if (further.length === 0) return refusals.overlap(otherNumber, area, limit);
+      const numbers = [otherNumber, ...further.map(({ number }) => number)];
+      const named =
+        numbers.slice(0, MOST_NAMED).join(', ') + (numbers.length > MOST_NAMED ? ' …' : '');
+      return refusals.overlaps(numbers.length, named, area);
     }
     case 'shareTotal':
       return refusals.shareTotal(violation.totalPct);

@@ -64,6 +64,8 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   const legendShown = legendWanted && !busy;
   const stands = useRecords((records) => (tool ? records.all('stand') : []));
   const sketch = useMemo(() => (tool ? sketchOf(tool, stands) : NO_SKETCH), [tool, stands]);
+  // Beside a result, the old outline is to be faint.
+  const idInHand = tool && sketch.results.length === 0 ? standIdsOf(tool)[0] : undefined;
 
   return (
     <MapLayout
@@ -77,7 +79,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
             sketch={sketch}
             view={view}
             readOnly={readOnly}
-            selectedId={tool ? standIdsOf(tool)[0] : selected?.id}
+            selectedId={tool ? idInHand : selected?.id}
           />
           {tool && hasCrosshair(tool) && <Crosshair />}
           {!planBox && <OpenAtMyPosition control={control} />}

@@ -14,7 +14,11 @@ import { describeRefusal } from '@/utils/describe-refusal';
 
 import { GuidePill } from './GuidePill';
 
-const REMEDY_ICONS: Record<Remedy, IconName> = { trim: 'crop-outline' };
+const REMEDY_ICONS: Record<Remedy, IconName> = {
+  trim: 'crop-outline',
+  cutOut: 'cut-outline',
+  repair: 'bandage-outline',
+};
 
 function hintOf({ tool, corner }: Editor, { results }: Sketch, { map }: Texts): string {
   if (corner) return map.cornerHint;

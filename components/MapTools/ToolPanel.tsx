@@ -68,7 +68,7 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
         )}
       </View>
       {hasCrosshair(tool) && <PlaceButtons editor={editor} view={view} />}
-      <ToolOptions editor={editor} />
+      <ToolOptions editor={editor} sketch={sketch} />
       <View style={styles.row}>
         <Button tone="grey" label={common.cancel} onPress={closeTool} style={styles.button} />
         {corner && (

@@ -19,11 +19,11 @@ export function handleIdOf({ kind, corner }: Handle): string {
   return `${kind} ${corner.ring} ${corner.index}`;
 }
 
-export function shapesOf({ results, neighbours = [], line = [] }: Sketch): SceneShape[] {
+export function shapesOf({ results, dashed = [], line = [] }: Sketch): SceneShape[] {
   const shapes: SceneShape[] = [
-    ...neighbours.flatMap(({ coordinates }, neighbour) =>
+    ...dashed.flatMap(({ coordinates }, index) =>
       coordinates.map((positions, ring): SceneShape => ({
-        id: `neighbour ${neighbour} ${ring}`,
+        id: `dashed ${index} ${ring}`,
         kind: 'line',
         positions,
         color: colors.accent,

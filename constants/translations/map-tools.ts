@@ -45,7 +45,14 @@ export const mapTools = bilingual(
     moveNeighbours: 'Move neighbours too',
     undoStep: 'Undo step',
     redoStep: 'Redo step',
-    remedies: { trim: 'Trim to neighbours' },
+    remedies: { trim: 'Trim to neighbours', cutOut: 'Cut out of them', repair: 'Show a repair' },
+    startsAs: (number: string) =>
+      `The new stand starts with stand ${number}’s figures, and no treatments.`,
+    inPieces: (count: number) => `The free ground is in ${count} pieces.`,
+    keepOffcuts: (count: number, area: string): string =>
+      count === 1
+        ? `Keep the smaller one (${area}) as a stand too`
+        : `Keep the ${count} smaller ones (${area}) as stands too`,
     newStand: 'New stand',
     keepFrom: 'Keep the number and treatments of',
     problemHere: 'The problem is here',
@@ -62,7 +69,8 @@ export const mapTools = bilingual(
       tooFewCorners: 'A stand would be left with fewer than 3 corners.',
       junction:
         'Several borders meet at this corner, so removing it would leave a gap. Move it instead.',
-      nothingLeft: 'Other stands cover all of it. To make a stand inside another, use Split stand.',
+      nothingLeft: 'Other stands cover all of it.',
+      tooTangled: 'It is too tangled to repair. Undo steps, or move the corners.',
     },
     saved: {
       draw: 'Stand drawn',
@@ -122,7 +130,14 @@ export const mapTools = bilingual(
     moveNeighbours: 'Flytta grannarna också',
     undoStep: 'Ångra steg',
     redoStep: 'Gör om steg',
-    remedies: { trim: 'Klipp mot grannarna' },
+    remedies: { trim: 'Klipp mot grannarna', cutOut: 'Skär ut ur dem', repair: 'Visa en lagning' },
+    startsAs: (number) =>
+      `Den nya avdelningen får värdena från avdelning ${number}, men inga åtgärder.`,
+    inPieces: (count) => `Den fria marken består av ${count} bitar.`,
+    keepOffcuts: (count, area) =>
+      count === 1
+        ? `Gör även den mindre (${area}) till en avdelning`
+        : `Gör även de ${count} mindre (${area}) till avdelningar`,
     newStand: 'Ny avdelning',
     keepFrom: 'Behåll nummer och åtgärder från',
     problemHere: 'Felet är här',
@@ -139,8 +154,8 @@ export const mapTools = bilingual(
       noSharedBorder: 'De avdelningarna har ingen gemensam gräns. Tryck på en som ligger intill.',
       tooFewCorners: 'En avdelning skulle få färre än 3 hörn.',
       junction: 'Flera gränser möts i hörnet, så det skulle bli en lucka. Flytta det i stället.',
-      nothingLeft:
-        'Andra avdelningar täcker hela ytan. Använd Dela avdelning för att göra en avdelning inuti en annan.',
+      nothingLeft: 'Andra avdelningar täcker hela ytan.',
+      tooTangled: 'Den är för trasslig för att lagas. Ångra steg, eller flytta hörnen.',
     },
     saved: {
       draw: 'Avdelningen är ritad',

@@ -15,6 +15,8 @@ export const refusals = bilingual(
     },
     overlap: (number: string, area: string, limit: string) =>
       `It overlaps stand ${number} by ${area}. The limit is ${limit}.`,
+    overlaps: (count: number, numbers: string, area: string) =>
+      `It overlaps ${count} stands (${numbers}) by ${area} in all.`,
     outsideSweden: 'The position is not within Sweden.',
     removed: 'You have deleted this since you began, so it cannot be saved.',
     noAction: '“No action” cannot be combined with another treatment on the same stand.',
@@ -40,6 +42,8 @@ export const refusals = bilingual(
     },
     overlap: (number, area, limit) =>
       `Den överlappar avdelning ${number} med ${area}. Högst ${limit} tillåts.`,
+    overlaps: (count, numbers, area) =>
+      `Den överlappar ${count} avdelningar (${numbers}) med sammanlagt ${area}.`,
     outsideSweden: 'Positionen ligger inte inom Sverige.',
     removed: 'Du har tagit bort det här sedan du började, så det kan inte sparas.',
     noAction: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd i samma avdelning.',

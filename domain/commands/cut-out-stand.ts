@@ -1,17 +1,13 @@
 import groupBy from 'lodash/groupBy';
-import maxBy from 'lodash/maxBy';
 
-import { areaHa, flatAreaM2 } from '@/domain/geometry/area';
+import { areaHa } from '@/domain/geometry/area';
 import { cutOut } from '@/domain/geometry/cut-out';
 import type { CoverRefusal, PiecesById } from '@/domain/geometry/give-way';
-import { findOutlineFault } from '@/domain/geometry/outline-fault';
-import { totalM2 } from '@/domain/geometry/pieces';
 import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { scaledToHa, totalHa } from '@/domain/rules/land-use';
 import type { LandUseFields } from '@/domain/schema/land-use';
 import type { Polygon } from '@/domain/schema/polygon';
-import type { Stand } from '@/domain/schema/stand';
 
 import { propose, upsert, type Command } from './command';
 import { drawStand } from './draw-stand';
@@ -19,14 +15,6 @@ import { outlinesById, resizeStands, rowsHaFor, withGroundFollowed } from './mov
 import { copyStand, type Part } from './split-stand';
 
 type Row = Pick<LandUseFields, 'class' | 'areaHa'>;
-
-/** The stand that gives the most ground. */
-export function findMainGiver(stands: readonly Stand[], pieces: PiecesById): Stand | undefined {
-  return maxBy(
-    stands.filter(({ id }) => id in pieces),
-    ({ id, geometry }) => flatAreaM2(geometry) - totalM2(pieces[id]),
-  );
-}
 
 /** What the givers' rows lose. The rest of the patch counts as productive forest. */
 function landUseOf(
@@ -64,15 +52,14 @@ function landUseOf(
 /** A new stand, taken out of those it lies over. It gets the main giver's figures and no treatments. */
 export function cutOutStand(drawn: Polygon): Command<CoverRefusal> {
   return (records, environment) => {
-    const stands = records.all('stand');
-    // A faulty outline is refused as any drawn one is.
-    const cut = findOutlineFault(drawn) ? undefined : cutOut(drawn, outlinesById(stands));
+    const cut = cutOut(drawn, outlinesById(records.all('stand')));
     if (cut?.type === 'notTaken') return cut;
-    const giver = cut && findMainGiver(stands, cut.pieces);
+    const giver = cut && records.get('stand', cut.giverId);
+    // With nothing to cut, it is saved or refused as any drawn outline is.
     if (!giver) return drawStand(drawn)(records, environment);
 
     const { newId, now } = environment;
-    const patch = { id: newId(), geometry: cut.taker[0] };
+    const patch = { id: newId(), geometry: cut.patch };
     const created = [
       ...copyStand(records, giver, [patch]),
       ...landUseOf(patch, records, cut.pieces, newId),

@@ -1,9 +1,10 @@
 import { areaHa } from '@/domain/geometry/area';
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
 import { polygonOf, withoutRepeats } from '@/domain/geometry/ring';
+import { applyChanges } from '@/domain/records/apply-changes';
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
 import type { Polygon } from '@/domain/schema/polygon';
-import { propose, upsert, type Command } from './command';
+import { propose, upsert, type Action, type Command } from './command';
 import { followGround } from './follow-ground';
 
 /** A new stand with the next free number, all of it productive forest. */
@@ -27,5 +28,24 @@ export function drawStand(drawn: Polygon): Command {
       }),
       ...(isSound ? followGround(records, { [standId]: geometry }) : []),
     ]);
+  };
+}
+
+const isAction = (outcome: { type: string }): outcome is Action => outcome.type === 'action';
+
+/** The command's action, with a new stand on each of the outlines as well. */
+export function withDrawnStands<Stop extends { type: string }>(
+  command: Command<Stop>,
+  outlines: readonly Polygon[],
+): Command<Stop> {
+  return (records, environment) => {
+    const outcome = command(records, environment);
+    if (!isAction(outcome)) return outcome;
+    const changes = [...outcome.changes];
+    for (const outline of outlines) {
+      const soFar = applyChanges(records, changes, environment.now());
+      changes.push(...drawStand(outline)(soFar, environment).changes);
+    }
+    return { ...outcome, changes };
   };
 }

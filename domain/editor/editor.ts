@@ -3,6 +3,7 @@ import type { MergeRefusal } from '@/domain/commands/merge-stand';
 import type { RedrawRefusal } from '@/domain/geometry/redraw';
 import type { Removal } from '@/domain/geometry/shared-border';
 import type { SplitRefusal } from '@/domain/geometry/split-polygon';
+import type { Violation } from '@/domain/rules/violation';
 import type { Position } from '@/domain/schema/polygon';
 
 import type { CornerIndex } from './paths';
@@ -15,6 +16,7 @@ export type ToolRefusal =
   | MergeRefusal
   | Extract<Removal, { type: 'notRemoved' }>
   | { readonly type: 'notTrimmed'; readonly reason: 'nothingLeft' }
+  | { readonly type: 'notRepaired'; readonly reason: 'tooTangled' }
   | { readonly type: 'writeFailed'; readonly problem: string };
 
 export interface Editor<T extends Tool = Tool> {
@@ -39,13 +41,10 @@ export function withStep(editor: Editor, tool: Tool, corner?: CornerIndex): Edit
 }
 
 export function placeOf(refusal: ToolRefusal | undefined): Position | undefined {
-  const cause = refusal?.type === 'violation' ? refusal.violation : refusal;
+  const cause = violationOf(refusal) ?? refusal;
   return cause && 'at' in cause ? cause.at : undefined;
 }
 
-/** The two stands of a refused overlap; none for any other refusal. */
-export function overlappingIds(refusal: ToolRefusal | undefined): string[] {
-  return refusal?.type === 'violation' && refusal.violation.rule === 'overlap'
-    ? [refusal.violation.entityId, refusal.violation.otherId]
-    : [];
+export function violationOf(refusal: ToolRefusal | undefined): Violation | undefined {
+  return refusal?.type === 'violation' ? refusal.violation : undefined;
 }

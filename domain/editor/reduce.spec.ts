@@ -89,7 +89,7 @@ describe('drawing', () => {
     session.tap([0, 200], [100, 300], [100, 200], [0, 300]);
     session.save();
     expect(placeOf(session.editor.refusal)[0]).toBeCloseTo(at(50, 250)[0], 7);
-    expect(remediesOf(session.editor)).toEqual([]);
+    expect(remediesOf(session.editor)).toEqual(['repair']);
 
     session.remove(1);
     expect(session.editor.refusal).toBeUndefined();
@@ -100,10 +100,43 @@ describe('drawing', () => {
     const session = open('draw');
     session.tap([50, 50], [150, 50], [150, 200], [50, 200]);
     session.save();
-    expect(remediesOf(session.editor)).toEqual(['trim']);
+    expect(remediesOf(session.editor)).toEqual(['trim', 'cutOut']);
     session.send('remedy', { remedy: 'trim' });
     session.tap([400, 400]);
     expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000, 4: 10_000 });
+  });
+
+  it('keeps the other pieces of a trim only when asked to', () => {
+    const session = open('draw');
+    session.tap([50, -20], [150, -20], [150, 150], [50, 150]);
+    session.send('remedy', { remedy: 'trim' });
+    expect(session.save()).toEqual({ 1: 10_000, 2: 10_000, 3: 10_000, 4: 5000 });
+    session.send('choose', { tool: { ...session.editor.tool, keepsOffcuts: true } });
+    expect(session.areas()).toEqual([5000, 2000]);
+    expect(session.save()).toMatchObject({ 4: 5000, 5: 2000 });
+  });
+
+  it('offers only to cut out a patch that lies within stands, and shows what each is left with', () => {
+    const session = open('draw');
+    session.tap([70, 20], [120, 20], [120, 60], [70, 60]);
+    session.save();
+    expect(remediesOf(session.editor)).toEqual(['cutOut']);
+    session.send('remedy', { remedy: 'cutOut' });
+    expect(session.areas()).toEqual([2000, 8800, 9200]);
+    expect(session.save()).toEqual({ 1: 8800, 2: 9200, 3: 10_000, 4: 2000 });
+  });
+
+  // prettier-ignore
+  it.each([
+    ['corners in the wrong order', [[0, 200], [100, 300], [100, 200], [0, 300]], 10_000],
+    ['an overshoot of the start', [[-10, 200], [100, 200], [100, 300], [0, 300], [0, 190]], 10_000],
+  ])('repairs %s, and shows the result before it is saved', (_, corners, areaM2) => {
+    const session = open('draw');
+    session.tap(...corners);
+    expect(session.save()).toBeUndefined();
+    session.send('remedy', { remedy: 'repair' });
+    expect(session.areas()).toEqual([areaM2]);
+    expect(session.save()[4]).toBe(areaM2);
   });
 
   it('says so when trimming would leave nothing', () => {

@@ -15,8 +15,10 @@ export interface SketchedStand {
 export interface Sketch {
   /** The first is selected after a save. */
   readonly results: readonly SketchedStand[];
-  /** Neighbours that move with it. */
-  readonly neighbours?: readonly Polygon[];
+  /** The stand whose figures a new first result starts with. */
+  readonly sourceId?: string;
+  /** Outlines without a fill: neighbours that move with it, and ground that is left out. */
+  readonly dashed?: readonly Polygon[];
   /** Outlines that the map shows in place of the saved ones. */
   readonly replaced?: OutlinesById;
   readonly line?: Path;

@@ -10,7 +10,7 @@ import type { Aim } from './snap';
 import type { Tool } from './tool';
 
 /** A way out of a refusal, offered as a button beside it. */
-export type Remedy = 'trim';
+export type Remedy = 'trim' | 'cutOut' | 'repair';
 
 /** Saves a tool's work, or stops with a refusal or a question. */
 export type ToolCommand = Command<ToolRefusal | MergeQuestion>;

@@ -1,10 +1,12 @@
 import { ClipType } from 'clipper2-ts';
+import maxBy from 'lodash/maxBy';
 
 import type { Polygon } from '@/domain/schema/polygon';
 import { overlay } from './clip';
 import { edgesOf, pathAlong } from './edges';
-import { settleGround, type CoverRefusal, type GivenWay } from './give-way';
+import { settleGround, type CoverRefusal, type PiecesById } from './give-way';
 import { joinLine, ontoBorder } from './line-on-border';
+import { findOutlineFault } from './outline-fault';
 import { overlapM2 } from './overlap';
 import { ringsOf } from './pieces';
 import { polygonOf } from './ring';
@@ -15,11 +17,22 @@ import { weld } from './weld';
 /** A stand that the patch only grazes by less than this is not edited for it. */
 const GRAZE_M2 = 0.05;
 
-/** Takes a sound outline out of every stand that it lies over. */
-export function cutOut(patch: Polygon, stands: OutlinesById): GivenWay | CoverRefusal {
+export interface Cut {
+  readonly type: 'cut';
+  readonly patch: Polygon;
+  readonly pieces: PiecesById;
+  /** The stand that gave the most ground. */
+  readonly giverId: string;
+}
+
+/** Takes an outline out of every stand under it. Undefined if there is none, or if it is faulty. */
+export function cutOut(patch: Polygon, stands: OutlinesById): Cut | CoverRefusal | undefined {
+  if (findOutlineFault(patch)) return undefined;
   const covered = Object.entries(stands).filter(
     ([, outline]) => overlapM2(patch, outline) > GRAZE_M2,
   );
+  const [giverId] = maxBy(covered, ([, outline]) => overlapM2(patch, outline)) ?? [];
+  if (!giverId) return undefined;
   const ruler = rulerAt(patch.coordinates[0][0]);
   const outlines = covered.map(([, outline]) => outline);
   // A corner that only just misses a border goes onto it, so that the border need not bend.
@@ -32,7 +45,7 @@ export function cutOut(patch: Polygon, stands: OutlinesById): GivenWay | CoverRe
   joinLine(edges[covered.length].flat(), edges.slice(0, -1).flat(2), ruler);
   const rings = edges.map((outline) => outline.map((ring) => pathAlong(ring, ruler)));
   const taker = rings[covered.length];
-  return settleGround(
+  const settled = settleGround(
     taker,
     covered.map(([id, outline], index) => ({
       id,
@@ -40,4 +53,6 @@ export function cutOut(patch: Polygon, stands: OutlinesById): GivenWay | CoverRe
       left: overlay(ClipType.Difference, rings[index], taker),
     })),
   );
+  if (settled.type === 'notTaken') return settled;
+  return { type: 'cut', patch: settled.taker[0], pieces: settled.pieces, giverId };
 }

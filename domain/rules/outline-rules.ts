@@ -36,6 +36,21 @@ function inheritedM2(
   );
 }
 
+function listFurther(
+  stand: Stand,
+  named: Stand,
+  before: PlanRecords,
+  after: PlanRecords,
+): { number: string; overlapHa: number }[] {
+  const was = before.get('stand', stand.id);
+  return after.standsIn(boxOf(stand.geometry)).flatMap(({ id, number, geometry }) => {
+    if (id === stand.id || id === named.id) return [];
+    const areaM2 = overlapM2(stand.geometry, geometry);
+    const isNew = areaM2 > ROUNDING_M2 + (was ? overlapM2(was.geometry, geometry) : 0);
+    return isNew ? { number, overlapHa: areaM2 / 10_000 } : [];
+  });
+}
+
 function findOverlap(
   reshaped: readonly Stand[],
   replaced: readonly Stand[],
@@ -57,6 +72,7 @@ function findOverlap(
         otherId: other.id,
         otherNumber: other.number,
         overlapHa: areaM2 / 10_000,
+        further: listFurther(stand, other, before, after),
         at: placeOfOverlap(stand.geometry, other.geometry),
       };
     }

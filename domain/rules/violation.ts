@@ -11,6 +11,8 @@ export type Violation = { readonly entityId: string } & (
       readonly otherId: string;
       readonly otherNumber: string;
       readonly overlapHa: number;
+      /** The other stands that it has come to overlap, by however little. */
+      readonly further?: readonly { readonly number: string; readonly overlapHa: number }[];
       readonly at: Position;
     }
   | { readonly rule: 'outsideSweden' }
@@ -19,6 +21,13 @@ export type Violation = { readonly entityId: string } & (
   | { readonly rule: 'parentMissing'; readonly parent: ParentRef }
   | { readonly rule: 'childrenRemain'; readonly children: { entity: Entity; id: string }[] }
 );
+
+export function sumOverlapHa({
+  overlapHa,
+  further = [],
+}: Extract<Violation, { rule: 'overlap' }>): number {
+  return further.reduce((sum, other) => sum + other.overlapHa, overlapHa);
+}
 
 const OUTLINE_MESSAGES: Record<OutlineFault, string> = {
   tooFewCorners: 'The outline needs at least 3 corners',

@@ -2,11 +2,16 @@ import omit from 'lodash/omit';
 
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { reduceCorners, type Corners } from '@/domain/editor/corners';
-import { overlappingIds, withStep, type Editor } from '@/domain/editor/editor';
+import { violationOf, withStep, type Editor } from '@/domain/editor/editor';
 import { pathsOfPolygon, polygonThrough } from '@/domain/editor/paths';
 import { outlinesIn, snap } from '@/domain/editor/snap';
 import type { ToolModule } from '@/domain/editor/tool-module';
-import { trimOutline } from '@/domain/editor/trim-outline';
+import {
+  saveWithOffcuts,
+  sketchWithOffcuts,
+  trimOutline,
+  type Trimmable,
+} from '@/domain/editor/trim-outline';
 import { BORDER_TOLERANCE_M, rulerAt } from '@/domain/geometry/ruler';
 import {
   grabCorner,
@@ -17,7 +22,7 @@ import {
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon } from '@/domain/schema/polygon';
 
-export interface ReshapeTool {
+export interface ReshapeTool extends Trimmable {
   readonly kind: 'reshape';
   readonly standId: string;
   /** The stand's own outline, and that of each neighbour that has moved with it. */
@@ -93,11 +98,17 @@ export const reshape = {
       records,
     );
   },
-  remedies: ({ tool, refusal }) => (overlappingIds(refusal).includes(tool.standId) ? ['trim'] : []),
-  sketch: ({ standId, outlines }) => ({
-    results: [{ standId, outline: outlines[standId] }],
-    neighbours: Object.values(omit(outlines, standId)),
-    replaced: outlines,
-  }),
-  command: (tool) => (tool.edited ? reshapeStands(tool.outlines) : undefined),
+  remedies({ tool, refusal }) {
+    const violation = violationOf(refusal);
+    if (violation?.rule !== 'overlap') return [];
+    return [violation.entityId, violation.otherId].includes(tool.standId) ? ['trim'] : [];
+  },
+  sketch: (tool) =>
+    sketchWithOffcuts(tool, {
+      results: [{ standId: tool.standId, outline: tool.outlines[tool.standId] }],
+      dashed: Object.values(omit(tool.outlines, tool.standId)),
+      replaced: tool.outlines,
+    }),
+  command: (tool) =>
+    tool.edited ? saveWithOffcuts(tool, reshapeStands(tool.outlines)) : undefined,
 } as const satisfies ToolModule<ReshapeTool>;
