@@ -1,4 +1,4 @@
-import { colors, noTreatmentColor, statusColors, treatmentColors } from '@/constants/theme';
+import { noTreatmentColor, statusColors, treatmentColors } from '@/constants/theme';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Settings } from '@/domain/schema/settings';
@@ -20,7 +20,7 @@ export function colorKeyOf(stand: Stand, colorBy: ColorBy, records: PlanRecords)
   return byUrgency(records.children('treatment', stand.id))[0]?.category ?? NO_TREATMENT;
 }
 
-/** A value from a newer server is drawn in grey, as on the sheet. */
+/** A value from a newer server is drawn like "Other"; grey would read as "No action". */
 export function colorOf(key: string, colorBy: ColorBy): string {
-  return PALETTES[colorBy][key] ?? colors.mutedText;
+  return PALETTES[colorBy][key] ?? treatmentColors.other;
 }
