@@ -11,6 +11,7 @@ import { Notice } from '@/components/Feedback/Notice';
 import { Inline } from '@/components/Layout/Inline';
 import { DownloadBar } from '@/components/OfflineMaps/DownloadBar';
 import { MapPackageRow } from '@/components/OfflineMaps/MapPackageRow';
+import { PlanNotices } from '@/components/Sync/PlanNotices';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, spacing } from '@/constants/theme';
@@ -24,11 +25,13 @@ import { keepPlanOffline, openPlan } from '@/store/plan-actions';
 import { ask } from '@/store/QuestionStore';
 import { useSyncStore } from '@/store/SyncStore';
 
+import { LostPlanNotice } from './LostPlanNotice';
+
 export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement {
   const texts = useTexts().plans;
   const format = useFormat();
   const downloadPlan = useDownloadPlan();
-  const { plan, wanted, assigned, cursor } = local;
+  const { plan, wanted, assigned, cursor, isLost } = local;
   const queued = useQueueLength(plan.id);
   const standCount = useStandCount(local);
   const download = useSyncStore((status) =>
@@ -83,11 +86,10 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
           <FigureTile small label={texts.unsynced} value={format.count(queued)} />
         </Inline>
       </Touchable>
-      {assigned ? (
-        <SwitchRow label={texts.download} value={wanted} onChange={toggle} />
-      ) : (
-        <Notice tone="warning" text={texts.unassigned} />
-      )}
+      <PlanNotices local={local} />
+      {assigned && <SwitchRow label={texts.download} value={wanted} onChange={toggle} />}
+      {!assigned && !isLost && <Notice tone="warning" text={texts.unassigned} />}
+      {isLost && <LostPlanNotice planId={plan.id} />}
       {assigned && !wanted && cursor && <AppText variant="secondary">{texts.keptForQueue}</AppText>}
       {wanted && !cursor && (
         <View style={styles.progress}>

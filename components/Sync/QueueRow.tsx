@@ -24,7 +24,12 @@ export function QueueRow({ item }: { readonly item: QueueItem }): ReactElement {
         <AppText variant="heading" role="heading" style={styles.heading}>
           {local.plan.name} · {format.count(item.count)}
         </AppText>
-        {!local.assigned && <Notice tone="warning" text={texts.refusals.readOnly} />}
+        {!local.assigned && (
+          <Notice
+            tone="warning"
+            text={local.isLost ? texts.restores.lostPlan : texts.refusals.readOnly}
+          />
+        )}
       </View>
     );
   }

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { colors, radii, sizes, softShadow, spacing } from '@/constants/theme';
+import { useNoticeToast } from '@/hooks/useNoticeToast';
 import { useSyncSummary } from '@/hooks/useSync';
 
 const ICONS = {
@@ -18,6 +19,7 @@ const ICONS = {
 
 export function SyncBanner(): ReactElement {
   const { state, text } = useSyncSummary();
+  useNoticeToast();
   return (
     <Touchable
       aria-label={text}

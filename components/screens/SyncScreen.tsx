@@ -6,10 +6,12 @@ import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { Screen, screenContent } from '@/components/Layout/Screen';
+import { PlanNotices } from '@/components/Sync/PlanNotices';
 import { QueueRow } from '@/components/Sync/QueueRow';
+import { SaveWorkButton } from '@/components/Sync/SaveWorkButton';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { AppText } from '@/components/Text/AppText';
-import { useQueueLength } from '@/hooks/usePlans';
+import { usePlans, useQueueLength } from '@/hooks/usePlans';
 import { useQueueItems } from '@/hooks/useQueueItems';
 import { useShieldOnChange } from '@/hooks/useShieldOnChange';
 import { useSyncSummary } from '@/hooks/useSync';
@@ -20,12 +22,17 @@ import { useSyncStore } from '@/store/SyncStore';
 function Summary(): ReactElement {
   const texts = useTexts().sync;
   const { text } = useSyncSummary();
+  const plans = usePlans();
   const running = useSyncStore((status) => status.running);
   return (
     <Card>
       <AppText variant="card">{text}</AppText>
       <SyncProblemNotice />
+      {plans.map((local) => (
+        <PlanNotices key={local.plan.id} local={local} namesPlan />
+      ))}
       <Button icon="sync-outline" label={texts.syncNow} busy={running} onPress={syncNow} />
+      <SaveWorkButton />
     </Card>
   );
 }

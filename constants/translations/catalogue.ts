@@ -13,6 +13,7 @@ import { plots } from './plots';
 import { points } from './points';
 import { privacy } from './privacy';
 import { refusals } from './refusals';
+import { restores } from './restores';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { stands } from './stands';
@@ -34,6 +35,7 @@ const SECTIONS = {
   points,
   privacy,
   refusals,
+  restores,
   settings,
   signIn,
   stands,

@@ -13,8 +13,12 @@ export const privacy = bilingual(
         text: 'Your e-mail and password when you sign in, the changes that you save, and which plans and maps you download. Your position is sent only as part of a stand, plot, marker or symbol that you saved.',
       },
       {
+        heading: 'The plan’s history',
+        text: 'That server keeps each saved change with your e-mail address, the time, and the old and new values, and shows them to the plan’s planners. The history stays in your organisation’s own database.',
+      },
+      {
         heading: 'Kept on this device',
-        text: 'Your plans, unsynced changes, drafts, settings, templates and maps. The phone app keeps them out of cloud backups, so sync before you change phone. They stay when you sign out, and no other user of the app sees them.',
+        text: 'Your plans, unsynced changes, your synced changes of the last 90 days, drafts, settings, templates and maps. The phone app keeps them out of cloud backups, so sync before you change phone. They stay when you sign out, and no other user of the app sees them.',
       },
       {
         heading: 'The device’s own services',
@@ -35,8 +39,12 @@ export const privacy = bilingual(
         text: 'Din e-post och ditt lösenord när du loggar in, de ändringar du sparar och vilka planer och kartor du hämtar. Din position skickas bara som del av en avdelning, provyta, markering eller ett karttecken som du har sparat.',
       },
       {
+        heading: 'Planens historik',
+        text: 'Servern sparar varje ändring med din e-postadress, tiden och de gamla och nya värdena, och visar dem för planens planerare. Historiken stannar i din organisations egen databas.',
+      },
+      {
         heading: 'Sparas på enheten',
-        text: 'Dina planer, osynkade ändringar, utkast, inställningar, mallar och kartor. Mobilappen håller dem utanför molnets säkerhetskopior, så synka innan du byter telefon. De ligger kvar när du loggar ut och syns inte för andra användare av appen.',
+        text: 'Dina planer, osynkade ändringar, dina synkade ändringar från de senaste 90 dagarna, utkast, inställningar, mallar och kartor. Mobilappen håller dem utanför molnets säkerhetskopior, så synka innan du byter telefon. De ligger kvar när du loggar ut och syns inte för andra användare av appen.',
       },
       {
         heading: 'Enhetens egna tjänster',

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Updateable } from 'kysely';
 import { z } from 'zod';
 
 import { credentialsSchema, emailSchema, type Credentials } from '@/domain/schema/auth';
+import { derivedId } from '@/server/derived-id';
 import type { Database, Tables } from '@/server/storage/tables';
 import { UserError } from '@/server/user-error';
 
@@ -41,7 +40,8 @@ export async function addAccount(db: Database, { email, password }: Credentials)
   const added = await db
     .insertInto('account')
     .values({
-      id: randomUUID(),
+      // Devices file their work under this id, so an account that a restore lost gets it again.
+      id: derivedId('account', address.data),
       email: address.data,
       password_hash: await hashOfNewPassword(password),
     })

@@ -21,10 +21,16 @@ export async function startEpoch(db: Database): Promise<void> {
     .execute();
 }
 
+/** A copy's tokens include those that were signed out after it was made. */
+export async function startOver(trx: Database): Promise<void> {
+  await startEpoch(trx);
+  await trx.deleteFrom('token').execute();
+}
+
 /** On opening rather than on copying, so that one backup restored twice gives two epochs. */
 export function startEpochIfRestored(db: Database): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const server = await trx.selectFrom('server').select('is_backup').executeTakeFirstOrThrow();
-    if (server.is_backup) await startEpoch(trx);
+    if (server.is_backup) await startOver(trx);
   });
 }

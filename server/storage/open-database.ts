@@ -5,6 +5,7 @@ import { Kysely, type Dialect } from 'kysely';
 
 import { messageOf, UserError } from '@/server/user-error';
 
+import { refuseLeftoverWal } from './damage';
 import { startEpochIfRestored } from './epoch';
 import { migrate } from './migrations';
 import { postgresDialect } from './postgres-dialect';
@@ -22,6 +23,7 @@ export const sqlitePathIn = (dataDir: string): string => join(dataDir, 'forestry
 function dialectOf({ dataDir, databaseUrl }: Storage): Dialect {
   if (databaseUrl) return postgresDialect(databaseUrl);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  refuseLeftoverWal(sqlitePathIn(dataDir));
   return sqliteDialect(sqlitePathIn(dataDir));
 }
 
