@@ -1,9 +1,14 @@
 import type { Command } from '@/domain/commands/command';
 import { isSaved, type BuiltAction } from '@/domain/sync/build-action';
-import type { Decision, Resolution } from '@/domain/sync/conflicts/resolve';
+import type { Decision } from '@/domain/sync/conflicts/resolve';
+import type { MadeChoice } from '@/domain/sync/conflicts/undo-choice';
 import { environment } from '@/services/environment';
 import { queueCommand, type QueueOptions } from '@/services/replica/queue-command';
-import { queueDecision } from '@/services/replica/queue-decision';
+import {
+  queueDecision,
+  queueUndoChoice,
+  type DecisionOutcome,
+} from '@/services/replica/queue-decision';
 
 import { forgetDraft } from './DraftStore';
 import { usePlanStore } from './PlanStore';
@@ -46,6 +51,10 @@ export async function commit<Stop extends { type: string } = never>(
 }
 
 /** Commits the user's choice on a conflict card. */
-export function commitDecision(decision: Decision): Promise<Resolution | WriteFailed> {
+export function commitDecision(decision: Decision): Promise<DecisionOutcome | WriteFailed> {
   return changeQueue((replica) => queueDecision(replica, decision, environment));
+}
+
+export function commitUndoChoice(choice: MadeChoice): Promise<DecisionOutcome | WriteFailed> {
+  return changeQueue((replica) => queueUndoChoice(replica, choice, environment));
 }

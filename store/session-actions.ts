@@ -52,7 +52,7 @@ async function enter(session: Session): Promise<void> {
   const runner = new SyncRunner({
     replica,
     api: signedInApi,
-    now: environment.now,
+    ...environment,
     isInFront,
     onStatus(status) {
       useSyncStore.setState(status);

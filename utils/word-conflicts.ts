@@ -1,27 +1,70 @@
+import lowerFirst from 'lodash/lowerFirst';
+
 import type { Side } from '@/domain/schema/api-level';
 import type { ConflictCard } from '@/domain/sync/conflicts/cards';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
-import type { Consequence } from '@/domain/sync/conflicts/resolution-draft';
+import type { CardPreview } from '@/domain/sync/conflicts/preview';
+import type { Question } from '@/domain/sync/conflicts/resolve';
+import type { Consequence } from '@/domain/sync/consequence';
+import type { LocalView } from '@/domain/sync/local-view';
+import { changesOf } from '@/domain/sync/queued-action';
 
-import { wordViolation } from './describe-refusal';
-import { recordName, wordDifferences, type Wording } from './word-changes';
+import { UNKNOWN } from './create-format';
+import { listShownFields, nameField } from './describe-field';
+import { wordOverlapArea, wordViolation } from './describe-refusal';
+import { recordName, wordDifferences, wordValue, type Wording } from './word-changes';
 
-export function wordCause(
-  { cause, kind }: ConflictCard,
-  comparisons: readonly Comparison[],
+/** Who last changed the server's copy of what the card disputes. */
+function findColleague({ actions }: ConflictCard, view: LocalView): string | undefined {
+  const disputed = changesOf(actions).flatMap(({ entity, entityId, refusal }) => {
+    const above = view.records
+      .ancestors(entity, entityId)
+      .map((each) => view.copy.getEvenIfDeleted(each.entity, each.record.id));
+    const own =
+      refusal?.reason === 'stale' ? view.copy.getEvenIfDeleted(entity, entityId) : undefined;
+    return [...above.filter((record) => record?.deleted), own];
+  });
+  return disputed.find((record) => record?.updatedBy)?.updatedBy ?? undefined;
+}
+
+/** Why a card that waits for a choice is there. */
+export function wordConflict(
+  card: ConflictCard,
+  { comparisons, heir }: CardPreview,
+  view: LocalView,
   { texts, format }: Wording,
-  olderSide?: Side,
 ): string {
-  const { causes, refusedAs, mustUpdate } = texts.sync;
-  if (!cause) return causes.unknown;
-  if (cause.reason === 'forbidden') return causes.forbidden;
+  const { causes, someoneElse } = texts.conflicts;
+  const who = findColleague(card, view) ?? someoneElse;
+  if (heir) {
+    const word = heir.isMerged ? causes.merged : causes.replaced;
+    return word(heir.gone.updatedBy ?? someoneElse, heir.gone.number, heir.stand.number);
+  }
+  if (!card.cause) return causes.unknown;
+  const { violation, reason, message } = card.cause;
+  if (violation?.rule === 'overlap') {
+    const mine = view.records.getEvenIfDeleted('stand', violation.entityId)?.number ?? UNKNOWN;
+    const by = view.copy.get('stand', violation.otherId)?.updatedBy ?? undefined;
+    return causes.overlap(
+      mine,
+      violation.otherNumber,
+      by,
+      wordOverlapArea(violation.overlapHa, format),
+    );
+  }
+  if (violation?.rule === 'parentMissing' && who !== someoneElse) return causes.deleted(who);
+  if (violation) return wordViolation(violation, texts, format);
+  if (reason !== 'stale') return texts.sync.refusedAs(message);
+  return (comparisons.some((each) => each.deletedOnServer) ? causes.deleted : causes.stale)(who);
+}
+
+export function wordFailure({ cause }: ConflictCard, { texts }: Wording, olderSide?: Side): string {
+  if (!cause) return texts.conflicts.causes.unknown;
+  if (cause.reason === 'forbidden') return texts.conflicts.causes.forbidden;
   // The app checks with the server's own schemas, so the two disagree only across releases.
-  if (kind === 'failed' && olderSide && ['invalid', 'rule'].includes(cause.reason))
-    return mustUpdate[olderSide];
-  if (kind === 'failed') return refusedAs(cause.message);
-  if (cause.violation) return wordViolation(cause.violation, texts, format);
-  if (cause.reason !== 'stale') return refusedAs(cause.message);
-  return comparisons.some((each) => each.deletedOnServer) ? causes.deleted : causes.stale;
+  if (olderSide && ['invalid', 'rule'].includes(cause.reason))
+    return texts.sync.mustUpdate[olderSide];
+  return texts.sync.refusedAs(cause.message);
 }
 
 function wordMine({ mine, server, fields }: Comparison, wording: Wording): string {
@@ -31,21 +74,40 @@ function wordMine({ mine, server, fields }: Comparison, wording: Wording): strin
 }
 
 export function wordConsequence(consequence: Consequence, wording: Wording): string {
-  const { consequences: words } = wording.texts.sync;
+  const { consequences: words } = wording.texts.conflicts;
   const name = recordName(consequence.entity, consequence.id, wording);
-  const changed = (field: string, from: number, to: number): string =>
-    `${name}: ${wordDifferences([field], [{ [field]: from }, { [field]: to }], wording)}`;
   switch (consequence.type) {
     case 'restore':
     case 'remove':
+    case 'review':
       return words[consequence.type](name);
     case 'move':
       return words.move(name, recordName('stand', consequence.standId, wording));
-    case 'lowerShare':
-      return changed('areaSharePct', consequence.fromPct, consequence.toPct);
-    case 'trim':
-      return changed('areaHa', consequence.fromHa, consequence.toHa);
+    case 'renumber':
+      return words.renumber(consequence.from, consequence.to);
+    case 'set':
+    case 'loseTheirs': {
+      const { type, from, to } = consequence;
+      const changes = wordDifferences(Object.keys({ ...from, ...to }), [from, to], wording);
+      return type === 'set' ? `${name}: ${changes}` : words.loseTheirs(name, changes);
+    }
+    case 'loseMine': {
+      const { values } = consequence;
+      const worded = listShownFields(Object.keys(values)).map(
+        (field) =>
+          `${lowerFirst(nameField(field, wording.texts))} ${wordValue(field, values, wording)}`,
+      );
+      return words.loseMine(name, worded.join(', '));
+    }
     case 'join':
       return words.join(`${name}: ${wordMine(consequence.comparison, wording)}`);
   }
+}
+
+export function wordQuestion({ consequences, volumes }: Question, wording: Wording): string[] {
+  const { texts, format } = wording;
+  const lines = consequences.map((consequence) => wordConsequence(consequence, wording));
+  if (!volumes) return lines;
+  const [from, to] = [volumes.server, volumes.mine].map(format.count);
+  return [...lines, texts.conflicts.consequences.volume(from, to)];
 }

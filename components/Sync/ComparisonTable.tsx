@@ -7,6 +7,7 @@ import type { Texts } from '@/constants/translations/catalogue';
 import type { Entry } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
+import type { CardPreview } from '@/domain/sync/conflicts/preview';
 import { addUnit, listShownFields, nameField } from '@/utils/describe-field';
 import { recordName, wordDifferences, wordValue, type Wording } from '@/utils/word-changes';
 
@@ -16,7 +17,7 @@ type Row = readonly [label: string, mine: string, server: string];
 
 interface Props {
   readonly title: string;
-  readonly comparisons: readonly Comparison[];
+  readonly preview: CardPreview;
   /** The server's records that stand in the way. */
   readonly obstacles: readonly Entry[];
   readonly wording: Wording;
@@ -28,16 +29,25 @@ function shareOr(otherwise: string, record: object | undefined, { common }: Text
     : otherwise;
 }
 
-function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] {
+function rowsOf(comparison: Comparison, { title, preview, wording }: Props): Row[] {
   const { entity, id, mine, server, deletedOnServer, fields } = comparison;
   const { texts } = wording;
   const { sides } = texts.sync;
+  const isMerged = preview.heir?.isMerged && preview.heir.gone.id === id;
+  const deleted = isMerged ? texts.conflicts.mergedAway : sides.deleted;
   const name = recordName(entity, id, wording);
-  if (!mine) return [[name, sides.deleted, sides.present]];
+  if (!mine)
+    return [
+      [
+        name,
+        comparison.theirs === 'merged' ? texts.conflicts.mergedAway : sides.deleted,
+        sides.present,
+      ],
+    ];
   if (!server && (!deletedOnServer || fields.length === 0))
     return [
       deletedOnServer
-        ? [name, sides.present, sides.deleted]
+        ? [name, sides.present, deleted]
         : [name, shareOr(sides.added, mine, texts), sides.absent],
     ];
   return listShownFields(fields).map((field) => {
@@ -48,26 +58,43 @@ function rowsOf(comparison: Comparison, title: string, wording: Wording): Row[] 
     return [
       label,
       wordValue(field, mine, wording),
-      server ? wordValue(field, server, wording) : sides.deleted,
+      server ? wordValue(field, server, wording) : deleted,
     ];
   });
 }
 
-export function ComparisonTable({ title, comparisons, obstacles, wording }: Props): ReactElement {
+/** What colleagues have changed besides, and what becomes of it. */
+function wordTheirs({ title, preview, wording }: Props): string[] {
+  return (['lost', 'merged', 'kept'] as const).flatMap((fate) => {
+    const lines = preview.comparisons.flatMap(
+      ({ entity, id, server = {}, serverBefore, theirs }) => {
+        const sides = [{ ...server, ...serverBefore }, server] as const;
+        const changes =
+          theirs === fate && wordDifferences(Object.keys(serverBefore), sides, wording);
+        const name = recordName(entity, id, wording);
+        return changes ? (name === title ? changes : `${name}: ${changes}`) : [];
+      },
+    );
+    return lines.length > 0 ? wording.texts.conflicts.theirs[fate](lines.join('; ')) : [];
+  });
+}
+
+export function ComparisonTable(props: Props): ReactElement {
+  const { preview, obstacles, wording } = props;
+  const { comparisons, volumes } = preview;
   const texts = wording.texts.sync;
   const rows = [
-    ...comparisons.flatMap((comparison) => rowsOf(comparison, title, wording)),
+    ...comparisons.flatMap((comparison) => rowsOf(comparison, props)),
     ...obstacles.map(({ entity, record }): Row => [
       recordName(entity, record.id, wording),
       texts.sides.absent,
       shareOr(texts.sides.added, record, wording.texts),
     ]),
   ];
-  const alsoOnServer = comparisons
-    .map(({ server = {}, serverBefore }) =>
-      wordDifferences(Object.keys(serverBefore), [{ ...server, ...serverBefore }, server], wording),
-    )
-    .filter(Boolean);
+  if (volumes) {
+    const { count } = wording.format;
+    rows.push([wording.texts.conflicts.planVolume, count(volumes.mine), count(volumes.server)]);
+  }
 
   return (
     <>
@@ -105,9 +132,11 @@ export function ComparisonTable({ title, comparisons, obstacles, wording }: Prop
           ))}
         </View>
       )}
-      {alsoOnServer.length > 0 && (
-        <AppText variant="secondary">{texts.alsoOnServer(alsoOnServer.join(', '))}</AppText>
-      )}
+      {wordTheirs(props).map((line) => (
+        <AppText key={line} variant="secondary">
+          {line}
+        </AppText>
+      ))}
     </>
   );
 }

@@ -11,12 +11,13 @@ import { colors, spacing } from '@/constants/theme';
 import { olderSideOf } from '@/domain/schema/api-level';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { standIdOf, type ConflictCard } from '@/domain/sync/conflicts/cards';
-import { compare, obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/compare';
+import { obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/compare';
 import type { LocalView } from '@/domain/sync/local-view';
+import { useCardPreview } from '@/hooks/useCardPreview';
 import { useDecide } from '@/hooks/useDecide';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { firstLines, recordName, wordAction } from '@/utils/word-changes';
-import { wordCause } from '@/utils/word-conflicts';
+import { wordConflict, wordFailure } from '@/utils/word-conflicts';
 
 import { ComparisonTable } from './ComparisonTable';
 import { OutlineComparison } from './OutlineComparison';
@@ -38,7 +39,7 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
   const standId = standIdOf(first, view);
   const subject = recordName(standId ? 'stand' : first.entity, standId ?? first.entityId, wording);
   const title = card.cause?.reason === 'forbidden' ? local.plan.name : subject;
-  const comparisons = failed ? [] : compare(card.actions, view);
+  const preview = useCardPreview(card, view);
   const outlines = !failed && outlinesOf(card, view);
   const canFit = !failed && ['overlap', 'shareTotal'].includes(card.cause?.violation?.rule ?? '');
   const waiting = card.waiting || (!failed && local.assigned && !!local.awaitsPull);
@@ -53,10 +54,12 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
         <Pill label={texts.sync.states[card.kind]} color={colors.errorText} />
       </View>
       <AppText color={colors.secondaryText}>
-        {wordCause(card, comparisons, wording, olderSideOf(local.plan))}
+        {preview
+          ? wordConflict(card, preview, view, wording)
+          : wordFailure(card, wording, olderSideOf(local.plan))}
       </AppText>
       {outlines && <OutlineComparison {...outlines} />}
-      {failed ? (
+      {!preview ? (
         <AppText variant="strong">
           {firstLines(
             card.actions.flatMap((action) => wordAction(action, wording)),
@@ -67,7 +70,7 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
       ) : (
         <ComparisonTable
           title={title}
-          comparisons={comparisons}
+          preview={preview}
           obstacles={obstaclesTo(card, view)}
           wording={wording}
         />

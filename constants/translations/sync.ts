@@ -22,12 +22,6 @@ export const sync = bilingual(
     mine: 'Mine',
     server: 'Server',
     bothOutlines: 'My outline and the server’s',
-    causes: {
-      stale: 'Someone else has changed this on the server.',
-      deleted: 'Someone else has deleted this on the server.',
-      forbidden: 'The plan was not assigned to you when this was sent.',
-      unknown: 'It builds on work that the server no longer has.',
-    },
     refusedAs: (message: string) => `The server did not accept this (${message}).`,
     mustUpdate: {
       server:
@@ -37,21 +31,11 @@ export const sync = bilingual(
     waiting: 'Waiting for the next sync before you can choose.',
     cardChanged: 'The server’s version just changed. Look again and choose.',
     noDifference: 'Both versions have the same values.',
-    alsoOnServer: (changes: string) => `Changed on the server, and kept either way: ${changes}`,
     sides: { added: 'New', deleted: 'Deleted', present: 'Still there', absent: 'Not there' },
     verbs: { added: 'added', deleted: 'deleted', restored: 'restored' },
     splitOff: (stand: string) => `split, new part ${stand}`,
     mergedWith: (stand: string) => `merged with ${stand}`,
     more: (count: number) => `and ${count} more`,
-    confirmTitle: 'This also changes',
-    dependentsTitle: 'This work goes with it',
-    discardTitle: 'Discard these changes?',
-    consequences: {
-      restore: (name: string) => `${name}: is restored, with what was deleted with it`,
-      remove: (name: string) => `${name}: is removed`,
-      move: (name: string, stand: string) => `${name}: moves to ${stand}`,
-      join: (change: string) => `Your other change is kept too – ${change}`,
-    },
     nothingPending: 'Nothing is waiting to sync',
     nothingPendingHint: 'Changes that you make without coverage show here.',
     failures: {
@@ -90,12 +74,6 @@ export const sync = bilingual(
     mine: 'Min',
     server: 'Serverns',
     bothOutlines: 'Min gräns och serverns',
-    causes: {
-      stale: 'Någon annan har ändrat detta på servern.',
-      deleted: 'Någon annan har tagit bort detta på servern.',
-      forbidden: 'Planen var inte tilldelad dig när detta skickades.',
-      unknown: 'Det bygger på arbete som servern inte längre har.',
-    },
     refusedAs: (message) => `Servern godtog inte detta (${message}).`,
     mustUpdate: {
       server:
@@ -105,21 +83,11 @@ export const sync = bilingual(
     waiting: 'Väntar på nästa synk innan du kan välja.',
     cardChanged: 'Serverns version ändrades nyss. Titta igen och välj.',
     noDifference: 'Båda versionerna har samma värden.',
-    alsoOnServer: (changes) => `Ändrat på servern, och behålls vad du än väljer: ${changes}`,
     sides: { added: 'Ny', deleted: 'Borttagen', present: 'Finns kvar', absent: 'Finns inte' },
     verbs: { added: 'ny', deleted: 'borttagen', restored: 'återställd' },
     splitOff: (stand) => `delad, ny del ${stand}`,
     mergedWith: (stand) => `sammanslagen med ${stand}`,
     more: (count) => `och ${count} till`,
-    confirmTitle: 'Detta ändrar också',
-    dependentsTitle: 'Detta arbete försvinner också',
-    discardTitle: 'Slänga dessa ändringar?',
-    consequences: {
-      restore: (name) => `${name}: återställs med det som togs bort samtidigt`,
-      remove: (name) => `${name}: tas bort`,
-      move: (name, stand) => `${name}: flyttas till ${stand}`,
-      join: (change) => `Din andra ändring behålls också – ${change}`,
-    },
     nothingPending: 'Inget väntar på synk',
     nothingPendingHint: 'Ändringar som du gör utan täckning visas här.',
     failures: {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Consequence } from '@/domain/sync/consequence';
+
 import { idSchema } from './common';
 import { pointOf, type Point, type Reached } from './standing';
 
@@ -27,11 +29,13 @@ export interface Cursor extends Point {
   readonly entities?: readonly string[];
 }
 
-export type PlanNotice = { readonly at: string } & {
-  readonly type: 'restored';
-  /** How many acknowledged actions the server had lost. */
-  readonly lostCount: number;
-};
+export type PlanNotice = { readonly at: string } &
+  /** The server had lost so many acknowledged actions. */
+  (
+    | { readonly type: 'restored'; readonly lostCount: number }
+    /** The planner's work crossed a colleague's. */
+    | { readonly type: 'reconciled'; readonly consequences: readonly Consequence[] }
+  );
 
 /** A plan as one user's device knows it. */
 export interface LocalPlan {

@@ -141,7 +141,7 @@ function statusesBefore(before: PlanRecords, after: PlanRecords): Record<string,
 /** Checks an action with the server's own schemas and rules, and makes it ready to queue. */
 export function buildAction(
   view: LocalView,
-  { kind, changes: asked }: Action,
+  { kind, answer, changes: asked }: Action,
   options: Options,
 ): BuiltAction {
   const proposed = onePerRecord(asked);
@@ -165,6 +165,7 @@ export function buildAction(
     seq: options.seq,
     planId: view.planId,
     kind,
+    answer,
     createdAt,
     state: refused ? 'conflict' : 'pending',
     changes: refused ? changes.map(withRefusal) : changes,

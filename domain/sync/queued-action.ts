@@ -24,6 +24,7 @@ export interface QueuedAction {
   readonly seq: number;
   readonly planId: string;
   readonly kind: ActionKind;
+  readonly answer?: string;
   readonly createdAt: string;
   readonly state: ActionState;
   readonly changes: readonly QueuedChange[];

@@ -1,27 +1,49 @@
 import type { Environment } from '@/domain/commands/command';
-import { resolve, type Decision, type Resolution } from '@/domain/sync/conflicts/resolve';
+import {
+  resolve,
+  type Decision,
+  type Resolution,
+  type Resolved,
+  type Situation,
+} from '@/domain/sync/conflicts/resolve';
+import { listTouchedIds, undoChoice, type MadeChoice } from '@/domain/sync/conflicts/undo-choice';
 
 import type { Replica } from './replica';
 
-/** Settles a conflict card. Its actions and what replaces them change places in one transaction. */
+export type DecisionOutcome = Exclude<Resolution, Resolved> | MadeChoice;
+
+/** A card's actions and what replaces them change places in one transaction. */
+function settleCard(
+  replica: Replica,
+  planId: string,
+  environment: Environment,
+  settle: (situation: Situation) => Resolution,
+): Promise<DecisionOutcome> {
+  return replica.exclusively(async (access) => {
+    const local = replica.plan(planId);
+    if (!local) return { type: 'changed' };
+    const view = await access.view(planId);
+    const queue = replica.queueOf(planId);
+    const resolution = settle({ local, view, queue, nextSeq: replica.nextSeq, environment });
+    if (resolution.type !== 'resolved') return resolution;
+    await access.write({ removedActions: resolution.removed, actions: resolution.added });
+    const seen = view.seen(listTouchedIds(resolution));
+    return { ...resolution, planId, seen, nextSeq: replica.nextSeq };
+  });
+}
+
 export function queueDecision(
   replica: Replica,
   decision: Decision,
   environment: Environment,
-): Promise<Resolution> {
-  const { planId } = decision.card;
-  return replica.exclusively(async (access) => {
-    const local = replica.plan(planId);
-    if (!local) return { type: 'changed' };
-    const resolution = resolve(decision, {
-      local,
-      view: await access.view(planId),
-      queue: replica.queueOf(planId),
-      nextSeq: replica.nextSeq,
-      environment,
-    });
-    if (resolution.type === 'resolved')
-      await access.write({ removedActions: resolution.removed, actions: resolution.added });
-    return resolution;
-  });
+): Promise<DecisionOutcome> {
+  return settleCard(replica, decision.card.planId, environment, (now) => resolve(decision, now));
+}
+
+export function queueUndoChoice(
+  replica: Replica,
+  choice: MadeChoice,
+  environment: Environment,
+): Promise<DecisionOutcome> {
+  return settleCard(replica, choice.planId, environment, (now) => undoChoice(choice, now));
 }

@@ -1,8 +1,10 @@
-import type { LocalPlan, Plan } from '@/domain/schema/plan';
+import type { Environment } from '@/domain/commands/command';
+import type { LocalPlan, Plan, PlanNotice } from '@/domain/schema/plan';
 import { isSamePoint, pointOf } from '@/domain/schema/standing';
 import type { Bundle, ChangeResult } from '@/domain/schema/wire';
 import { canContinueFrom, copyEntriesOf, cursorAt, entriesLostFrom } from '@/domain/sync/bundle';
 import type { QueuedAction } from '@/domain/sync/queued-action';
+import { reconcilePull } from '@/domain/sync/reconcile';
 import { blockedBy, settle } from '@/domain/sync/settle';
 
 import type { Replica } from './replica';
@@ -135,14 +137,23 @@ export async function setPlanWanted(
   await dropUnusedPlans(replica);
 }
 
+async function readSentSincePull(replica: Replica, local: LocalPlan): Promise<QueuedAction[]> {
+  const pulled = local.cursor?.version ?? 0;
+  // Each action makes a version, so there are at most this many.
+  const most = Math.max((local.reached?.version ?? 0) - pulled, 0);
+  const sent = await replica.readSent(local.plan.id, most);
+  return sent.filter(({ reached }) => reached.version > pulled);
+}
+
 /** Replaces only the server copy, so a download can never erase an edit. */
 export function storeBundle(
   replica: Replica,
   bundle: Bundle,
   whole: boolean,
-  now: string,
+  environment: Environment,
 ): Promise<void> {
   const { plan } = bundle;
+  const now = environment.now();
   return replica.exclusively(async (access) => {
     const local = replica.plan(plan.id);
     // The plan may have been switched off while the bundle was on its way.
@@ -150,8 +161,22 @@ export function storeBundle(
     const view = await access.view(plan.id);
     const incoming = copyEntriesOf(bundle, view);
     const lost = whole ? entriesLostFrom(incoming, view) : [];
+    const reconciled = whole
+      ? undefined
+      : await reconcilePull({
+          view,
+          incoming,
+          readSent: () => readSentSincePull(replica, local),
+          queue: replica.queueOf(plan.id),
+          nextSeq: replica.nextSeq,
+          environment,
+        });
+    const notices: PlanNotice[] = reconciled
+      ? [{ type: 'reconciled', at: now, consequences: reconciled.consequences }]
+      : [];
     await access.write({
       copies: [{ planId: plan.id, entries: [...incoming, ...lost] }],
+      actions: reconciled ? [reconciled.action] : [],
       plans: [
         {
           ...local,
@@ -159,6 +184,7 @@ export function storeBundle(
           cursor: cursorAt(plan),
           reached: pointOf(plan),
           awaitsPull: false,
+          notices: [...(local.notices ?? []), ...notices],
           downloadedAt: local.downloadedAt ?? now,
           lastSyncedAt: now,
         },

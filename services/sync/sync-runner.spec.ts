@@ -1,5 +1,5 @@
 import { editStand } from '@/domain/commands/edit-stand';
-import { NOW, rowOfStands } from '@/domain/testing/fixtures';
+import { environment, NOW, rowOfStands } from '@/domain/testing/fixtures';
 import { ApiError } from '@/services/api/api-error';
 import { createStandIn } from '@/services/api/stand-in';
 import { setPlanWanted } from '@/services/replica/store-answers';
@@ -72,7 +72,7 @@ it("fetches a colleague's edit by itself, but only while in front", async () => 
   const runner = new SyncRunner({
     replica: device.replica,
     api,
-    now: () => NOW,
+    ...environment,
     isInFront: () => inFront,
     onStatus() {},
   });

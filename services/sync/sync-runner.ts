@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { reachedOf, type LocalPlan } from '@/domain/schema/plan';
 import { canContinueFrom } from '@/domain/sync/bundle';
+import { isRefused } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
 import type { Replica } from '@/services/replica/replica';
@@ -44,6 +45,7 @@ interface Dependencies {
   readonly replica: Replica;
   readonly api: PlanApi;
   readonly now: () => string;
+  readonly newId: () => string;
   /** While this is true, the runner also looks for colleagues' edits by itself. */
   readonly isInFront?: () => boolean;
   readonly onStatus: (status: SyncStatus) => void;
@@ -185,7 +187,7 @@ export class SyncRunner {
 
   private async pull(local: LocalPlan): Promise<void> {
     const { plan, cursor } = local;
-    const { api, replica, now } = this.dependencies;
+    const { api, replica } = this.dependencies;
     const whole = !canContinueFrom(cursor, plan);
     const onProgress = (receivedBytes: number): void =>
       this.report({ download: { planId: plan.id, receivedBytes } });
@@ -197,7 +199,9 @@ export class SyncRunner {
     const bundle = await api.fetchBundle(plan.id, { ...options, reached: reachedOf(local) });
     // A restore between the two calls makes `since` meaningless, so the next round starts over.
     if (bundle.plan.epoch !== plan.epoch) this.wanted = true;
-    else if (!this.stopped) await storeBundle(replica, bundle, whole, now());
+    else if (!this.stopped) await storeBundle(replica, bundle, whole, this.dependencies);
+    // A pull can find work that crossed a colleague's, and queue what sets it right.
+    if (replica.queueOf(plan.id).some((action) => !isRefused(action))) this.wanted = true;
     if (whole) this.report({ download: null });
   }
 

@@ -22,7 +22,7 @@ export async function testDevice({ api, userId = 'user', planId, file = sqliteFi
       const runner = new SyncRunner({
         replica: device.replica,
         api,
-        now: environment.now,
+        ...environment,
         onStatus: (status) => (device.status = status),
       });
       await runner.syncNow();

@@ -38,10 +38,10 @@ export async function twoPlanners() {
       /** Makes a choice on a card, says yes if it asks, syncs, and answers what it asked about. */
       async choose(choice, index = 0) {
         const decision = { card: (await cards())[index], choice };
-        const { consequences: agreed } = await queueDecision(device.replica, decision, environment);
+        const { question: agreed } = await queueDecision(device.replica, decision, environment);
         if (agreed) await queueDecision(device.replica, { ...decision, agreed }, environment);
         await device.sync();
-        return agreed ?? [];
+        return agreed?.consequences ?? [];
       },
     });
   }

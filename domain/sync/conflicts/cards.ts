@@ -99,17 +99,12 @@ export function cardsOf(view: LocalView, queue: readonly QueuedAction[]): Confli
 }
 
 /**
- * Work that was not itself at fault and would be dropped with the card: changes to other records,
- * and new records such as a plot that was saved together with its stand.
+ * Whether dropping the card loses more than the disputed values: a new record, such as a plot, or
+ * work on other records that only built on them.
  */
-export function dependentActions({ actions }: ConflictCard): QueuedAction[] {
+export function holdsOtherWork({ actions }: ConflictCard): boolean {
   const disputedIds = new Set(actions[0].changes.map((change) => change.entityId));
-  return actions.filter(({ changes }) =>
-    changes.some(
-      ({ entityId, before, refusal }) =>
-        !disputedIds.has(entityId) || (!before && refusal?.reason === 'blocked'),
-    ),
-  );
+  return changesOf(actions).some(({ entityId, before }) => !before || !disputedIds.has(entityId));
 }
 
 /** The stand that a change is to, or lies under. */

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
@@ -5,12 +6,18 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import { changedFields } from '@/domain/commands/command';
-import type { AnyRecord, Entity, Entry, Payload } from '@/domain/schema/entities';
+import {
+  parentOf,
+  type AnyRecord,
+  type Entity,
+  type Entry,
+  type Payload,
+} from '@/domain/schema/entities';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { LocalView } from '@/domain/sync/local-view';
-import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
+import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
-import { myChanges } from './my-changes';
+import { firstValues, sumActions, type Mine } from './my-changes';
 
 /** One record as this device wants it, beside the server's. A side that lacks it is undefined. */
 export interface Comparison {
@@ -21,28 +28,43 @@ export interface Comparison {
   readonly deletedOnServer: boolean;
   /** The fields that I changed and in which the server differs. */
   readonly fields: readonly string[];
-  /** The earlier values of other fields that a colleague changed. Both choices keep those changes. */
+  /** The earlier values of other fields that a colleague changed. */
   readonly serverBefore: Payload;
+  /** What "Keep mine" does with those changes. */
+  readonly theirs: 'kept' | 'merged' | 'lost';
+}
+
+/** What I saw of a record in the fields that a colleague may have changed since. */
+function listSeenValues(changes: readonly QueuedChange[]): Payload {
+  const noticed = Object.assign({}, ...changes.map((change) => change.serverBefore).reverse());
+  const isDeleted = changes.at(-1)?.op === 'delete';
+  // The status moves by itself, and is no loss in a record that goes.
+  return isDeleted ? omit({ ...firstValues(changes), ...noticed }, 'status') : noticed;
 }
 
 /** The records in which the actions differ from the server, or in which it has moved. */
-export function compare(actions: readonly QueuedAction[], view: LocalView): Comparison[] {
-  const earlier = new Map<string, Payload>();
-  for (const { entityId, serverBefore } of changesOf(actions))
-    earlier.set(entityId, { ...serverBefore, ...earlier.get(entityId) });
+export function compare(
+  actions: readonly QueuedAction[],
+  { changes, records, mergedIds }: Mine,
+  view: LocalView,
+): Comparison[] {
+  const queued = groupBy(changesOf(actions), 'entityId');
 
-  return myChanges(actions, view).flatMap(({ entity, entityId: id, op, payload }) => {
-    const mine = op === 'delete' ? undefined : view.records.getEvenIfDeleted(entity, id);
-    const held = view.copy.getEvenIfDeleted(entity, id);
+  return changes.flatMap(({ entity, entityId: id, op, payload }): Comparison[] => {
+    const mine = op === 'delete' ? undefined : records.getEvenIfDeleted(entity, id);
     const server = view.copy.get(entity, id);
+    const isNew = !server && queued[id]?.some(({ before }) => !before);
+    const held = isNew ? undefined : view.copy.getEvenIfDeleted(entity, id);
     const changed = omit(payload, 'deleted');
     const fields = mine && held ? Object.keys(changedFields(held, changed)) : [];
-    const others = omit(earlier.get(id), ['deleted', ...Object.keys(changed)]);
+    const others = omit(listSeenValues(queued[id] ?? []), ['deleted', ...Object.keys(changed)]);
     const serverBefore = server ? pick(others, Object.keys(changedFields(server, others))) : {};
-    const same = !mine === !server && fields.length === 0 && isEmpty(serverBefore);
-    return same
-      ? []
-      : [{ entity, id, mine, server, deletedOnServer: !!held?.deleted, fields, serverBefore }];
+    if (!mine === !server && fields.length === 0 && isEmpty(serverBefore)) return [];
+    const parentId = server && parentOf(entity, server)?.id;
+    const isMerged = mergedIds.includes((entity === 'landUseArea' && parentId) || id);
+    const theirs = mine ? 'kept' : isMerged ? 'merged' : 'lost';
+    const deletedOnServer = !!held?.deleted;
+    return [{ entity, id, mine, server, deletedOnServer, fields, serverBefore, theirs }];
   });
 }
 
@@ -64,8 +86,8 @@ export interface OutlineSides {
 
 /** The outlines to draw for a card: those that differ, and the server's stands that mine overlap. */
 export function outlinesOf({ actions }: ConflictCard, view: LocalView): OutlineSides | undefined {
-  const pairs = myChanges(actions, view)
-    .filter(
+  const pairs = sumActions(actions, view.copy)
+    .changes.filter(
       ({ entity, op, payload }) => entity === 'stand' && (op === 'delete' || payload?.geometry),
     )
     .map(({ entityId, op }) => ({

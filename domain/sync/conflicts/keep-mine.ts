@@ -1,16 +1,24 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
 import type { Environment } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
+import type { Polygon } from '@/domain/schema/polygon';
+import type { Consequence } from '@/domain/sync/consequence';
+import { adjustToOutlines, listPlaced, renumberNewStands } from '@/domain/sync/crossed-work';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
-import { compare } from './compare';
-import { myChanges } from './my-changes';
+import { compare, type Comparison } from './compare';
+import { reviveDeleted } from './inherit';
+import { sumActions } from './my-changes';
+import { findMerged } from './redo-actions';
 import { partiesTo, repair, type RepairContext } from './repairs';
-import { ResolutionDraft, type Consequence } from './resolution-draft';
+import { ResolutionDraft } from './resolution-draft';
 
 /** Far more than any real clash needs; it only guards against two repairs undoing each other. */
 const MAX_REPAIRS = 500;
@@ -28,23 +36,12 @@ export interface KeepMinePlan {
   readonly replaced: readonly QueuedAction[];
   readonly changes: readonly Change[];
   readonly consequences: readonly Consequence[];
-}
-
-function heirsIn(actions: readonly QueuedAction[]): Map<string, string> {
-  const heirs = new Map<string, string>();
-  for (const { kind, changes } of actions) {
-    const stands = changes.filter((change) => kind === 'merge' && change.entity === 'stand');
-    const [gone, kept] = ['delete', 'upsert'].map((op) => stands.find((each) => each.op === op));
-    if (gone && kept) heirs.set(gone.entityId, kept.entityId);
-  }
-  return heirs;
+  /** The plan after those changes. */
+  readonly result: PlanRecords;
 }
 
 /** Repairs the draft until it breaks no rule or no repair helps. Answers the records involved. */
-function fit(
-  draft: ResolutionDraft,
-  context: Omit<RepairContext, 'draft' | 'result'>,
-): Set<string> {
+function fit(draft: ResolutionDraft, context: Omit<RepairContext, 'draft' | 'result'>): string[] {
   const involved: string[] = [];
   for (let round = 0; round < MAX_REPAIRS; round++) {
     const result = draft.result();
@@ -55,7 +52,25 @@ function fit(
     repair(violation, { ...context, draft, result });
     if (isEqual(draft.changes, before)) break;
   }
-  return new Set([...involved, ...draft.changes.map((change) => change.entityId)]);
+  return involved;
+}
+
+function adjustToColleagues(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
+  const seenOutlines = new Map<string, Polygon>();
+  for (const { entityId, serverBefore } of changesOf(actions).reverse())
+    if (serverBefore?.geometry) seenOutlines.set(entityId, serverBefore.geometry as Polygon);
+  draft.adjust(adjustToOutlines(draft.result(), listPlaced(actions), seenOutlines));
+
+  const result = draft.result();
+  const rivals = draft.base.all('stand').filter(({ id }) => result.get('stand', id));
+  draft.adjust(renumberNewStands(result, actions, rivals));
+}
+
+function tellLosses(draft: ResolutionDraft, comparisons: readonly Comparison[]): void {
+  for (const { entity, id, server, serverBefore: from, theirs } of comparisons) {
+    if (theirs === 'lost' && !isEmpty(from))
+      draft.tell({ type: 'loseTheirs', entity, id, from, to: pick(server, Object.keys(from)) });
+  }
 }
 
 /**
@@ -67,25 +82,34 @@ export function planKeepMine(
   options: KeepMineOptions,
 ): KeepMinePlan {
   const { view, base, otherCards, yielding, environment } = options;
-  const draft = new ResolutionDraft(base.records, myChanges(actions, view), environment.now());
-  const involved = fit(draft, { yielding, environment, heirs: heirsIn(actions) });
+  const mine = sumActions(actions, base.records);
+  const draft = new ResolutionDraft(base.records, mine.changes, environment.now());
+  const created = changesOf(actions).filter(({ before }) => !before);
+  reviveDeleted(draft, new Set(created.map(({ entityId }) => entityId)));
+  const merges = actions.map(findMerged).filter((pair) => pair !== undefined);
+  const mergedInto = new Map(merges.map(([keptId, otherId]) => [otherId, keptId]));
+  const parties = fit(draft, { yielding, environment, mergedInto });
+  adjustToColleagues(draft, actions);
+  tellLosses(draft, compare(actions, mine, view));
 
+  const { changes, consequences } = draft;
+  const involved = new Set([...parties, ...changes.map(({ entityId }) => entityId)]);
   const joined = otherCards.find(
     (card) =>
       !card.waiting && changesOf(card.actions).some(({ entityId }) => involved.has(entityId)),
   );
-  if (!joined)
-    return { replaced: actions, changes: draft.changes, consequences: draft.consequences };
+  if (!joined) return { replaced: actions, changes, consequences, result: draft.result() };
 
   const plan = planKeepMine(sortBy([...actions, ...joined.actions], 'seq'), {
     ...options,
     otherCards: otherCards.filter((card) => card !== joined),
   });
-  const joins = compare(joined.actions, view).map((comparison): Consequence => ({
-    type: 'join',
-    entity: comparison.entity,
-    id: comparison.id,
-    comparison,
-  }));
+  const joins = compare(joined.actions, sumActions(joined.actions, base.records), view).map(
+    (comparison): Consequence => ({
+      type: 'join',
+      ...pick(comparison, 'entity', 'id'),
+      comparison,
+    }),
+  );
   return { ...plan, consequences: [...joins, ...plan.consequences] };
 }

@@ -4,26 +4,40 @@ import omitBy from 'lodash/omitBy';
 
 import { remove } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
-import type { LocalView } from '@/domain/sync/local-view';
-import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
+import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
+import { redoActions, type Redone } from './redo-actions';
 
-function sumOf(changes: readonly QueuedChange[], view: LocalView): Change {
+/** What the planner wants, before it is made to fit the rules. */
+export interface Mine extends Omit<Redone, 'changes'> {
+  /** One for each record, with only the fields that they changed. */
+  readonly changes: readonly Change[];
+}
+
+/** Each field as it was before the first of these changes to one record. */
+export function firstValues(changes: readonly QueuedChange[]): Payload {
+  return Object.assign({}, ...changes.map((change) => change.before).reverse());
+}
+
+function sumOf(changes: readonly QueuedChange[], records: PlanRecords): Change {
   const { entity, entityId, op } = changes[changes.length - 1];
   if (op === 'delete') return remove(entity, entityId);
 
   const latest: Payload = Object.assign({}, ...changes.map((change) => change.payload));
   const created = changes.some((change) => !change.before);
-  const first: Payload = Object.assign({}, ...changes.map((change) => change.before).reverse());
+  const first = firstValues(changes);
   // A value that was changed and changed back is not mine to write.
   const payload = omitBy(latest, (value, field) => !created && isEqual(value, first[field]));
   // A later edit may have moved the status on from the one that was set.
   if (latest.status)
-    payload.status = view.records.getEvenIfDeleted('stand', entityId)?.status ?? latest.status;
+    payload.status = records.getEvenIfDeleted('stand', entityId)?.status ?? latest.status;
   return { entity, entityId, op, payload };
 }
 
-/** What the actions add up to: one edit per record, with only the fields that the user changed. */
-export function myChanges(actions: readonly QueuedAction[], view: LocalView): Change[] {
-  return Object.values(groupBy(changesOf(actions), 'entityId')).map((same) => sumOf(same, view));
+/** What the actions add up to, on the plan as it is in `base`. */
+export function sumActions(actions: readonly QueuedAction[], base: PlanRecords): Mine {
+  const redone = redoActions(actions, base);
+  const byRecord = Object.values(groupBy(redone.changes, 'entityId'));
+  return { ...redone, changes: byRecord.map((same) => sumOf(same, redone.records)) };
 }

@@ -1,12 +1,14 @@
 import sortBy from 'lodash/sortBy';
 
-import { moveToStand, release, remove, upsert, type Environment } from '@/domain/commands/command';
+import type { Environment } from '@/domain/commands/command';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
-import { areaHa } from '@/domain/geometry/area';
 import { trimToNeighbours } from '@/domain/geometry/trim';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
 import { ENTITIES, type Entity } from '@/domain/schema/entities';
+import { handTo } from '@/domain/sync/crossed-work';
+import { findHeir } from './heirs';
+import { inheritRecord } from './inherit';
 import type { ResolutionDraft } from './resolution-draft';
 
 type Broken<Rule extends Violation['rule']> = Extract<Violation, { rule: Rule }>;
@@ -18,25 +20,22 @@ export interface RepairContext {
   /** Whose outline or share gives way when both cannot stay. */
   readonly yielding: 'mine' | 'theirs';
   /** For each stand that I merged away, the stand that took it over. */
-  readonly heirs: ReadonlyMap<string, string>;
+  readonly mergedInto: ReadonlyMap<string, string>;
   readonly environment: Environment;
 }
 
-function drop(draft: ResolutionDraft, entity: Entity, id: string): void {
-  draft.add([remove(entity, id)]);
-  draft.consequences.push({ type: 'remove', entity, id });
+function release({ draft, result }: RepairContext, entity: Entity, id: string): void {
+  draft.set(entity, result.get(entity, id) ?? { id }, { standId: null });
 }
 
 function childrenRemain(violation: Broken<'childrenRemain'>, context: RepairContext): void {
-  const { draft, result, heirs } = context;
-  const heir = result.get('stand', heirs.get(violation.entityId) ?? '');
+  const { draft, result, mergedInto } = context;
+  const heir = result.get('stand', mergedInto.get(violation.entityId) ?? '');
   for (const { entity, id } of violation.children) {
     const rules = ENTITIES[entity].inStand;
-    if (heir && rules?.onMerge === 'move') {
-      draft.add([moveToStand(entity, id, heir.id)]);
-      draft.consequences.push({ type: 'move', entity, id, standId: heir.id });
-    } else if (rules?.onDelete === 'release') draft.add([release(entity, id)]);
-    else drop(draft, entity, id);
+    if (heir && rules?.onMerge === 'move') draft.adjust([handTo(heir, { entity, entityId: id })]);
+    else if (rules?.onDelete === 'release') release(context, entity, id);
+    else draft.drop(entity, id);
   }
 }
 
@@ -48,8 +47,13 @@ function parentMissing(
   if (parent.entity === 'plan') return;
   const orphans = result.childrenOfAnyKind(parent.id);
   const orphan = orphans.find(({ record }) => record.id === entityId);
-  if (orphan && ENTITIES[orphan.entity].inStand?.onDelete === 'release')
-    draft.add([release(orphan.entity, entityId)]);
+  const heir =
+    parent.entity === 'stand' &&
+    draft.base.getEvenIfDeleted('stand', parent.id)?.deleted &&
+    findHeir(result, parent.id);
+  if (orphan && heir) inheritRecord(draft, result, heir, orphan);
+  else if (orphan && ENTITIES[orphan.entity].inStand?.onDelete === 'release')
+    release(context, orphan.entity, entityId);
   else if (
     draft.base.getEvenIfDeleted(parent.entity, parent.id)?.deleted &&
     !draft.wasDropped(parent.id)
@@ -62,7 +66,7 @@ function parentMissing(
 }
 
 function noAction({ entityId, otherIds }: Broken<'noAction'>, { draft }: RepairContext): void {
-  for (const id of draft.isMine(entityId) ? otherIds : [entityId]) drop(draft, 'treatment', id);
+  for (const id of draft.isMine(entityId) ? otherIds : [entityId]) draft.drop('treatment', id);
 }
 
 /** Takes the excess from the side that yields, and there from the least urgent treatment first. */
@@ -74,15 +78,13 @@ function shareTotal({ standId, totalPct }: Broken<'shareTotal'>, context: Repair
     'id',
   ]);
   let excess = totalPct - 100;
-  for (const { id, category, areaSharePct: fromPct } of inTurn) {
+  for (const treatment of inTurn) {
+    const { id, category, areaSharePct: fromPct } = treatment;
     if (excess <= 0) return;
     const toPct = category === 'noAction' ? 0 : Math.max(fromPct - excess, 0);
     excess -= fromPct - toPct;
-    if (toPct === 0) drop(draft, 'treatment', id);
-    else {
-      draft.add([upsert('treatment', id, { areaSharePct: toPct })]);
-      draft.consequences.push({ type: 'lowerShare', entity: 'treatment', id, fromPct, toPct });
-    }
+    if (toPct === 0) draft.drop('treatment', id);
+    else draft.set('treatment', treatment, { areaSharePct: toPct });
   }
 }
 
@@ -93,13 +95,18 @@ function overlap({ entityId, otherId }: Broken<'overlap'>, context: RepairContex
     (id) => result.get('stand', id),
   );
   if (!stand || !other) return;
-  const { id, areaHa: fromHa } = stand;
+  const { id } = stand;
   const outline = trimToNeighbours(stand.geometry, [other.geometry]);
-  if (!outline) return yielding === 'theirs' ? drop(draft, 'stand', id) : undefined;
+  if (!outline) return yielding === 'theirs' ? draft.drop('stand', id) : undefined;
   const reshaped = reshapeStands({ [id]: outline })(result, environment);
   if (reshaped.type !== 'action') return;
   draft.add(reshaped.changes);
-  draft.consequences.push({ type: 'trim', entity: 'stand', id, fromHa, toHa: areaHa(outline) });
+  const [from, to] = [stand.geometry, outline].map((geometry) => ({ geometry }));
+  draft.tell({ type: 'set', entity: 'stand', id, from, to });
+  for (const { entity, entityId: movedId, payload } of reshaped.changes) {
+    if (typeof payload?.standId === 'string')
+      draft.tell({ type: 'move', entity, id: movedId, standId: payload.standId });
+  }
 }
 
 const REPAIRS = { overlap, childrenRemain, parentMissing, noAction, shareTotal };

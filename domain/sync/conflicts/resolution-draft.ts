@@ -1,17 +1,13 @@
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+
+import { changedFields, remove } from '@/domain/commands/command';
 import { applyChanges, deletedWith, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Entity } from '@/domain/schema/entities';
-import type { Comparison } from './compare';
-
-/** Something that a choice does beyond the user's own edits, and that they must agree to first. */
-export type Consequence = { readonly entity: Entity; readonly id: string } & (
-  | { readonly type: 'restore' | 'remove' }
-  | { readonly type: 'move'; readonly standId: string }
-  | { readonly type: 'lowerShare'; readonly fromPct: number; readonly toPct: number }
-  | { readonly type: 'trim'; readonly fromHa: number; readonly toHa: number }
-  /** My change on another card, which this choice keeps too. */
-  | { readonly type: 'join'; readonly comparison: Comparison }
-);
+import type { Entity, Payload } from '@/domain/schema/entities';
+import type { Consequence } from '@/domain/sync/consequence';
+import type { Adjustment } from '@/domain/sync/crossed-work';
 
 /** The one action that will replace a card, while it is being made to fit the rules. */
 export class ResolutionDraft {
@@ -27,10 +23,6 @@ export class ResolutionDraft {
   ) {
     this.myIds = new Set(mine.map((change) => change.entityId));
     this.add(mine);
-    for (const { entity, entityId, op } of mine) {
-      if (op === 'upsert' && base.getEvenIfDeleted(entity, entityId)?.deleted)
-        this.restore(entity, entityId);
-    }
   }
 
   get changes(): Change[] {
@@ -59,9 +51,36 @@ export class ResolutionDraft {
     }
   }
 
+  tell(consequence: Consequence): void {
+    if (!this.consequences.some((each) => isEqual(each, consequence)))
+      this.consequences.push(consequence);
+  }
+
+  adjust(adjustments: readonly Adjustment[]): void {
+    for (const { change, consequence } of adjustments) {
+      this.add([change]);
+      this.tell(consequence);
+    }
+  }
+
+  set(entity: Entity, record: { readonly id: string }, values: Payload): void {
+    const { id } = record;
+    const to = changedFields(record, values);
+    if (isEmpty(to)) return;
+    this.add([{ entity, entityId: id, op: 'upsert', payload: to }]);
+    this.tell({ type: 'set', entity, id, from: pick(record, Object.keys(to)), to });
+  }
+
+  drop(entity: Entity, id: string): void {
+    this.add([remove(entity, id)]);
+    // What was said to happen to it first no longer does.
+    const others = this.consequences.filter((each) => each.id !== id);
+    this.consequences.splice(0, Infinity, ...others, { type: 'remove', entity, id });
+  }
+
   /** Brings a deleted record back, with the children that were deleted with it. */
   restore(entity: Entity, id: string): void {
-    this.consequences.push({ type: 'restore', entity, id });
+    this.tell({ type: 'restore', entity, id });
     this.bringBack(entity, id);
   }
 

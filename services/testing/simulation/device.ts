@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 
 import { undo } from '@/domain/commands/undo';
-import { cardsOf } from '@/domain/sync/conflicts/cards';
+import { cardsOf, holdsOtherWork } from '@/domain/sync/conflicts/cards';
+import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
 import { changesOf, isRefused } from '@/domain/sync/queued-action';
 import { queueCommand } from '@/services/replica/queue-command';
-import { queueDecision } from '@/services/replica/queue-decision';
+import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { Replica } from '@/services/replica/replica';
 import { setPlanWanted } from '@/services/replica/store-answers';
 import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
 import { syncStateOf } from '@/services/sync/sync-state';
+
+import { judgeKeepMine, judgeOnlyMyFields, judgeUseServer } from './card-judge';
 
 export const fingerprint = (entries) =>
   entries
@@ -22,23 +25,6 @@ export const fingerprint = (entries) =>
     )
     .sort();
 
-/** Repairs may touch other records, but of the user's own only the fields that they changed. */
-function checkOnlyMyFields({ removed, added }, agreed = []) {
-  for (const { entity, entityId, payload, before } of changesOf(added)) {
-    const mine = changesOf(removed).filter((change) => change.entityId === entityId);
-    if (!before || entity === 'landUseArea' || agreed.some(({ id }) => id === entityId)) continue;
-    const allowed = [
-      'deleted',
-      'standId',
-      ...mine.flatMap((change) => Object.keys(change.payload ?? {})),
-    ];
-    assert(
-      Object.keys(payload ?? {}).every((field) => allowed.includes(field)),
-      '5: wrote a field of its own accord',
-    );
-  }
-}
-
 /** One user on one device: the app's real queue and runner, with the referee told of each save. */
 export async function simulatedDevice({ db, userId, planId, api, environment, referee }) {
   let replica, runner, status;
@@ -47,6 +33,15 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     ({ copy }) =>
     (entity, id) =>
       copy.getEvenIfDeleted(entity, id);
+
+  const reported = new Set();
+  function reportReconciled({ queue, views }) {
+    for (const action of queue) {
+      if (action.kind !== 'reconcile' || action.state !== 'pending' || action.origin) continue;
+      if (!reported.has(action.id)) referee.saved(userId, action, copiesIn(views.get(planId)));
+      reported.add(action.id);
+    }
+  }
 
   const device = {
     userId,
@@ -63,10 +58,12 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       device.kill();
       replica = await Replica.open(db, userId);
       status = IDLE;
+      const opened = replica;
+      opened.subscribe(() => reportReconciled(opened));
       runner = new SyncRunner({
         replica,
         api,
-        now: environment.now,
+        ...environment,
         onStatus: (next) => (status = next),
       });
     },
@@ -95,14 +92,32 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
 
     /** Makes a choice, and agrees to whatever it asks. */
     async decide(card, choice) {
+      const shown = await view();
+      const [screen, base] = [shown.records, withPendingOnly(shown, replica.queue)];
+      const preview = card.kind === 'conflict' && previewCard(card, shown, base, environment);
       let outcome = await queueDecision(replica, { card, choice }, environment);
-      const agreed = outcome.consequences;
+      const agreed = outcome.question;
       if (agreed) outcome = await queueDecision(replica, { card, choice, agreed }, environment);
       if (outcome.type !== 'resolved') return outcome;
-      checkOnlyMyFields(outcome, agreed);
+      if (choice === 'drop') {
+        const named = card.kind === 'failed' || holdsOtherWork(card) ? changesOf(card.actions) : [];
+        const namedIds = new Set(named.map(({ entityId }) => entityId));
+        judgeUseServer({ namedIds, before: screen, after: shown.records, copy: shown.copy });
+      } else if (choice !== 'retry') {
+        const after = withPendingOnly(shown, replica.queue).records;
+        judgeKeepMine({ preview, question: agreed, before: base.records, after });
+      }
+      judgeOnlyMyFields(outcome, agreed);
       outcome.removed.forEach((action) => referee.withdrawn(action));
       const shownCopyOf = copiesIn(await view());
       outcome.added.forEach((action) => referee.saved(userId, action, shownCopyOf));
+      return outcome;
+    },
+
+    async undoChoice(choice) {
+      const outcome = await queueUndoChoice(replica, choice, environment);
+      const shownCopyOf = copiesIn(await view());
+      outcome.added?.forEach((action) => referee.saved(userId, action, shownCopyOf));
       return outcome;
     },
 

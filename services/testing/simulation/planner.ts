@@ -76,6 +76,7 @@ export function randomEdit(records, { between, pick }) {
   const [entity, commandFor] = pick([
     ['stand', ({ id }) => editStand(id, { ageYears: whole(1, 200) })],
     ['stand', ({ id }) => editStand(id, { meanHeightM: pick([null, whole(1, 30)]) })],
+    ['stand', ({ id }) => editStand(id, { volumeM3ha: whole(0, 500) })],
     ['stand', ({ id }) => setStandStatus(id, pick(STAND_STATUSES))],
     ['stand', ({ id }) => deleteStand(id)],
     ['stand', ({ id }) => mergeStands(id, any('stand').id, 'spread')],

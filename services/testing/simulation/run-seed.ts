@@ -97,7 +97,11 @@ export async function runSeed(seed, clockShiftMs = 0) {
     const card = pick(await device.cards());
     const choices =
       card?.kind === 'failed' ? ['retry', 'drop'] : ['keepMine', 'keepMine', 'fitMine', 'drop'];
-    if (card) trace.push((await device.decide(card, pick(choices))).type);
+    const outcome = card && (await device.decide(card, pick(choices)));
+    if (outcome) trace.push(outcome.type);
+    if (outcome?.type !== 'resolved' || card.kind === 'failed' || !chance(0.2)) return;
+    if (chance(0.5)) await device.sync();
+    trace.push(`undo ${(await device.undoChoice(outcome)).type}`);
   }
   async function saveForm(device) {
     const save = forms.get(device);

@@ -1,0 +1,131 @@
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+
+import { splitBelongings } from '@/domain/commands/belongings';
+import { type Environment } from '@/domain/commands/command';
+import { mergeStands } from '@/domain/commands/merge-stand';
+import { reshapeStands } from '@/domain/commands/reshape-stand';
+import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { Payload } from '@/domain/schema/entities';
+import { writableFields } from '@/domain/schema/payload';
+import type { Polygon } from '@/domain/schema/polygon';
+import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
+
+// A merge's figures, a split's copies and the land use after either were worked out from what the
+// planner saw. Written as they stand, they would undo what a colleague has done since.
+
+type Redo = (
+  action: QueuedAction,
+  records: PlanRecords,
+  environment: Environment,
+) => readonly Change[] | undefined;
+
+const isStand = ({ entity }: Change): boolean => entity === 'stand';
+const outlineOf = ({ payload }: Change): Polygon => payload?.geometry as Polygon;
+
+/** The stand that a merge kept and the one that it took over. */
+export function findMerged({ kind, changes }: QueuedAction): [string, string] | undefined {
+  const stands = kind === 'merge' ? changes.filter(isStand) : [];
+  const [kept, other] = ['upsert', 'delete'].map((op) => stands.find((each) => each.op === op));
+  return kept && other && [kept.entityId, other.entityId];
+}
+
+const redoMerge: Redo = (action, records, environment) => {
+  const merged = findMerged(action);
+  const answer = action.answer as Parameters<typeof mergeStands>[2];
+  let redone = merged && mergeStands(...merged, answer)(records, environment);
+  // A figure that a colleague has given only one of them shows on the card.
+  if (redone?.type === 'loneFigures') redone = redone.answerWith('spread')(records, environment);
+  if (redone?.type !== 'action') return undefined;
+  // A colleague's new plots and treatments are left to the repairs, which ask first.
+  const isWorkedOut = ({ entity }: Change): boolean => ['stand', 'landUseArea'].includes(entity);
+  return [
+    ...redone.changes.filter(isWorkedOut),
+    ...action.changes.filter((each) => !isWorkedOut(each)),
+  ];
+};
+
+const redoSplit: Redo = ({ changes }, records, { newId }) => {
+  const stands = changes.filter(isStand);
+  const stand = records.get('stand', stands[0].entityId);
+  if (!stand || stands.slice(1).some(({ before }) => before)) return undefined;
+  const description = omit(
+    writableFields('stand', stand),
+    'number',
+    'geometry',
+    'status',
+    'deleted',
+  );
+  const parts = stands.map((change) => ({ id: change.entityId, geometry: outlineOf(change) }));
+  return [
+    stands[0],
+    ...stands.slice(1).map((part) => ({ ...part, payload: { ...part.payload, ...description } })),
+    ...splitBelongings({ records, stand, parts, newId }),
+  ];
+};
+
+const redoReshape: Redo = ({ changes }, records, environment) => {
+  const stands = changes.filter(isStand);
+  if (!stands.every(outlineOf)) return undefined;
+  const outlines = Object.fromEntries(stands.map((change) => [change.entityId, outlineOf(change)]));
+  const redone = reshapeStands(outlines)(records, environment);
+  return redone.type === 'action' ? redone.changes : undefined;
+};
+
+const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
+  merge: redoMerge,
+  split: redoSplit,
+  reshape: redoReshape,
+};
+
+/** The same ids each time, so that what the planner agrees to is about the records that are made. */
+function deriveIds(actionId: string): () => string {
+  let count = 0;
+  return () => actionId.slice(0, 30) + (count++).toString(16).padStart(6, '0');
+}
+
+/** Later work on a row or copy that the action wrote was meant for it as it was written. */
+function isBuiltOn(action: QueuedAction, later: readonly QueuedAction[]): boolean {
+  const ids = new Set(
+    action.changes
+      .filter((change) => !isStand(change) && (!change.before || change.entity === 'landUseArea'))
+      .map(({ entityId }) => entityId),
+  );
+  return changesOf(later).some(({ entityId }) => ids.has(entityId));
+}
+
+function asQueued(change: Change, records: PlanRecords): QueuedChange {
+  const held = records.getEvenIfDeleted(change.entity, change.entityId) as Payload | undefined;
+  const before = held ? mapValues(change.payload, (_, field) => held[field] ?? null) : null;
+  return { id: change.entityId, baseVersion: 0, ...change, before };
+}
+
+export interface Redone {
+  readonly changes: readonly QueuedChange[];
+  /** `base` with those changes. */
+  readonly records: PlanRecords;
+  /** The stands whose present values went into a merge. */
+  readonly mergedIds: readonly string[];
+}
+
+/** The actions' changes, had the planner done the same things to the plan as it is in `base`. */
+export function redoActions(actions: readonly QueuedAction[], base: PlanRecords): Redone {
+  const records = base.layer();
+  const mergedIds: string[] = [];
+  const changes = actions.flatMap((action, index) => {
+    const environment = { newId: deriveIds(action.id), now: () => action.createdAt };
+    let redone = REDOS[action.kind]?.(action, records, environment)?.map((change) =>
+      asQueued(change, records),
+    );
+    if (redone) mergedIds.push(...(findMerged(action) ?? []));
+    if (redone && isBuiltOn(action, actions.slice(index + 1)))
+      redone = [...redone.filter(isStand), ...action.changes.filter((each) => !isStand(each))];
+    const applicable = (redone ?? action.changes).filter(
+      ({ before, entity, entityId }) => !before || records.getEvenIfDeleted(entity, entityId),
+    );
+    records.putAll(applyChanges(records, applicable, action.createdAt).ownEntries());
+    return applicable;
+  });
+  return { changes, records, mergedIds };
+}
