@@ -27,6 +27,20 @@ function findColleague({ actions }: ConflictCard, view: LocalView): string | und
   return disputed.find((record) => record?.updatedBy)?.updatedBy ?? undefined;
 }
 
+/** A restored server's lost records are at version 0. */
+function buildsOnLostWork({ actions }: ConflictCard, view: LocalView): boolean {
+  const myOwn = new Set(
+    changesOf(actions).flatMap(({ entityId, before }) => (before ? [] : entityId)),
+  );
+  return changesOf(actions).some(({ entity, entityId }) =>
+    [{ entity, record: { id: entityId } }, ...view.records.ancestors(entity, entityId)].some(
+      (each) =>
+        !myOwn.has(each.record.id) &&
+        view.copy.getEvenIfDeleted(each.entity, each.record.id)?.version === 0,
+    ),
+  );
+}
+
 /** Why a card that waits for a choice is there. */
 export function wordConflict(
   card: ConflictCard,
@@ -39,6 +53,10 @@ export function wordConflict(
   if (heir) {
     const word = heir.isMerged ? causes.merged : causes.replaced;
     return word(heir.gone.updatedBy ?? someoneElse, heir.gone.number, heir.stand.number);
+  }
+  if (card.actions.some(({ origin }) => origin)) {
+    if (buildsOnLostWork(card, view)) return texts.restores.lacking;
+    if (card.cause?.reason === 'stale') return texts.restores.clash;
   }
   if (!card.cause) return causes.unknown;
   const { violation, reason, message } = card.cause;

@@ -1,9 +1,16 @@
-import type { Texts } from '@/constants/translations/catalogue';
 import type { PlanNotice } from '@/domain/schema/plan';
 
-export function wordNotice(notice: PlanNotice, texts: Texts): string {
+import type { Wording } from './word-changes';
+import { wordConsequence } from './word-conflicts';
+
+export function wordNotice(notice: PlanNotice, wording: Wording): string {
+  const { restores, conflicts } = wording.texts;
   switch (notice.type) {
     case 'restored':
-      return texts.restores.restored(notice.lostCount);
+      return restores.restored(notice.lostCount);
+    case 'reconciled': {
+      const lines = notice.consequences.map((each) => wordConsequence(each, wording));
+      return [conflicts.reconciled, ...lines].join('\n');
+    }
   }
 }

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Environment } from '@/domain/commands/command';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
+import { areaHa } from '@/domain/geometry/area';
 import { trimToNeighbours } from '@/domain/geometry/trim';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Violation } from '@/domain/rules/violation';
@@ -101,7 +102,7 @@ function overlap({ entityId, otherId }: Broken<'overlap'>, context: RepairContex
   const reshaped = reshapeStands({ [id]: outline })(result, environment);
   if (reshaped.type !== 'action') return;
   draft.add(reshaped.changes);
-  const [from, to] = [stand.geometry, outline].map((geometry) => ({ geometry }));
+  const [from, to] = [stand.areaHa, areaHa(outline)].map((each) => ({ areaHa: each }));
   draft.tell({ type: 'set', entity: 'stand', id, from, to });
   for (const { entity, entityId: movedId, payload } of reshaped.changes) {
     if (typeof payload?.standId === 'string')
