@@ -6,11 +6,8 @@ import omit from 'lodash/omit';
 import round from 'lodash/round';
 
 import { localPlaneAt } from '@/domain/geometry/local-plane';
-import { PlanRecords } from '@/domain/records/plan-records';
 import type { Stand } from '@/domain/schema/stand';
-import { exportGeoJson } from '@/server/export/export-geojson';
-import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
-import { readGeoJson } from '@/server/import/read-geojson';
+import { importPlan, standsAmong } from '@/server/import/import-plan';
 import { readSource } from '@/server/import/read-source';
 
 const MAX_CORNER_GAP_M = 0.01;
@@ -46,20 +43,6 @@ function checkShapefile(stands: readonly Stand[], fromShapefile: readonly Stand[
   );
 }
 
-async function checkRoundTrip({ id, entries }: ImportedPlan): Promise<void> {
-  const records = new PlanRecords(id);
-  records.putAll(entries);
-  const stands = standsAmong(entries);
-  const names = { name: 'Estate', propertyDesignation: '', ownerRef: '' };
-  const plan = { id, ...names, version: 1, standCount: stands.length, epoch: '' };
-  const again = await importPlan(readGeoJson(exportGeoJson({ plan, records, stands })));
-  const [before, after] = [entries, again.entries].map((all) =>
-    all.map(({ record }) => omit(record, 'id', 'planId', 'standId')),
-  );
-  assert.deepEqual(after, before);
-  console.log(`Estate: all ${entries.length} records are equal after an export and an import`);
-}
-
 export async function checkEstateAreas(folder: string): Promise<void> {
   const estate = await importPlan(await readSource(join(folder, 'estate/estate.geojson')));
   const shapefile = await importPlan(
@@ -67,5 +50,4 @@ export async function checkEstateAreas(folder: string): Promise<void> {
   );
   checkAreas(standsAmong(estate.entries), join(folder, 'estate/areas.csv'));
   checkShapefile(standsAmong(estate.entries), standsAmong(shapefile.entries));
-  await checkRoundTrip(estate);
 }

@@ -5,11 +5,13 @@ import { runCommand } from '@/server/run-command';
 import { checkEstateAreas } from './estate-areas';
 import { checkEstateBorders } from './estate-borders';
 import { checkEstateEdits } from './estate-edits';
+import { checkEstateFormats } from './estate-formats';
 import { checkSwedishOutlines } from './swedish-outlines';
 
 /** Each gets the data folder, prints what it found, and throws if that is not good enough. */
 const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
   checkEstateAreas,
+  checkEstateFormats,
   checkSwedishOutlines,
   checkEstateEdits,
   checkEstateBorders,

@@ -1,3 +1,6 @@
+// First, since loading the rest already grows the heap.
+import '@/server/lean-heap';
+
 import { Command } from 'commander';
 
 import { addMapCommands } from '@/server/maps/map-commands';

@@ -57,6 +57,7 @@ export async function moveToWgs84(
         : 'which is not in degrees, and the file declares no coordinate system';
       throw new UserError(`Feature ${index + 1} lies at ${stray.join(', ')}, ${cause}. ${REMEDY}`);
     }
+    if (!transform) continue;
     positions.forEach((position, at) => {
       const [lon, lat] = moved[at];
       if (lon === position[0] && lat === position[1]) return;

@@ -22,14 +22,15 @@ export function partsOf(geometry: unknown, wanted: 'Point' | 'LineString' | 'Pol
   return listOf(geometries).flatMap((member) => partsOf(member, wanted));
 }
 
-/** Every position of a geometry, itself and not a copy. */
-export function positionsIn(geometry: unknown, found: Position[] = []): Position[] {
-  const { coordinates, geometries } = (geometry ?? {}) as Geometry;
-  const collect = (value: unknown): void => {
-    if (isPosition(value)) found.push(value);
-    else listOf(value).forEach(collect);
-  };
-  collect(coordinates);
-  for (const member of listOf(geometries)) positionsIn(member, found);
-  return found;
+/**
+ * Every position of a geometry, itself and not a copy. It goes by the type's depth, since V8 boxes
+ * the numbers of each position if one line of code looks into both positions and rings.
+ */
+export function positionsIn(geometry: unknown): Position[] {
+  const rings = partsOf(geometry, 'Polygon').flatMap(listOf);
+  const positions: Position[] = [];
+  for (const line of [partsOf(geometry, 'Point'), ...partsOf(geometry, 'LineString'), ...rings]) {
+    for (const position of listOf(line)) if (isPosition(position)) positions.push(position);
+  }
+  return positions;
 }
