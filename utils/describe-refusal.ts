@@ -32,6 +32,8 @@ export function wordViolation(violation: Violation, { refusals }: Texts, format:
     case 'shareTotal':
       return refusals.shareTotal(violation.totalPct);
     case 'noAction':
+    case 'noActionFollowed':
+    case 'recordedTwice':
     case 'outsideSweden':
     case 'parentMissing':
     case 'childrenRemain':

@@ -20,6 +20,8 @@ export const refusals = bilingual(
     outsideSweden: 'The position is not within Sweden.',
     removed: 'You have deleted this since you began, so it cannot be saved.',
     noAction: '“No action” cannot be combined with another treatment on the same stand.',
+    noActionFollowed: '“No action” cannot have follow-ups.',
+    recordedTwice: 'This work is already recorded as carried out.',
     shareTotal: (total: number) =>
       `The stand’s treatments would cover ${percent.en(total)} of it. The limit is 100%.`,
     parentMissing: 'The stand or marker that it belongs to has been deleted.',
@@ -47,6 +49,8 @@ export const refusals = bilingual(
     outsideSweden: 'Positionen ligger inte inom Sverige.',
     removed: 'Du har tagit bort det här sedan du började, så det kan inte sparas.',
     noAction: '”Ingen åtgärd” kan inte kombineras med en annan åtgärd i samma avdelning.',
+    noActionFollowed: '”Ingen åtgärd” kan inte ha följdåtgärder.',
+    recordedTwice: 'Åtgärden är redan registrerad som utförd.',
     shareTotal: (total) =>
       `Avdelningens åtgärder skulle täcka ${percent.sv(total)} av den. Högst 100 % tillåts.`,
     parentMissing: 'Avdelningen eller markeringen som det hör till har tagits bort.',

@@ -14,6 +14,7 @@ import type { Stand } from '@/domain/schema/stand';
 import { copy, moveToStand, release, remove } from './command';
 import { followGround } from './follow-ground';
 import { mergeLandUse, splitLandUse } from './land-use-changes';
+import { shareCompletedWork } from './share-completed-work';
 
 export interface Split {
   readonly records: PlanRecords;
@@ -39,6 +40,7 @@ const ON_SPLIT: Record<StandRules['onSplit'], (split: Split, entity: Entity) => 
       return records.children(entity, stand.id).map((each) => copy(entity, each, newId(), link));
     }),
   shareLandUse: splitLandUse,
+  shareWork: shareCompletedWork,
   followGround: ({ records, parts }, entity) =>
     followGround(records, Object.fromEntries(parts.map(({ id, geometry }) => [id, geometry])), [
       entity,

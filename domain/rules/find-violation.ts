@@ -1,4 +1,5 @@
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { findRepeatedWork } from './completed-work';
 import { findOutlineViolation } from './outline-rules';
 import { findParentViolation } from './parent-rules';
 import { findPointViolation } from './point-rules';
@@ -12,6 +13,7 @@ import type { Violation } from './violation';
 export function findViolation(before: PlanRecords, after: PlanRecords): Violation | undefined {
   return (
     findTreatmentViolation(before, after) ??
+    findRepeatedWork(before, after) ??
     findOutlineViolation(before, after) ??
     findPointViolation(before, after) ??
     findParentViolation(before, after)

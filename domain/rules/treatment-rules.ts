@@ -29,6 +29,8 @@ export function findTreatmentViolation(
     const treatment = entity === 'treatment' && after.get(entity, record.id);
     if (!treatment) continue;
     const { id: entityId, standId, category } = treatment;
+    if (category === 'noAction' && treatment.followUps?.length)
+      return { rule: 'noActionFollowed', entityId };
     const onStand = after.children('treatment', standId);
 
     const previous = before.get('treatment', entityId);

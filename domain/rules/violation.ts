@@ -17,6 +17,8 @@ export type Violation = { readonly entityId: string } & (
     }
   | { readonly rule: 'outsideSweden' }
   | { readonly rule: 'noAction'; readonly standId: string; readonly otherIds: string[] }
+  | { readonly rule: 'noActionFollowed' }
+  | { readonly rule: 'recordedTwice'; readonly otherId: string }
   | { readonly rule: 'shareTotal'; readonly standId: string; readonly totalPct: number }
   | { readonly rule: 'parentMissing'; readonly parent: ParentRef }
   | { readonly rule: 'childrenRemain'; readonly children: { entity: Entity; id: string }[] }
@@ -52,6 +54,10 @@ export function describeViolation(violation: Violation): string {
       return 'The position is not within Sweden';
     case 'noAction':
       return '"No action" cannot stand beside another treatment';
+    case 'noActionFollowed':
+      return '"No action" cannot have follow-ups';
+    case 'recordedTwice':
+      return 'The stand holds a record of this work already';
     case 'shareTotal':
       return `The stand's treatments would cover ${violation.totalPct}%; the limit is 100%`;
     case 'parentMissing':

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { completedTreatmentFieldsSchema, type CompletedTreatment } from './completed-treatment';
 import { landUseFieldsSchema, type LandUseArea } from './land-use';
 import { markerFieldsSchema, type Marker } from './marker';
 import { noteFieldsSchema, type Note } from './note';
@@ -12,6 +13,7 @@ interface RecordTypes {
   stand: Stand;
   landUseArea: LandUseArea;
   treatment: Treatment;
+  completedTreatment: CompletedTreatment;
   samplePlot: SamplePlot;
   marker: Marker;
   planSymbol: PlanSymbol;
@@ -25,7 +27,7 @@ export type Payload = Record<string, unknown>;
 /** What becomes of a record when its stand is remade. `commands/belongings.ts` carries it out. */
 export interface StandRules {
   /** `followGround` also holds whenever a border moves. */
-  readonly onSplit: 'stay' | 'copy' | 'shareLandUse' | 'followGround';
+  readonly onSplit: 'stay' | 'copy' | 'shareLandUse' | 'shareWork' | 'followGround';
   /** For the records of the stand that is merged away. */
   readonly onMerge: 'move' | 'delete' | 'addLandUse';
   /** One that is released stays in the plan, with no stand. */
@@ -72,6 +74,14 @@ export const ENTITIES = {
     geometry: null,
     namedBy: 'category',
     inStand: { onSplit: 'copy', onMerge: 'delete', onDelete: 'delete', reopens: true },
+  },
+  completedTreatment: {
+    fields: completedTreatmentFieldsSchema,
+    bundleKey: 'completedTreatments',
+    parents: ['stand'],
+    geometry: null,
+    namedBy: 'category',
+    inStand: { onSplit: 'shareWork', onMerge: 'move', onDelete: 'delete', reopens: true },
   },
   samplePlot: {
     fields: samplePlotFieldsSchema,

@@ -7,7 +7,8 @@ import { LIMITS } from './limits';
 
 // prettier-ignore
 export type Unit =
-  'years' | 'm' | 'cm' | 'ha' | 'm2PerHa' | 'm3PerHa' | 'perHa' | 'percent' | 'degrees';
+  'years' | 'm' | 'cm' | 'ha' | 'm2PerHa' | 'm3' | 'm3PerHa' | 'm3PerHaYear' |
+  'perHa' | 'percent' | 'degrees';
 
 export interface NumberRange {
   readonly min: number;

@@ -1,3 +1,4 @@
+import { COMPLETED_TREATMENT_FIELDS } from './completed-treatment';
 import type { Entity } from './entities';
 import type { ChoiceSpec, FieldSpec, FieldTable, NumberSpec, TextSpec } from './field-spec';
 import { LAND_USE_FIELDS } from './land-use';
@@ -12,6 +13,7 @@ export const FIELD_TABLES = {
   stand: STAND_FIELDS,
   landUseArea: LAND_USE_FIELDS,
   treatment: TREATMENT_FIELDS,
+  completedTreatment: COMPLETED_TREATMENT_FIELDS,
   samplePlot: PLOT_FIELDS,
   marker: MARKER_FIELDS,
   planSymbol: PLAN_SYMBOL_FIELDS,

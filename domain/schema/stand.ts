@@ -5,6 +5,7 @@ import { labelSchema, type RecordMeta } from './common';
 import { buildSchema, field, type FieldSpec, type Values } from './field-spec';
 import { polygonSchema } from './polygon';
 import { SPECIES_FIELD } from './species';
+import { YEAR_RANGE } from './treatment';
 
 export const STAND_STATUSES = ['unvisited', 'inProgress', 'done', 'needsReview'] as const;
 export type StandStatus = (typeof STAND_STATUSES)[number];
@@ -111,6 +112,20 @@ export const STAND_FIELDS = {
     onMerge: 'mean',
     importNames: ['STAMANTAL', 'STAMMAR', 'STAM_HA'],
   },
+  growthM3ha: {
+    ...field.figure({ min: 0, max: 100, unit: 'm3PerHaYear', usualMax: 25 }),
+    shown: 'detail',
+    onMerge: 'mean',
+    importNames: ['TILLVÄXT', 'TILLV_HA', 'growth'],
+  },
+  /** The year that the figures describe. */
+  inventoryYear: {
+    ...field.figure(YEAR_RANGE),
+    shown: 'detail',
+    // The mean age belongs to the mean year, so a merged stand is brought forward rightly.
+    onMerge: 'mean',
+    importNames: ['INVÅR', 'INVENTERINGSÅR'],
+  },
   cuttingClass: {
     ...field.optional(field.choice(CUTTING_CLASSES, null)),
     shown: 'detail',
@@ -122,6 +137,18 @@ export const STAND_FIELDS = {
     shown: 'detail',
     onMerge: 'first',
     importNames: ['MÅLKLASS', 'MÅLKL'],
+  },
+  parcel: {
+    ...field.optional(field.text(labelSchema)),
+    shown: 'detail',
+    onMerge: 'first',
+    importNames: ['SKIFTE', 'SKIFTESNR'],
+  },
+  terrain: {
+    ...field.optional(field.text(labelSchema)),
+    shown: 'detail',
+    onMerge: 'first',
+    importNames: ['TERRÄNG', 'GYL'],
   },
   speciesMix: { ...field.optional(speciesMix), shown: 'own', onMerge: 'mix', importNames: [] },
   status: {

@@ -1,10 +1,14 @@
 import { stringify } from 'csv-stringify/sync';
 import compact from 'lodash/compact';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { byLatestWork } from '@/domain/rules/completed-work';
 import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
+import { measureSteps, type MeasuredStep } from '@/domain/rules/treatment-steps';
+import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
 import { SPECIES } from '@/domain/schema/species';
 import { STAND_FIGURES, type Stand } from '@/domain/schema/stand';
@@ -39,11 +43,39 @@ function describeTreatment({
   ]).join(', ');
 }
 
+const describeWood = (removedM3: number | null | undefined): string | false =>
+  typeof removedM3 === 'number' && `${Math.round(removedM3)} m³sk`;
+
+function describeStep(step: MeasuredStep): string {
+  const { category, year, yearsAfter, season, areaHa, removalPct, removedM3 } = step;
+  return compact([
+    category,
+    year ?? (yearsAfter > 0 && `+${yearsAfter} years`),
+    season,
+    `${hectares(areaHa)} ha`,
+    removalPct && `removal ${removalPct}%`,
+    describeWood(removedM3),
+  ]).join(', ');
+}
+
+function describeWork({ category, year, areaHa, removedM3, comment }: CompletedTreatment): string {
+  const facts = [category, year, `${hectares(areaHa)} ha`, describeWood(removedM3), comment];
+  return compact(facts).join(', ');
+}
+
+const listTreatments = (stand: Stand, records: PlanRecords): Treatment[] =>
+  sortBy(records.children('treatment', stand.id), 'priority', 'plannedYear');
+
+// New columns go last, so that a spreadsheet finds the older ones in their places.
+const [LAST_FIGURES, FIRST_FIGURES] = partition(STAND_FIGURES, (name) =>
+  ['growthM3ha', 'inventoryYear', 'parcel', 'terrain'].includes(name),
+).map((names) => names.map((name): Column => [name, (stand) => stand[name]]));
+
 const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
   ['number', (stand) => stand.number],
   ['areaHa', (stand) => hectares(stand.areaHa)],
   ['status', (stand) => stand.status],
-  ...STAND_FIGURES.map((field): Column => [field, (stand) => stand[field]]),
+  ...FIRST_FIGURES,
   ...withUnknown(
     SPECIES,
     stands.flatMap(({ speciesMix }) => speciesMix ?? []).map((share) => share.species),
@@ -66,10 +98,7 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
   ]),
   [
     'treatments',
-    ({ id }, records) =>
-      sortBy(records.children('treatment', id), 'priority', 'plannedYear')
-        .map(describeTreatment)
-        .join(' | '),
+    (stand, records) => listTreatments(stand, records).map(describeTreatment).join(' | '),
   ],
   [
     'notes',
@@ -82,6 +111,21 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
   [
     'volumeM3',
     (stand, records) => measureVolumeM3(stand, measureForest(stand, records))?.toFixed(0),
+  ],
+  ...LAST_FIGURES,
+  [
+    'steps',
+    (stand, records) =>
+      listTreatments(stand, records)
+        .filter(({ category }) => category !== 'noAction')
+        .flatMap((treatment) => measureSteps(treatment, stand, measureForest(stand, records)))
+        .map(describeStep)
+        .join(' | '),
+  ],
+  [
+    'completedTreatments',
+    ({ id }, records) =>
+      byLatestWork(records.children('completedTreatment', id)).map(describeWork).join(' | '),
   ],
 ];
 

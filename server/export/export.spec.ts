@@ -24,17 +24,33 @@ beforeAll(async () => {
   const markerId = randomUUID();
   const add = (entity, fields) => upsert(entity, randomUUID(), fields);
   const note = (targetType, targetId, text) => add('note', { targetType, targetId, text });
+  const followUps = [{ category: 'finalFelling', yearsAfter: 15, season: 'any', removalPct: 100 }];
   const edits = [
     upsert('stand', standId, {
       meanHeightM: 12.5,
       volumeM3ha: 330,
+      growthM3ha: 6.1,
+      inventoryYear: 2017,
+      parcel: '2',
+      terrain: '2 1 1',
       speciesMix: [{ species: 'oak', percent: 100 }],
     }),
     upsert('stand', second, { number: '=1+1', siteIndex: null, newerField: 'kept' }),
     upsert('stand', third, { geometry: square(150, 0), status: 'done' }),
     upsert('landUseArea', plan.records.children('landUseArea', standId)[0].id, { areaHa: 0.8 }),
     add('landUseArea', { standId, class: 'mire', areaHa: 0.2 }),
-    add('treatment', treatment(standId, { season: 'frozenGround', plannedYear: 2030 })),
+    add(
+      'treatment',
+      treatment(standId, { season: 'frozenGround', plannedYear: 2030, removalPct: 25, followUps }),
+    ),
+    add('completedTreatment', {
+      standId,
+      category: 'thinning',
+      year: 2019,
+      areaHa: 0.8,
+      removedM3: 60,
+      proposalKey: 'a',
+    }),
     add('samplePlot', { standId, lon, lat, radiusM: 10, takenAt: NOW, basalAreas: [] }),
     upsert('marker', markerId, { planId, standId, lon, lat, type: 'hazard' }),
     add('marker', { planId, standId: null, lon, lat, type: 'road' }),
@@ -77,6 +93,6 @@ it('exports a table for Swedish Excel in which no text starts a formula', () => 
   expect(headings).toMatch(/^\uFEFFnumber;areaHa;status;siteIndex;ageYears;meanHeightM;/);
   expect(rows).toContainEqual(expect.stringMatching(/^'=1\+1;1,00;/));
   expect(rows).toContain(
-    `1;1,00;inProgress;;45;12,5;330;;;;;;0;0;0;100;0;0;0;0;0,80;0,00;0,20;0,00;0,00;thinning, 2030, frozenGround, priority 2, 100%;"'@blöt; ""svacka""\n=2+2";0,80;264`,
+    `1;1,00;inProgress;;45;12,5;330;;;;;;0;0;0;100;0;0;0;0;0,80;0,00;0,20;0,00;0,00;thinning, 2030, frozenGround, priority 2, 100%;"'@blöt; ""svacka""\n=2+2";0,80;264;6,1;2017;2;2 1 1;thinning, 2030, frozenGround, 0,80 ha, removal 25%, 66 m³sk | finalFelling, 2045, any, 0,80 ha, removal 100%, 198 m³sk;thinning, 2019, 0,80 ha, 60 m³sk`,
   );
 });

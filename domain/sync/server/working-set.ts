@@ -57,8 +57,9 @@ export class WorkingSet {
     const reshaped: Stand[] = [];
     for (const { entity, record } of after.ownEntries()) {
       if (record.deleted && canHoldRecords(entity)) parentIds.push(record.id);
-      const treatment = entity === 'treatment' && after.get(entity, record.id);
-      if (treatment) parentIds.push(treatment.standId);
+      const isWork = entity === 'treatment' || entity === 'completedTreatment';
+      const work = isWork && after.get(entity, record.id);
+      if (work) parentIds.push(work.standId);
       const stand = entity === 'stand' && after.get(entity, record.id);
       if (stand && stand.geometry !== before.get('stand', stand.id)?.geometry) reshaped.push(stand);
     }
