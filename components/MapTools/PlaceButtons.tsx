@@ -37,7 +37,12 @@ export function PlaceButtons({ editor: { tool, corner }, view }: Props): ReactEl
     if (accuracyM && !isAccurate(accuracyM))
       showToast({ text: texts.poorAccuracy(format.count(accuracyM)) });
     control.goTo(position);
-    aimTool(tool, 'place', { position, reachM: GPS_REACH_M }, accuracyM);
+    aimTool(
+      tool,
+      'place',
+      { position, reachM: GPS_REACH_M, metresPerPixel: camera?.metresPerPixel },
+      accuracyM,
+    );
   }
 
   return (

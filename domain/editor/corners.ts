@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { BORDER_TOLERANCE_M, rulerAt } from '@/domain/geometry/ruler';
+import { carry, sharesOf } from '@/domain/geometry/span';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Position } from '@/domain/schema/polygon';
 
@@ -14,11 +15,12 @@ import {
   type Path,
 } from './paths';
 import { snap, type Aim } from './snap';
+import { thin } from './thinning';
 import type { Tool } from './tool';
 import type { ToolEvent } from './tool-module';
 
 /** A corner to move, or with `midpoint` the place on an edge where a new one starts. */
-export type Hold = Pick<Handle, 'kind' | 'corner' | 'position'>;
+export type Hold = Pick<Handle, 'kind' | 'corner' | 'position' | 'span'>;
 
 /** How a tool's corners are read and written. */
 export interface ToolPaths<T> {
@@ -62,8 +64,24 @@ export function freeCorners<T extends Tool>(own: ToolPaths<T>): Corners<T> {
     takeHold(editor, hold, records) {
       const isNew = hold.kind === 'midpoint';
       const corner = { ...hold.corner, index: hold.corner.index + Number(isNew) };
-      const movedTo = (position: Position): T =>
-        spliced(own, editor.tool, corner, isNew ? 0 : 1, position);
+      const tool = isNew ? spliced(own, editor.tool, corner, 0, hold.position) : editor.tool;
+      const paths = own.paths(tool);
+      const path = paths[corner.ring];
+      const shares = sharesOf(
+        path,
+        corner.index,
+        hold.span ?? { beforeM: 0, afterM: 0 },
+        own.isGrowing(tool),
+      );
+      const movedTo = (to: Position): T => {
+        const moved = path.map((each, index) =>
+          carry(each, shares.get(index), path[corner.index], to),
+        );
+        return own.withPaths(
+          tool,
+          paths.map((other) => (other === path ? moved : other)),
+        );
+      };
       return (aim) => withStep(editor, movedTo(snapped(own, aim, records)), corner);
     },
     remove(editor, corner) {
@@ -104,8 +122,14 @@ export function reduceCorners<T extends Tool>(
     case 'place': {
       const { aim } = event;
       if (event.type === 'place' && corner) {
-        const position = paths[corner.ring][corner.index];
-        return put({ kind: 'handle', corner, position }, aim, false);
+        const { metresPerPixel } = aim;
+        const path = paths[corner.ring];
+        const span = metresPerPixel
+          ? thin(path, { isOpen: isGrowing, selectedIndex: corner.index, metresPerPixel }).spanOf(
+              corner.index,
+            )
+          : undefined;
+        return put({ kind: 'handle', corner, position: path[corner.index], span }, aim, false);
       }
       if (isGrowing) return append(corners, editor, snapped(corners, aim, records));
 

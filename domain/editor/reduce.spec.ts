@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import range from 'lodash/range';
 
 import { areaM2 } from '@/domain/geometry/area';
 import { applyChanges } from '@/domain/records/apply-changes';
@@ -6,6 +7,7 @@ import { findViolation } from '@/domain/rules/find-violation';
 import { at, environment, NOW, polygon, rowOfStands } from '@/domain/testing/fixtures';
 
 import { newEditor, placeOf } from './editor';
+import { handlesOf } from './handles';
 import { reduceEditor, withoutDeletedStands } from './reduce';
 import { commandOf, hasWork, newTool, pathsOf, remediesOf, sketchOf } from './tool';
 
@@ -153,6 +155,24 @@ describe('reshaping', () => {
     const session = open('reshape', 0);
     session.drag(2, [104, 100]);
     expect(session.save()).toEqual({ 1: 10_200, 2: 9800, 3: 10_000 });
+  });
+
+  it('carries hidden corners along, up to the next handles', () => {
+    const east = range(0, 101, 2).map((y) => [100, y]);
+    const session = open('reshape', 0, polygon([[0, 0], ...east, [0, 100]]));
+    const view = { box: [...at(99, -1), ...at(101, 101)], metresPerPixel: 0.7 };
+    const holds = handlesOf(session.editor.tool, undefined, view);
+    expect(holds.length).toBeLessThan(8);
+    const hold = holds.find(({ span }) => span.beforeM > 0 && span.afterM > 0);
+    session.send('dropHandle', {
+      hold,
+      aim: { position: [at(110, 0)[0], hold.position[1]], reachM: 0 },
+    });
+
+    // A triangle from the handle before to the handle after, where a lone corner would give 20 m².
+    const gainM2 = Math.round((10 * (hold.span.beforeM + hold.span.afterM)) / 2 / 10) * 10;
+    expect(gainM2).toBeGreaterThanOrEqual(200);
+    expect(session.save()).toEqual({ 1: 10_000 + gainM2, 2: 10_000 - gainM2, 3: 10_000 });
   });
 
   it('moves it alone when switched off, and then offers to trim', () => {

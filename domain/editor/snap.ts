@@ -16,10 +16,12 @@ export const GPS_REACH_M = 3;
 export interface Aim {
   readonly position: Position;
   readonly reachM: number;
+  /** The map's scale, which tells what corners are hidden around a handle that is sent here. */
+  readonly metresPerPixel?: number;
 }
 
 export function aimByEye(position: Position, metresPerPixel: number): Aim {
-  return { position, reachM: Math.min(REACH_PX * metresPerPixel, LONGEST_REACH_M) };
+  return { position, reachM: Math.min(REACH_PX * metresPerPixel, LONGEST_REACH_M), metresPerPixel };
 }
 
 /** The stands that reach into a box, with a tool's unsaved outlines in place of the saved ones. */

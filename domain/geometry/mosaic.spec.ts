@@ -13,6 +13,7 @@ import { turfOverlapM2, turfPiecesM2 } from '@/domain/testing/turf-oracle';
 import { findOutlineFault } from './outline-fault';
 import { overlapM2 } from './overlap';
 import { grabCorner, grabEdge, removeCorner } from './shared-border';
+import { grabSpan } from './span';
 import { splitPolygon } from './split-polygon';
 import { trimToNeighbours } from './trim';
 
@@ -105,6 +106,21 @@ test('moving or adding a shared corner leaves no gap or overlap', () => {
       reshapeStands(grabEdge(outlines, corner, middle).moveTo(shifted(middle))),
     );
   });
+});
+
+test('a corner that carries others along leaves no gap or overlap', () => {
+  holds(
+    fc.tuple(fc.nat(), step(3), several(between(0, 120), 2)),
+    (outlines, [spin, [x, y], [beforeM, afterM]]) => {
+      const corner = middleCorner(outlines, spin);
+      const [lon, lat] = outlines[4].coordinates[0][corner.index];
+      const grip = grabSpan(outlines, corner, { beforeM, afterM });
+      expectSound(
+        outlines,
+        reshapeStands(grip.moveTo([lon + at(x, y)[0] - 15, lat + at(x, y)[1] - 60])),
+      );
+    },
+  );
 });
 
 test('removing a shared corner leaves no gap or overlap', () => {

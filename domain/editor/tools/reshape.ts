@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
 
 import { reshapeStands } from '@/domain/commands/reshape-stand';
-import { reduceCorners, type Corners } from '@/domain/editor/corners';
+import { reduceCorners, type Corners, type Hold } from '@/domain/editor/corners';
 import { violationOf, withStep, type Editor } from '@/domain/editor/editor';
 import { pathsOfPolygon, polygonThrough } from '@/domain/editor/paths';
 import { outlinesIn, snap } from '@/domain/editor/snap';
@@ -17,8 +17,10 @@ import {
   grabCorner,
   grabEdge,
   removeCorner,
+  type Grip,
   type OutlinesById,
 } from '@/domain/geometry/shared-border';
+import { grabSpan } from '@/domain/geometry/span';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon } from '@/domain/schema/polygon';
 
@@ -45,6 +47,16 @@ function involved(
   return outlinesIn(rulerAt(shell[0]).boxNear(shell, BORDER_TOLERANCE_M), records, tool.outlines);
 }
 
+function grab(
+  outlines: OutlinesById,
+  standId: string,
+  { kind, corner, position, span }: Hold,
+): Grip {
+  const start = { standId, ...corner };
+  if (kind === 'midpoint') return grabEdge(outlines, start, position);
+  return span ? grabSpan(outlines, start, span) : grabCorner(outlines, start);
+}
+
 const corners: Corners<ReshapeTool> = {
   shape: 'outline',
   paths: (tool) => pathsOfPolygon(tool.outlines[tool.standId]),
@@ -52,12 +64,7 @@ const corners: Corners<ReshapeTool> = {
   isGrowing: () => false,
   takeHold(editor, hold, records) {
     const { tool } = editor;
-    const outlines = involved(editor, records);
-    const start = { standId: tool.standId, ...hold.corner };
-    const grip =
-      hold.kind === 'midpoint'
-        ? grabEdge(outlines, start, hold.position)
-        : grabCorner(outlines, start);
+    const grip = grab(involved(editor, records), tool.standId, hold);
     const corner = { ring: grip.corner.ring, index: grip.corner.index };
     // What moves with the corner must not pull it back to where it was.
     const options = { unsaved: tool.outlines, exceptIds: Object.keys(grip.moveTo(hold.position)) };
