@@ -59,7 +59,8 @@ export const treatmentColors: Record<TreatmentCategory, string> = {
   other: '#BE185D',
 };
 
-export const noTreatmentColor = '#FFFFFF';
+/** A tint that no treatment has, so that such a stand is not taken for free ground. */
+export const noTreatmentColor = '#FACC15';
 
 export const speciesColors: Record<Species, string> = {
   pine: '#C2410C',

@@ -6,7 +6,7 @@ export interface SceneStand {
   /** The same object for as long as the outline is unchanged, so engines can compare by identity. */
   readonly geometry: Polygon;
   readonly label: string;
-  /** As #RRGGBB. White, for no treatment, is drawn as an outline with next to no fill. */
+  /** As #RRGGBB. The colour for no treatment is drawn as a light tint in a grey outline. */
   readonly color: string;
   readonly selected: boolean;
   /** In conflict: a dashed red outline, and "!" before its number. */

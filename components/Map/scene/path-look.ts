@@ -34,7 +34,7 @@ const lightened = (color: string): string =>
 const onPhoto = (look: PathLook, color: string): PathLook => ({
   ...look,
   stroke: lightened(look.stroke),
-  fill: withOpacity(color, color === noTreatmentColor ? 0 : PHOTO.fillOpacity),
+  fill: withOpacity(color, PHOTO.fillOpacity),
   casing: { stroke: colors.text, width: look.width + PHOTO.casingWidth },
 });
 
