@@ -55,6 +55,10 @@ export const mapTools = bilingual(
         : `Keep the ${count} smaller ones (${area}) as stands too`,
     newStand: 'New stand',
     keepFrom: 'Keep the number and treatments of',
+    keepFigures: (number: string) => `Keep stand ${number}’s figures`,
+    mergedFigures: 'Figures after the merge',
+    lostTreatments: (number: string, names: string) =>
+      `Stand ${number}’s treatments are deleted: ${names}`,
     problemHere: 'The problem is here',
     refused: {
       tooFewPoints: 'The line needs at least 2 points.',
@@ -140,6 +144,9 @@ export const mapTools = bilingual(
         : `Gör även de ${count} mindre (${area}) till avdelningar`,
     newStand: 'Ny avdelning',
     keepFrom: 'Behåll nummer och åtgärder från',
+    keepFigures: (number) => `Behåll värdena från avdelning ${number}`,
+    mergedFigures: 'Värden efter sammanslagningen',
+    lostTreatments: (number, names) => `Åtgärderna i avdelning ${number} tas bort: ${names}`,
     problemHere: 'Felet är här',
     refused: {
       tooFewPoints: 'Linjen behöver minst 2 punkter.',

@@ -65,6 +65,20 @@ it('asks about a figure that only one of two forest stands has', () => {
   expect(merged(records, 'clear')).toMatchObject({ volumeM3ha: null, ageYears: 40 });
 });
 
+it('leaves the kept stand’s figures as they are when told to, and then asks nothing', () => {
+  const records = pair(
+    { ageYears: 7, volumeM3ha: 0 },
+    { ageYears: 90, volumeM3ha: 300, meanHeightM: 25, status: 'needsReview' },
+  );
+  expect(merged(records, 'keep')).toMatchObject({
+    ageYears: 7,
+    volumeM3ha: 0,
+    areaHa: 2,
+    status: 'needsReview',
+  });
+  expect(merged(records, 'keep').meanHeightM).toBeUndefined();
+});
+
 describe('the plan’s volume', () => {
   const CLASSES = ['productiveForest', 'mire', 'rock'];
   const anyStand = fc

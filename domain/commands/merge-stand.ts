@@ -4,6 +4,7 @@ import {
   mergeFields,
   type LoneFigure,
   type LoneFigureAnswer,
+  type MergeAnswer,
 } from '@/domain/rules/merged-values';
 
 import { mergeBelongings } from './belongings';
@@ -27,7 +28,7 @@ type MergeStop = MergeQuestion | MergeRefusal | RuleRefusal;
 export function mergeStands(
   keptId: string,
   otherId: string,
-  answer?: LoneFigureAnswer,
+  answer?: MergeAnswer,
 ): Command<MergeStop> {
   return (records, { newId }) => {
     const kept = records.get('stand', keptId);

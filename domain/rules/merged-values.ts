@@ -37,7 +37,12 @@ export interface LoneFigure {
 /** Whether lone figures then describe the whole stand, or are left to be measured. */
 export type LoneFigureAnswer = 'spread' | 'clear';
 
-const isKnown = (value: unknown): boolean => typeof value === 'number' || !isEmpty(value);
+/** With `keep`, the kept stand's figures describe the whole, and nothing is averaged. */
+export type MergeAnswer = LoneFigureAnswer | 'keep';
+
+export const isKnown = (value: unknown): boolean => typeof value === 'number' || !isEmpty(value);
+
+const isWeighted = (name: Name): boolean => ['mean', 'mix'].includes(STAND_FIELDS[name].onMerge);
 
 /** The kept stand first. Mire and rock have no say beside forest. */
 function listVoices(records: PlanRecords, stands: readonly Stand[]): Voice[] {
@@ -98,8 +103,7 @@ export function findLoneFigures(records: PlanRecords, kept: Stand, other: Stand)
   if (!stands.every(isForest)) return [];
   return STAND_FIELD_NAMES.flatMap((name) => {
     const knowing = stands.filter((stand) => isKnown(stand[name]));
-    const isWeighted = ['mean', 'mix'].includes(STAND_FIELDS[name].onMerge);
-    return isWeighted && knowing.length === 1 ? [{ name, stand: knowing[0] }] : [];
+    return isWeighted(name) && knowing.length === 1 ? [{ name, stand: knowing[0] }] : [];
   });
 }
 
@@ -111,12 +115,15 @@ export function mergeFields(
   records: PlanRecords,
   kept: Stand,
   other: Stand,
-  loneFigures: LoneFigureAnswer = 'spread',
+  answer: MergeAnswer = 'spread',
 ): Partial<StandFields> {
   const stands = [kept, other];
   const all = listVoices(records, stands);
-  const cleared = loneFigures === 'clear' ? findLoneFigures(records, kept, other) : [];
+  const cleared = answer === 'clear' ? findLoneFigures(records, kept, other) : [];
   const known = STAND_FIELD_NAMES.flatMap((name) => {
+    const isOwn =
+      isWeighted(name) || (STAND_FIELDS[name].onMerge === 'first' && isKnown(kept[name]));
+    if (answer === 'keep' && isOwn) return [];
     const isCleared = cleared.some((figure) => figure.name === name);
     const voices = all.filter(({ stand }) => !isCleared && isKnown(stand[name]));
     const value = RULES[STAND_FIELDS[name].onMerge]({ name, voices, stands });

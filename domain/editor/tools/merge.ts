@@ -12,6 +12,8 @@ export interface MergeTool {
   readonly otherId?: string;
   /** Whose number and treatments stay. */
   readonly keptId: string;
+  /** Whether its figures stay too, instead of being averaged. */
+  readonly keepsFigures?: boolean;
 }
 
 const startOn = (standId: string): MergeTool => ({ kind: 'merge', standId, keptId: standId });
@@ -36,6 +38,12 @@ export const merge = {
     const outline = own && other && mergePolygons(own.geometry, other.geometry);
     return { results: outline ? [{ standId: keptId, outline }] : [] };
   },
-  command: ({ standId, otherId, keptId }) =>
-    otherId ? mergeStands(keptId, keptId === standId ? otherId : standId) : undefined,
+  command({ standId, otherId, keptId, keepsFigures }) {
+    if (!otherId) return undefined;
+    return mergeStands(
+      keptId,
+      keptId === standId ? otherId : standId,
+      keepsFigures ? 'keep' : undefined,
+    );
+  },
 } as const satisfies ToolModule<MergeTool>;
