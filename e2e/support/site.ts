@@ -43,9 +43,18 @@ export async function openSite() {
     async serveDemo() {
       const storage = await testStorage('');
       cpSync(seeded.dataDir, storage.dataDir, { recursive: true });
-      const server = await startTestServer({ webRoot: WEB_ROOT }, storage);
-      app = server.app;
-      return { ...server, url };
+      let running;
+      async function start() {
+        running = await startTestServer({ webRoot: WEB_ROOT }, { ...storage, remove() {} });
+        app = running.app;
+        const stop = () => running.stop().then(storage.remove);
+        return Object.assign(server, running, { url, stop });
+      }
+      const server = {
+        /** Stops the server for the operator's work, and starts it at the same address. */
+        restart: (whileStopped) => running.stop().then(whileStopped).then(start),
+      };
+      return start();
     },
     async close() {
       front.close().closeAllConnections();
