@@ -61,7 +61,9 @@ test('two devices bring their work back to a restored server, and only a real cl
   await expect.poll(async () => (await onServer()).ageYears).toBe(160);
   const { version } = await onServer();
   const payload = { meanHeightM: 25 };
-  await api.postChanges([{ entity: 'stand', entityId: stand.id, op: 'upsert', payload, baseVersion: version }]);
+  await api.postChanges([
+    { entity: 'stand', entityId: stand.id, op: 'upsert', payload, baseVersion: version },
+  ]);
 
   await comeBack(planner, DEMO_EMAILS[0]);
   await planner.tap(/^Sync/, 'tab');
