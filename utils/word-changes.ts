@@ -3,10 +3,10 @@ import truncate from 'lodash/truncate';
 
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
+import type { PastAction, PastChange } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
-import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
 
 import { UNKNOWN, type Format } from './create-format';
 import { describeValue, listShownFields, nameField } from './describe-field';
@@ -79,7 +79,7 @@ export function wordDifferences(
 }
 
 function wordChange(
-  { entity, entityId, op, payload, before }: QueuedChange,
+  { entity, entityId, op, payload, before }: PastChange,
   wording: Wording,
 ): string[] {
   const { verbs } = wording.texts.sync;
@@ -97,7 +97,10 @@ function wordChange(
 }
 
 /** One line for each thing that the user would say the action did. */
-export function wordAction({ kind, changes }: QueuedAction, wording: Wording): string[] {
+export function wordAction(
+  { kind, changes }: Pick<PastAction, 'kind' | 'changes'>,
+  wording: Wording,
+): string[] {
   const { splitOff, mergedWith } = wording.texts.sync;
   const stands = changes.filter((change) => change.entity === 'stand');
   const kept = stands.find((change) => change.before && change.op === 'upsert');

@@ -100,7 +100,8 @@ export function wordConsequence(consequence: Consequence, wording: Wording): str
     case 'review':
       return words[consequence.type](name);
     case 'move':
-      return words.move(name, recordName('stand', consequence.standId, wording));
+    case 'staysIn':
+      return words[consequence.type](name, recordName('stand', consequence.standId, wording));
     case 'renumber':
       return words.renumber(consequence.from, consequence.to);
     case 'set':

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LastChangeRow } from '@/components/History/LastChangeRow';
 import { NoteList } from '@/components/Note/NoteList';
 import { PlotList } from '@/components/Plot/PlotList';
 import { TreatmentList } from '@/components/Treatment/TreatmentList';
@@ -20,6 +21,7 @@ export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement 
       <PlotList standId={stand.id} />
       <NoteList targetType="stand" targetId={stand.id} />
       <LandUseGroup stand={stand} />
+      <LastChangeRow standId={stand.id} />
       <StandActions stand={stand} />
     </View>
   );

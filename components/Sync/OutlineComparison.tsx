@@ -13,8 +13,14 @@ import { useTexts } from '@/hooks/useTexts';
 const [WIDTH, HEIGHT, MARGIN] = [300, 170, 8];
 export const SIDE_COLORS = { mine: colors.accentText, server: colors.warningText } as const;
 
+interface Props extends OutlineSides {
+  /** For two sides that are not mine and the server's. */
+  readonly names?: readonly string[];
+  readonly label?: string;
+}
+
 /** My outlines, solid, over the server's, dashed, at one scale with north up. */
-export function OutlineComparison({ mine, server }: OutlineSides): ReactElement {
+export function OutlineComparison({ mine, server, names, label }: Props): ReactElement {
   const texts = useTexts().sync;
   const [west, south, east, north] = boxAroundBoxes([...mine, ...server].map(boxOf));
   const plane = localPlaneAt([(west + east) / 2, (south + north) / 2]);
@@ -33,7 +39,7 @@ export function OutlineComparison({ mine, server }: OutlineSides): ReactElement 
   const look = { strokeWidth: 2, fillOpacity: 0.15, fillRule: 'evenodd' } as const;
 
   return (
-    <View role="img" aria-label={texts.bothOutlines} style={styles.frame}>
+    <View role="img" aria-label={label ?? texts.bothOutlines} style={styles.frame}>
       <Svg height={HEIGHT} width="100%" viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}>
         <Path {...look} d={pathOf(mine)} stroke={SIDE_COLORS.mine} fill={SIDE_COLORS.mine} />
         <Path
@@ -46,10 +52,10 @@ export function OutlineComparison({ mine, server }: OutlineSides): ReactElement 
       </Svg>
       <View style={styles.legend}>
         <AppText variant="label" color={SIDE_COLORS.mine}>
-          —— {texts.mine}
+          —— {names?.[0] ?? texts.mine}
         </AppText>
         <AppText variant="label" color={SIDE_COLORS.server}>
-          - - - {texts.server}
+          - - - {names?.[1] ?? texts.server}
         </AppText>
       </View>
     </View>

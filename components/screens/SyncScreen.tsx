@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
@@ -11,7 +11,7 @@ import { QueueRow } from '@/components/Sync/QueueRow';
 import { SaveWorkButton } from '@/components/Sync/SaveWorkButton';
 import { SyncProblemNotice } from '@/components/Sync/SyncProblemNotice';
 import { AppText } from '@/components/Text/AppText';
-import { usePlans, useQueueLength } from '@/hooks/usePlans';
+import { useOpenPlan, usePlans, useQueueLength } from '@/hooks/usePlans';
 import { useQueueItems } from '@/hooks/useQueueItems';
 import { useShieldOnChange } from '@/hooks/useShieldOnChange';
 import { useSyncSummary } from '@/hooks/useSync';
@@ -20,7 +20,8 @@ import { syncNow } from '@/store/plan-actions';
 import { useSyncStore } from '@/store/SyncStore';
 
 function Summary(): ReactElement {
-  const texts = useTexts().sync;
+  const { sync: texts, history } = useTexts();
+  const openPlan = useOpenPlan()?.plan;
   const { text } = useSyncSummary();
   const plans = usePlans();
   const running = useSyncStore((status) => status.running);
@@ -33,6 +34,14 @@ function Summary(): ReactElement {
       ))}
       <Button icon="sync-outline" label={texts.syncNow} busy={running} onPress={syncNow} />
       <SaveWorkButton />
+      {openPlan && (
+        <Button
+          tone="grey"
+          icon="time-outline"
+          label={history.titleFor(openPlan.name)}
+          onPress={() => router.push('/history')}
+        />
+      )}
     </Card>
   );
 }
@@ -47,7 +56,7 @@ function NothingPending(): ReactElement | null {
 
 function QueueList(): ReactElement {
   const items = useQueueItems();
-  // A sync can put another conflict under a finger that is on its way, and a choice has no undo.
+  // A sync can put another conflict under a finger that is on its way.
   useShieldOnChange(items.flatMap(({ type, key }) => (type === 'card' ? key : [])).join());
   return (
     <FlatList

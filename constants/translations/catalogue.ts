@@ -4,6 +4,7 @@ import { common } from './common';
 import { conflicts } from './conflicts';
 import { drafts } from './drafts';
 import { forms } from './forms';
+import { history } from './history';
 import { location } from './location';
 import { map } from './map';
 import { notes } from './notes';
@@ -26,6 +27,7 @@ const SECTIONS = {
   conflicts,
   drafts,
   forms,
+  history,
   location,
   map,
   notes,

@@ -28,6 +28,7 @@ export const conflicts = bilingual(
       remove: (name: string) => `${name}: is removed`,
       review: (name: string) => `${name}: is marked for review, since its border has changed`,
       move: (name: string, stand: string) => `${name}: moves to ${stand}`,
+      staysIn: (name: string, stand: string) => `${name}: its ground stays in ${stand}`,
       renumber: (from: string, to: string) =>
         `Your new stand ${from} is now stand ${to}, since a colleague has used ${from}`,
       loseMine: (name: string, values: string) => `${name}: your ${values} cannot be kept`,
@@ -73,6 +74,7 @@ export const conflicts = bilingual(
       remove: (name) => `${name}: tas bort`,
       review: (name) => `${name}: markeras för granskning, eftersom gränsen har ändrats`,
       move: (name, stand) => `${name}: flyttas till ${stand}`,
+      staysIn: (name, stand) => `${name}: marken hör även fortsatt till ${stand}`,
       renumber: (from, to) =>
         `Din nya avdelning ${from} har nu nummer ${to}, eftersom en kollega har använt ${from}`,
       loseMine: (name, values) => `${name}: ${values} kan inte behållas`,

@@ -22,7 +22,16 @@ export interface Environment {
 
 /** Names an action whose edits alone would not tell a planner what they did. */
 export type ActionKind =
-  'edit' | 'draw' | 'reshape' | 'split' | 'merge' | 'delete' | 'undo' | 'keepMine' | 'reconcile';
+  | 'edit'
+  | 'draw'
+  | 'reshape'
+  | 'split'
+  | 'merge'
+  | 'delete'
+  | 'undo'
+  | 'keepMine'
+  | 'reconcile'
+  | 'takeBack';
 
 export interface Action {
   readonly type: 'action';

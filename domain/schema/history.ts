@@ -27,6 +27,8 @@ export interface HistoryChange {
   readonly before: Payload | null;
   /** Their new values. All fields for a new record, and null for a deleted one. */
   readonly after: Payload | null;
+  /** For a deletion, the version that it made, on which a restore builds. */
+  readonly version?: number;
   /** Those of the fields that the server worked out itself, such as area and status. */
   readonly derived?: readonly string[];
 }
@@ -59,6 +61,7 @@ export const historyEntrySchema = z.looseObject({
       op: z.string(),
       before: fieldsSchema,
       after: fieldsSchema,
+      version: z.number().int().optional(),
       derived: z.array(z.string()).optional(),
     }),
   ),

@@ -5,7 +5,7 @@ import type { Comparison } from './conflicts/compare';
 /** Something that happens to a record beyond what its planner did, and that they are told of. */
 export type Consequence = { readonly entity: Entity; readonly id: string } & (
   | { readonly type: 'restore' | 'remove' | 'review' }
-  | { readonly type: 'move'; readonly standId: string }
+  | { readonly type: 'move' | 'staysIn'; readonly standId: string }
   | { readonly type: 'renumber'; readonly from: string; readonly to: string }
   | { readonly type: 'set'; readonly from: Payload; readonly to: Payload }
   /** Values of mine that have no stand left to go on. */

@@ -1,5 +1,6 @@
 import { at, rowOfStands } from '@/domain/testing/fixtures';
 import { unassignPlan } from '@/server/plans/plans';
+import { testDevice } from '@/services/testing/test-device';
 
 import { expect, test as base } from './fixtures';
 
@@ -11,6 +12,7 @@ export const test = base.extend({
     const { api, userId } = await server.addPlanner('squares@example.com', [plan.id]);
     const bundle = () => api.fetchBundle(plan.id);
     const stands = async () => (await bundle()).stands.filter((stand) => !stand.deleted);
+    let colleague;
 
     await provide({
       plan,
@@ -22,6 +24,15 @@ export const test = base.extend({
         await api.postChanges([
           { entity, entityId: id, op: 'upsert', payload, baseVersion: version },
         ]);
+      },
+      /** A colleague's command, from a device of their own. */
+      async run(command) {
+        colleague ??= await server
+          .addPlanner('colleague@example.com', [plan.id])
+          .then((added) => testDevice({ ...added, planId: plan.id }));
+        await colleague.sync();
+        expect(await colleague.run(command)).toMatchObject({ type: 'saved' });
+        await colleague.sync();
       },
       /** By stand number, to within what a finger can hit. */
       expectHectares: (hectares) =>

@@ -18,6 +18,7 @@ function inheritFigures(draft: ResolutionDraft, heir: Heir, { payload }: Change)
   const figures = weighIn(heir, payload ?? {});
   const values = omit(payload, Object.keys(figures));
   draft.add([remove('stand', gone.id)]);
+  draft.tell({ type: 'staysIn', entity: 'stand', id: gone.id, standId: stand.id });
   draft.set('stand', stand, figures);
   if (isEmpty(values)) return;
   draft.tell({ type: 'loseMine', entity: 'stand', id: gone.id, values });

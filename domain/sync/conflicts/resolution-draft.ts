@@ -34,7 +34,9 @@ export class ResolutionDraft {
   }
 
   wasDropped(id: string): boolean {
-    return this.consequences.some((each) => each.type === 'remove' && each.id === id);
+    return this.consequences.some(
+      (each) => ['remove', 'staysIn'].includes(each.type) && each.id === id,
+    );
   }
 
   result(): PlanRecords {

@@ -29,7 +29,13 @@ interface Sent {
 function changeOf({ entity, record }: Entry, old: object | undefined, sent: Sent): HistoryChange {
   const about = { id: sent.id, entity, entityId: record.id };
   if (record.deleted)
-    return { ...about, op: 'delete', before: wholeOf(old ?? record), after: null };
+    return {
+      ...about,
+      op: 'delete',
+      before: wholeOf(old ?? record),
+      after: null,
+      version: record.version,
+    };
   if (!old) return { ...about, op: 'upsert', before: null, after: wholeOf(record) };
 
   const [from, to] = [old, record] as Payload[];

@@ -44,7 +44,7 @@ function totalVolume(records) {
 function isTrue(consequence, records, isLastWord) {
   const { type, entity, id } = consequence;
   const record = records.get(entity, id);
-  if (type === 'remove' || type === 'loseMine' || type === 'loseTheirs') return !record;
+  if (['remove', 'staysIn', 'loseMine', 'loseTheirs'].includes(type)) return !record;
   if (type === 'join' || !isLastWord) return true;
   if (type === 'move') return parentOf(entity, record ?? {})?.id === consequence.standId;
   if (type === 'review') return record?.status === 'needsReview';
