@@ -103,7 +103,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
 
   await planner.goOnline();
   await plan.expectOnServer('stands').toHaveLength(4);
-  await plan.expectOnServer('planSymbols').toHaveLength(1);
+  await plan.expectOnServer('symbols').toHaveLength(1);
   await plan.expectOnServer('treatments').toMatchObject([{ category: 'noAction' }]);
   await plan.expectOnServer('samplePlots').toMatchObject([{ basalAreas: [{ basalAreaM2: 16 }] }]);
 });
