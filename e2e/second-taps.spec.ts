@@ -78,13 +78,29 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await save(10);
   });
 
-  await test.step('a map tool', async () => {
+  await test.step('the map tools, Undo, and deleting a stand', async () => {
     await tapTwice(button('Draw stand'), button('At crosshair'));
     await tapMapTwice(at(20, -20), page.getByText('1 corner'));
     await planner.tapMap(at(120, -20));
     await planner.tapMap(at(70, -80));
     await save(11);
     await expect(heading('Stand 4')).toBeVisible();
+    await button('Show all details').click();
+    await tapTwice(button('Delete stand'), dialog);
+    await tapTwice(dialog.getByRole('button', { name: /^Delete/ }), pending(12));
+    await tapTwice(button('Undo'), pending(13));
+
+    await tapTwice(button('Split stand'), button('Cancel'));
+    await tapMapTwice(at(150, 80), button('At crosshair'));
+    await planner.tapMap(at(150, 110));
+    await planner.tapMap(at(150, -10));
+    await save(14);
+    await tapTwice(button('Edit geometry'), button('At crosshair'));
+    await tapTwice(button('Cancel'), button('Merge'));
+    await tapTwice(button('Add note'), heading(/^New note/));
+    await page.getByRole('textbox', { name: 'Text' }).fill('A slip');
+    await tapTwice(button('Back'), dialog);
+    await tapTwice(button('Discard'), heading('Stand 2'));
     await tapTwice(button('Close'), button('Draw stand'));
   });
 
@@ -97,12 +113,12 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await tapTwice(button(/^Sign out/), dialog);
     await tapTwice(button('Cancel'), heading('Settings'));
     await tab('Plans').click();
-    await expect(button('Open Test plan')).toContainText(/Stands\s*4/);
-    await tapTwice(button('Open Test plan'), pending(11));
+    await expect(button('Open Test plan')).toContainText(/Stands\s*5/);
+    await tapTwice(button('Open Test plan'), pending(14));
   });
 
   await planner.goOnline();
-  await plan.expectOnServer('stands').toHaveLength(4);
+  await plan.expectOnServer('stands').toHaveLength(5);
   await plan.expectOnServer('symbols').toHaveLength(1);
   await plan.expectOnServer('treatments').toMatchObject([{ category: 'noAction' }]);
   await plan.expectOnServer('samplePlots').toMatchObject([{ basalAreas: [{ basalAreaM2: 16 }] }]);

@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { guardTap } from '@/store/TapGuardStore';
+import { showToast } from '@/store/ToastStore';
 
 interface Props {
   readonly title: string;
@@ -18,6 +19,8 @@ interface Props {
 export function DialogFrame({ title, role = 'dialog', onDismiss, children }: Props): ReactElement {
   // The keyboard could cover its buttons.
   useEffect(() => Keyboard.dismiss(), []);
+  // The last save's Undo could change what it asks about.
+  useEffect(() => showToast(null), []);
   return (
     <Portal>
       <Dialog visible onDismiss={() => guardTap(onDismiss)} style={styles.dialog}>
