@@ -12,9 +12,9 @@ import { useTexts } from '@/hooks/useTexts';
 import type { Camera } from '@/types/map-scene.types';
 
 /** The most of the screen's height that notices take from the map; more of them scroll. */
-const HEIGHT_SHARE = 0.3;
+const HEIGHT_SHARE = 0.27;
 const TALLEST = 190;
-const WIDEST = 480;
+const WIDEST = 560;
 
 interface Props {
   readonly readOnly: boolean;
