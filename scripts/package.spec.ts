@@ -5,7 +5,11 @@ import { dependencies } from '@/package.json';
 import { launcherOf } from './package-launcher';
 
 it('installs only what cannot be bundled; everything else belongs in devDependencies', () => {
-  expect(Object.keys(dependencies)).toEqual(['@napi-rs/canvas', 'gdal3.js']);
+  expect(Object.keys(dependencies)).toEqual([
+    '@expo-google-fonts/inter',
+    '@napi-rs/canvas',
+    'gdal3.js',
+  ]);
 });
 
 it.each([
