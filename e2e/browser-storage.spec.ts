@@ -33,6 +33,9 @@ test('other browsers advise installing, and a private window is told why it cann
 }) => {
   await answerPersist(page, false);
   await planner.startSignedIn();
+  const card = page.getByRole('group', { name: 'Lillmossen' });
+  await card.getByRole('switch').click();
+  await expect(card).toContainText('On device');
   await expect(page.getByText('install the app from the browser’s menu')).toBeVisible();
 
   await page.addInitScript(() => {
