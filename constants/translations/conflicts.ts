@@ -67,7 +67,7 @@ export const conflicts = bilingual(
       merged: (changes) => `Ändrat på servern. Din sammanslagning utgår nu från detta: ${changes}`,
       lost: (changes) => `Ändrat på servern, och försvinner om du behåller din: ${changes}`,
     },
-    mergedAway: 'Sammanslagen',
+    mergedAway: 'Hopslagen',
     planVolume: 'Planens virkesförråd (m³sk)',
     consequences: {
       restore: (name) => `${name}: återställs med det som togs bort samtidigt`,

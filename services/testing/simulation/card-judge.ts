@@ -73,19 +73,19 @@ export function judgeKeepMine({ preview, question, before, after }) {
     const isLastWord = !consequences
       .slice(index + 1)
       .some(({ id, type }) => id === each.id && type === each.type);
-    assert(isTrue(each, after, isLastWord), `10: untrue: ${JSON.stringify(each)}`);
+    assert(isTrue(each, after, isLastWord), `11: untrue: ${JSON.stringify(each)}`);
   });
   for (const { entity, id, mine, server, fields, serverBefore, theirs } of preview.comparisons) {
     const record = after.get(entity, id);
     if (theirs === 'kept') {
       for (const field of Object.keys(serverBefore))
         if (!isTold(entity, id))
-          assert.deepEqual(record?.[field], server[field], '10: not kept either way');
+          assert.deepEqual(record?.[field], server[field], '11: not kept either way');
     }
     if (isTold(entity, id)) continue;
-    assert.equal(!!record, !!mine, `10: a ${entity} was not kept or dropped as shown`);
+    assert.equal(!!record, !!mine, `11: a ${entity} was not kept or dropped as shown`);
     for (const field of fields)
-      assert.deepEqual(record[field] ?? null, mine[field] ?? null, `10: ${field} is not as shown`);
+      assert.deepEqual(record[field] ?? null, mine[field] ?? null, `11: ${field} is not as shown`);
   }
 
   const [was, is] = [before, after].map(live);
@@ -94,18 +94,18 @@ export function judgeKeepMine({ preview, question, before, after }) {
     const changed =
       was.has(id) && is.has(id) ? differing(was.get(id).record, is.get(id).record) : undefined;
     const isShown = changed ? changed.every((field) => shown?.fields.includes(field)) : !!shown;
-    assert(isShown || isTold(entity, id), `10: a ${entity} changed unannounced (${changed})`);
+    assert(isShown || isTold(entity, id), `11: a ${entity} changed unannounced (${changed})`);
   }
 
   const announced = (question ?? preview).volumes?.mine ?? totalVolume(before);
-  assert(Math.abs(totalVolume(after) - announced) <= 1, '11: the volume changed unannounced');
+  assert(Math.abs(totalVolume(after) - announced) <= 1, '12: the volume changed unannounced');
 }
 
 /** `before` and `after` are the screen. What the server never had must be named before it goes. */
 export function judgeUseServer({ namedIds, before, after, copy }) {
   for (const [id, { entity }] of live(before)) {
     const isLost = !after.get(entity, id) && !copy.getEvenIfDeleted(entity, id);
-    assert(!isLost || namedIds.has(id), `10: a ${entity} was dropped unnamed`);
+    assert(!isLost || namedIds.has(id), `11: a ${entity} was dropped unnamed`);
   }
 }
 
