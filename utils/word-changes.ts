@@ -5,11 +5,15 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { PastAction, PastChange } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { measureSteps } from '@/domain/rules/treatment-steps';
 import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
+import type { Treatment } from '@/domain/schema/treatment';
 
 import { UNKNOWN, type Format } from './create-format';
 import { describeValue, listShownFields, nameField } from './describe-field';
+import { describeStep } from './describe-treatment';
 
 export interface Wording {
   readonly texts: Texts;
@@ -19,11 +23,20 @@ export interface Wording {
 
 const SHORT_TEXT = { length: 40, omission: '…' };
 
+function wordFollowUps(treatment: Treatment, { texts, format, records }: Wording): string {
+  const stand = records.getEvenIfDeleted('stand', treatment.standId);
+  if (!stand) return describeValue(findFieldSpec('followUps'), treatment.followUps, texts, format);
+  const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+  const [, ...later] = measureSteps(treatment, stand, productiveHa);
+  return later.map((step) => describeStep(step, texts, format)).join('; ') || UNKNOWN;
+}
+
 export function wordValue(field: string, record: object, wording: Wording): string {
   const { texts, format, records } = wording;
   const { [field]: value, lat, lon } = record as Payload;
   const spec = findFieldSpec(field);
   if (field === 'position') return [lat, lon].map((each) => Number(each).toFixed(5)).join(', ');
+  if (field === 'followUps') return wordFollowUps(record as Treatment, wording);
   if (spec?.kind === 'link')
     return records.getEvenIfDeleted('stand', String(value))?.number ?? UNKNOWN;
   if (field === 'symbolCode' && value) return nameOf(texts.points.symbols, String(value));
@@ -105,12 +118,16 @@ export function wordAction(
   const stands = changes.filter((change) => change.entity === 'stand');
   const kept = stands.find((change) => change.before && change.op === 'upsert');
   const others = stands.filter((change) => !change.before || change.op === 'delete');
-  if (kept && others.length > 0 && (kind === 'split' || kind === 'merge')) {
+  if (kept && others.length > 0 && ['split', 'splitOffWork', 'merge'].includes(kind)) {
     const number = others
       .map(({ entityId }) => wording.records.getEvenIfDeleted('stand', entityId)?.number ?? UNKNOWN)
       .join(', ');
-    const what = kind === 'split' ? splitOff(number) : mergedWith(number);
-    return [`${recordName('stand', kept.entityId, wording)}: ${what}`];
+    const what = kind === 'merge' ? mergedWith(number) : splitOff(number);
+    const work = kind === 'splitOffWork' ? changes.slice(-1) : [];
+    return [
+      `${recordName('stand', kept.entityId, wording)}: ${what}`,
+      ...work.flatMap((change) => wordChange(change, wording)),
+    ];
   }
   // Land use and the like only follow an outline or a deletion.
   const followed = stands.length > 0 && ['draw', 'reshape', 'delete'].includes(kind);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { Button } from '@/components/Button/Button';
@@ -40,15 +40,16 @@ export function QuestionDialog(): ReactElement | null {
       )}
       <Inline style={styles.buttons}>
         {answers.map(
-          ({ svg, label = cancel, tone }, index) =>
+          ({ svg, label = cancel, tone, detail }, index) =>
             !svg && (
-              <Button
-                key={index}
-                tone={tone}
-                label={label}
-                onPress={() => close(index)}
-                style={styles.button}
-              />
+              <View key={index} style={detail ? styles.explained : styles.button}>
+                <Button tone={tone} label={label} onPress={() => close(index)} />
+                {detail && (
+                  <AppText variant="secondary" style={styles.detail}>
+                    {detail}
+                  </AppText>
+                )}
+              </View>
             ),
         )}
       </Inline>
@@ -58,5 +59,7 @@ export function QuestionDialog(): ReactElement | null {
 
 const styles = StyleSheet.create({
   buttons: { marginTop: spacing.tight, gap: spacing.gap },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  explained: { width: '100%', gap: 2 },
+  detail: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
+import { isOverdue, listSteps } from '@/domain/rules/treatment-steps';
 import type { Treatment } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -14,16 +15,18 @@ interface Props {
 
 /** One line on the treatment that colours a stand. */
 export function UrgentTreatment({ treatments }: Props): ReactElement {
-  const { terms, stands, common } = useTexts();
+  const { terms, stands, common, treatments: words } = useTexts();
   if (treatments.length === 0) return <AppText variant="secondary">{stands.noTreatment}</AppText>;
 
-  const [{ category, season, plannedYear, areaSharePct }, ...others] = treatments;
+  const [{ category, season, plannedYear, areaSharePct }] = treatments;
+  const moreCount = treatments.flatMap(listSteps).length - 1;
   const facts = [
     nameOf(terms.categories, category),
     plannedYear,
+    isOverdue(treatments[0], new Date().getFullYear()) && words.overdue,
     season !== 'any' && nameOf(terms.seasons, season),
     areaSharePct < 100 && common.percent(areaSharePct),
-    others.length > 0 && stands.moreTreatments(others.length),
+    moreCount > 0 && stands.moreTreatments(moreCount),
   ];
   return (
     <View style={styles.line}>

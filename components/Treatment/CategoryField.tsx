@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Touchable } from '@/components/Button/Touchable';
@@ -10,6 +10,7 @@ import { Icon } from '@/components/Text/Icon';
 import { treatmentIcons } from '@/constants/icons';
 import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
+import { USUAL_REMOVAL_PCT } from '@/domain/rules/treatment-steps';
 import { TREATMENT_CATEGORIES, type TreatmentCategory } from '@/domain/schema/treatment';
 import { useOfferedValues } from '@/hooks/useOfferedValues';
 import { useTexts } from '@/hooks/useTexts';
@@ -17,15 +18,29 @@ import { useTexts } from '@/hooks/useTexts';
 /** Two fit across a phone; larger text makes it one. */
 const TILE_WIDTH = 145;
 
+interface Props {
+  /** What comes before the fields' names, for a step in a list. */
+  readonly path?: string;
+  readonly offered?: readonly TreatmentCategory[];
+}
+
 /** Equal tiles, so that a thumb finds each category in the same place in either language. */
-export function CategoryField(): ReactElement {
+export function CategoryField({ path = '', offered = TREATMENT_CATEGORIES }: Props): ReactElement {
+  const { setValue } = useFormContext();
   const { terms, treatments } = useTexts();
   const { fontScale } = useWindowDimensions();
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ name: 'category' });
-  const categories = useOfferedValues<TreatmentCategory>(TREATMENT_CATEGORIES, value);
+  } = useController({ name: `${path}category` });
+  const categories = useOfferedValues<TreatmentCategory>(offered, value);
+
+  function choose(category: TreatmentCategory): void {
+    if (category === value) return;
+    setValue(`${path}removalPct`, USUAL_REMOVAL_PCT[category] ?? null, { shouldValidate: true });
+    onChange(category);
+  }
+
   return (
     <Labelled isTall label={terms.fields.category} error={error && treatments.chooseCategory}>
       <Inline role="radiogroup" aria-label={terms.fields.category}>
@@ -39,7 +54,7 @@ export function CategoryField(): ReactElement {
               role="radio"
               aria-checked={checked}
               aria-label={name}
-              onPress={() => onChange(category)}
+              onPress={() => choose(category)}
               style={[
                 styles.tile,
                 { flexBasis: TILE_WIDTH * fontScale },

@@ -2,6 +2,7 @@ import sum from 'lodash/sum';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
 import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
@@ -14,8 +15,14 @@ import { nameTreatment } from '@/utils/describe-treatment';
 
 const COMMON_SHARES = [25, 50, 75, 100];
 
+interface Props {
+  readonly others: readonly Treatment[];
+  /** For a new treatment on a full stand, until the planner asks for another part. */
+  readonly onApart?: () => void;
+}
+
 /** This treatment's share, and those of the others on the stand, which can be lowered with it. */
-export function ShareFields({ others }: { readonly others: readonly Treatment[] }): ReactElement {
+export function ShareFields({ others, onApart }: Props): ReactElement {
   const texts = useTexts();
   const { treatments, common } = texts;
   const { setValue } = useFormContext();
@@ -23,6 +30,14 @@ export function ShareFields({ others }: { readonly others: readonly Treatment[] 
     name: ['category', 'areaSharePct', 'otherShares'],
   });
   if (category === 'noAction') return <Notice tone="info" text={treatments.wholeStand} />;
+
+  if (onApart) {
+    return (
+      <Notice tone="info" text={treatments.shareUsedUp}>
+        <Button tone="grey" label={treatments.apart} onPress={onApart} />
+      </Notice>
+    );
+  }
 
   const holders = shareHolders(others);
   const shares = [ownShare, ...holders.map((each) => otherShares[each.id] ?? each.areaSharePct)];

@@ -3,44 +3,82 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/Card/Group';
+import { Pill } from '@/components/Card/Pill';
 import { Row } from '@/components/Card/Row';
+import { Inline } from '@/components/Layout/Inline';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
-import { Icon } from '@/components/Text/Icon';
-import { treatmentIcons } from '@/constants/icons';
-import { colors, radii, sizes, treatmentColors } from '@/constants/theme';
+import { AppText } from '@/components/Text/AppText';
+import { colors, spacing } from '@/constants/theme';
+import { isOverdue, measureSteps } from '@/domain/rules/treatment-steps';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
-import type { TreatmentCategory } from '@/domain/schema/treatment';
-import { useChildren } from '@/hooks/useRecords';
-import { useTexts } from '@/hooks/useTexts';
-import { describeTreatment, nameTreatment } from '@/utils/describe-treatment';
+import type { Stand } from '@/domain/schema/stand';
+import type { Treatment } from '@/domain/schema/treatment';
+import { useProductiveHa } from '@/hooks/useProductiveHa';
+import { useChildren, useRecord } from '@/hooks/useRecords';
+import { useFormat, useTexts } from '@/hooks/useTexts';
+import {
+  describeAmounts,
+  describeStep,
+  describeTreatment,
+  nameTreatment,
+} from '@/utils/describe-treatment';
 
-function CategoryDisc({ category }: { readonly category: TreatmentCategory }): ReactElement {
+import { CategoryDisc } from './CategoryDisc';
+
+interface Props {
+  readonly stand: Stand;
+  readonly treatment: Treatment;
+}
+
+function TreatmentRow({ stand, treatment }: Props): ReactElement {
+  const texts = useTexts();
+  const format = useFormat();
+  const [first, ...later] = measureSteps(treatment, stand, useProductiveHa(stand));
+  const isWork = treatment.category !== 'noAction';
+  const lines = [
+    describeTreatment(treatment, texts),
+    isWork && describeAmounts(first, texts, format),
+    treatment.comment,
+  ];
   return (
-    <View style={[styles.disc, { backgroundColor: treatmentColors[category] ?? colors.mutedText }]}>
-      <Icon
-        name={treatmentIcons[category] ?? 'help'}
-        size={sizes.smallIcon}
-        color={colors.onDark}
+    <>
+      <Row
+        leading={<CategoryDisc category={treatment.category} />}
+        label={nameTreatment(treatment, texts)}
+        detail={lines.filter(Boolean).join('\n')}
+        badge={
+          <Inline>
+            {isOverdue(treatment, new Date().getFullYear()) && (
+              <Pill label={texts.treatments.overdue} color={colors.warning} />
+            )}
+            <RefusalPill recordId={treatment.id} />
+          </Inline>
+        }
+        onPress={() => router.navigate(`/treatment?id=${treatment.id}`)}
       />
-    </View>
+      {isWork && (
+        <View style={styles.below}>
+          {later.map((step, index) => (
+            <AppText key={index} variant="secondary">
+              → {describeStep(step, texts, format)}
+            </AppText>
+          ))}
+        </View>
+      )}
+    </>
   );
 }
 
-/** A stand's treatments, the most urgent first. */
-export function TreatmentList({ standId }: { readonly standId: string }): ReactElement {
+/** A stand's treatments, the most urgent first, each with its later steps. */
+export function TreatmentList({ standId }: { readonly standId: string }): ReactElement | null {
   const texts = useTexts();
+  const stand = useRecord('stand', standId);
   const treatments = byUrgency(useChildren('treatment', standId));
+  if (!stand) return null;
   return (
     <Group heading={texts.treatments.heading}>
       {treatments.map((treatment) => (
-        <Row
-          key={treatment.id}
-          leading={<CategoryDisc category={treatment.category} />}
-          label={nameTreatment(treatment, texts)}
-          detail={[describeTreatment(treatment, texts), treatment.comment].join('\n').trim()}
-          badge={<RefusalPill recordId={treatment.id} />}
-          onPress={() => router.navigate(`/treatment?id=${treatment.id}`)}
-        />
+        <TreatmentRow key={treatment.id} stand={stand} treatment={treatment} />
       ))}
       <Row
         icon="add-circle-outline"
@@ -54,11 +92,6 @@ export function TreatmentList({ standId }: { readonly standId: string }): ReactE
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    width: 34,
-    height: 34,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  // In line with the row's words.
+  below: { gap: 4, marginLeft: 46, paddingBottom: spacing.gap },
 });

@@ -1,7 +1,69 @@
 import type { Texts } from '@/constants/translations/catalogue';
 import type { TreatmentInput, TreatmentQuestion } from '@/domain/commands/save-treatment';
-import { ask } from '@/store/QuestionStore';
-import { describeTreatment, nameTreatment } from '@/utils/describe-treatment';
+import type { SetAsideQuestion } from '@/domain/commands/set-aside';
+import { listSteps, removesWood } from '@/domain/rules/treatment-steps';
+import { GOAL_CLASSES } from '@/domain/schema/stand';
+import { ask, choose } from '@/store/QuestionStore';
+import { describeTreatment, nameChain, nameStep, nameTreatment } from '@/utils/describe-treatment';
+
+const QUESTIONS = ['removeOthers', 'leaveNo', 'choosePlacement', 'lowerShares'];
+
+export function isTreatmentQuestion(outcome: { type: string }): outcome is TreatmentQuestion {
+  return QUESTIONS.includes(outcome.type);
+}
+
+export function askRemoveCuts(question: SetAsideQuestion, texts: Texts): Promise<boolean> {
+  const { treatments } = texts;
+  const cuts = question.treatments.flatMap(listSteps).filter((step) => removesWood(step.category));
+  return ask({
+    title: treatments.removeCutsTitle,
+    message: treatments.removeCutsMessage,
+    items: cuts.map((step) => nameStep(step, texts)),
+    confirmLabel: treatments.removeAndSave,
+    destructive: true,
+  });
+}
+
+function askGoalClass({ treatments }: Texts): Promise<TreatmentInput['goalClass']> {
+  return choose<TreatmentInput['goalClass']>(
+    { title: treatments.leaveNoTitle, message: treatments.leaveNoMessage },
+    [
+      ...GOAL_CLASSES.filter((value) => value !== 'NO').map((value) => ({
+        value,
+        label: treatments.changeGoalTo(value),
+      })),
+      { value: undefined, tone: 'grey' },
+    ],
+  );
+}
+
+function askPlacement(
+  { others, placements }: Extract<TreatmentQuestion, { type: 'choosePlacement' }>,
+  texts: Texts,
+): Promise<TreatmentInput['placement']> {
+  const { treatments } = texts;
+  const nameHeld = (id: string): string =>
+    nameTreatment(others.find((other) => other.id === id) ?? others[0], texts);
+  const lacksOrder = placements.length < others.length * 2;
+  return choose<TreatmentInput['placement']>(
+    {
+      title: treatments.placeTitle,
+      message: [treatments.placeMessage, lacksOrder && treatments.placeLimited]
+        .filter(Boolean)
+        .join(' '),
+    },
+    [
+      ...placements.map(({ order, heldId, joined }, index) => ({
+        value: { order, heldId },
+        label: treatments.placed[order](nameHeld(heldId)),
+        detail: nameChain(joined, texts),
+        tone: index === 0 ? ('primary' as const) : ('grey' as const),
+      })),
+      { value: 'apart', label: treatments.apart, detail: treatments.apartDetail, tone: 'grey' },
+      { value: undefined, tone: 'grey' },
+    ],
+  );
+}
 
 /** Puts the command's question to the user. Answers with the input to save, if they agree. */
 export async function askTreatmentQuestion(
@@ -10,6 +72,14 @@ export async function askTreatmentQuestion(
   texts: Texts,
 ): Promise<TreatmentInput | undefined> {
   const { treatments, common } = texts;
+  if (question.type === 'leaveNo') {
+    const goalClass = await askGoalClass(texts);
+    return goalClass ? { ...input, goalClass } : undefined;
+  }
+  if (question.type === 'choosePlacement') {
+    const placement = await askPlacement(question, texts);
+    return placement && { ...input, placement };
+  }
   const { others } = question;
 
   if (question.type === 'removeOthers') {
@@ -17,9 +87,7 @@ export async function askTreatmentQuestion(
     const agreed = await ask({
       title: addsNoAction ? treatments.removeOthersTitle : treatments.removeNoActionTitle,
       message: treatments.removeMessage,
-      items: others.map(
-        (each) => `${nameTreatment(each, texts)} (${describeTreatment(each, texts)})`,
-      ),
+      items: others.map((each) => `${nameChain(each, texts)} (${describeTreatment(each, texts)})`),
       confirmLabel: treatments.removeAndSave,
       destructive: true,
     });

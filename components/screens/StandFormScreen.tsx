@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
@@ -8,9 +9,11 @@ import { TextField } from '@/components/Form/TextField';
 import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
+import { askRemoveCuts } from '@/components/Treatment/ask-treatment-question';
 import { nameOf } from '@/constants/translations/bilingual';
 import { changedFields } from '@/domain/commands/command';
 import { saveStandForm } from '@/domain/commands/edit-stand';
+import { withCutsRemovedInNo } from '@/domain/commands/set-aside';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { FieldSpec } from '@/domain/schema/field-spec';
 import { STAND_FIELDS, STAND_FIGURES, type Stand, type StandFigure } from '@/domain/schema/stand';
@@ -40,12 +43,18 @@ interface Props {
 const listFigures = (kind: FieldSpec['kind']): StandFigure[] =>
   STAND_FIGURES.filter((name) => STAND_FIELDS[name].kind === kind);
 
+const [CODES, FREE_TEXTS] = partition(
+  listFigures('text'),
+  (name) => STAND_FIELDS[name].shown === 'main',
+);
+
 function StandForm({ stand, focus }: Props): ReactElement {
-  const { terms, stands, forms, common } = useTexts();
+  const texts = useTexts();
+  const { terms, stands, forms, common } = texts;
   const checkFigures = useFigureCheck();
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand?id=${stand.id}`,
-    title: (texts) => texts.terms.standNamed(stand.number),
+    title: (each) => each.terms.standNamed(stand.number),
     schema: standFormSchema,
     initial: formValuesOf(stand),
     recordIds: [stand.id],
@@ -66,7 +75,12 @@ function StandForm({ stand, focus }: Props): ReactElement {
   const onSave = submit(async (values) => {
     if (!(await checkFigures(changedFields(initial, values)))) return;
     if (needsScaling(values.percents) && !(await confirmScaling(values.percents))) return;
-    await save(saveStandForm(stand.id, initial as StandFormValues, values));
+    const edit = saveStandForm(stand.id, initial as StandFormValues, values);
+    let outcome = await save(withCutsRemovedInNo(edit));
+    while (outcome.type === 'removeCuts' && (await askRemoveCuts(outcome, texts))) {
+      const agreedIds = outcome.treatments.map(({ id }) => id);
+      outcome = await save(withCutsRemovedInNo(edit, agreedIds));
+    }
   });
 
   const showInput = (name: StandFigure): ReactElement => (
@@ -90,11 +104,12 @@ function StandForm({ stand, focus }: Props): ReactElement {
             autoCorrect={false}
             onSubmitEditing={onSave}
           />
-          {listFigures('text').map(showInput)}
+          {CODES.map(showInput)}
         </FieldGrid>
         <RepeatedNumberNotice standId={stand.id} />
         <FieldGrid>{listFigures('number').map(showInput)}</FieldGrid>
         {listFigures('choice').map(showInput)}
+        <FieldGrid>{FREE_TEXTS.map(showInput)}</FieldGrid>
       </Card>
       <SpeciesMixFields autoFocus={focus === 'speciesMix'} onSubmit={onSave} />
     </FormScreen>

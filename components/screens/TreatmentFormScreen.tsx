@@ -1,14 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Feedback/Notice';
 import { ChoiceField } from '@/components/Form/ChoiceField';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
-import { askTreatmentQuestion } from '@/components/Treatment/ask-treatment-question';
+import {
+  askTreatmentQuestion,
+  isTreatmentQuestion,
+} from '@/components/Treatment/ask-treatment-question';
 import { CategoryField } from '@/components/Treatment/CategoryField';
+import { FollowUpFields, UsualChainButton } from '@/components/Treatment/FollowUpFields';
 import { PlannedYearField } from '@/components/Treatment/PlannedYearField';
+import { RemovalField } from '@/components/Treatment/RemovalField';
 import { ShareFields } from '@/components/Treatment/ShareFields';
 import {
   initialTreatmentValues,
@@ -21,7 +26,8 @@ import {
   saveTreatment,
   type TreatmentInput,
 } from '@/domain/commands/save-treatment';
-import type { Shares } from '@/domain/rules/treatment-shares';
+import { shareTotal } from '@/domain/rules/treatment-rules';
+import { shareHolders, type Shares } from '@/domain/rules/treatment-shares';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Stand } from '@/domain/schema/stand';
 import { PRIORITIES, SEASONS, type Treatment } from '@/domain/schema/treatment';
@@ -52,9 +58,14 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
     yielding: ['otherShares'],
   });
 
+  const [isApart, setApart] = useState(
+    () => form.getValues('areaSharePct') !== initial.areaSharePct,
+  );
+  const asksPlacement = !treatment && !isApart && shareTotal(shareHolders(others)) >= 100;
+
   async function saveOrAsk(input: TreatmentInput): Promise<void> {
     const outcome = await save(saveTreatment(input));
-    if (outcome.type !== 'removeOthers' && outcome.type !== 'lowerShares') return;
+    if (!isTreatmentQuestion(outcome)) return;
     const agreed = await askTreatmentQuestion(outcome, input, texts);
     if (agreed) await saveOrAsk(agreed);
   }
@@ -65,6 +76,7 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
         ? { id: treatment.id, values: changedFields(initial, values) }
         : { values: { ...values, standId: stand.id } }),
       otherShares: changedFields(initial.otherShares ?? {}, otherShares) as Shares,
+      placement: isApart ? 'apart' : undefined,
     }),
   );
 
@@ -83,6 +95,7 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
       {isRemoved && <Notice tone="warning" text={texts.drafts.treatmentRemoved} />}
       <Card>
         <CategoryField />
+        <UsualChainButton />
         <ChoiceField
           name="season"
           label={terms.fields.season}
@@ -98,8 +111,10 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
         />
       </Card>
       <Card>
-        <ShareFields others={others} />
+        <ShareFields others={others} onApart={asksPlacement ? () => setApart(true) : undefined} />
+        <RemovalField stand={stand} showsWood={!asksPlacement} />
       </Card>
+      <FollowUpFields />
       <Card>
         <TextField name="comment" label={terms.fields.comment} multiline />
       </Card>

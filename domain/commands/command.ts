@@ -26,6 +26,8 @@ export type ActionKind =
   | 'draw'
   | 'reshape'
   | 'split'
+  | 'splitOffWork'
+  | 'bringForward'
   | 'merge'
   | 'delete'
   | 'undo'

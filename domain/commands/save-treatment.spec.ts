@@ -77,7 +77,9 @@ it('never leaves "No action" beside another treatment or shares above 100, nor a
       const id = kind === 'add' ? undefined : before[pick % before.length]?.id;
       const values = treatment(stand.standId, fields);
       const outcome = stand.run(
-        kind === 'delete' && id ? deleteTreatment(id) : saveTreatment({ id, values }),
+        kind === 'delete' && id
+          ? deleteTreatment(id)
+          : saveTreatment({ id, values, placement: 'apart' }),
       );
 
       if (outcome.type !== 'action') expect(stand.treatments()).toEqual(before);

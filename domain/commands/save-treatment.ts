@@ -1,7 +1,11 @@
+import { joinChains, type Order } from '@/domain/rules/join-chains';
 import { excludedBy, shareTotal, withSettledShare } from '@/domain/rules/treatment-rules';
 import { makeRoom, type Fit, type Shares } from '@/domain/rules/treatment-shares';
+import { hasCut } from '@/domain/rules/treatment-steps';
+import { byUrgency } from '@/domain/rules/urgent-treatment';
+import type { Stand } from '@/domain/schema/stand';
 import type { Treatment, TreatmentCategory, TreatmentFields } from '@/domain/schema/treatment';
-import { propose, remove, upsert, type Command } from './command';
+import { propose, remove, upsert, type Action, type Command } from './command';
 
 /** A new treatment with all its fields, or an existing one with those that changed. */
 export type TreatmentInput = (
@@ -12,7 +16,18 @@ export type TreatmentInput = (
   readonly mayRemove?: readonly string[];
   /** New shares for the stand's other treatments. */
   readonly otherShares?: Shares;
+  /** Where a new treatment goes if the stand's share is used up. */
+  readonly placement?: 'apart' | Pick<Placement, 'order' | 'heldId'>;
+  /** What an NO stand becomes, so that it can be cut. */
+  readonly goalClass?: Exclude<Stand['goalClass'], 'NO'>;
 };
+
+/** A way to put a new treatment on the ground of one that the stand holds. */
+export interface Placement {
+  readonly order: Order;
+  readonly heldId: string;
+  readonly joined: NonNullable<ReturnType<typeof joinChains>>;
+}
 
 export type TreatmentQuestion =
   /** Answered by saving again with their ids in `mayRemove`. */
@@ -20,6 +35,14 @@ export type TreatmentQuestion =
       readonly type: 'removeOthers';
       readonly category: TreatmentCategory;
       readonly others: readonly Treatment[];
+    }
+  /** Answered by saving again with a `goalClass`. */
+  | { readonly type: 'leaveNo' }
+  /** Answered by saving again with a `placement`: one of these, or apart. */
+  | {
+      readonly type: 'choosePlacement';
+      readonly others: readonly Treatment[];
+      readonly placements: readonly Placement[];
     }
   /** Answered by saving again with the shares of `fit`. */
   | {
@@ -29,9 +52,22 @@ export type TreatmentQuestion =
       readonly fit: Fit;
     };
 
+function listPlacements(
+  added: TreatmentFields,
+  others: readonly Treatment[],
+  thisYear: number,
+): Placement[] {
+  return (['after', 'before'] as const).flatMap((order) =>
+    others.flatMap((held) => {
+      const joined = joinChains(held, added, order, thisYear);
+      return joined ? { order, heldId: held.id, joined } : [];
+    }),
+  );
+}
+
 export function saveTreatment(input: TreatmentInput): Command<TreatmentQuestion> {
-  const { values, mayRemove = [], otherShares = {} } = input;
-  return (records, { newId }) => {
+  const { values, mayRemove = [], otherShares = {}, placement, goalClass } = input;
+  return (records, { newId, now }) => {
     const id = input.id ?? newId();
     const next = { ...records.getEvenIfDeleted('treatment', id), ...values } as TreatmentFields;
     const onStand = records.children('treatment', next.standId);
@@ -44,6 +80,16 @@ export function saveTreatment(input: TreatmentInput): Command<TreatmentQuestion>
       return { type: 'removeOthers', category: next.category, others: excluded };
     }
 
+    const hadCut = onStand.some((each) => each.id === id && hasCut(each));
+    const cutsInNo =
+      records.get('stand', next.standId)?.goalClass === 'NO' && hasCut(next) && !hadCut;
+    if (cutsInNo && !goalClass) return { type: 'leaveNo' };
+    const save = (changes: Action['changes']): Action =>
+      propose(
+        'edit',
+        cutsInNo ? [...changes, upsert('stand', next.standId, { goalClass })] : changes,
+      );
+
     const isNoAction = next.category === 'noAction';
     const kept = others.filter((other) => !excluded.includes(other));
     const reshared = kept.map((other) => ({
@@ -52,11 +98,20 @@ export function saveTreatment(input: TreatmentInput): Command<TreatmentQuestion>
     }));
     const totalPct = next.areaSharePct + shareTotal(reshared);
     const overflows = !isNoAction && totalPct > Math.max(100, shareTotal(onStand));
+    if (overflows && !input.id && shareTotal(kept) >= 100 && placement !== 'apart') {
+      const placements = listPlacements(next, byUrgency(kept), new Date(now()).getFullYear());
+      const chosen = placements.find(
+        ({ order, heldId }) => order === placement?.order && heldId === placement.heldId,
+      );
+      if (chosen) return save([upsert('treatment', chosen.heldId, chosen.joined)]);
+      return { type: 'choosePlacement', others: byUrgency(kept), placements };
+    }
     const fit = overflows && makeRoom(next.areaSharePct, reshared);
     if (fit) return { type: 'lowerShares', totalPct, others: kept, fit };
 
-    return propose('edit', [
-      upsert('treatment', id, withSettledShare(values)),
+    const emptied = isNoAction && next.followUps?.length ? { followUps: [] } : {};
+    return save([
+      upsert('treatment', id, { ...withSettledShare(values), ...emptied }),
       ...excluded.map((other) => remove('treatment', other.id)),
       ...reshared
         .filter((other) => other.id in otherShares)

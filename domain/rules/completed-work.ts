@@ -25,6 +25,11 @@ export function buildProposalKey(records: PlanRecords, treatment: Treatment): st
   }
 }
 
+/** Empty for work that was never proposed. */
+export function readProposalKey({ proposalKey }: CompletedTreatment): { treatmentId: string } {
+  return { treatmentId: proposalKey?.split(' ')[0] ?? '' };
+}
+
 /** A new record of work that its stand holds already, because a colleague marked it first. */
 export function findRepeatedWork(before: PlanRecords, after: PlanRecords): Violation | undefined {
   for (const { entity, record } of after.ownEntries()) {

@@ -34,7 +34,7 @@ export const WORK_CATEGORIES = TREATMENT_CATEGORIES.filter((each) => each !== 'n
 export const WORK_CATEGORY_FIELD = {
   ...category,
   schema: category.schema
-    .refine((value) => value !== 'noAction', '"No action" is not work')
+    .refine((value): boolean => value !== 'noAction', '"No action" is not work')
     .meta({ enum: WORK_CATEGORIES }),
 };
 

@@ -4,14 +4,14 @@ import union from 'lodash/union';
 
 import { SEASONS, TREATMENT_CATEGORIES } from '@/domain/schema/treatment';
 
-import type { ListedStand, StandFilter } from './filter-stands';
+import { unfoldSteps, type ListedStand, type StandFilter } from './filter-stands';
 
 /** Every season, the plan's own categories and years, and whatever is still chosen. */
 export function filterChoices(
   listed: readonly ListedStand[],
   filter: StandFilter,
 ): Pick<StandFilter, 'categories' | 'seasons' | 'years'> {
-  const treatments = listed.flatMap((each) => each.treatments);
+  const treatments = listed.flatMap((each) => unfoldSteps(each.treatments));
   const categories = union(
     treatments.map(({ category }) => category),
     filter.categories,

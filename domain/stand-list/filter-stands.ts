@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
 import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { listSteps } from '@/domain/rules/treatment-steps';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand, StandStatus } from '@/domain/schema/stand';
@@ -69,6 +70,18 @@ function matchesSearch(stand: Stand, search: string): boolean {
   );
 }
 
+/** Each step as a treatment of its own, on the same share of the stand. */
+export function unfoldSteps(treatments: readonly Treatment[]): Treatment[] {
+  return treatments.flatMap((treatment) =>
+    treatment.followUps?.length
+      ? listSteps(treatment).map(({ category, season, year: plannedYear, removalPct }) => ({
+          ...treatment,
+          ...{ category, season, plannedYear, removalPct, followUps: [] },
+        }))
+      : treatment,
+  );
+}
+
 function matchesTreatment(treatment: Treatment, filter: StandFilter): boolean {
   // "No action" is no work for any season or year, so it is listed only when asked for by name.
   if (treatment.category === 'noAction' && filter.categories.length === 0) return false;
@@ -80,8 +93,8 @@ function matchesTreatment(treatment: Treatment, filter: StandFilter): boolean {
 }
 
 /**
- * Category, season and year must be met by one and the same treatment. When any of them is
- * chosen, each stand keeps only the treatments that meet them.
+ * Category, season and year must be met by one and the same step. When any of them is
+ * chosen, each stand keeps only the steps that meet them.
  */
 export function filterStands(listed: readonly ListedStand[], filter: StandFilter): ListedStand[] {
   const search = plainText(filter.search).replace(STAND_WORD, '');
@@ -92,7 +105,7 @@ export function filterStands(listed: readonly ListedStand[], filter: StandFilter
   return found
     .map((each) => ({
       ...each,
-      treatments: each.treatments.filter((treatment) => matchesTreatment(treatment, filter)),
+      treatments: unfoldSteps(each.treatments).filter((step) => matchesTreatment(step, filter)),
     }))
     .filter(({ treatments }) => treatments.length > 0);
 }

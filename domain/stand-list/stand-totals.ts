@@ -5,7 +5,7 @@ import { measureVolumeM3 } from '@/domain/rules/productive-area';
 import type { Stand } from '@/domain/schema/stand';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
 
-import type { ListedStand } from './filter-stands';
+import { unfoldSteps, type ListedStand } from './filter-stands';
 
 export interface StandTotals {
   readonly areaM2: number;
@@ -13,7 +13,7 @@ export interface StandTotals {
   /** Volume per hectare times productive area, over the stands whose volume is known. */
   readonly volumeM3: number;
   readonly unknownVolumeCount: number;
-  /** Each treatment covers its share of its stand's productive area. */
+  /** Each step covers its treatment's share of its stand's productive area. */
   readonly treatedM2: ReadonlyMap<TreatmentCategory, number>;
 }
 
@@ -35,7 +35,7 @@ export function totalsOf(listed: readonly ListedStand[], unitsHa: boolean): Stan
   const volumes = listed.map(({ stand, productiveHa }) => measureVolumeM3(stand, productiveHa));
   const treatedM2 = new Map<TreatmentCategory, number>();
   for (const each of listed) {
-    for (const { category, areaSharePct } of each.treatments) {
+    for (const { category, areaSharePct } of unfoldSteps(each.treatments)) {
       const covered = (shownProductiveM2(each, unitsHa) * areaSharePct) / 100;
       treatedM2.set(category, (treatedM2.get(category) ?? 0) + covered);
     }

@@ -73,7 +73,8 @@ export class LocalView {
     records.putAll(applyChanges(records, applicable, action.createdAt).ownEntries());
     for (const change of action.changes) {
       this.lastChanges.set(change.entityId, change);
-      const remakes = change.entity === 'stand' && ['split', 'merge'].includes(action.kind);
+      const remakes =
+        change.entity === 'stand' && ['split', 'splitOffWork', 'merge'].includes(action.kind);
       if (!change.before || change.payload?.deleted === false || remakes)
         this.creations.set(change.entityId, change);
     }

@@ -19,6 +19,7 @@ import { sumActions } from './my-changes';
 import { findMerged } from './redo-actions';
 import { partiesTo, repair, type RepairContext } from './repairs';
 import { ResolutionDraft } from './resolution-draft';
+import { dropRepeatedWork, fitWorkToGround } from './work-once';
 
 /** Far more than any real clash needs; it only guards against two repairs undoing each other. */
 const MAX_REPAIRS = 500;
@@ -88,7 +89,9 @@ export function planKeepMine(
   reviveDeleted(draft, new Set(created.map(({ entityId }) => entityId)));
   const merges = actions.map(findMerged).filter((pair) => pair !== undefined);
   const mergedInto = new Map(merges.map(([keptId, otherId]) => [otherId, keptId]));
+  dropRepeatedWork(draft, yielding);
   const parties = fit(draft, { yielding, environment, mergedInto });
+  fitWorkToGround(draft);
   adjustToColleagues(draft, actions);
   tellLosses(draft, compare(actions, mine, view));
 

@@ -70,6 +70,15 @@ function noAction({ entityId, otherIds }: Broken<'noAction'>, { draft }: RepairC
   for (const id of draft.isMine(entityId) ? otherIds : [entityId]) draft.drop('treatment', id);
 }
 
+function noActionFollowed({ entityId }: Broken<'noActionFollowed'>, context: RepairContext): void {
+  const treatment = context.result.get('treatment', entityId);
+  if (treatment) context.draft.set('treatment', treatment, { followUps: [] });
+}
+
+function recordedTwice({ otherId }: Broken<'recordedTwice'>, { draft }: RepairContext): void {
+  draft.drop('completedTreatment', otherId);
+}
+
 /** Takes the excess from the side that yields, and there from the least urgent treatment first. */
 function shareTotal({ standId, totalPct }: Broken<'shareTotal'>, context: RepairContext): void {
   const { draft, result, yielding } = context;
@@ -110,7 +119,15 @@ function overlap({ entityId, otherId }: Broken<'overlap'>, context: RepairContex
   }
 }
 
-const REPAIRS = { overlap, childrenRemain, parentMissing, noAction, shareTotal };
+const REPAIRS = {
+  overlap,
+  childrenRemain,
+  parentMissing,
+  noAction,
+  noActionFollowed,
+  recordedTwice,
+  shareTotal,
+};
 
 export function isRepairable(violation: Violation | undefined): boolean {
   return !!violation && Object.hasOwn(REPAIRS, violation.rule);

@@ -1,0 +1,78 @@
+import round from 'lodash/round';
+
+import type { Species } from '@/domain/schema/species';
+import type { SpeciesShare, Stand, StandFields } from '@/domain/schema/stand';
+import type { TreatmentCategory } from '@/domain/schema/treatment';
+
+import { speciesMixOf } from './species-mix';
+import { removesWood } from './treatment-steps';
+
+export interface Work {
+  readonly category: TreatmentCategory;
+  readonly year: number;
+  /** Of the stand's productive area. */
+  readonly areaSharePct: number;
+  readonly removalPct?: number | null;
+  /** What was planted, in equal parts. */
+  readonly species?: readonly Species[];
+}
+
+export type Figures = Partial<Omit<StandFields, 'planId' | 'number' | 'geometry' | 'status'>>;
+
+const BARE_GROUND: Figures = {
+  cuttingClass: 'K1',
+  ageYears: 0,
+  volumeM3ha: 0,
+  meanHeightM: null,
+  basalAreaM2: null,
+  meanDiameterCm: null,
+  stemsPerHa: null,
+  growthM3ha: null,
+  speciesMix: [],
+};
+
+function thin(stand: Stand, { removalPct, areaSharePct }: Work): Figures {
+  const leftParts = 10_000 - (removalPct ?? 0) * areaSharePct;
+  const lower = (value: number | null | undefined, decimals: number): number | undefined =>
+    typeof value === 'number' ? round((value * leftParts) / 10_000, decimals) : undefined;
+  if (!removalPct) return {};
+  return {
+    volumeM3ha: lower(stand.volumeM3ha, 0),
+    basalAreaM2: lower(stand.basalAreaM2, 1),
+    stemsPerHa: lower(stand.stemsPerHa, 0),
+  };
+}
+
+/** The ground that was not planted keeps its mix. */
+function mixPlanted({ speciesMix }: Stand, { species = [], areaSharePct }: Work): SpeciesShare[] {
+  const amounts: Partial<Record<Species, number>> = {};
+  for (const each of speciesMix ?? [])
+    amounts[each.species] = each.percent * (100 - areaSharePct) * species.length;
+  for (const each of species) amounts[each] = (amounts[each] ?? 0) + 100 * areaSharePct;
+  return speciesMixOf(amounts);
+}
+
+function plant(stand: Stand, work: Work): Figures {
+  if (!work.species?.length) return {};
+  // The new forest's age counts from here.
+  const isNewForest = stand.cuttingClass === 'K1' && work.areaSharePct === 100;
+  return {
+    speciesMix: mixPlanted(stand, work),
+    ...(isNewForest && { cuttingClass: 'K2' }),
+    ...(isNewForest && !stand.ageYears && { inventoryYear: work.year }),
+  };
+}
+
+/** The figures that the work changes. Undefined leaves a figure as it is. */
+export function suggestFigures(stand: Stand, work: Work): Figures {
+  if (work.category === 'finalFelling' && work.areaSharePct === 100)
+    return { ...BARE_GROUND, inventoryYear: work.year };
+  if (removesWood(work.category)) return thin(stand, work);
+  return work.category === 'planting' ? plant(stand, work) : {};
+}
+
+/** Figures that were measured after the work hold its effect already, and must not get it twice. */
+export function mayIncludeWork(stand: Stand, { category, year }: Work): boolean {
+  const changesFigures = removesWood(category) || category === 'planting';
+  return changesFigures && year < (stand.inventoryYear ?? -Infinity);
+}

@@ -1,0 +1,80 @@
+import pick from 'lodash/pick';
+import round from 'lodash/round';
+
+import { areaM2 } from '@/domain/geometry/area';
+import { overlapM2 } from '@/domain/geometry/overlap';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import { readProposalKey } from '@/domain/rules/completed-work';
+import { measureProductiveHa } from '@/domain/rules/productive-area';
+import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
+import { markForReview } from '@/domain/sync/crossed-work';
+
+import type { ResolutionDraft } from './resolution-draft';
+
+// Two planners may mark the same treatment as carried out. Its ground must be counted once.
+
+function listMyWork(draft: ResolutionDraft, result: PlanRecords): CompletedTreatment[] {
+  return draft.changes
+    .filter(({ entity, entityId }) => entity === 'completedTreatment' && draft.isMine(entityId))
+    .filter(({ entityId }) => !draft.base.getEvenIfDeleted('completedTreatment', entityId))
+    .flatMap(({ entityId }) => result.get('completedTreatment', entityId) ?? []);
+}
+
+function isOnSameGround(result: PlanRecords, ...both: CompletedTreatment[]): boolean {
+  const [one, other] = both.map(({ standId }) => result.get('stand', standId)?.geometry);
+  if (!one || !other) return false;
+  return one === other || overlapM2(one, other) > Math.min(areaM2(one), areaM2(other)) / 2;
+}
+
+/** A colleague who has also done the step that I would propose has the later word on the chain. */
+function leaveChainIfBehind(draft: ResolutionDraft, twin: CompletedTreatment): void {
+  const { treatmentId } = readProposalKey(twin);
+  const result = draft.result();
+  const mine = result.get('treatment', treatmentId);
+  const isDone = result.children('completedTreatment', twin.standId).some((work) => {
+    const isNext = work.category === mine?.category && work.year >= twin.year;
+    return isNext && !draft.isMine(work.id) && readProposalKey(work).treatmentId === treatmentId;
+  });
+  if (!mine || !isDone) return;
+  const theirs = draft.base.get('treatment', treatmentId);
+  const fields = ['category', 'season', 'plannedYear', 'removalPct', 'followUps'] as const;
+  if (theirs) draft.set('treatment', mine, pick(theirs, fields));
+  else draft.drop('treatment', treatmentId);
+}
+
+/** Drops the record of the side that yields. It runs while both sides' outlines are whole. */
+export function dropRepeatedWork(draft: ResolutionDraft, yielding: 'mine' | 'theirs'): void {
+  const result = draft.result();
+  const pairs = listMyWork(draft, result).flatMap((mine) =>
+    draft.base
+      .all('completedTreatment')
+      .filter(({ proposalKey }) => !!proposalKey && proposalKey === mine.proposalKey)
+      .flatMap(({ id }) => result.get('completedTreatment', id) ?? [])
+      .filter((twin) => !draft.isMine(twin.id) && isOnSameGround(result, mine, twin))
+      .map((twin) => ({ mine, twin })),
+  );
+  for (const { mine, twin } of pairs) {
+    const { id, standId } = yielding === 'mine' ? mine : twin;
+    draft.drop('completedTreatment', id);
+    const stand = result.get('stand', standId);
+    if (stand && mine.standId !== twin.standId) draft.adjust(markForReview(stand));
+  }
+  for (const { twin } of pairs) leaveChainIfBehind(draft, twin);
+}
+
+/** My work covers no more than its treatment now does, if a colleague has made the stand smaller. */
+export function fitWorkToGround(draft: ResolutionDraft): void {
+  const result = draft.result();
+  for (const work of listMyWork(draft, result)) {
+    const stand = result.get('stand', work.standId);
+    const treatment = result.getEvenIfDeleted('treatment', readProposalKey(work).treatmentId);
+    if (!stand) continue;
+    const sharePct = treatment?.standId === stand.id ? treatment.areaSharePct : 100;
+    const productiveHa = measureProductiveHa(stand, result.children('landUseArea', stand.id));
+    const areaHa = round((productiveHa * sharePct) / 100, 2);
+    // A single are is rounding.
+    if (work.areaHa - areaHa < 0.015) continue;
+    const removedM3 = work.removedM3 && Math.round((work.removedM3 * areaHa) / work.areaHa);
+    draft.set('completedTreatment', work, { areaHa, removedM3 });
+  }
+}
