@@ -1,10 +1,11 @@
-import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { createCanvas } from '@napi-rs/canvas';
 import { expect, test } from '@playwright/test';
 
 import { localPlaneAt } from '@/domain/geometry/local-plane';
 import { at, square } from '@/domain/testing/fixtures';
 
 import { plannerOn } from '../support/planner';
+import { hueAt } from './hue-at';
 import { openMapPage } from './stand-in-bridge';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
@@ -17,18 +18,6 @@ const stands = [
 ];
 const metres = (position) => localPlaneAt([15, 60]).toMetres(position);
 const near = (x, y) => [expect.closeTo(x, -0.5), expect.closeTo(y, -0.5)];
-
-/** Which of red, green and blue is strongest on the screen at a position. */
-async function hueAt(page, position) {
-  const { x, y } = await plannerOn(page).pixelOf(position);
-  const context = createCanvas(1, 1).getContext('2d');
-  context.drawImage(await loadImage(await page.screenshot()), -Math.round(x), -Math.round(y));
-  const channels = [...context.getImageData(0, 0, 1, 1).data.slice(0, 3)];
-  const most = Math.max(...channels);
-  return most - Math.min(...channels) < 30
-    ? 'grey'
-    : ['red', 'green', 'blue'][channels.indexOf(most)];
-}
 
 function tileOf(color) {
   const canvas = createCanvas(256, 256);

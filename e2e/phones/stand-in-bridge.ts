@@ -62,6 +62,10 @@ export async function openMapPage(page, { stands, readTile = () => null, ...scen
 
   return {
     seen,
+    setScene(next) {
+      Object.assign(marshalled.props, next);
+      return emit('$$props', marshalled);
+    },
     setStands(next) {
       stands = next;
       marshalled.props.standsRevision += 1;

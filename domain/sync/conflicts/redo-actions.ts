@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 
 import { splitBelongings } from '@/domain/commands/belongings';
 import { type Environment } from '@/domain/commands/command';
@@ -73,10 +74,20 @@ const redoReshape: Redo = ({ changes }, records, environment) => {
   return redone.type === 'action' ? redone.changes : undefined;
 };
 
+/** A patch stays as it was drawn. What the stands under it are left with is worked out anew. */
+const redoCutOut: Redo = (action, records, environment) => {
+  const [made, held] = partition(action.changes, ({ before }) => !before);
+  if (made.filter(isStand).length !== 1 || !held.some(isStand)) return undefined;
+  const withPatch = applyChanges(records, made, action.createdAt);
+  const redone = redoReshape({ ...action, changes: held }, withPatch, environment);
+  return redone && [...made, ...redone];
+};
+
 const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
   merge: redoMerge,
   split: redoSplit,
   reshape: redoReshape,
+  draw: redoCutOut,
 };
 
 /** The same ids each time, so that what the planner agrees to is about the records that are made. */

@@ -1,5 +1,6 @@
+import { cutOutStand } from '@/domain/commands/cut-out-stand';
 import { deleteStand } from '@/domain/commands/delete-stand';
-import { drawStand } from '@/domain/commands/draw-stand';
+import { drawStand, withDrawnStands } from '@/domain/commands/draw-stand';
 import { addNote, deleteNote, editNote } from '@/domain/commands/edit-note';
 import {
   addMarker,
@@ -13,11 +14,13 @@ import { editStand, setStandStatus } from '@/domain/commands/edit-stand';
 import { fixLandUse } from '@/domain/commands/fix-land-use';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { movePoint } from '@/domain/commands/move-point';
+import { redrawBorder } from '@/domain/commands/redraw-border';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { deletePlot, savePlot } from '@/domain/commands/save-plot';
 import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
 import { splitStand } from '@/domain/commands/split-stand';
 import { boxOf } from '@/domain/geometry/box';
+import { findFreePieces } from '@/domain/geometry/trim';
 import { STAND_STATUSES } from '@/domain/schema/stand';
 import { SEASONS } from '@/domain/schema/treatment';
 import { at, NOW, square, treatment } from '@/domain/testing/fixtures';
@@ -50,11 +53,23 @@ export function randomEdit(records, { between, pick }) {
   }
   function split({ id, geometry }) {
     const [west, south, east, north] = boxOf(geometry);
-    const lon = west + (east - west) * between(0.3, 0.7);
-    return splitStand(id, [
-      [lon, south - 1e-4],
-      [lon, north + 1e-4],
-    ]);
+    const across = (from, to) => west + (east - west) * between(from, to);
+    const [first, second] = [across(0.3, 0.5), across(0.6, 0.8)];
+    const [below, above] = [south - 1e-4, north + 1e-4];
+    // prettier-ignore
+    return splitStand(id, [[first, below], [first, above], [second, above], [second, below]].slice(0, pick([2, 4])));
+  }
+  function redraw({ id, geometry }) {
+    const [ring] = geometry.coordinates;
+    const [from, to] = ring.slice(whole(0, ring.length - 2));
+    const bend = from.map((value, axis) => (value + to[axis]) / 2 + between(-4e-4, 4e-4));
+    return redrawBorder(id, [from, bend, to]);
+  }
+  function trimInPieces() {
+    const stands = records.all('stand').map(({ geometry }) => geometry);
+    const outline = square(between(0, 150), between(-40, -10), 150);
+    const [largest = outline, ...rest] = findFreePieces(outline, stands);
+    return withDrawnStands(drawStand(largest), rest);
   }
   function plot({ id: standId, geometry }) {
     const [lon, lat] = geometry.coordinates[0][0];
@@ -79,11 +94,13 @@ export function randomEdit(records, { between, pick }) {
     ['stand', ({ id }) => editStand(id, { volumeM3ha: whole(0, 500) })],
     ['stand', ({ id }) => setStandStatus(id, pick(STAND_STATUSES))],
     ['stand', ({ id }) => deleteStand(id)],
-    ['stand', ({ id }) => mergeStands(id, any('stand').id, 'spread')],
+    ['stand', ({ id }) => mergeStands(id, any('stand').id, pick(['spread', 'keep']))],
     ['stand', ({ id }) => fixLandUse(id)],
     ['stand', ({ id }) => note('stand', id)],
-    ...[reshape, split, plot, treat, treat, treat].map((command) => ['stand', command]),
+    ...[reshape, redraw, split, plot, treat, treat, treat].map((command) => ['stand', command]),
     [null, () => drawStand(square(whole(0, 4) * 50, pick([0, 100, 150]), pick([50, 100])))],
+    [null, () => cutOutStand(square(between(0, 250), between(-20, 80), pick([30, 60])))],
+    [null, trimInPieces],
     [null, () => addMarker(place(), { type: 'hazard' })],
     [null, () => addSymbol(place(), { symbolCode: 'cairn', rotationDeg: 0 })],
     [null, () => note('plan', records.planId)],
