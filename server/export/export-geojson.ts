@@ -10,11 +10,15 @@ import { NESTED, PLACED } from './layout';
 import type { LoadedPlan } from './load-plan';
 
 const BOOKKEEPING = ['planId', 'version', 'deleted', 'updatedBy'];
+const IDS = ['id', 'standId', 'targetType', 'targetId'];
 
-function nestedIn(records: PlanRecords, parentId: string): object {
+/** Each record leaves out what its place says already, since a Shapefile cuts a list at 254 bytes. */
+function nestedIn(records: PlanRecords, parent: { id: string; updatedAt?: string }): object {
+  const briefly = (child: AnyRecord): object =>
+    omit(child, BOOKKEEPING, IDS, child.updatedAt === parent.updatedAt ? ['updatedAt'] : []);
   return Object.fromEntries(
     NESTED.flatMap((entity) => {
-      const children = records.children(entity, parentId).map((child) => omit(child, BOOKKEEPING));
+      const children = records.children(entity, parent.id).map(briefly);
       return children.length > 0 ? [[ENTITIES[entity].bundleKey, children]] : [];
     }),
   );
@@ -24,7 +28,7 @@ function featureOf(records: PlanRecords, entity: Entity, record: AnyRecord): obj
   const { geometry, lon, lat, ...fields } = record as Stand & Marker;
   return {
     type: 'Feature',
-    properties: { ...omit(fields, BOOKKEEPING), entity, ...nestedIn(records, record.id) },
+    properties: { ...omit(fields, BOOKKEEPING), entity, ...nestedIn(records, record) },
     geometry:
       ENTITIES[entity].geometry === 'point' ? { type: 'Point', coordinates: [lon, lat] } : geometry,
   };
@@ -36,7 +40,7 @@ export function exportGeoJson({ plan, records, stands }: LoadedPlan): string {
     type: 'FeatureCollection',
     plan: {
       ...pick(plan, 'name', 'propertyDesignation', 'ownerRef'),
-      ...nestedIn(records, plan.id),
+      ...nestedIn(records, { id: plan.id }),
     },
     features: PLACED.flatMap((entity) =>
       (entity === 'stand' ? stands : records.all(entity)).map((record) =>

@@ -35,6 +35,10 @@ export const DOUBTS = {
     en: `${cell} looks like a species, and is not in the mix`,
     sv: `${cell} ser ut som ett trädslag och ingår inte i blandningen`,
   }),
+  totalVolume: (volume: number, perHa: number): Doubt => ({
+    en: `Its volume, ${volume}, fits its basal area and height only as a total, or ${perHa} m³sk/ha`,
+    sv: `Volymen ${volume} stämmer med grundyta och höjd bara som totalvolym, alltså ${perHa} m³sk/ha`,
+  }),
   unknownClass: (cell: string): Doubt => ({
     en: `${cell} is not a known class, so the field is empty`,
     sv: `${cell} är ingen känd klass, så fältet är tomt`,

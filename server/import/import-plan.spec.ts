@@ -67,6 +67,12 @@ describe('values', () => {
     expect((await standOf({ HÖJD: '14,600' })).meanHeightM).toBe(14.6);
   });
 
+  it('marks a volume that only makes sense as the total of a 4 ha stand', async () => {
+    const statusWith = async (VOLYM) =>
+      (await standOf({ VOLYM, GY: 20, HÖJD: 20 }, square(0, 0, 200))).status;
+    expect([await statusWith(190), await statusWith(760)]).toEqual(['unvisited', 'needsReview']);
+  });
+
   it.each([{ MÅLKLASS: 'PG/NS' }, { HKL: 'G1/2' }, { ÄGOSLAG: 'Skog/myr' }, { ÄGOSLAG: 2 }])(
     'leaves %j to the planner',
     async (cells) => {

@@ -52,9 +52,9 @@ function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | stri
     if (list.data?.length && !canBelongTo(entity, parent.entity)) {
       return `A ${parent.entity} cannot have ${bundleKey}`;
     }
-    const link = linkTo(entity, parent);
+    const [link, { updatedAt }] = [linkTo(entity, parent), properties];
     for (const fields of list.data ?? []) {
-      drafts.push({ entity, id: randomUUID(), fields: { ...fields, ...link } });
+      drafts.push({ entity, id: randomUUID(), fields: { updatedAt, ...fields, ...link } });
     }
   }
   return drafts;

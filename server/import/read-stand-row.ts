@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import inRange from 'lodash/inRange';
+import sumBy from 'lodash/sumBy';
+
 import { upsert } from '@/domain/commands/command';
 import { areaHa } from '@/domain/geometry/area';
 import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 
+import { DOUBTS, type Doubt } from './doubts';
 import type { Ground } from './outlines';
 import type { Row } from './read-cells';
 import type { ReadContext, Reading } from './reading';
@@ -14,6 +18,16 @@ import { readMix, type SpeciesScale } from './species-shares';
 export interface RowContext extends ReadContext {
   readonly speciesScale: SpeciesScale;
   readonly takeFreeNumber: () => string;
+}
+
+/** A forest's volume is about half its basal area times its height. */
+function doubtsAboutVolume({ values }: Row, outlines: Ground['outlines']): Doubt[] {
+  const { volumeM3ha: volume, basalAreaM2, meanHeightM } = values;
+  if (!volume || !basalAreaM2 || !meanHeightM) return [];
+  const formOf = (perHa: number): number => perHa / (basalAreaM2 * meanHeightM);
+  const perHa = volume / sumBy(outlines, areaHa);
+  const isTotal = !inRange(formOf(volume), 0.25, 1) && inRange(formOf(perHa), 0.4, 0.6);
+  return isTotal ? [DOUBTS.totalVolume(volume, Math.round(perHa))] : [];
 }
 
 /** The stands of one row in a GIS table, one per part, each with a land-use row. */
@@ -40,7 +54,7 @@ export function readStandRow(row: Row, { outlines }: Ground, context: RowContext
   });
   return {
     entries: applyChanges(new PlanRecords(planId), changes, now).ownEntries(),
-    doubts: [...row.doubts, ...doubts],
+    doubts: [...row.doubts, ...doubts, ...doubtsAboutVolume(row, outlines)],
     remarks: [
       ...(row.values.number ? [] : [`It has no number, and became stand ${number}`]),
       ...(outlines.length > 1 ? [`Its ${outlines.length} parts became a stand each`] : []),

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { dirname } from 'node:path';
 
+import uniq from 'lodash/uniq';
+
 import { upsert } from '@/domain/commands/command';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
+import { FIELD_TABLES } from '@/domain/schema/field-tables';
 import { at, NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
 import { exportGeoJson } from '@/server/export/export-geojson';
+import { PLACED } from '@/server/export/layout';
 import { comparablePlan } from '@/server/testing/comparable-plan';
 
+import { matchExportedColumns } from './restore-exported';
 import { imported, newPath, savedAs, written } from './testing/files';
 
 const { id: planId, standIds, records } = rowOfStands();
@@ -24,9 +29,12 @@ const PLOT = { radiusM: 10, takenAt: NOW, basalAreas: [{ species: 'pine', basalA
 const changes = [
   upsert('stand', standIds[0], FIGURES),
   add('samplePlot', { standId: standIds[0], lon, lat, ...PLOT }),
+  ...['mire', 'rock'].map((kind) =>
+    add('landUseArea', { standId: standIds[0], class: kind, areaHa: 0.1 }),
+  ),
   add('marker', { planId, lon, lat, type: 'hazard', label: '12' }),
   add('treatment', treatment(standIds[1], { areaSharePct: 50 })),
-  add('treatment', treatment(standIds[1], { areaSharePct: 50, comment: 'Spara {ek}' })),
+  add('treatment', treatment(standIds[1], { areaSharePct: 50, comment: 'Spara {ek} '.repeat(20) })),
   add('note', { targetType: 'plan', targetId: planId, text: 'Ring ägaren' }),
 ];
 records.putAll(applyChanges(records, changes, NOW).ownEntries());
@@ -69,7 +77,14 @@ it('finds the cut names and the points of Shapefiles, and marks what they cut sh
     },
   ]);
   expect(again.warnings).toEqual([expect.stringMatching(/stand 2.*cut "treatments".*needsReview/)]);
+  expect(recordsOf('treatment')).toMatchObject([{ record: { areaSharePct: 50 } }]);
   expect(again.notes).toMatchObject([{ targetId: again.stands[1].id }]);
+});
+
+it('has no two names that a Shapefile would cut to the same', () => {
+  const names = uniq(PLACED.flatMap((entity) => Object.keys(FIELD_TABLES[entity])));
+  const cut = names.map((name) => name.slice(0, 10));
+  expect([...matchExportedColumns(cut).values()]).toEqual(names);
 });
 
 it("ignores a GIS's own columns, and says so", async () => {
