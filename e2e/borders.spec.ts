@@ -11,7 +11,7 @@ test('a stretch is redrawn offline in 2 taps plus its points, as one change with
   await planner.goOffline();
   await tapAt(planner, [150, 50]);
   planner.taps = 0;
-  await planner.tap('Redraw border');
+  await planner.startTool('Redraw border');
   await tapAt(planner, [103, 10], [140, 10], [140, 90], [97, 90]);
   await expect(page.getByRole('region', { name: 'Redraw border' })).toContainText(
     /Stand 2 0\.6\d ha \(−0\.3\d ha\)Stand 1 1\.3\d ha \(\+0\.3\d ha\)/,
@@ -34,7 +34,7 @@ test('a patch is cut out offline in 4 taps plus its corners, as one change with 
   await planner.goOffline();
   await tapAt(planner, [150, 50]);
   planner.taps = 0;
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await tapAt(planner, [70, 25], [170, 25], [170, 75], [70, 75]);
   await planner.tap('Save');
   await expect(page.getByRole('alert')).toContainText(

@@ -17,7 +17,7 @@ test('acceptance 11: without location the map works, and position buttons give w
   await expect(page.getByRole('button', { name: 'My position' })).toBeDisabled();
   await expect(page.getByRole('button', { name: /settings/i })).toBeVisible();
 
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await expect(page.getByRole('button', { name: 'At my position' })).toBeDisabled();
   await planner.tap('At crosshair');
   await expect(page.getByText('1 corner')).toBeVisible();
@@ -37,7 +37,7 @@ test('a planner sees which stand they are in, and draws one by walking round it'
   await planner.tap('Zoom to plan');
   await planner.tap('Zoom out');
 
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   for (const [x, y] of [
     [101, 101],
     [199, 101],
@@ -67,7 +67,7 @@ test('a marker dragged offline is at its new place on a second device', async ({
 }) => {
   await squares.openOn(planner);
   await planner.goOffline();
-  await planner.tap('Add marker');
+  await planner.startTool('Add marker');
   await tapAt(planner, [50, 30]);
   await page.getByLabel('Label (optional)').fill('Wasps');
   await planner.tap('Save');
@@ -144,7 +144,7 @@ for (const [width, height] of [
       )
       .toBe(true);
 
-    await planner.tap('Edit geometry');
+    await planner.startTool('Edit geometry');
     await tryButtons('Zoom to plan', 'At crosshair', 'Cancel');
   });
 }

@@ -12,7 +12,7 @@ test('a slow press moves no marker, and a symbol on top of it offers the choice'
 }) => {
   const plan = await openRowPlan(server, planner);
   await planner.goOffline();
-  await planner.tap('Add marker');
+  await planner.startTool('Add marker');
   await planner.tapMap([lon, lat]);
   await planner.tap('Save');
 
@@ -28,7 +28,7 @@ test('a slow press moves no marker, and a symbol on top of it offers the choice'
     await planner.expectBanner('Offline – 1 changes pending');
   }
 
-  await planner.tap('Add symbol');
+  await planner.startTool('Add symbol');
   await planner.tapMap([lon, lat]);
   await planner.tap('Cairn', 'radio');
   await planner.tap('Save');
@@ -50,7 +50,7 @@ test('a marker placed by a poor fix says so, and then lies over the position dot
 }) => {
   await context.grantPermissions(['geolocation']);
   await openRowPlan(server, planner);
-  await planner.tap('Add marker');
+  await planner.startTool('Add marker');
   await context.setGeolocation({ longitude: lon, latitude: lat, accuracy: 900 });
   await expect(page.getByTestId('map-myPosition')).toBeVisible();
   await planner.tap('At my position');

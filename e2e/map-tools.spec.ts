@@ -18,7 +18,7 @@ test('acceptance 2: a stand drawn offline saves, shows its area and counts as on
   squares,
 }) => {
   await planner.goOffline();
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await tapAt(planner, ...NORTH_SQUARE);
   await expect(page.getByRole('region', { name: 'Draw stand' })).toContainText(
     /4 corners\d\.\d\d ha/,
@@ -37,7 +37,7 @@ test('acceptance 3: a self-intersecting outline is refused, marked and kept', as
   squares,
 }) => {
   await planner.goOffline();
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await tapAt(planner, [50, 130], [150, 230], [150, 130], [50, 230]);
   await planner.tap('Save');
   await expect(page.getByRole('alert')).toContainText('The outline crosses or touches itself.');
@@ -55,7 +55,7 @@ test('an outline that runs into its neighbour is trimmed with one tap', async ({
   page,
   squares,
 }) => {
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await tapAt(planner, [130, 50], [170, 50], [170, 200], [130, 200]);
   await planner.tap('Save');
   await expect(page.getByRole('alert')).toContainText(/overlaps stand 2 by 0\.\d\d ha/);
@@ -70,7 +70,7 @@ test('dragging a shared border moves it in both stands, as one change', async ({
 }) => {
   await planner.goOffline();
   await tapAt(planner, [150, 50]);
-  await planner.tap('Edit geometry');
+  await planner.startTool('Edit geometry');
   await planner.drag(at(100, 50), at(140, 50));
   await planner.tap('Save');
   await planner.expectBanner('Offline – 1 changes pending');
@@ -86,7 +86,7 @@ test('a split explains a line that stops short, and previews both parts', async 
   page,
   squares,
 }) => {
-  await planner.tap('Split stand');
+  await planner.startTool('Split stand');
   await tapAt(planner, [150, 50]);
   await expect(page.getByText('Tap a line right across the stand')).toBeVisible();
   await tapAt(planner, [130, -10], [130, 50]);
@@ -106,7 +106,7 @@ test('a merge keeps the chosen number, and can be undone from its toast', async 
   page,
   squares,
 }) => {
-  await planner.tap('Merge');
+  await planner.startTool('Merge');
   await tapAt(planner, [50, 50], [250, 50]);
   await expect(page.getByRole('alert')).toContainText('do not share a border');
   await tapAt(planner, [150, 50]);
@@ -122,7 +122,7 @@ test('a half-drawn outline asks before it is left, and survives a reload and a p
   page,
   squares,
 }) => {
-  await planner.tap('Draw stand');
+  await planner.startTool('Draw stand');
   await tapAt(planner, ...NORTH_SQUARE.slice(0, 3));
   await planner.tap('Cancel');
   await planner.tap('Keep editing');
@@ -146,7 +146,7 @@ test("a colleague's edit that arrives while a border is being moved becomes a co
   squares,
 }) => {
   await tapAt(planner, [150, 50]);
-  await planner.tap('Edit geometry');
+  await planner.startTool('Edit geometry');
   await planner.drag(at(100, 50), at(140, 50));
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
 

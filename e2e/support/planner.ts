@@ -31,6 +31,9 @@ export function plannerOn(page) {
       await page.getByRole(role, { name, exact: true }).click();
     },
 
+    /** Opens a map tool by its name in either language. */
+    startTool: (name) => planner.tap(name),
+
     async signIn(email = DEMO_EMAILS[0], password = DEMO_PASSWORD) {
       if (page.url() === 'about:blank') await page.goto('/');
       await page.getByLabel(/^(E-mail|E-post)$/).fill(email);

@@ -97,7 +97,7 @@ export const TOURS = {
     await planner.tap(texts.common.close);
     for (const tool of ['draw', 'marker', 'symbol', 'reshape', 'split', 'merge']) {
       if (tool === 'reshape') await chooseFromList({ planner, texts }, stand);
-      await planner.tap(texts.map.tools[tool]);
+      await planner.startTool(texts.map.tools[tool]);
       await look(tool);
       await planner.tap(texts.common.cancel);
     }
