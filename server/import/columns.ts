@@ -57,8 +57,9 @@ export const isSpecies = (field: Field): field is Species => SPECIES.includes(fi
 
 const SHAPEFILE_NAME_LENGTH = 10;
 /** What å, ä and ö turn into when they are read in the wrong encoding. */
-export const GARBLED = /[\uFFFDÃ]/;
-export const IS_GARBLED = "is garbled. Name the file's encoding: --encoding utf-8 or windows-1252";
+export const GARBLED = /[\uFFFDÃ†„™Ž]/;
+export const IS_GARBLED =
+  "is garbled. Name the file's encoding: --encoding utf-8, windows-1252 or cp850";
 
 /** A name without what varies between tools: case, accents, spaces and punctuation. */
 export const plain = (name: string): string =>

@@ -114,11 +114,14 @@ describe('encodings', () => {
     await expectStands(zipped({ ...own, ...files }));
   });
 
-  it('asks for the encoding when text comes out garbled', async () => {
-    const zip = zipped(omit(await shapefile('-lco', 'ENCODING=UTF-8'), 'a.cpg'));
-    await expect(imported(zip)).rejects.toThrow('--encoding');
-    await expectStands(zip, { encoding: 'utf-8' });
-  });
+  it.each(['utf-8', 'cp850'])(
+    'asks for the encoding when %s comes out garbled',
+    async (encoding) => {
+      const zip = zipped(omit(await shapefile('-lco', `ENCODING=${encoding}`), 'a.cpg'));
+      await expect(imported(zip)).rejects.toThrow('--encoding');
+      await expectStands(zip, { encoding });
+    },
+  );
 
   it('takes GeoJSON with a byte-order mark, and another encoding only when named', async () => {
     const json = readFileSync(STANDS, 'utf8');
