@@ -29,10 +29,11 @@ export interface DraftForm<Values extends FieldValues> {
   readonly problem: string | undefined;
   /** Validates, then runs `onValid`; a second tap meanwhile is ignored. */
   submit(onValid: (values: Values) => Promise<unknown>): () => Promise<void>;
-  /** Commits, and closes the form if that saved. */
+  /** Commits, and if that saved, closes the form or calls `onSaved` instead. */
   save<Stop extends { type: string } = never>(
     command: Command<Stop>,
     message?: string,
+    onSaved?: () => void,
   ): Promise<CommitOutcome | Stop>;
   /** For what stays on the device: stores it, and closes the form if that worked. */
   store(write: () => Promise<void>): Promise<void>;
@@ -83,7 +84,7 @@ export function useDraftForm<Values extends FieldValues>(
         .handleSubmit(onValid)()
         .finally(() => (busy.current = false));
     },
-    async save(command, message) {
+    async save(command, message, onSaved = leave) {
       const outcome = await commitCommand(command, {
         planId,
         seen: readSeen(),
@@ -91,7 +92,7 @@ export function useDraftForm<Values extends FieldValues>(
         message,
         onRefused: setProblem,
       });
-      if (isSaved(outcome)) leave();
+      if (isSaved(outcome)) onSaved();
       return outcome;
     },
     store: (write) =>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/Text/AppText';
@@ -12,11 +12,19 @@ interface Props {
   readonly role?: 'dialog' | 'alertdialog';
   /** A tap outside it, or the back button. */
   readonly onDismiss: () => unknown;
+  /** Stays in reach below what scrolls. */
+  readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** What every dialog is made of. It is open for as long as it is mounted. */
-export function DialogFrame({ title, role = 'dialog', onDismiss, children }: Props): ReactElement {
+export function DialogFrame({
+  title,
+  role = 'dialog',
+  onDismiss,
+  footer,
+  children,
+}: Props): ReactElement {
   // The keyboard could cover its buttons.
   useEffect(() => Keyboard.dismiss(), []);
   // The last save's Undo could change what it asks about.
@@ -24,12 +32,15 @@ export function DialogFrame({ title, role = 'dialog', onDismiss, children }: Pro
   return (
     <Portal>
       <Dialog visible onDismiss={() => guardTap(onDismiss)} style={styles.dialog}>
-        <ScrollView role={role} aria-label={title} contentContainerStyle={styles.content}>
-          <AppText variant="section" role="heading">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
+        <View role={role} aria-label={title} style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText variant="section" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
       </Dialog>
     </Portal>
   );
@@ -44,5 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.card,
   },
+  body: { flexShrink: 1 },
+  footer: { padding: spacing.card, borderTopWidth: 1, borderTopColor: colors.divider },
   content: { gap: spacing.gap, padding: spacing.card, paddingTop: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
@@ -14,6 +14,9 @@ import { useTexts } from '@/hooks/useTexts';
 
 import { useRevealError } from './useRevealError';
 
+/** From here, the footer holds several extra actions beside its own. */
+const ONE_ROW_WIDTH = 600;
+
 interface Props<Values> {
   readonly title: string;
   readonly form: UseFormReturn<FieldValues, unknown, Values>;
@@ -21,8 +24,8 @@ interface Props<Values> {
   readonly onSave: () => unknown;
   /** Without it, the red action is Cancel. */
   readonly onDelete?: () => unknown;
-  /** Between the red action and Save, or last in the form when they leave it no room. */
-  readonly extraAction?: ReactNode;
+  /** Between the red action and Save or above them, or last in the form when text is large. */
+  readonly extraActions?: readonly ReactElement[];
   readonly children: ReactNode;
 }
 
@@ -33,16 +36,21 @@ export function FormScreen<Values>({
   problem,
   onSave,
   onDelete,
-  extraAction,
+  extraActions = [],
   children,
 }: Props<Values>): ReactElement {
   const { common } = useTexts();
   const cramped = useCramped();
   const { marked, scrollRef, contentRef } = useRevealError(form.formState.submitCount);
-  const between = !cramped && extraAction;
+  const { width, fontScale } = useWindowDimensions();
+  const hasExtras = extraActions.length > 0;
+  const hasRoom = extraActions.length === 1 || width / fontScale >= ONE_ROW_WIDTH;
+  const between = hasExtras && !cramped && hasRoom && extraActions;
+  const extraRow = hasExtras && !between && <Inline>{extraActions}</Inline>;
   const footer = (
     <>
       {problem && <Notice text={problem} />}
+      {!cramped && extraRow}
       <Inline style={styles.buttons}>
         <Button
           tone="dangerText"
@@ -61,7 +69,7 @@ export function FormScreen<Values>({
         <View ref={contentRef} collapsable={false} style={styles.fields}>
           <MarkedFields value={marked}>{children}</MarkedFields>
         </View>
-        {cramped && extraAction && <Inline>{extraAction}</Inline>}
+        {cramped && extraRow}
       </Screen>
     </FormProvider>
   );

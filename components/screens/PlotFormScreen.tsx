@@ -86,6 +86,7 @@ function PlotForm({ href, plot, standId }: Props): ReactElement {
   const lacking = place ? !stand && plots.standMissing : plots.positionMissing;
   const applyButton = (
     <Button
+      key="apply"
       tone="tinted"
       label={plots.apply}
       disabled={!rows.some((row) => row.basalAreaM2 > 0) || stand?.deleted}
@@ -99,7 +100,7 @@ function PlotForm({ href, plot, standId }: Props): ReactElement {
       title={namePlot(stand, texts)}
       form={form}
       problem={problem ?? ((form.formState.isSubmitted && lacking) || undefined)}
-      extraAction={applyButton}
+      extraActions={[applyButton]}
       onSave={submit((values) => store(values))}
       onDelete={plot && (() => save(deletePlot(plot.id), common.deleted))}
     >

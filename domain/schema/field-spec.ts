@@ -8,7 +8,7 @@ import { LIMITS } from './limits';
 // prettier-ignore
 export type Unit =
   'years' | 'm' | 'cm' | 'ha' | 'm2PerHa' | 'm3' | 'm3PerHa' | 'm3PerHaYear' |
-  'perHa' | 'percent' | 'degrees';
+  'perHa' | 'stems' | 'percent' | 'degrees';
 
 export interface NumberRange {
   readonly min: number;

@@ -9,6 +9,7 @@ export const settingsSchema = z.looseObject({
   unitsHa: z.boolean().default(true),
   noteTemplates: z.array(noteTemplateSchema).default([]),
   lastPlotRadiusM: z.number().default(10),
+  lastStemRadiusM: z.number().default(2.82),
   relascopeFactor: z.number().default(1),
   colorStandsBy: z.enum(['treatment', 'status']).default('treatment'),
   baseLayer: z.string().nullable().default(null),
