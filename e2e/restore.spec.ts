@@ -118,4 +118,7 @@ test('a plan that the server has lost stays, and goes to the office in a file', 
   await expect(page.getByText('Its unsynced changes (1) go with it')).toBeVisible();
   await planner.tap('Remove');
   await expect(card).toHaveCount(0);
+  await planner.goOnline();
+  await planner.tap('Refresh plans');
+  await expect(card).not.toContainText('Read-only');
 });

@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 
 import { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
+import { withSettledShare } from '@/domain/rules/treatment-rules';
 import { firstIdOf } from '@/domain/sync/restore/attempt-ids';
 
 /** Derived by the server, so no change accounts for them. */
@@ -78,7 +79,11 @@ export function createReferee(plan) {
     if (own) last.writes.forEach(({ id }) => own.known.add(id));
     const write = own && { id: firstIdOf(change.id), userId: own.userId, order: own.order, values };
     const writes = write ? [...last.writes, write] : last.writes;
-    expected.set(entityId, { record: { ...last.record, ...values }, version, writes });
+    expected.set(entityId, {
+      record: withSettledShare({ ...last.record, ...values }),
+      version,
+      writes,
+    });
     writesBehind.set(stateKey({ id: entityId, version, updatedAt: at }), writes);
     applied.set(change.id, version);
   }
