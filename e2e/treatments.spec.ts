@@ -73,6 +73,7 @@ test('a full stand makes room for another treatment, by a prompt or by hand', as
   await plan.tapFirstStand();
   await planner.tap('Add treatment');
   await planner.tap('Conservation', 'radio');
+  await planner.tap('On another part');
   await planner.tap('25%', 'radio');
   await expect(page.getByText('Together 125% of the stand')).toBeVisible();
   await planner.tap('Save');
@@ -84,6 +85,7 @@ test('a full stand makes room for another treatment, by a prompt or by hand', as
 
   await planner.tap('Add treatment');
   await planner.tap('Cleaning', 'radio');
+  await planner.tap('On another part');
   await page.getByLabel('Area share (%)').fill('10');
   await page.getByLabel('Thinning (%)').fill('65');
   await planner.tap('Save');

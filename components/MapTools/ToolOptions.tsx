@@ -11,6 +11,7 @@ import { dispatch } from '@/store/EditorStore';
 
 import { MergeOptions } from './MergeOptions';
 import { OffcutChoice } from './OffcutChoice';
+import { WorkPartOptions } from './WorkPartOptions';
 
 interface Props<T extends Tool = Tool> {
   readonly editor: Editor<T>;
@@ -47,6 +48,7 @@ const OPTIONS: { [Kind in Tool['kind']]: ComponentType<Props<ToolOf<Kind>>> | nu
   reshape: ReshapeOptions,
   redraw: null,
   split: null,
+  workPart: WorkPartOptions,
   merge: MergeOptions,
   marker: null,
   symbol: null,

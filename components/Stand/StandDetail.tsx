@@ -5,6 +5,7 @@ import { LastChangeRow } from '@/components/History/LastChangeRow';
 import { NoteList } from '@/components/Note/NoteList';
 import { PlotList } from '@/components/Plot/PlotList';
 import { TreatmentList } from '@/components/Treatment/TreatmentList';
+import { CompletedWorkList } from '@/components/Work/CompletedWorkList';
 import { spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -18,6 +19,7 @@ export function StandDetail({ stand }: { readonly stand: Stand }): ReactElement 
     <View style={styles.detail}>
       <SpeciesMixGroup stand={stand} />
       <TreatmentList standId={stand.id} />
+      <CompletedWorkList standId={stand.id} />
       <PlotList standId={stand.id} />
       <NoteList targetType="stand" targetId={stand.id} />
       <LandUseGroup stand={stand} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StandConflictNotice } from '@/components/Sync/StandConflictNotice';
+import { WorkShortcuts } from '@/components/Work/WorkShortcuts';
 import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -23,6 +24,7 @@ export function StandSummary({ stand, brief }: Props): ReactElement {
       <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
       <StandFigures stand={stand} mainOnly={brief} />
+      <WorkShortcuts stand={stand} offersWork={brief} />
       {brief && <AddButtons standId={stand.id} />}
     </View>
   );

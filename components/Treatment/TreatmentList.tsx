@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button/Button';
 import { Group } from '@/components/Card/Group';
 import { Pill } from '@/components/Card/Pill';
 import { Row } from '@/components/Card/Row';
 import { Inline } from '@/components/Layout/Inline';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
 import { AppText } from '@/components/Text/AppText';
+import { buildWorkHref } from '@/components/Work/open-work';
 import { colors, spacing } from '@/constants/theme';
 import { isOverdue, measureSteps } from '@/domain/rules/treatment-steps';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
@@ -63,6 +65,12 @@ function TreatmentRow({ stand, treatment }: Props): ReactElement {
               → {describeStep(step, texts, format)}
             </AppText>
           ))}
+          <Button
+            tone="tinted"
+            icon="checkmark"
+            label={texts.work.carriedOut}
+            onPress={() => router.navigate(buildWorkHref(stand.id, treatment))}
+          />
         </View>
       )}
     </>

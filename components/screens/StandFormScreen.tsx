@@ -28,6 +28,7 @@ import {
 } from '@/domain/schema/stand-form';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
+import { useInventoryCheck } from '@/hooks/useInventoryCheck';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
@@ -52,6 +53,7 @@ function StandForm({ stand, focus }: Props): ReactElement {
   const texts = useTexts();
   const { terms, stands, forms, common } = texts;
   const checkFigures = useFigureCheck();
+  const checkInventory = useInventoryCheck(stand);
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand?id=${stand.id}`,
     title: (each) => each.terms.standNamed(stand.number),
@@ -72,8 +74,10 @@ function StandForm({ stand, focus }: Props): ReactElement {
       cancelLabel: forms.keepEditing,
     });
 
-  const onSave = submit(async (values) => {
-    if (!(await checkFigures(changedFields(initial, values)))) return;
+  const onSave = submit(async (typed) => {
+    const changed = changedFields(initial, typed);
+    const values = (await checkFigures(changed)) && (await checkInventory(typed, changed));
+    if (!values) return;
     if (needsScaling(values.percents) && !(await confirmScaling(values.percents))) return;
     const edit = saveStandForm(stand.id, initial as StandFormValues, values);
     let outcome = await save(withCutsRemovedInNo(edit));

@@ -21,6 +21,7 @@ import { stands } from './stands';
 import { sync } from './sync';
 import { terms } from './terms';
 import { treatments } from './treatments';
+import { work } from './work';
 
 const SECTIONS = {
   common,
@@ -44,6 +45,7 @@ const SECTIONS = {
   sync,
   terms,
   treatments,
+  work,
 };
 
 export type Language = 'en' | 'sv';

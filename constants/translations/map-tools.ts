@@ -9,6 +9,7 @@ export const mapTools = bilingual(
       redraw: 'Redraw border',
       split: 'Split stand',
       merge: 'Merge',
+      workPart: 'Only a part',
       marker: 'Add marker',
       symbol: 'Add symbol',
       plot: 'Add sample plot',
@@ -25,6 +26,10 @@ export const mapTools = bilingual(
       merge: {
         start: 'Tap the neighbour to merge with',
         ready: 'Choose which stand stays, then save',
+      },
+      workPart: {
+        start: 'Tap a line along the edge of the work',
+        ready: 'Choose the part where the work was done',
       },
       marker: { start: 'Tap where the marker goes' },
       symbol: { start: 'Tap where the symbol goes' },
@@ -92,6 +97,7 @@ export const mapTools = bilingual(
       redraw: 'Rita om gräns',
       split: 'Dela avdelning',
       merge: 'Slå ihop',
+      workPart: 'Bara en del',
       marker: 'Ny markering',
       symbol: 'Nytt karttecken',
       plot: 'Ny provyta',
@@ -114,6 +120,10 @@ export const mapTools = bilingual(
       merge: {
         start: 'Tryck på grannen som den ska slås ihop med',
         ready: 'Välj vilken avdelning som blir kvar och spara',
+      },
+      workPart: {
+        start: 'Rita en linje längs åtgärdens kant',
+        ready: 'Välj delen där åtgärden är utförd',
       },
       marker: { start: 'Tryck där markeringen ska stå' },
       symbol: { start: 'Tryck där karttecknet ska stå' },

@@ -2,7 +2,6 @@ import { contains } from '@/domain/geometry/contains';
 import { splitPolygon, type SplitRefusal } from '@/domain/geometry/split-polygon';
 import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { buildProposalKey } from '@/domain/rules/completed-work';
 import type { Figures } from '@/domain/rules/figures-after-work';
 import { sortFollowUps } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatmentFields } from '@/domain/schema/completed-treatment';
@@ -20,12 +19,18 @@ export interface WorkedPart {
   readonly at: Position;
 }
 
+/** A treatment as the planner saw it, with the `buildProposalKey` that it had then. */
+export interface Proposal {
+  readonly treatment: Treatment;
+  readonly key: string;
+}
+
 export interface CarriedOut {
   readonly standId: string;
-  /** As the planner saw it. Without one, the work was never proposed. */
-  readonly treatment?: Treatment;
+  /** Without one, the work was never proposed. */
+  readonly proposal?: Proposal;
   readonly part?: WorkedPart;
-  readonly work: Omit<CompletedTreatmentFields, 'standId' | 'proposalKey'>;
+  readonly work: Omit<CompletedTreatmentFields, 'standId' | 'proposalKey' | 'recordedAt'>;
   /** Those that change, in the stand or in the part. */
   readonly figures: Figures;
 }
@@ -73,9 +78,10 @@ export function splitOffPart(
 
 function passOnInPart(
   { changes, part }: DividedStand,
-  { treatment, work }: CarriedOut,
+  { proposal, work }: CarriedOut,
   newId: () => string,
 ): readonly Change[] {
+  const treatment = proposal?.treatment;
   // The part is all of the treatment's ground, so the stand's other treatments lie elsewhere.
   if (!treatment && work.category !== 'finalFelling') return changes;
   const rest = changes.filter(
@@ -89,13 +95,22 @@ function passOnInPart(
 
 /** Records the work, updates the stand, and makes the first follow-up the proposal. */
 export function carryOut(input: CarriedOut): Command<SplitRefusal | RuleRefusal> {
-  const { standId, treatment, part, work, figures } = input;
-  return (records, { newId }) => {
+  const { standId, proposal, part, work, figures } = input;
+  const treatment = proposal?.treatment;
+  return (records, { newId, now }) => {
+    const twin = records
+      .children('completedTreatment', standId)
+      .find(({ proposalKey }) => !!proposal && proposalKey === proposal.key);
+    if (twin) {
+      const violation = { rule: 'recordedTwice', entityId: standId, otherId: twin.id } as const;
+      return { type: 'violation', violation };
+    }
     const record = (id: string): Change =>
       upsert('completedTreatment', newId(), {
         ...work,
         standId: id,
-        ...(treatment && { proposalKey: buildProposalKey(records, treatment) }),
+        recordedAt: now(),
+        ...(proposal && { proposalKey: proposal.key }),
       });
     const stand = records.get('stand', standId);
     if (!part) {

@@ -13,20 +13,32 @@ import { marker, symbol, type MarkerTool, type SymbolTool } from './tools/place-
 import { redraw, type RedrawTool } from './tools/redraw';
 import { reshape, type ReshapeTool } from './tools/reshape';
 import { split, type SplitTool } from './tools/split';
+import { workPart, type WorkPartTool } from './tools/work-part';
 
 /** A tool with the work done in it so far. Plain data, since it is stored as a draft. */
 export type Tool =
-  DrawTool | ReshapeTool | RedrawTool | SplitTool | MergeTool | MarkerTool | SymbolTool | PickTool;
+  | DrawTool
+  | ReshapeTool
+  | RedrawTool
+  | SplitTool
+  | MergeTool
+  | MarkerTool
+  | SymbolTool
+  | WorkPartTool
+  | PickTool;
 
 /** The tools that a user can open. */
 export type ToolKind = Exclude<Tool['kind'], 'pick'>;
 export type ToolOf<Kind extends Tool['kind']> = Extract<Tool, { kind: Kind }>;
 
 /** In the toolbar's order. */
-export const TOOLS = { draw, reshape, redraw, split, merge, marker, symbol } satisfies {
+export const TOOLS = { draw, reshape, redraw, split, merge, marker, symbol, workPart } satisfies {
   [Kind in ToolKind]: ToolModule<ToolOf<Kind>>;
 };
-export const TOOL_KINDS = Object.keys(TOOLS) as ToolKind[];
+/** Those that the toolbar and the sheet offer. A form opens the other. */
+export const TOOL_KINDS = (Object.keys(TOOLS) as ToolKind[]).filter(
+  (kind): boolean => kind !== 'workPart',
+);
 
 export type SavingKind = {
   [Kind in ToolKind]: (typeof TOOLS)[Kind] extends { command: unknown } ? Kind : never;

@@ -31,9 +31,12 @@ export function standsReopenedBy(
   const editedIds = new Set(changes.flatMap((change) => editedStandIds(change, before, after)));
   for (const change of changes) {
     const status = change.entity === 'stand' && change.payload?.status;
-    // A client that sends the whole stand back has not chosen to leave it unvisited.
-    const echoed =
-      status === 'unvisited' && before.get('stand', change.entityId)?.status === status;
+    const held = before.get('stand', change.entityId);
+    // A client that sends the whole stand back has not chosen to leave it unvisited. One that
+    // brings its figures forward has.
+    const { inventoryYear = held?.inventoryYear, number } = change.payload ?? {};
+    const isBroughtForward = inventoryYear !== held?.inventoryYear && number === undefined;
+    const echoed = status === 'unvisited' && held?.status === status && !isBroughtForward;
     if (status && !echoed) editedIds.delete(change.entityId);
   }
   return [...editedIds].flatMap((id): Stand[] => {

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { screenContent } from '@/components/Layout/Screen';
+import { BringAllForward } from '@/components/Work/BringAllForward';
 import { spacing } from '@/constants/theme';
 import { useStandList } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
@@ -35,6 +36,7 @@ export function StandList({ onChoose }: Props): ReactElement {
         <View style={styles.header}>
           <StandFilters all={all} foundCount={found.length} />
           {found.length > 0 && <StandListTotals all={all} found={found} />}
+          <BringAllForward listed={found} />
         </View>
       }
       ListEmptyComponent={

@@ -12,6 +12,7 @@ import type { Payload } from '@/domain/schema/entities';
 import { writableFields } from '@/domain/schema/payload';
 import type { Polygon } from '@/domain/schema/polygon';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
+import { redoBringForward, redoWorkInPart } from './redo-work';
 
 // A merge's figures, a split's copies and the land use after either were worked out from what the
 // planner saw. Written as they stand, they would undo what a colleague has done since.
@@ -66,6 +67,11 @@ const redoSplit: Redo = ({ changes }, records, { newId }) => {
   ];
 };
 
+const redoSplitOffWork: Redo = (action, records, environment) => {
+  const split = redoSplit(action, records, environment);
+  return split && redoWorkInPart(action, split);
+};
+
 const redoReshape: Redo = ({ changes }, records, environment) => {
   const stands = changes.filter(isStand);
   if (!stands.every(outlineOf)) return undefined;
@@ -86,6 +92,8 @@ const redoCutOut: Redo = (action, records, environment) => {
 const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
   merge: redoMerge,
   split: redoSplit,
+  splitOffWork: redoSplitOffWork,
+  bringForward: redoBringForward,
   reshape: redoReshape,
   draw: redoCutOut,
 };

@@ -1,0 +1,1 @@
+export { BringForwardScreen as default } from '@/components/screens/BringForwardScreen';

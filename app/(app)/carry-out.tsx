@@ -1,0 +1,1 @@
+export { CarryOutScreen as default } from '@/components/screens/CarryOutScreen';

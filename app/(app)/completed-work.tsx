@@ -1,0 +1,1 @@
+export { CompletedWorkScreen as default } from '@/components/screens/CompletedWorkScreen';

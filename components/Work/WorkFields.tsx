@@ -1,0 +1,91 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import xor from 'lodash/xor';
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+
+import { ChoiceField } from '@/components/Form/ChoiceField';
+import { NumberField } from '@/components/Form/NumberField';
+import { TableField } from '@/components/Form/TableField';
+import { Chips } from '@/components/Input/Chips';
+import { Labelled } from '@/components/Input/Labelled';
+import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
+import { AppText } from '@/components/Text/AppText';
+import { mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
+import { removesWood } from '@/domain/rules/treatment-steps';
+import { SPECIES } from '@/domain/schema/species';
+import type { Stand } from '@/domain/schema/stand';
+import { useTexts } from '@/hooks/useTexts';
+
+import { buildPastYearSpec, needsSpecies } from './work-form';
+
+function PlantedSpeciesField(): ReactElement {
+  const { terms, work } = useTexts();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ name: 'species' });
+  return (
+    <Labelled label={work.planted} error={error && work.choosePlanted}>
+      <Chips
+        multiple
+        label={work.planted}
+        choices={SPECIES.map((species) => ({ value: species, label: terms.species[species] }))}
+        selected={value}
+        onPress={(species) => onChange(xor(value, [species]))}
+      />
+    </Labelled>
+  );
+}
+
+interface Props {
+  readonly stand: Stand;
+  readonly plannedYear?: number | null;
+  /** For work that was never proposed, and whose ground is not drawn. */
+  readonly asksShare: boolean;
+}
+
+/** When the work was done, and what it took or planted. */
+export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactElement {
+  const { work } = useTexts();
+  const { setValue } = useFormContext();
+  const values = useWatch();
+  const yearSpec = buildPastYearSpec();
+  const thisYear = yearSpec.max;
+  const years = uniq([thisYear - 1, thisYear, Math.min(plannedYear ?? thisYear, thisYear)]);
+  const isCut = removesWood(values.category);
+  const inventoryYear = stand.inventoryYear ?? thisYear;
+  const hasOldWood = isCut && inventoryYear < values.year && typeof values.removedM3 === 'number';
+  return (
+    <>
+      <FieldGrid>
+        <NumberField name="year" label={work.year} spec={yearSpec} />
+        {asksShare ? <TableField name="areaSharePct" /> : null}
+      </FieldGrid>
+      <Chips
+        label={work.recentYears}
+        choices={sortBy(years).map((year) => ({ value: year, label: String(year) }))}
+        selected={[values.year]}
+        onPress={(year) => setValue('year', year, { shouldValidate: true })}
+      />
+      {values.year >= yearSpec.min && mayIncludeWork(stand, values as Work) && (
+        <ChoiceField
+          name="isMeasuredAfter"
+          label={work.measuredAfter(inventoryYear)}
+          choices={[
+            { value: true, label: work.keepFigures },
+            { value: false, label: work.changeFigures },
+          ]}
+        />
+      )}
+      {isCut && (
+        <FieldGrid>
+          <TableField name="removalPct" />
+          <TableField name="removedM3" />
+        </FieldGrid>
+      )}
+      {hasOldWood && <AppText variant="secondary">{work.oldWood(inventoryYear)}</AppText>}
+      {needsSpecies(stand, values) && <PlantedSpeciesField />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { freeCorners, reduceCorners } from '@/domain/editor/corners';
+import type { Editor } from '@/domain/editor/editor';
+import type { Path } from '@/domain/editor/paths';
+import type { ToolModule } from '@/domain/editor/tool-module';
+
+import { split } from './split';
+
+/** Draws the line between the ground where work was done and the rest. A form then saves both. */
+export interface WorkPartTool {
+  readonly kind: 'workPart';
+  readonly standId: string;
+  readonly line: Path;
+  /** The form that opened it, and what had been typed there. */
+  readonly form?: { readonly href: string; readonly values: Readonly<Record<string, unknown>> };
+}
+
+const corners = freeCorners<WorkPartTool>({
+  shape: 'line',
+  paths: (tool) => [tool.line],
+  withPaths: (tool, [line]) => ({ ...tool, line }),
+  isGrowing: () => true,
+});
+
+export const workPart = {
+  icon: split.icon,
+  group: split.group,
+  corners,
+  start: (stand): WorkPartTool | undefined =>
+    stand && { kind: 'workPart', standId: stand.id, line: [] },
+  hasWork: ({ line }) => line.length > 0,
+  standIds: ({ standId }) => [standId],
+  reduce: (editor, event, records): Editor => reduceCorners(corners, editor, event, records),
+  sketch: (tool, stands) => split.sketch({ ...tool, kind: 'split' }, stands),
+} as const satisfies ToolModule<WorkPartTool>;

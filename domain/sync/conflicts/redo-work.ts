@@ -1,0 +1,44 @@
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
+
+import { bringForward } from '@/domain/commands/bring-forward';
+import { changedFields, type Environment } from '@/domain/commands/command';
+import type { Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import type { QueuedAction } from '@/domain/sync/queued-action';
+
+/**
+ * `split` is the action redone as a plain split. The part stays as I saved it, with my record in
+ * place of its share of a colleague's record of the same work.
+ */
+export function redoWorkInPart({ changes }: QueuedAction, split: readonly Change[]): Change[] {
+  const work = changes[changes.length - 1];
+  const { standId: partId, proposalKey } = work.payload ?? {};
+  const isOwn = ({ entity, entityId, payload }: Change): boolean =>
+    entityId === partId || (entity === 'treatment' && payload?.standId === partId);
+  const isRepeated = ({ payload }: Change): boolean =>
+    !!proposalKey && payload?.standId === partId && payload?.proposalKey === proposalKey;
+  return [
+    ...changes.filter(isOwn),
+    ...split.filter((change) => !isOwn(change) && !isRepeated(change)),
+    work,
+  ];
+}
+
+/** Of many stands, one whose figures a colleague has changed since is left as they left it. */
+export function redoBringForward(
+  { changes }: QueuedAction,
+  records: PlanRecords,
+  environment: Environment,
+): readonly Change[] {
+  if (changes.length === 1) {
+    const [change] = changes;
+    const status = records.getEvenIfDeleted('stand', change.entityId)?.status;
+    return [{ ...change, payload: { ...change.payload, status } }];
+  }
+  const untouched = changes.filter(({ entityId, before }) =>
+    isEmpty(changedFields(records.get('stand', entityId) ?? {}, omit(before, 'status'))),
+  );
+  const standIds = untouched.map(({ entityId }) => entityId);
+  return bringForward(standIds)(records, environment).changes;
+}

@@ -1,0 +1,57 @@
+import difference from 'lodash/difference';
+import pick from 'lodash/pick';
+
+import { forecastFigures, GROWING_FIGURES, hasOldFigures } from '@/domain/rules/figures-this-year';
+import type { Stand } from '@/domain/schema/stand';
+import type { StandFormValues } from '@/domain/schema/stand-form';
+import { choose } from '@/store/QuestionStore';
+import { describeFigure, nameField } from '@/utils/describe-field';
+
+import { useProductiveHa } from './useProductiveHa';
+import { useFormat, useTexts } from './useTexts';
+
+type Check = (values: StandFormValues, changed: object) => Promise<StandFormValues | undefined>;
+
+/**
+ * A fresh measurement under an old inventory year would later get those years' growth on top. So
+ * the planner is asked which year it is from. Answers the values to save, if any.
+ */
+export function useInventoryCheck(stand: Stand): Check {
+  const texts = useTexts();
+  const { work, forms } = texts;
+  const format = useFormat();
+  const productiveHa = useProductiveHa(stand);
+
+  return async (values, changed) => {
+    const thisYear = new Date().getFullYear();
+    const typed = GROWING_FIGURES.filter((name) => name in changed && values[name] !== null);
+    const oldYear = hasOldFigures(stand, thisYear) && stand.inventoryYear;
+    if (!oldYear || typed.length === 0 || 'inventoryYear' in changed) return values;
+
+    const others = difference(GROWING_FIGURES, typed).filter((name) => values[name] !== null);
+    const old = { ...stand, growthM3ha: values.growthM3ha };
+    const { figures } = forecastFigures(old, productiveHa, thisYear);
+    const lacking = others.filter((name) => figures[name] === undefined);
+    const describe = (name: (typeof others)[number]): string =>
+      `${nameField(name, texts)} ${format.number(stand[name])} → ${describeFigure(name, figures[name], texts, format)}`;
+    const ofThisYear = {
+      value: { ...values, ...pick(figures, others), inventoryYear: thisYear },
+      label: work.fromThisYear,
+      detail: others.map(describe).join(' · ') || undefined,
+    };
+    const lackingNames = lacking.map((name) => nameField(name, texts).toLowerCase()).join(', ');
+    return choose<StandFormValues | undefined>(
+      {
+        title: work.whichYearTitle,
+        message: lackingNames
+          ? work.cannotFollow(oldYear, lackingNames)
+          : work.othersFollow(oldYear),
+      },
+      [
+        ...(lackingNames ? [] : [ofThisYear]),
+        { value: values, label: work.fromYear(oldYear), tone: 'grey' },
+        { value: undefined, label: forms.keepEditing, tone: 'grey' },
+      ],
+    );
+  };
+}
