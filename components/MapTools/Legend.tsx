@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/Button/RoundButton';
 import { Chips } from '@/components/Input/Chips';
+import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useConflictedStandIds } from '@/hooks/useConflicts';
@@ -35,15 +36,20 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
   return (
     <MapPanel label={map.legend}>
       <View style={styles.header}>
-        <Chips
-          label={map.colourBy}
-          choices={[
-            { value: 'treatment' as const, label: terms.entities.treatment },
-            { value: 'status' as const, label: terms.fields.status },
-          ]}
-          selected={[colorBy]}
-          onPress={(value) => changeSetting('colorStandsBy', value)}
-        />
+        <View style={styles.choices}>
+          <LayerChips />
+          <Labelled label={map.colourBy}>
+            <Chips
+              label={map.colourBy}
+              choices={[
+                { value: 'treatment' as const, label: terms.entities.treatment },
+                { value: 'status' as const, label: terms.fields.status },
+              ]}
+              selected={[colorBy]}
+              onPress={(value) => changeSetting('colorStandsBy', value)}
+            />
+          </Labelled>
+        </View>
         <RoundButton look="grey" icon="close" label={common.close} onPress={onClose} />
       </View>
       <Inline>
@@ -60,12 +66,12 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
           </Swatch>
         )}
       </Inline>
-      <LayerChips />
     </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  choices: { flex: 1, gap: spacing.tight },
   entry: { minWidth: '48%', maxWidth: '100%' },
 });

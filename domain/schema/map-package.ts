@@ -38,8 +38,6 @@ export const mapPackageSchema = z.looseObject({
   /** The ground that the package is for, which is less than its `bbox`. */
   coverage: z.array(boxSchema),
   layers: z.array(packageLayerSchema),
-  /** A county's border, as the rings of its mainland and islands. */
-  borders: z.array(z.array(z.tuple([z.number(), z.number()]))).optional(),
 });
 export type MapPackage = z.infer<typeof mapPackageSchema>;
 

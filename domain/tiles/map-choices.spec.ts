@@ -8,26 +8,19 @@ const photo = { name: 'Foto', maxZoom: 17, bbox: ESTATE, isDark: true };
 const halfPhoto = { ...photo, bbox: [15, 60, 15.05, 60.05] };
 const plan = { id: 'plan', planId: 'p', coverage: [ESTATE], layers: [photo, topo] };
 
-/** Its package reaches a tenth of a degree past its border. */
-const county = (id, west, east) => ({
-  id,
-  coverage: [[west - 0.1, 59, east + 0.1, 61]],
-  borders: [
-    [
-      [west, 59],
-      [east, 59],
-      [east, 61],
-      [west, 61],
-      [west, 59],
-    ],
-  ],
-  layers: [overview, { maxZoom: 13, bbox: [west, 59, east, 61] }],
+const county = (code, box) => ({
+  id: `county-${code}`,
+  coverage: [box],
+  layers: [overview, { maxZoom: 13, bbox: box }],
 });
-const [large, small] = [county('large', 11, 15.06), county('small', 15.06, 15.5)];
+const dalarna = county(20, [12, 59.7, 17, 62.4]);
+const orebro = county(18, [14, 58.5, 16, 60.3]);
+const stockholm = county('01', [17, 58.6, 19.5, 60.3]);
+const sodermanland = county('04', [15.5, 58.5, 18, 59.6]);
 
 it("offers the plan's layers with maps first, or else the counties'", () => {
-  expect(layerNamesFor([large, plan])).toEqual(['Topo', 'Foto']);
-  expect(layerNamesFor([large])).toEqual(['Standard']);
+  expect(layerNamesFor([dalarna, plan])).toEqual(['Topo', 'Foto']);
+  expect(layerNamesFor([dalarna])).toEqual(['Standard']);
   expect(layerNamesFor([{ layers: [overview] }])).toEqual([]);
 });
 
@@ -36,13 +29,17 @@ it('shows another map only where the chosen layer does not reach, and no photo u
   expect(layersToShow({ layers: [halfPhoto, topo] }, 'Foto')).toEqual([halfPhoto, topo]);
   const halfTopo = { ...topo, bbox: halfPhoto.bbox };
   expect(layersToShow({ layers: [photo, halfTopo] }, 'Topo')).toEqual([halfTopo]);
-  expect(layersToShow(large, 'Foto')).toEqual(large.layers);
+  expect(layersToShow(dalarna, 'Foto')).toEqual(dalarna.layers);
 });
 
 it("offers the county that the ground lies in, though a neighbour's middle is nearer", () => {
-  expect(packageToOffer([small, large], [], [15.05, 60])).toBe(large);
-  expect(packageToOffer([large, small], [], [15.07, 60])).toBe(small);
-  expect(packageToOffer([large, small], [], [15.55, 60])).toBe(small);
+  const offerAt = (place) => packageToOffer([orebro, sodermanland, dalarna, stockholm], [], place);
+  const [ludvika, kopparberg, landsort] = [
+    [15.19, 60.15],
+    [14.99, 59.87],
+    [17.87, 58.74],
+  ];
+  expect([ludvika, kopparberg, landsort].map(offerAt)).toEqual([dalarna, orebro, stockholm]);
 });
 
 it("asks for the county when a plan's map fills little of the view", () => {
@@ -57,7 +54,7 @@ it("asks for the county when a plan's map fills little of the view", () => {
     true,
     true,
   ]);
-  expect(lacksMap([plan, large], view(2))).toBe(false);
-  expect(packageToOffer([plan, large], [plan], centre)).toBe(large);
-  expect(packageToOffer([plan, large], [], centre)).toBe(plan);
+  expect(lacksMap([plan, dalarna], view(2))).toBe(false);
+  expect(packageToOffer([plan, dalarna], [plan], centre)).toBe(dalarna);
+  expect(packageToOffer([plan, dalarna], [], centre)).toBe(plan);
 });

@@ -6,6 +6,8 @@ import { contains } from '@/domain/geometry/contains';
 import type { MapPackage } from '@/domain/schema/map-package';
 import type { Position } from '@/domain/schema/polygon';
 
+import { COUNTIES } from './counties';
+
 /** Where a view is sampled, across and down. */
 const SAMPLES = [1 / 6, 1 / 2, 5 / 6];
 
@@ -19,12 +21,13 @@ export function covers({ coverage }: MapPackage, place: Position): boolean {
 }
 
 /** In degrees of latitude, and nothing within the county. Its coarse border misses many islands. */
-function distanceTo({ borders = [] }: MapPackage, place: Position): number {
-  if (borders.some((ring) => contains({ type: 'Polygon', coordinates: [ring] }, place))) return 0;
+function distanceTo({ id }: MapPackage, place: Position): number {
+  const polygons = COUNTIES.find(({ packageId }) => packageId === id)?.polygons ?? [];
+  if (polygons.some((coordinates) => contains({ type: 'Polygon', coordinates }, place))) return 0;
   const squeeze = Math.cos((place[1] * Math.PI) / 180);
   const away = ([lon, lat]: Position): number =>
     Math.hypot((lon - place[0]) * squeeze, lat - place[1]);
-  return min(borders.flat().map(away)) ?? Number.MAX_VALUE;
+  return min(polygons.flat(2).map(away)) ?? Number.MAX_VALUE;
 }
 
 /** Counties' packages overlap, so their borders decide. */

@@ -4,25 +4,23 @@ import memoize from 'lodash/memoize';
 import type { Box } from '@/domain/geometry/box';
 import type { MapPackage } from '@/domain/schema/map-package';
 import type { Plan } from '@/domain/schema/plan';
+import { COUNTIES, type County } from '@/domain/tiles/counties';
 import { inventedMapsOf } from '@/server/demo/invent-map';
 import { findPlans } from '@/server/plans/plans';
 import type { ServerContext } from '@/server/routes/context';
 
 import { openLayers } from './imported-source';
 import { layersStamp } from './layer-files';
-import { naturalEarth } from './natural-earth/natural-earth';
 import { overview } from './overview';
 import { countyArea, planArea, type TileArea } from './tile-area';
 import { hasGroundIn, makePackage, type TilePackage } from './tile-package';
 import type { TileSource } from './tile-source';
 
-type County = ReturnType<typeof naturalEarth<'county'>>[number];
 type Storage = Pick<ServerContext, 'db' | 'dataDir'>;
 type MaybePackage = Promise<TilePackage | undefined>;
 
-const countyPackageId = ({ properties }: County): string => `county-${properties.code}`;
 const planPackageId = (plan: Plan): string => `plan-${plan.id}`;
-const areaOf = memoize(({ geometry }: County) => countyArea(geometry.coordinates));
+const areaOf = memoize(({ polygons }: County) => countyArea(polygons));
 
 /** Makes packages when they are asked for, from today's tiles and today's stands. */
 export class MapCatalogue {
@@ -41,7 +39,7 @@ export class MapCatalogue {
   }
 
   async find(id: string, accountId: string): MaybePackage {
-    const county = naturalEarth('county').find((each) => countyPackageId(each) === id);
+    const county = COUNTIES.find((each) => each.packageId === id);
     if (county) return this.countyPackage(county);
     const plans = await findPlans(this.context.db, { accountId });
     const plan = plans.find((each) => planPackageId(each) === id);
@@ -51,12 +49,11 @@ export class MapCatalogue {
   async drawAhead(): Promise<void> {
     for (const plan of await findPlans(this.context.db, {}))
       if (inventedMapsOf(plan.id).length > 0) await this.planPackage(plan);
-    for (const county of naturalEarth('county')) await this.countyPackage(county);
+    for (const county of COUNTIES) await this.countyPackage(county);
   }
 
   private countyPackage(county: County): MaybePackage {
-    const borders = county.geometry.coordinates.map(([outer]) => outer);
-    const identity = { id: countyPackageId(county), name: county.properties.name, borders };
+    const identity = { id: county.packageId, name: county.name };
     return this.remember(identity.id, [], (imported) =>
       makePackage(identity, areaOf(county), [overview(), ...imported]),
     );
@@ -120,8 +117,5 @@ async function layersOver(area: TileArea, layers: readonly TileSource[]): Promis
   return layers.filter((_, index) => covers[index]);
 }
 
-function countiesByName(): County[] {
-  return naturalEarth('county').sort((a, b) =>
-    a.properties.name.localeCompare(b.properties.name, 'sv'),
-  );
-}
+const countiesByName = (): County[] =>
+  [...COUNTIES].sort((a, b) => a.name.localeCompare(b.name, 'sv'));

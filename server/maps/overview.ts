@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 
 import { OVERVIEW_MAX_ZOOM } from '@/domain/schema/map-package';
+import { COUNTIES } from '@/domain/tiles/counties';
 
 import { drawnSource, type Shape } from './drawn-source';
 import { naturalEarth } from './natural-earth/natural-earth';
@@ -13,7 +14,7 @@ const LARGE_TOWN = 100_000;
 
 type Style = Omit<Shape, 'lines'>;
 
-const areas = (kind: 'abroad' | 'county' | 'lake', style: Style): Shape[] =>
+const areas = (kind: 'abroad' | 'lake', style: Style): Shape[] =>
   naturalEarth(kind).flatMap(({ geometry }) =>
     geometry.coordinates.map((lines) => ({ lines, ...style })),
   );
@@ -33,7 +34,9 @@ export const overview = once((): TileSource =>
     background: WATER,
     shapes: [
       ...areas('abroad', { fill: '#EFEEEA' }),
-      ...areas('county', { fill: '#E3EDD5', stroke: '#A5B294' }),
+      ...COUNTIES.flatMap(({ polygons }) =>
+        polygons.map((lines) => ({ lines, fill: '#E3EDD5', stroke: '#A5B294' })),
+      ),
       ...routes('river', { stroke: SHORE }),
       ...areas('lake', { fill: WATER, stroke: SHORE }),
       ...routes('railway', { stroke: '#9A9A9A', dash: [5, 3], minZoom: 7 }),

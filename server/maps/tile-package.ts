@@ -118,7 +118,7 @@ async function* readEntries(
 
 /** Sources of one name must have no zoom in common. Undefined if none has a tile in the area. */
 export async function makePackage(
-  identity: Pick<MapPackage, 'id' | 'name' | 'planId' | 'borders'>,
+  identity: Pick<MapPackage, 'id' | 'name' | 'planId'>,
   area: TileArea,
   sources: readonly TileSource[],
 ): Promise<TilePackage | undefined> {

@@ -106,7 +106,7 @@ it('lays a chosen photo over a deeper map, and draws light outlines on a dark ca
   expect(tiles).toEqual([undefined, '/my maps/map', '/my maps/photo']);
   expect(screen.getAllByTestId('polygon').map(({ props }) => props)).toMatchObject([
     { strokeColor: '#18181B', strokeWidth: 4, zIndex: 1 },
-    { strokeColor: '#83b0e6', strokeWidth: 2, zIndex: 2, fillColor: '#1D6FD124' },
+    { strokeColor: '#99beea', strokeWidth: 2, zIndex: 2, fillColor: '#1D6FD124' },
   ]);
 });
 

@@ -16,7 +16,7 @@ export interface PathLook {
 export const isDistant = (viewport?: Viewport): boolean => !viewport || zoomOf(viewport) < 14;
 
 const DASHES = [8, 8];
-const PHOTO = { colorShare: 0.55, fillOpacity: 0.14, casingWidth: 2 };
+const PHOTO = { colorShare: 0.45, fillOpacity: 0.14, casingWidth: 2 };
 
 const withOpacity = (color: string, opacity: number): string =>
   color +

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 
 import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
+import { EQUATOR_M } from '@/domain/tiles/tile-grid';
 import type { Camera, CameraTarget } from '@/types/map-scene.types';
 
 export const TILE_SIZE = 256;
@@ -10,7 +11,6 @@ export const MAX_ZOOM = 21;
 /** A box around one point or a tiny stand still shows its surroundings. */
 const MAX_FIT_ZOOM = 18;
 const DEFAULT_ZOOM = 16;
-const EQUATOR_M = 40_075_016.686;
 const RADIANS = Math.PI / 180;
 
 export type Pixel = readonly [x: number, y: number];

@@ -8,7 +8,6 @@ interface Feature<Properties, Coordinates> {
 }
 
 interface Features {
-  county: Feature<{ code: string; name: string }, Position[][][]>;
   town: Feature<{ name: string; population: number }, Position>;
   abroad: Feature<object, Position[][][]>;
   lake: Feature<object, Position[][][]>;
