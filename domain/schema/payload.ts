@@ -27,17 +27,13 @@ const PAYLOAD_SCHEMAS = mapValues(ENTITIES, ({ fields }) => {
   return { whole, partial: whole.partial() };
 });
 
+export const SET_BY_SERVER = new Set(['id', 'version', 'updatedAt', 'updatedBy', 'deletedWith']);
+
 /** Drops what only the server may set. */
 export function writableFields(entity: Entity, fields: object): Payload {
-  const derived = entity === 'stand' ? ['areaHa'] : [];
-  return omit(fields as Payload, [
-    'id',
-    'version',
-    'updatedAt',
-    'updatedBy',
-    'deletedWith',
-    ...derived,
-  ]);
+  const isWritable = ([name]: [string, unknown]): boolean =>
+    !SET_BY_SERVER.has(name) && !(entity === 'stand' && name === 'areaHa');
+  return Object.fromEntries(Object.entries(fields).filter(isWritable));
 }
 
 export function describeIssues(error: z.ZodError): string {
@@ -67,13 +63,16 @@ export function parseKnownFields(entity: Entity, input: Payload, existing?: obje
 function findOversized(entity: Entity, payload: Payload, existing?: object): string | undefined {
   const table = FIELD_TABLES[entity];
   const own = pickUnknownFields(entity, payload);
-  if (size({ ...pickUnknownFields(entity, existing ?? {}), ...own }) > LIMITS.unknownFields) {
+  const all = size(own) > 0 ? { ...pickUnknownFields(entity, existing ?? {}), ...own } : own;
+  if (size(all) > LIMITS.unknownFields) {
     return `A record may hold at most ${LIMITS.unknownFields} unknown fields`;
   }
-  const inRows = listRowFields(table).map(([name, { row }]) => [
-    name,
-    listRows(payload[name]).map((each) => pickUnknownKeys(row, each)),
-  ]);
+  const inRows = listRowFields(table)
+    .filter(([name]) => payload[name])
+    .map(([name, { row }]) => [
+      name,
+      listRows(payload[name]).map((each) => pickUnknownKeys(row, each)),
+    ]);
   for (const [name, value] of [...Object.entries(own), ...inRows]) {
     const { error } = unknownFieldSchema.safeParse(value);
     if (error) return `${name}: ${describeIssues(error)}`;

@@ -53,10 +53,12 @@ export async function forgetSentActions(
   user_id: string,
   actions: readonly SentAction[],
 ): Promise<void> {
-  for (const { planId: plan_id, applied, seq } of actions) {
+  for (const part of chunk(actions, ROWS_PER_STATEMENT)) {
+    const seqs = part.map(({ seq }) => seq);
     await trx
       .deleteFrom('sent_action')
-      .where((eb) => eb.and({ user_id, plan_id, at: applied.at, seq }))
+      .where('user_id', '=', user_id)
+      .where('seq', 'in', seqs)
       .execute();
   }
 }

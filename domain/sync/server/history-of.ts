@@ -3,17 +3,16 @@ import isEqual from 'lodash/isEqual';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry, Payload } from '@/domain/schema/entities';
 import type { HistoryChange } from '@/domain/schema/history';
+import { SET_BY_SERVER } from '@/domain/schema/payload';
 import type { WireChange } from '@/domain/schema/wire';
 import type { HistoryWrite } from './sync-storage';
-
-const BOOKKEEPING = new Set(['id', 'version', 'updatedAt', 'updatedBy', 'deletedWith']);
 
 function valuesOf(record: object, fields: readonly string[]): Payload {
   return Object.fromEntries(fields.map((field) => [field, (record as Payload)[field] ?? null]));
 }
 
 const fieldsOf = (record: object): string[] =>
-  Object.keys(record).filter((field) => !BOOKKEEPING.has(field));
+  Object.keys(record).filter((field) => !SET_BY_SERVER.has(field));
 const wholeOf = (record: object): Payload =>
   valuesOf(
     record,
