@@ -55,6 +55,12 @@ export async function naming<Result>(
   } catch (error) {
     const isWorded = error instanceof UserError && !(error instanceof GdalError);
     const cause = messageOf(error);
+    const codec = /missing codec (\w+)/.exec(cause)?.[1];
+    if (codec) {
+      throw new UserError(
+        `${path} is packed with ${codec}, which cannot be read here. Save it again with "gdal_translate -co COMPRESS=LZW"`,
+      );
+    }
     throw new UserError(`${path} ${isWorded ? cause : `could not be imported (${cause})`}`);
   }
 }

@@ -1,4 +1,12 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, truncateSync } from 'node:fs';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
@@ -172,7 +180,17 @@ async function cutShort() {
   return path;
 }
 
+/** Changes the value of the Compression tag from none to JPEG. */
+async function packedAsJpeg() {
+  const path = await sheet();
+  const bytes = readFileSync(path);
+  bytes[bytes.indexOf('03010300010000000100', 'hex') + 8] = 7;
+  writeFileSync(path, bytes);
+  return path;
+}
+
 it.each([
+  ['is packed as JPEG', packedAsJpeg, /packed with JPEG.*COMPRESS=LZW/],
   ['is cut short', cutShort, /\.tif could not be imported/],
   ['has no place', () => sheet({ isPlaced: false }), /\.tif does not say where it lies/],
   [
