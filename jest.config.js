@@ -14,7 +14,12 @@ const phoneProject = (platform) => ({
   testPathIgnorePatterns,
   modulePathIgnorePatterns,
   moduleNameMapper,
-  transform: { '\\.mjs$': '<rootDir>/testing/esbuild-transform.js' },
+  // One id gives both platforms one folder of transformed files.
+  id: 'phone',
+  transform: {
+    '\\.[jt]sx?$': ['<rootDir>/testing/phone-transform.js', { platform }],
+    '\\.mjs$': '<rootDir>/testing/esbuild-transform.js',
+  },
   setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.ts'],
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|kysely|clipper2-ts|rbush|quickselect|polylabel|tinyqueue|d3-delaunay|delaunator|robust-predicates))',

@@ -15,6 +15,8 @@ async function seriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+test.use({ hasBaseMaps: true });
+
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`axe finds nothing serious in ${name}`, async ({ planner, page, demo }) => {
     const found = {};

@@ -10,6 +10,8 @@ const tileTypes = (page) =>
     .locator('.leaflet-tile-loaded')
     .evaluateAll((tiles) => [...new Set(tiles.map(({ src }) => src.split(';')[0]))]);
 
+test.use({ hasBaseMaps: true });
+
 test('the planner changes base map offline in two taps, also while drawing', async ({
   planner,
 }) => {

@@ -27,6 +27,8 @@ const storedTiles = ({ page }) =>
     );
   });
 
+test.use({ hasBaseMaps: true });
+
 test('a download that is paused, cut off and killed ends with the tiles of an unbroken one', async ({
   server,
   planner,

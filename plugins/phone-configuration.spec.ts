@@ -34,7 +34,13 @@ const TRACKERS =
   /analytics|sentry|firebase|crashlytics|bugsnag|amplitude|mixpanel|@segment\/|posthog|datadog|appsflyer|admob|mobile-ads|fbsdk|tracking-transparency|device-info|netinfo|expo-(updates|notifications|device|application|insights|observe)\b/;
 
 function run(program, args, environment) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    NODE_COMPILE_CACHE: 'node_modules/.cache/node',
+    ...environment,
+  };
   return JSON.parse(
     execFileSync(process.execPath, [program, ...args, '--json'], {
       env,

@@ -23,8 +23,11 @@ export const test = base.extend({
 
   reuseContext: [true, { scope: 'worker', option: true }],
 
-  async server({ site }, provide) {
-    const server = await site.serveDemo();
+  /** Drawing, storing and showing tiles is a third of a test's cost, so most do without. */
+  hasBaseMaps: [false, { option: true }],
+
+  async server({ site, hasBaseMaps }, provide) {
+    const server = await site.serveDemo({ hasBaseMaps });
     await provide(server);
     await server.stop();
   },
@@ -51,8 +54,6 @@ export const test = base.extend({
   async page({ page, site, permissions, geolocation }, provide) {
     await wipeDevice(page, site.url, { permissions, geolocation });
     await provide(page);
-    // Or the app would go on calling the next test's server.
-    if (!page.isClosed()) await page.goto('/health');
   },
 
   planner: async ({ page, server }, provide) => provide(await plannerWithShortCuts(page, server)),

@@ -3,13 +3,18 @@ import { cpSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
+import { tilesIn } from '@/domain/tiles/tile-grid';
 import { DEMO_PASSWORD } from '@/server/demo/demo-accounts';
 import { seedDemo } from '@/server/demo/seed-demo';
+import { SWEDEN_BOX } from '@/server/maps/overview-limits';
+import { fakePng, importTiles } from '@/server/maps/testing/mbtiles-file';
 import { openDatabase } from '@/server/storage/open-database';
 import { cheapHashOf, startTestServer } from '@/server/testing/test-server';
 import { testStorage } from '@/server/testing/test-storage';
 
 const WEB_ROOT = join(__dirname, '../../dist/web');
+/** Takes the place of the drawn maps, and shows nothing, since no browser can decode it. */
+const BLANK_TILES = tilesIn(SWEDEN_BOX, 6).map((tile) => ({ ...tile, bytes: fakePng('', 1) }));
 
 async function seededStorage() {
   const storage = await testStorage('');
@@ -40,9 +45,10 @@ export async function openSite() {
 
   return {
     url,
-    async serveDemo() {
+    async serveDemo({ hasBaseMaps }) {
       const storage = await testStorage('');
       cpSync(seeded.dataDir, storage.dataDir, { recursive: true });
+      if (!hasBaseMaps) importTiles(storage, BLANK_TILES);
       let running;
       async function start() {
         running = await startTestServer({ webRoot: WEB_ROOT }, { ...storage, remove() {} });

@@ -3,9 +3,34 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { buildSync } from 'esbuild';
+import kebabCase from 'lodash/kebabCase';
+import memoize from 'lodash/memoize';
+
+import { dependencies } from '@/package.json';
+
+const ROOT = join(__dirname, '../..');
+
+/** A bundle starts in a quarter of the time. It lies in dist/, as the package's commands do. */
+export const bundled = memoize((script) => {
+  const outfile = join(
+    ROOT,
+    `dist/test-${process.env.JEST_WORKER_ID ?? 0}-${kebabCase(script)}.cjs`,
+  );
+  buildSync({
+    entryPoints: [join(ROOT, script)],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    external: [...Object.keys(dependencies), 'pg-native'],
+    logLevel: 'error',
+  });
+  return outfile;
+});
+
 function start(script, args, environment) {
-  return spawn(process.execPath, ['--import', 'tsx', script, ...args], {
-    cwd: join(__dirname, '../..'),
+  return spawn(process.execPath, [bundled(script), ...args], {
+    cwd: ROOT,
     env: { ...process.env, HOST: '', PORT: '0', ...environment },
   });
 }

@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { createStore, get, keys, promisifyRequest, setMany } from 'idb-keyval';
 import uniq from 'lodash/uniq';
 
@@ -7,8 +8,7 @@ import type { TileStore } from './tile-store.types';
 
 const store = createStore('forestry-tiles', 'tiles');
 
-const base64Of = (bytes: Uint8Array): string =>
-  btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+const base64Of = (bytes: Uint8Array): string => btoa(strFromU8(bytes, true));
 
 export const tileStore: TileStore = {
   write: (folder, files) =>
