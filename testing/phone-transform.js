@@ -7,7 +7,7 @@ const { transformSync } = require('esbuild');
 /** Flow, worklets, hoisted mocks, and what Expo's preset writes into the code. */
 const NEEDS_BABEL = /@flow|['"]worklet['"]|jest\.mock\(|process\.env\.EXPO_(?!OS)|import\.meta/;
 const FLOW_PACKAGES = /node_modules[\\/](react-native|@react-native[^\\/]*)[\\/]/;
-const SETTINGS = [__filename, '../babel.config.js', '../package-lock.json']
+const SETTINGS = ['./phone-transform.js', '../babel.config.js', '../package-lock.json']
   .map((file) => readFileSync(require.resolve(file)))
   .reduce((hash, content) => hash.update(content), createHash('sha1'))
   .digest('hex');
