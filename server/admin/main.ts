@@ -1,6 +1,3 @@
-// First, since loading the rest already grows the heap.
-import '@/server/lean-heap';
-
 import { Command } from 'commander';
 
 import { addMapCommands } from '@/server/maps/map-commands';
@@ -9,6 +6,9 @@ import { runCommand } from '@/server/run-command';
 import { addBackupCommands } from './backup-commands';
 import { addPlanCommands } from './plan-commands';
 import { addUserCommands } from './user-commands';
+
+// Last, so that the young heap has grown a little: at its smallest, a large import is a fifth slower.
+import '@/server/lean-heap';
 
 const program = new Command('admin').description(
   'Operator commands. They read DATA_DIR and DATABASE_URL as the server does.',
