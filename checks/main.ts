@@ -7,6 +7,7 @@ import { checkEstateBorders } from './estate-borders';
 import { checkEstateEdits } from './estate-edits';
 import { checkEstateFormats } from './estate-formats';
 import { checkSwedishOutlines } from './swedish-outlines';
+import { checkWalks } from './walks';
 
 /** Each gets the data folder, prints what it found, and throws if that is not good enough. */
 const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
@@ -15,6 +16,7 @@ const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
   checkSwedishOutlines,
   checkEstateEdits,
   checkEstateBorders,
+  checkWalks,
 ];
 
 runCommand(async () => {

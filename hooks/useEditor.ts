@@ -28,6 +28,7 @@ export function useSaveTool(): () => Promise<void> {
   const format = useFormat();
 
   return async () => {
+    dispatch({ type: 'walk', status: 'finished' });
     const { editor, planId, seen, saving } = useEditorStore.getState();
     const tool = editor?.tool;
     const command = tool && commandOf(tool);

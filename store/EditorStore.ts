@@ -4,6 +4,7 @@ import { CATALOGUE, inEveryLanguage, type Texts } from '@/constants/translations
 import type { Editor } from '@/domain/editor/editor';
 import { reduceEditor, withoutDeletedStands, type EditorEvent } from '@/domain/editor/reduce';
 import { hasWork, kindOf, standIdsOf } from '@/domain/editor/tool';
+import { isRecording, reduceWalk } from '@/domain/editor/walk';
 import type { Seen } from '@/domain/sync/local-view';
 import type { Draft } from '@/types/draft.types';
 
@@ -37,7 +38,13 @@ export const editorDraftKey = (planId: string): string => `/map?plan=${planId}`;
 export const currentTexts = (): Texts => CATALOGUE[useLanguageStore.getState().language];
 
 function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
-  const { tool, past, moveNeighbours } = editor;
+  // The planner may be anywhere when a draft is opened again, so its walk is paused.
+  const { tool, past, moveNeighbours, walk } = reduceWalk(editor, {
+    type: 'walk',
+    status: 'paused',
+  });
+  // A walk rewrites its draft every few seconds, for hours.
+  const steps = isRecording(editor) ? [] : past.slice(-STEPS_IN_DRAFT);
   return {
     key: editorDraftKey(planId),
     planId,
@@ -45,7 +52,7 @@ function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
     changedAt: new Date().toISOString(),
     href: '/map',
     seen,
-    content: { tool, past: past.slice(-STEPS_IN_DRAFT), future: [], moveNeighbours },
+    content: { tool, past: steps, future: [], moveNeighbours, walk },
   };
 }
 

@@ -4,6 +4,7 @@ import { placeOf, type Editor } from '@/domain/editor/editor';
 import { handlesOf, type Handle } from '@/domain/editor/handles';
 import { aimByEye, type Aim } from '@/domain/editor/snap';
 import { cornersOfTool, pathsOf, sketchOf } from '@/domain/editor/tool';
+import { isRecording } from '@/domain/editor/walk';
 import { currentRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { showDragSketch } from '@/store/DragStore';
@@ -27,7 +28,8 @@ export function useToolLayer(editor: Editor | null, camera: Camera | undefined):
   const [dragged, setDragged] = useState<Pick<ScenePoint, 'id' | 'position'>>();
 
   const handles = useMemo(
-    () => (editor && camera ? handlesOf(editor.tool, editor.corner, camera) : []),
+    () =>
+      editor && camera && !isRecording(editor) ? handlesOf(editor.tool, editor.corner, camera) : [],
     [editor, camera],
   );
   const problemAt = placeOf(editor?.refusal);

@@ -21,6 +21,7 @@ import { stands } from './stands';
 import { sync } from './sync';
 import { terms } from './terms';
 import { treatments } from './treatments';
+import { walk } from './walk';
 import { work } from './work';
 
 const SECTIONS = {
@@ -45,6 +46,7 @@ const SECTIONS = {
   sync,
   terms,
   treatments,
+  walk,
   work,
 };
 

@@ -8,6 +8,7 @@ import type { Position } from '@/domain/schema/polygon';
 
 import type { CornerIndex } from './paths';
 import type { Tool } from './tool';
+import type { Walk } from './walk';
 
 export type ToolRefusal =
   | RuleRefusal
@@ -28,6 +29,7 @@ export interface Editor<T extends Tool = Tool> {
   readonly corner?: CornerIndex;
   /** Why the last step or save did not go through. The next step clears it. */
   readonly refusal?: ToolRefusal;
+  readonly walk?: Walk;
 }
 
 export function newEditor(tool: Tool): Editor {
@@ -36,8 +38,8 @@ export function newEditor(tool: Tool): Editor {
 
 /** The editor after a step that can be undone. */
 export function withStep(editor: Editor, tool: Tool, corner?: CornerIndex): Editor {
-  const { past, moveNeighbours } = editor;
-  return { tool, past: [...past, editor.tool], future: [], moveNeighbours, corner };
+  const { past, moveNeighbours, walk } = editor;
+  return { tool, past: [...past, editor.tool], future: [], moveNeighbours, walk, corner };
 }
 
 export function placeOf(refusal: ToolRefusal | undefined): Position | undefined {

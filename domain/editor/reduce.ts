@@ -4,9 +4,11 @@ import { newEditor, type Editor, type ToolRefusal } from './editor';
 import { moduleOf, newTool, standIdsOf, type Tool } from './tool';
 import type { ToolEvent } from './tool-module';
 import { pickedStand } from './tools/pick';
+import { isRecording, reduceWalk, type WalkEvent } from './walk';
 
 export type EditorEvent =
   | ToolEvent
+  | WalkEvent
   /** An option in the tool's panel. It is no step to undo. */
   | { readonly type: 'choose'; readonly tool: Tool }
   | { readonly type: 'moveNeighbours'; readonly on: boolean }
@@ -24,7 +26,12 @@ function reduceTool(editor: Editor, event: ToolEvent, records: PlanRecords): Edi
 /** What all tools have in common. The rest goes to the open tool's module. */
 export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRecords): Editor {
   const { tool, past, future, moveNeighbours } = editor;
+  // Going on from where the planner now stands would skip what was undone.
+  const { walk } = reduceWalk(editor, { type: 'walk', status: 'paused' });
   switch (event.type) {
+    case 'walk':
+    case 'walkStep':
+      return reduceWalk(editor, event);
     case 'undo':
       if (past.length === 0) return editor;
       return {
@@ -32,10 +39,17 @@ export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRe
         past: past.slice(0, -1),
         future: [tool, ...future],
         moveNeighbours,
+        walk,
       };
     case 'redo':
       if (future.length === 0) return editor;
-      return { tool: future[0], past: [...past, tool], future: future.slice(1), moveNeighbours };
+      return {
+        tool: future[0],
+        past: [...past, tool],
+        future: future.slice(1),
+        moveNeighbours,
+        walk,
+      };
     case 'refused':
       return { ...editor, refusal: event.refusal };
     case 'moveNeighbours':
@@ -49,7 +63,8 @@ export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRe
     case 'pickStand':
     case 'removeCorner':
     case 'remedy':
-      return reduceTool(editor, event, records);
+      // A phone that is carried gets touched.
+      return isRecording(editor) ? editor : reduceTool(editor, event, records);
   }
 }
 
