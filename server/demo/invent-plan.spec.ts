@@ -1,4 +1,5 @@
 import { PlanRecords } from '@/domain/records/plan-records';
+import { hasOldFigures } from '@/domain/rules/figures-this-year';
 import { findViolation } from '@/domain/rules/find-violation';
 import { ENTITIES } from '@/domain/schema/entities';
 
@@ -15,5 +16,10 @@ it.each(DEMO_ESTATES)('$name keeps every schema and rule, and is the same each t
   expect(findViolation(empty, records)).toBeUndefined();
   for (const { entity, record } of plan.entries)
     expect(ENTITIES[entity].fields.safeParse(record).error).toBeUndefined();
+  expect(records.all('treatment').some(({ followUps }) => followUps.length > 0)).toBe(true);
+  expect(records.all('completedTreatment').length).toBeGreaterThan(0);
+  expect(records.all('stand').some((stand) => hasOldFigures(stand, today.getFullYear()))).toBe(
+    true,
+  );
   expect(inventPlan(estate, today)).toEqual(plan);
 });

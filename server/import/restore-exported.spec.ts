@@ -6,6 +6,7 @@ import uniq from 'lodash/uniq';
 import { upsert } from '@/domain/commands/command';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
+import { USUAL_CHAIN } from '@/domain/rules/treatment-steps';
 import { FIELD_TABLES } from '@/domain/schema/field-tables';
 import { at, NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
 import { exportGeoJson } from '@/server/export/export-geojson';
@@ -22,6 +23,10 @@ const FIGURES = {
   meanHeightM: 12.5,
   basalAreaM2: 21,
   meanDiameterCm: 17.3,
+  growthM3ha: 6.1,
+  inventoryYear: 2017,
+  parcel: '2',
+  terrain: '211',
   cuttingClass: 'G1',
   speciesMix: [{ species: 'oak', percent: 100 }],
 };
@@ -34,7 +39,20 @@ const changes = [
   ),
   add('marker', { planId, lon, lat, type: 'hazard', label: '12' }),
   add('treatment', treatment(standIds[1], { areaSharePct: 50 })),
-  add('treatment', treatment(standIds[1], { areaSharePct: 50, comment: 'Spara {ek} '.repeat(20) })),
+  add('treatment', treatment(standIds[1], { areaSharePct: 30, comment: 'Spara {ek} '.repeat(20) })),
+  add('completedTreatment', {
+    standId: standIds[1],
+    category: 'thinning',
+    year: 2019,
+    areaHa: 0.5,
+    removedM3: 30,
+    recordedAt: NOW,
+    comment: 'Blött',
+  }),
+  add(
+    'treatment',
+    treatment(standIds[1], { areaSharePct: 20, removalPct: 95, followUps: USUAL_CHAIN }),
+  ),
   add('note', { targetType: 'plan', targetId: planId, text: 'Ring ägaren' }),
 ];
 records.putAll(applyChanges(records, changes, NOW).ownEntries());

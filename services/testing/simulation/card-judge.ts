@@ -111,7 +111,12 @@ export function judgeUseServer({ namedIds, before, after, copy }) {
 
 /** Of the user's own records, only the fields that they changed are written unasked. */
 export function judgeOnlyMyFields({ removed, added }, question) {
-  if (removed.some(({ kind }) => ['merge', 'split', 'reshape'].includes(kind))) return;
+  if (
+    removed.some(({ kind }) =>
+      ['merge', 'split', 'splitOffWork', 'bringForward', 'reshape'].includes(kind),
+    )
+  )
+    return;
   for (const { entity, entityId, payload, before } of changesOf(added)) {
     const isTold = question?.consequences.some(({ id }) => id === entityId);
     if (!before || entity === 'landUseArea' || isTold) continue;

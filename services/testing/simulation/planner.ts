@@ -17,23 +17,16 @@ import { movePoint } from '@/domain/commands/move-point';
 import { redrawBorder } from '@/domain/commands/redraw-border';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { deletePlot, savePlot } from '@/domain/commands/save-plot';
-import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
+import { deleteTreatment } from '@/domain/commands/save-treatment';
 import { splitStand } from '@/domain/commands/split-stand';
 import { boxOf } from '@/domain/geometry/box';
 import { findFreePieces } from '@/domain/geometry/trim';
 import { STAND_STATUSES } from '@/domain/schema/stand';
 import { SEASONS } from '@/domain/schema/treatment';
 import { at, NOW, square, treatment } from '@/domain/testing/fixtures';
+import { saveAgreeing } from '@/domain/testing/work-commands';
 
-/** Saves a treatment, and says yes to the form's questions. */
-const agreeing = (input) => (records, environment) => {
-  const outcome = saveTreatment(input)(records, environment);
-  if (outcome.type !== 'removeOthers') return outcome;
-  return saveTreatment({ ...input, mayRemove: outcome.others.map(({ id }) => id) })(
-    records,
-    environment,
-  );
-};
+import { listWorkEdits } from './work-edits';
 
 /** A random edit of what is on screen: its command, and the record that its form would show. */
 export function randomEdit(records, { between, pick }) {
@@ -86,7 +79,7 @@ export function randomEdit(records, { between, pick }) {
     return savePlot({ values, apply: pick([apply, undefined]) });
   }
   const treat = ({ id }) =>
-    agreeing({ values: treatment(id, { category: category(), areaSharePct: areaSharePct() }) });
+    saveAgreeing({ values: treatment(id, { category: category(), areaSharePct: areaSharePct() }) });
 
   const [entity, commandFor] = pick([
     ['stand', ({ id }) => editStand(id, { ageYears: whole(1, 200) })],
@@ -107,12 +100,12 @@ export function randomEdit(records, { between, pick }) {
     [
       'treatment',
       ({ id }) =>
-        agreeing({
+        saveAgreeing({
           id,
           values: pick([{ category: category() }, { areaSharePct: areaSharePct() }]),
         }),
     ],
-    ['treatment', ({ id }) => agreeing({ id, values: { season: pick(SEASONS) } })],
+    ['treatment', ({ id }) => saveAgreeing({ id, values: { season: pick(SEASONS) } })],
     ['treatment', ({ id }) => deleteTreatment(id)],
     [
       'samplePlot',
@@ -128,6 +121,7 @@ export function randomEdit(records, { between, pick }) {
       ({ id }) => pick([editSymbol(id, { rotationDeg: whole(0, 359) }), deleteSymbol(id)]),
     ],
     ['note', ({ id }) => pick([editNote(id, { text: text() }), deleteNote(id)])],
+    ...listWorkEdits(records, { between, pick }),
   ]);
   if (!entity) return { command: commandFor() };
   const record = any(entity);
