@@ -26,6 +26,7 @@ export const colors = {
   success: '#15803D',
   warning: '#A16207',
   mapGround: '#E4E4E7',
+  scrim: 'rgba(24, 24, 27, 0.25)',
   mapPill: 'rgba(24, 24, 27, 0.9)',
 } as const;
 

@@ -20,6 +20,10 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
   const [button, radio, heading, tab] = ['button', 'radio', 'heading', 'tab'].map(named);
   const dialog = page.getByRole('alertdialog');
   const pending = (count) => button(`Offline – ${count} changes pending`);
+  async function startTool(group, name, shown) {
+    await tapTwice(button(group), named('menuitem')(name));
+    await tapTwice(named('menuitem')(name), shown);
+  }
   const save = (count) => tapTwice(button('Save'), pending(count));
 
   await test.step('a sample plot, where quick counting loses no tree', async () => {
@@ -61,7 +65,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
   });
 
   await test.step('a marker, its note and a symbol', async () => {
-    await tapTwice(button('Add marker'), button('At crosshair'));
+    await startTool('Mark', 'Add marker', button('At crosshair'));
     await tapMapTwice(at(250, 50), heading(/^New marker/));
     await save(7);
     await tapMapTwice(at(250, 50), button('Delete'));
@@ -72,7 +76,7 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await tapTwice(button('Save'), button(/^Wasps/));
     await tapTwice(button('Delete'), dialog);
     await tapTwice(dialog.getByRole('button', { name: 'Delete' }), pending(9));
-    await tapTwice(button('Add symbol'), button('At crosshair'));
+    await startTool('Mark', 'Add symbol', button('At crosshair'));
     await tapTwice(button('At crosshair'), heading(/^New symbol/));
     await radio('Cairn').click();
     await save(10);
@@ -90,13 +94,13 @@ test('only the first of two taps takes effect, in every form, dialog and card', 
     await tapTwice(dialog.getByRole('button', { name: /^Delete/ }), pending(12));
     await tapTwice(button('Undo'), pending(13));
 
-    await tapTwice(button('Split stand'), button('Cancel'));
+    await startTool('Borders', 'Split stand', button('Cancel'));
     await tapMapTwice(at(150, 80), button('At crosshair'));
     await planner.tapMap(at(150, 110));
     await planner.tapMap(at(150, -10));
     await save(14);
-    await tapTwice(button('Edit geometry'), button('At crosshair'));
-    await tapTwice(button('Cancel'), button('Merge'));
+    await startTool('Borders', 'Edit geometry', button('At crosshair'));
+    await tapTwice(button('Cancel'), button('Borders'));
     await tapTwice(button('Add note'), heading(/^New note/));
     await page.getByRole('textbox', { name: 'Text' }).fill('A slip');
     await tapTwice(button('Back'), dialog);

@@ -8,7 +8,12 @@ import { colors, radii, softShadow, spacing } from '@/constants/theme';
 export function GuidePill({ text }: { readonly text: string }): ReactElement {
   return (
     <View role="status" aria-live="polite" style={styles.pill}>
-      <AppText variant="strong" color={colors.onDark} style={styles.text}>
+      <AppText
+        variant="strong"
+        color={colors.onDark}
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>

@@ -47,7 +47,7 @@ export function MapButtons({ view, planBox, room, onLegend }: Props): ReactEleme
         onPress: () => changeSetting('baseLayer', next),
       };
 
-  const fitting = Math.max(0, Math.floor((room + spacing.tight) / (sizes.target + spacing.tight)));
+  const fitting = Math.floor((room + spacing.tight) / (sizes.target + spacing.tight));
   const main = [
     {
       icon: 'locate-outline',
@@ -69,14 +69,14 @@ export function MapButtons({ view, planBox, room, onLegend }: Props): ReactEleme
   const buttons = fitting >= main.length + zooming.length ? [...main, ...zooming] : main;
 
   return (
-    <View style={[styles.column, fitting < main.length && styles.row]}>
-      {fitting > 0 &&
-        buttons.map((button) => <RoundButton key={button.icon} look="floating" {...button} />)}
+    <View style={styles.column}>
+      {buttons.slice(0, Math.max(1, fitting)).map((button) => (
+        <RoundButton key={button.icon} look="floating" {...button} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flexDirection: 'column-reverse', gap: spacing.tight, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row-reverse' },
 });

@@ -13,7 +13,7 @@ export function MapCredit({ box }: { readonly box: Box }): ReactElement | null {
   const credit = attributionOf(useBaseMap().tileLayers, { width, height, box });
   if (!credit) return null;
   return (
-    <AppText variant="secondary" style={styles.credit}>
+    <AppText variant="secondary" allowFontScaling={false} style={styles.credit}>
       {credit}
     </AppText>
   );

@@ -8,8 +8,10 @@ import { sizes, spacing } from '@/constants/theme';
 import { useTexts } from '@/hooks/useTexts';
 import { useWideScreen } from '@/hooks/useWideScreen';
 
+import { PlanMenu } from './PlanMenu';
+
 export function MapHeader(): ReactElement {
-  const { map, stands } = useTexts();
+  const { stands } = useTexts();
   const listIsBeside = useWideScreen();
   return (
     <View style={styles.header}>
@@ -26,12 +28,7 @@ export function MapHeader(): ReactElement {
       <View style={styles.middle}>
         <SyncBanner />
       </View>
-      <RoundButton
-        look="floating"
-        icon="document-text-outline"
-        label={map.planNotes}
-        onPress={() => router.push('/plan-notes')}
-      />
+      <PlanMenu />
     </View>
   );
 }

@@ -1,8 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { StandSheet } from '@/components/Stand/StandSheet';
-import { spacing } from '@/constants/theme';
 import { NO_SKETCH } from '@/domain/editor/sketch';
 import { hasCrosshair, sketchOf, standIdsOf } from '@/domain/editor/tool';
 import { useEditor } from '@/hooks/useEditor';
@@ -12,7 +10,6 @@ import { useWideScreen } from '@/hooks/useWideScreen';
 import { attachEditor } from '@/store/EditorStore';
 import { useSelectionStore } from '@/store/SelectionStore';
 
-import { Crosshair } from './Crosshair';
 import { CurrentStand } from './CurrentStand';
 import { Legend } from './Legend';
 import { MapButtons } from './MapButtons';
@@ -30,10 +27,11 @@ import { boxOfPlan, SWEDEN, useCameraFocus } from './useCameraFocus';
 import { useMapCamera } from './useMapCamera';
 import type { PlanScene } from './usePlanScene';
 
-/** With less uncovered map than this, only the round buttons have room. */
-const ROOM_FOR_SCALE = 100;
+/** With less uncovered map than this, only the toolbar and the round buttons have room. */
+const ROOM_FOR_SCALE = 210;
+const ROOM_FOR_SHORTCUT = 150;
 /** Of a phone's map: room for the header and the prompts that are likely to come. */
-const TOP_SHARES = { granted: 0.2, asking: 0.32, denied: 0.32 } as const;
+const TOP_SHARES = { granted: 0.2, asking: 0.26, denied: 0.26 } as const;
 
 interface Props {
   readonly planId: string;
@@ -70,6 +68,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   return (
     <MapLayout
       onFrame={control.onFrame}
+      hasCrosshair={!!tool && hasCrosshair(tool)}
       topShare={wide || busy || legendShown ? undefined : TOP_SHARES[permission]}
       map={
         <>
@@ -81,46 +80,40 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
             readOnly={readOnly}
             selectedId={tool ? idInHand : selected?.id}
           />
-          {tool && hasCrosshair(tool) && <Crosshair />}
           {!planBox && <OpenAtMyPosition control={control} />}
         </>
       }
-      top={
+      top={editor ? <ToolGuide editor={editor} sketch={sketch} /> : <MapHeader />}
+      notices={
+        !busy &&
+        !legendShown && (
+          <MapNotices
+            readOnly={readOnly}
+            empty={scene.stands.length === 0}
+            camera={camera}
+            locationDismissed={locationDismissed}
+            onDismissLocation={() => setLocationDismissed(true)}
+          />
+        )
+      }
+      shortcut={(room) => !busy && room >= ROOM_FOR_SHORTCUT && <CurrentStand />}
+      toolbar={(room) => (
         <>
-          {editor ? <ToolGuide editor={editor} sketch={sketch} /> : <MapHeader />}
-          {!busy && !legendShown && (
-            <MapNotices
-              readOnly={readOnly}
-              empty={scene.stands.length === 0}
-              camera={camera}
-              locationDismissed={locationDismissed}
-              onDismissLocation={() => setLocationDismissed(true)}
-            />
+          {camera && room >= ROOM_FOR_SCALE && <ScaleBar metresPerPixel={camera.metresPerPixel} />}
+          {!editor && !legendShown && !readOnly && (
+            <Toolbar standId={selected?.id} offersPlot={!sheetStand} />
           )}
         </>
-      }
-      floating={(room) => (
-        <>
-          <View style={styles.bearings}>
-            {!busy && room >= ROOM_FOR_SCALE && <CurrentStand />}
-            {camera && room >= ROOM_FOR_SCALE && (
-              <ScaleBar metresPerPixel={camera.metresPerPixel} />
-            )}
-            {camera && sheetStand && sheetHeight > 0 && <MapCredit box={camera.box} />}
-          </View>
-          <MapButtons
-            view={view}
-            room={room}
-            planBox={planBox ?? SWEDEN}
-            onLegend={busy ? undefined : () => setLegendWanted(!legendWanted)}
-          />
-        </>
       )}
-      toolbar={
-        !editor &&
-        !legendShown &&
-        !readOnly && <Toolbar standId={selected?.id} brief={!!sheetStand} />
-      }
+      buttons={(room) => (
+        <MapButtons
+          view={view}
+          room={room}
+          planBox={planBox ?? SWEDEN}
+          onLegend={busy ? undefined : () => setLegendWanted(!legendWanted)}
+        />
+      )}
+      credit={camera && sheetStand && sheetHeight > 0 && <MapCredit box={camera.box} />}
       panel={
         editor ? (
           <ToolPanel editor={editor} sketch={sketch} view={view} />
@@ -137,12 +130,3 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  bearings: {
-    flexShrink: 1,
-    alignItems: 'flex-start',
-    gap: spacing.tight,
-    pointerEvents: 'box-none',
-  },
-});

@@ -27,7 +27,8 @@ export function PlaceButtons({ editor: { tool, corner }, view }: Props): ReactEl
 
   function atCrosshair(): void {
     control.release();
-    if (camera) aimTool(tool, 'place', aimByEye(camera.centre, camera.metresPerPixel));
+    const position = control.sighted();
+    if (camera && position) aimTool(tool, 'place', aimByEye(position, camera.metresPerPixel));
   }
 
   function atMyPosition(): void {
@@ -67,6 +68,6 @@ export function PlaceButtons({ editor: { tool, corner }, view }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.tight },
-  button: { flex: 1, paddingHorizontal: spacing.tight },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  button: { flexGrow: 1, paddingHorizontal: spacing.tight },
 });

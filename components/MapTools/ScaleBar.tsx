@@ -5,7 +5,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useTexts } from '@/hooks/useTexts';
 
-const LONGEST_PX = 110;
+const LONGEST_PX = 90;
 
 /** The longest of 1, 2, 5, 10, 20… metres that fits. */
 function roundLengthM(metresPerPixel: number): number {
@@ -20,7 +20,7 @@ export function ScaleBar({ metresPerPixel }: { readonly metresPerPixel: number }
   const length = metres < 1000 ? `${metres} m` : `${metres / 1000} km`;
   return (
     <View accessible role="img" aria-label={texts.scale(length)} style={styles.scale}>
-      <AppText variant="label" color={colors.text}>
+      <AppText variant="label" color={colors.text} maxFontSizeMultiplier={1.15}>
         {length}
       </AppText>
       <View style={[styles.bar, { width: metres / metresPerPixel }]} />
@@ -30,8 +30,11 @@ export function ScaleBar({ metresPerPixel }: { readonly metresPerPixel: number }
 
 const styles = StyleSheet.create({
   scale: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
     paddingHorizontal: spacing.tight,
-    paddingBottom: 4,
+    paddingVertical: 1,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
     pointerEvents: 'none',

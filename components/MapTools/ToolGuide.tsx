@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
 import type { IconName } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
 import type { Sketch } from '@/domain/editor/sketch';
@@ -44,16 +46,30 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
       : describeRefusal(refusal, texts, format));
 
   if (!reason) return <GuidePill text={hintOf(editor, sketch, texts)} />;
+  const remedies = remediesOf(editor);
   return (
-    <Notice text={reason}>
-      {remediesOf(editor).map((remedy) => (
-        <Button
-          key={remedy}
-          icon={REMEDY_ICONS[remedy]}
-          label={texts.map.remedies[remedy]}
-          onPress={() => dispatch({ type: 'remedy', remedy })}
-        />
-      ))}
-    </Notice>
+    <ScrollView alwaysBounceVertical={false} style={styles.refusal}>
+      <Notice text={reason}>
+        {remedies.length > 0 && (
+          <View style={styles.remedies}>
+            {remedies.map((remedy) => (
+              <Button
+                key={remedy}
+                icon={REMEDY_ICONS[remedy]}
+                label={texts.map.remedies[remedy]}
+                onPress={() => dispatch({ type: 'remedy', remedy })}
+                style={styles.remedy}
+              />
+            ))}
+          </View>
+        )}
+      </Notice>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  refusal: { flexGrow: 0, width: '100%', maxWidth: 480, alignSelf: 'center' },
+  remedies: { flexDirection: 'row', gap: spacing.tight },
+  remedy: { flex: 1, paddingHorizontal: spacing.tight },
+});

@@ -40,8 +40,30 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
   useBackButton(closeTool);
   const { tool, past, future, corner } = editor;
 
+  const footer = (
+    <View style={[styles.row, styles.wrapping]}>
+      <Button tone="grey" label={common.cancel} onPress={closeTool} style={styles.button} />
+      {corner && (
+        <Button
+          tone="dangerText"
+          label={isLastOfHole(pathsOf(tool), corner) ? map.removeHole : map.removeCorner}
+          onPress={() => dispatch({ type: 'removeCorner' })}
+          style={styles.button}
+        />
+      )}
+      {hasSave(tool) && (
+        <Button
+          label={common.save}
+          disabled={!commandOf(tool)}
+          onPress={save}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+
   return (
-    <MapPanel label={map.tools[kindOf(tool)]}>
+    <MapPanel label={map.tools[kindOf(tool)]} footer={footer}>
       <View style={styles.row}>
         {hasSave(tool) ? (
           <ToolReadout tool={tool} sketch={sketch} />
@@ -69,30 +91,12 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
       </View>
       {hasCrosshair(tool) && <PlaceButtons editor={editor} view={view} />}
       <ToolOptions editor={editor} sketch={sketch} />
-      <View style={styles.row}>
-        <Button tone="grey" label={common.cancel} onPress={closeTool} style={styles.button} />
-        {corner && (
-          <Button
-            tone="dangerText"
-            label={isLastOfHole(pathsOf(tool), corner) ? map.removeHole : map.removeCorner}
-            onPress={() => dispatch({ type: 'removeCorner' })}
-            style={styles.button}
-          />
-        )}
-        {hasSave(tool) && (
-          <Button
-            label={common.save}
-            disabled={!commandOf(tool)}
-            onPress={save}
-            style={styles.button}
-          />
-        )}
-      </View>
     </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.tight },
+  wrapping: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.tight },
 });

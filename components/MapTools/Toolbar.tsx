@@ -1,94 +1,111 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/Button/Touchable';
+import { Touchable, type TouchableProps } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import type { IconName } from '@/constants/icons';
-import { colors, radii, softShadow } from '@/constants/theme';
-import { TOOL_KINDS, TOOLS, type ToolKind } from '@/domain/editor/tool';
+import { colors, radii, softShadow, spacing } from '@/constants/theme';
+import { TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
+import { TOOL_GROUPS, type ToolGroup } from '@/domain/editor/tool-module';
 import { startTool } from '@/hooks/useMapTool';
 import { useTexts } from '@/hooks/useTexts';
 
-type Entry = ToolKind | 'plot';
+import { MapMenu } from './MapMenu';
 
-const iconOf = (entry: Entry): IconName => (entry === 'plot' ? 'disc-outline' : TOOLS[entry].icon);
-const OUTLINES = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'outlines');
-const POINTS = TOOL_KINDS.filter((kind) => TOOLS[kind].group === 'points');
-/** Each group is one row on a phone, which scrolls if it must. */
-const ALL: Entry[][] = [OUTLINES, [...POINTS, 'plot']];
-const FOR_A_STAND: Entry[][] = [[...OUTLINES, ...POINTS]];
+const GROUP_ICONS: Record<ToolGroup, IconName> = {
+  stands: 'pencil-outline',
+  borders: 'analytics-outline',
+  marks: 'location-outline',
+};
+const WIDEST_BUTTON = 72;
 
-/** A row that scrolls gives its names no width to wrap at. */
-const inTwoLines = (name: string): string => name.replace(/ (?=\S+$)/, '\n');
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  readonly icon: IconName;
+  /** One word, so that it never wraps. */
+  readonly name: string;
+  readonly hasMenu?: boolean;
+}
+
+function ToolButton({ icon, name, hasMenu, ...rest }: ButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={name} {...rest} style={styles.button}>
+      <View>
+        <Icon name={icon} size={22} color={colors.accentText} />
+        {hasMenu && (
+          <View style={styles.caret}>
+            <Icon name="caret-up" size={10} color={colors.mutedText} />
+          </View>
+        )}
+      </View>
+      <AppText variant="label" color={colors.text} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
 
 interface Props {
   readonly standId: string | undefined;
-  /** Over the stand sheet there is room for one row. The sheet adds plots itself. */
-  readonly brief: boolean;
+  /** The stand sheet has a button of its own for that. */
+  readonly offersPlot: boolean;
 }
 
-export function Toolbar({ standId, brief }: Props): ReactElement {
+/** One button for each group of tools, however many tools there are. */
+export function Toolbar({ standId, offersPlot }: Props): ReactElement {
   const texts = useTexts().map;
 
-  function open(kind: Entry): void {
-    if (kind === 'plot') router.push(standId ? `/plot?standId=${standId}` : '/plot');
-    else void startTool({ kind, standId });
+  function renderGroup(group: ToolGroup): ReactElement {
+    const look = { icon: GROUP_ICONS[group], name: texts.toolGroups[group] };
+    const items = TOOL_KINDS.filter((kind) => TOOLS[kind].group === group).map((kind) => ({
+      icon: TOOLS[kind].icon,
+      label: texts.tools[kind],
+      onPress: () => startTool({ kind, standId }),
+    }));
+    const [{ label, onPress }] = items;
+    if (items.length === 1)
+      return <ToolButton key={group} {...look} aria-label={label} onPress={onPress} />;
+    return (
+      <MapMenu key={group} title={look.name} items={items} opens="up" style={styles.grown}>
+        {(button) => <ToolButton hasMenu {...look} {...button} />}
+      </MapMenu>
+    );
   }
 
+  const maxWidth = WIDEST_BUTTON * (TOOL_GROUPS.length + (offersPlot ? 1 : 0));
   return (
-    <View role="toolbar" aria-label={texts.toolbar} style={styles.bar}>
-      {(brief ? FOR_A_STAND : ALL).map((group) => (
-        <ScrollView
-          key={group[0]}
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          style={styles.group}
-          contentContainerStyle={styles.tools}
-        >
-          {group.map((kind) => (
-            <Touchable
-              key={kind}
-              aria-label={texts.tools[kind]}
-              onPress={() => open(kind)}
-              style={styles.tool}
-            >
-              <Icon name={iconOf(kind)} size={22} color={colors.accentText} />
-              <AppText
-                variant="label"
-                color={colors.text}
-                maxFontSizeMultiplier={1.3}
-                style={styles.name}
-              >
-                {inTwoLines(texts.tools[kind])}
-              </AppText>
-            </Touchable>
-          ))}
-        </ScrollView>
-      ))}
+    <View role="toolbar" aria-label={texts.toolbar} style={[styles.bar, { maxWidth }]}>
+      {TOOL_GROUPS.map(renderGroup)}
+      {offersPlot && (
+        <ToolButton
+          icon="disc-outline"
+          name={texts.toolGroups.plot}
+          aria-label={texts.tools.plot}
+          onPress={() => router.push(standId ? `/plot?standId=${standId}` : '/plot')}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: 2,
+    paddingHorizontal: 2,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     ...softShadow,
   },
-  group: { flexGrow: 1, maxWidth: '100%' },
-  tools: { flexGrow: 1 },
-  tool: {
+  grown: { flexGrow: 1 },
+  button: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: 2,
-    paddingVertical: 5,
+    paddingVertical: spacing.tight,
   },
-  name: { textAlign: 'center' },
+  caret: { position: 'absolute', top: 0, right: -12 },
 });

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 
+import { projectionOf } from '@/components/Map/scene/viewport';
 import type { Box } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
 import type { Position } from '@/domain/schema/polygon';
@@ -15,6 +16,8 @@ export interface Frame {
   readonly width: number;
   readonly height: number;
   readonly padding: Required<Padding>;
+  /** The user looks at the middle of what this leaves: the crosshair, or the map beside the sheet. */
+  readonly sight: { readonly bottom: number; readonly left: number };
 }
 
 export interface Focus {
@@ -26,11 +29,10 @@ export interface Focus {
   readonly manner: 'fit' | 'closeIn' | 'reveal';
 }
 
-/** The frame's padding if that reaches the map's centre or nearly so. */
-export function paddingOverCentre({ width, height, padding }: Frame): Padding | undefined {
-  const isClear =
-    padding.bottom + LEAST_ROOM / 2 < height / 2 && padding.left + LEAST_ROOM / 2 < width / 2;
-  return isClear ? undefined : padding;
+/** The ground that the user is looking at. */
+export function sightedIn({ width, height, sight }: Frame, { box }: Camera): Position {
+  const { toPosition } = projectionOf({ width, height, box });
+  return toPosition([(width + sight.left) / 2, (height - sight.bottom) / 2]);
 }
 
 /** The least move that puts one span inside the other, whichever is longer. */

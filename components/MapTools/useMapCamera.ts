@@ -5,7 +5,7 @@ import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 import type { Camera, CameraTarget } from '@/types/map-scene.types';
 
-import { cameraTargetFor, paddingOverCentre, type Focus, type Frame } from './camera-target';
+import { cameraTargetFor, sightedIn, type Focus, type Frame } from './camera-target';
 
 export interface CameraControl {
   /** Keeps the focus in view while panels come and go, until the user takes over. */
@@ -13,7 +13,9 @@ export interface CameraControl {
   isShowing(box: Box): boolean;
   /** The user has started to work, so the map must hold still. */
   release(): void;
-  /** Puts a position under the crosshair, or above the sheet if that covers it. */
+  /** The ground under the crosshair, or in the middle of the map that the sheet leaves. */
+  sighted(): Position | undefined;
+  /** Puts a position there. */
   goTo(centre: Position, metresPerPixel?: number): void;
   zoom(metresPerPixel: number): void;
   onFrame(frame: Frame): void;
@@ -68,6 +70,14 @@ export function useMapCamera(firstBox: Box): MapCamera {
     function release(): void {
       tracked.current.following = undefined;
     }
+    function sighted(): Position | undefined {
+      const { frame, camera } = tracked.current;
+      return frame && camera && sightedIn(frame, camera);
+    }
+    function goTo(centre: Position, metresPerPixel?: number): void {
+      release();
+      setTarget({ centre, metresPerPixel, padding: tracked.current.frame?.sight });
+    }
     return {
       show(focus) {
         tracked.current.following = { focus, from: tracked.current.camera };
@@ -75,15 +85,11 @@ export function useMapCamera(firstBox: Box): MapCamera {
       },
       isShowing: (box) => tracked.current.following?.focus.box === box,
       release,
-      goTo(centre, metresPerPixel) {
-        const { frame } = tracked.current;
-        release();
-        setTarget({ centre, metresPerPixel, padding: frame && paddingOverCentre(frame) });
-      },
+      sighted,
+      goTo,
       zoom(metresPerPixel) {
-        const centre = tracked.current.camera?.centre;
-        release();
-        if (centre) setTarget({ centre, metresPerPixel });
+        const centre = sighted();
+        if (centre) goTo(centre, metresPerPixel);
       },
       onFrame(frame) {
         if (isEqual(frame, tracked.current.frame)) return;

@@ -27,7 +27,12 @@ export function SyncBanner(): ReactElement {
       style={[styles.pill, state === 'attention' && styles.attention]}
     >
       <Icon name={ICONS[state]} size={sizes.smallIcon} color={colors.onDark} />
-      <AppText variant="strong" color={colors.onDark} style={styles.text}>
+      <AppText
+        variant="strong"
+        color={colors.onDark}
+        maxFontSizeMultiplier={1.15}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </Touchable>
@@ -41,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: spacing.formGutter,
+    paddingHorizontal: spacing.card,
     borderRadius: radii.round,
     backgroundColor: colors.mapPill,
     ...softShadow,

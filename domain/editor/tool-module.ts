@@ -26,12 +26,15 @@ export type ToolEvent =
   | { readonly type: 'removeCorner' }
   | { readonly type: 'remedy'; readonly remedy: Remedy };
 
+/** The toolbar's buttons. A group of one starts its tool at once, and a larger one opens a menu. */
+export const TOOL_GROUPS = ['stands', 'borders', 'marks'] as const;
+export type ToolGroup = (typeof TOOL_GROUPS)[number];
+
 /** All that the editor and the screens know about one kind of tool. */
 export interface ToolModule<T extends Tool = Tool> {
   /** The name of an Ionicon. The toolbar's types check it. */
   readonly icon: string;
-  /** The toolbar's group. */
-  readonly group: 'outlines' | 'points';
+  readonly group: ToolGroup;
   /** Undefined if the tool needs a stand and none is selected; the editor then asks for one. */
   start(selected: Stand | undefined): T | undefined;
   /** An event that the tool has no use for leaves the editor as it is. */

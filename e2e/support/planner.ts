@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { CATALOGUE } from '@/constants/translations/catalogue';
+import { TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
 import { innerPoint } from '@/domain/geometry/inner-point';
 import { DEMO_EMAILS, DEMO_PASSWORD } from '@/server/demo/demo-accounts';
 
@@ -18,6 +20,14 @@ async function boxAtRest({ dataset }) {
 /** A click on a locator waits for the guard against second taps by itself; the mouse does not. */
 const isUnshielded = ({ x, y }) => document.elementFromPoint(x, y)?.dataset.testid !== 'tap-shield';
 
+function menuHolding(toolName) {
+  for (const { map } of Object.values(CATALOGUE)) {
+    const { group } = TOOLS[TOOL_KINDS.find((kind) => map.tools[kind] === toolName)] ?? {};
+    if (TOOL_KINDS.filter((kind) => TOOLS[kind].group === group).length > 1)
+      return map.toolGroups[group];
+  }
+}
+
 /** What a planner does with the app, in either language where it only gets them started. */
 export function plannerOn(page) {
   const map = page.getByTestId('map').filter({ visible: true }).last();
@@ -31,8 +41,12 @@ export function plannerOn(page) {
       await page.getByRole(role, { name, exact: true }).click();
     },
 
-    /** Opens a map tool by its name in either language. */
-    startTool: (name) => planner.tap(name),
+    /** Opens a map tool by its name in either language, through its group's menu if it has one. */
+    async startTool(name) {
+      const menu = menuHolding(name);
+      if (menu) await planner.tap(menu);
+      await planner.tap(name, menu ? 'menuitem' : 'button');
+    },
 
     async signIn(email = DEMO_EMAILS[0], password = DEMO_PASSWORD) {
       if (page.url() === 'about:blank') await page.goto('/');

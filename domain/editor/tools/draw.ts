@@ -94,7 +94,7 @@ function sketchOutline({ paths, cutsOut }: DrawTool, stands: readonly Stand[]): 
 
 export const draw = {
   icon: 'pencil-outline',
-  group: 'outlines',
+  group: 'stands',
   corners,
   hasWork,
   start: (): DrawTool => ({ kind: 'draw', paths: [[]], trimmed: false }),

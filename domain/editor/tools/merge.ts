@@ -20,7 +20,7 @@ const startOn = (standId: string): MergeTool => ({ kind: 'merge', standId, keptI
 
 export const merge = {
   icon: 'git-merge-outline',
-  group: 'outlines',
+  group: 'borders',
   start: (stand) => stand && startOn(stand.id),
   hasWork: () => false,
   standIds: ({ standId, otherId }) => (otherId ? [standId, otherId] : [standId]),

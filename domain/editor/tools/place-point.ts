@@ -13,7 +13,7 @@ export interface SymbolTool {
 export const marker = {
   ...SINGLE_TAP,
   icon: 'location-outline',
-  group: 'points',
+  group: 'marks',
   form: '/marker',
   start: (): MarkerTool => ({ kind: 'marker' }),
 } as const satisfies ToolModule<MarkerTool>;
@@ -21,7 +21,7 @@ export const marker = {
 export const symbol = {
   ...SINGLE_TAP,
   icon: 'shapes-outline',
-  group: 'points',
+  group: 'marks',
   form: '/symbol',
   start: (): SymbolTool => ({ kind: 'symbol' }),
 } as const satisfies ToolModule<SymbolTool>;

@@ -24,7 +24,7 @@ const corners = freeCorners<RedrawTool>({
 
 export const redraw = {
   icon: 'analytics-outline',
-  group: 'outlines',
+  group: 'borders',
   corners,
   start: (stand): RedrawTool | undefined =>
     stand && { kind: 'redraw', standId: stand.id, line: [] },

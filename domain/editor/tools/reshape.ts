@@ -82,7 +82,7 @@ const corners: Corners<ReshapeTool> = {
 
 export const reshape = {
   icon: 'move-outline',
-  group: 'outlines',
+  group: 'borders',
   corners,
   start: (stand): ReshapeTool | undefined =>
     stand && {

@@ -21,7 +21,7 @@ const corners = freeCorners<SplitTool>({
 
 export const split = {
   icon: 'cut-outline',
-  group: 'outlines',
+  group: 'borders',
   corners,
   start: (stand): SplitTool | undefined => stand && { kind: 'split', standId: stand.id, line: [] },
   hasWork: ({ line }) => line.length > 0,

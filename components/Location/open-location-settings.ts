@@ -1,0 +1,1 @@
+export { openSettings as openLocationSettings } from 'expo-linking';
