@@ -1,32 +1,31 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Inline } from '@/components/Layout/Inline';
 import { newNoteHref } from '@/components/Note/NoteList';
 import { useTexts } from '@/hooks/useTexts';
 
-/** Three fit across the narrowest phone; larger text makes them wrap. */
-const BUTTON_WIDTH = 96;
-
 export function AddButtons({ standId }: { readonly standId: string }): ReactElement {
-  const { treatments, plots, notes } = useTexts();
-  const { fontScale } = useWindowDimensions();
+  const { treatments, plots, notes, terms } = useTexts();
+  const { treatment, samplePlot, note } = terms.entities;
   const links = [
-    { label: treatments.add, href: `/treatment?standId=${standId}` },
-    { label: plots.add, href: `/plot?standId=${standId}` },
-    { label: notes.add, href: newNoteHref({ targetType: 'stand', targetId: standId }) },
+    { name: treatment, label: treatments.add, href: `/treatment?standId=${standId}` },
+    { name: samplePlot, label: plots.add, href: `/plot?standId=${standId}` },
+    { name: note, label: notes.add, href: newNoteHref({ targetType: 'stand', targetId: standId }) },
   ];
   return (
     <Inline>
-      {links.map(({ label, href }) => (
+      {links.map(({ name, label, href }) => (
         <Button
           key={href}
           tone="tinted"
-          label={label}
+          icon="add"
+          label={name}
+          aria-label={label}
           onPress={() => router.navigate(href)}
-          style={[styles.button, { flexBasis: BUTTON_WIDTH * fontScale }]}
+          style={styles.button}
         />
       ))}
     </Inline>
@@ -34,5 +33,5 @@ export function AddButtons({ standId }: { readonly standId: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, gap: 2, paddingLeft: 2, paddingRight: 6 },
 });

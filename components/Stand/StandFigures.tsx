@@ -8,20 +8,13 @@ import { describeValue, nameUnit } from '@/utils/describe-field';
 
 import { openStandForm } from './stand-links';
 
-const MAIN_FIGURES = STAND_FIGURES.filter((name) => STAND_FIELDS[name].shown === 'main');
-
-interface Props {
-  readonly stand: Stand;
-  readonly mainOnly?: boolean;
-}
-
 /** Each tile opens the form at its own field. */
-export function StandFigures({ stand, mainOnly }: Props): ReactElement {
+export function StandFigures({ stand }: { readonly stand: Stand }): ReactElement {
   const texts = useTexts();
   const format = useFormat();
   return (
     <Inline>
-      {(mainOnly ? MAIN_FIGURES : STAND_FIGURES).map((name) => (
+      {STAND_FIGURES.map((name) => (
         <FigureTile
           key={name}
           small

@@ -31,7 +31,7 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
       <View style={styles.words}>
         <Inline style={styles.title}>
           <AppText
-            variant="title"
+            variant="section"
             role="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
@@ -39,7 +39,7 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
           >
             {terms.standNamed(stand.number)}
           </AppText>
-          <AppText>{format.area(areaM2(stand.geometry))}</AppText>
+          <AppText maxFontSizeMultiplier={1.3}>{format.area(areaM2(stand.geometry))}</AppText>
         </Inline>
         <UrgentTreatment treatments={byUrgency(treatments)} />
       </View>
@@ -63,13 +63,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.tight,
-    paddingHorizontal: spacing.card,
-    paddingTop: 18,
-    paddingBottom: spacing.tight,
+    gap: 4,
+    paddingHorizontal: spacing.gap,
+    paddingTop: 12,
+    paddingBottom: 4,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, gap: 2, pointerEvents: 'none' },
-  title: { alignItems: 'baseline', columnGap: spacing.gap, rowGap: 0 },
+  words: { flex: 1, paddingLeft: 2, pointerEvents: 'none' },
+  title: { alignItems: 'baseline', columnGap: spacing.tight, rowGap: 0 },
   number: { flexShrink: 1 },
 });

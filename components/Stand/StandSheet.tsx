@@ -17,7 +17,7 @@ import { StandSummary } from './StandSummary';
 import { useSheetDrag } from './useSheetDrag';
 
 /** The most of the map's height that the resting sheet takes; a longer summary scrolls. */
-const RESTING_SHARE = 0.62;
+const RESTING_SHARE = 0.56;
 
 interface Props {
   readonly stand: Stand;
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     ...softShadow,
   },
-  handle: { alignItems: 'center', paddingTop: spacing.tight },
-  grip: { width: 44, height: 5, borderRadius: radii.round, backgroundColor: colors.mutedText },
+  handle: { alignItems: 'center', paddingTop: 5 },
+  grip: { width: 40, height: 4, borderRadius: radii.round, backgroundColor: colors.mutedText },
   body: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import type { Stand } from '@/domain/schema/stand';
 
 import { AddButtons } from './AddButtons';
 import { LandUseWarning } from './LandUseWarning';
+import { MainFigures } from './MainFigures';
 import { StandFigures } from './StandFigures';
 import { StatusRow } from './StatusRow';
 
@@ -23,7 +24,7 @@ export function StandSummary({ stand, brief }: Props): ReactElement {
       <StandConflictNotice standId={stand.id} />
       <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
-      <StandFigures stand={stand} mainOnly={brief} />
+      {brief ? <MainFigures stand={stand} /> : <StandFigures stand={stand} />}
       <WorkShortcuts stand={stand} offersWork={brief} />
       {brief && <AddButtons standId={stand.id} />}
     </View>
@@ -32,10 +33,9 @@ export function StandSummary({ stand, brief }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   summary: {
-    gap: 8,
-    paddingHorizontal: spacing.card,
-    paddingTop: 2,
-    paddingBottom: spacing.gap,
+    gap: spacing.tight,
+    paddingHorizontal: spacing.gap,
+    paddingBottom: 8,
     backgroundColor: colors.card,
   },
 });

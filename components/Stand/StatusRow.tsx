@@ -5,11 +5,14 @@ import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
 import { Icon } from '@/components/Text/Icon';
 import { statusIcons } from '@/constants/icons';
-import { colors, radii, sizes, statusColors } from '@/constants/theme';
+import { colors, radii, statusColors } from '@/constants/theme';
 import { setStandStatus } from '@/domain/commands/edit-stand';
 import { STAND_STATUSES, type Stand } from '@/domain/schema/stand';
 import { useSave } from '@/hooks/useSave';
 import { useTexts } from '@/hooks/useTexts';
+
+/** With its name, a circle makes a target of full size. */
+const CIRCLE = 34;
 
 /** One tap saves. */
 export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
@@ -34,11 +37,12 @@ export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
             <View
               style={[styles.circle, { borderColor: color }, checked && { backgroundColor: color }]}
             >
-              <Icon name={statusIcons[status]} color={checked ? colors.onDark : color} />
+              <Icon name={statusIcons[status]} size={20} color={checked ? colors.onDark : color} />
             </View>
             <AppText
               variant={checked ? 'label' : 'secondary'}
               color={checked ? colors.text : undefined}
+              maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {label}
@@ -51,11 +55,11 @@ export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  choice: { flexGrow: 1, minWidth: '20%', maxWidth: '100%', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  choice: { flexGrow: 1, minWidth: '18%', maxWidth: '100%', alignItems: 'center', gap: 1 },
   circle: {
-    width: sizes.target,
-    height: sizes.target,
+    width: CIRCLE,
+    height: CIRCLE,
     borderRadius: radii.round,
     borderWidth: 2,
     alignItems: 'center',

@@ -9,6 +9,14 @@ export const stands = bilingual(
     noTreatment: 'No treatment proposed',
     moreTreatments: (count: number) => `+${count} more`,
     notRecorded: 'Not recorded',
+    shortFigures: {
+      siteIndex: 'Site',
+      ageYears: 'Age',
+      meanHeightM: 'Height',
+      volumeM3ha: 'Volume',
+      basalAreaM2: 'Basal',
+      meanDiameterCm: 'Diam.',
+    },
 
     delete: 'Delete stand',
     deleteTitle: (number: string) => `Delete stand ${number}?`,
@@ -67,6 +75,14 @@ export const stands = bilingual(
     noMatchHint: 'Change the search, or clear the filters.',
   },
   {
+    shortFigures: {
+      siteIndex: 'SI',
+      ageYears: 'Ålder',
+      meanHeightM: 'Höjd',
+      volumeM3ha: 'Volym',
+      basalAreaM2: 'Gy',
+      meanDiameterCm: 'Diam.',
+    },
     showDetail: 'Visa alla uppgifter',
     hideDetail: 'Visa mindre',
     edit: 'Ändra avdelning',
