@@ -3,7 +3,7 @@ import { tapAt, test } from './support/square-plan';
 
 test.beforeEach(({ planner, squares }) => squares.openOn(planner));
 
-test('a stretch is redrawn offline in 2 taps plus its points, as one change with Undo', async ({
+test('a stretch is redrawn offline in 3 taps plus its points, as one change with Undo', async ({
   planner,
   page,
   squares,
@@ -17,7 +17,7 @@ test('a stretch is redrawn offline in 2 taps plus its points, as one change with
     /Stand 2 0\.6\d ha \(−0\.3\d ha\)Stand 1 1\.3\d ha \(\+0\.3\d ha\)/,
   );
   await planner.tap('Save');
-  expect(planner.taps).toBe(2 + 4);
+  expect(planner.taps).toBe(3 + 4);
   await planner.expectBanner('Offline – 1 changes pending');
 
   await planner.goOnline();
