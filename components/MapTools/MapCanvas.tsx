@@ -17,7 +17,7 @@ import { guardTap } from '@/store/TapGuardStore';
 import type { ScenePoint, SceneShape } from '@/types/map-scene.types';
 
 import { aimTool } from './aim-tool';
-import { shapesOf } from './editor-scene';
+import { gapShapesOf, shapesOf } from './editor-scene';
 import type { MapCamera } from './useMapCamera';
 import { usePlanPointLayer } from './usePlanPointLayer';
 import type { PlanScene } from './usePlanScene';
@@ -67,7 +67,11 @@ export function MapCanvas({
     [scene.stands, replaced, selectedId],
   );
 
-  const shapes: SceneShape[] = [...scene.shapes, ...shapesOf(dragSketch ?? sketch)];
+  const shapes: SceneShape[] = [
+    ...scene.shapes,
+    ...shapesOf(dragSketch ?? sketch),
+    ...gapShapesOf(editor),
+  ];
   const points: ScenePoint[] = [...planLayer.points, ...toolLayer.points];
   if (fix) {
     const { position, accuracyM: radiusM } = fix;

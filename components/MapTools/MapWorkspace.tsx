@@ -9,6 +9,7 @@ import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useWideScreen } from '@/hooks/useWideScreen';
 import { attachEditor } from '@/store/EditorStore';
 import { useSelectionStore } from '@/store/SelectionStore';
+import { attachWalkRecorder } from '@/store/walk-recorder';
 
 import { CurrentStand } from './CurrentStand';
 import { Legend } from './Legend';
@@ -42,6 +43,7 @@ interface Props {
 /** The map with everything that lies over it. */
 export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   useEffect(() => attachEditor(), []);
+  useEffect(() => attachWalkRecorder(), []);
   const editor = useEditor(planId);
   const selectedId = useSelectionStore((selection) => selection.standId);
   const tool = editor?.tool;

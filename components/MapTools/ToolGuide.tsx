@@ -15,6 +15,7 @@ import { dispatch } from '@/store/EditorStore';
 import { describeRefusal } from '@/utils/describe-refusal';
 
 import { GuidePill } from './GuidePill';
+import { WalkGuide } from './WalkGuide';
 
 const REMEDY_ICONS: Record<Remedy, IconName> = {
   trim: 'crop-outline',
@@ -45,7 +46,9 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
       ? texts.map.refused[refusal.reason]
       : describeRefusal(refusal, texts, format));
 
-  if (!reason) return <GuidePill text={hintOf(editor, sketch, texts)} />;
+  const hint = hintOf(editor, sketch, texts);
+  if (!reason)
+    return editor.walk ? <WalkGuide editor={editor} hint={hint} /> : <GuidePill text={hint} />;
   const remedies = remediesOf(editor);
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.refusal}>

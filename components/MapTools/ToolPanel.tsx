@@ -16,6 +16,7 @@ import {
   kindOf,
   pathsOf,
 } from '@/domain/editor/tool';
+import { canWalk, isRecording } from '@/domain/editor/walk';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSaveTool } from '@/hooks/useEditor';
 import { closeTool } from '@/hooks/useMapTool';
@@ -27,6 +28,7 @@ import { PlaceButtons } from './PlaceButtons';
 import { ToolOptions } from './ToolOptions';
 import { ToolReadout } from './ToolReadout';
 import type { MapCamera } from './useMapCamera';
+import { StartWalkButton, WalkButtons } from './WalkButtons';
 
 interface Props {
   readonly editor: Editor;
@@ -38,7 +40,8 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
   const { map, common } = useTexts();
   const save = useSaveTool();
   useBackButton(closeTool);
-  const { tool, past, future, corner } = editor;
+  const { tool, past, future, corner, walk } = editor;
+  const isOnWalk = !!walk && walk.status !== 'finished';
 
   const footer = (
     <View style={[styles.row, styles.wrapping]}>
@@ -51,6 +54,7 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
           style={styles.button}
         />
       )}
+      {canWalk(tool) && !isOnWalk && !corner && <StartWalkButton style={styles.button} />}
       {hasSave(tool) && (
         <Button
           label={common.save}
@@ -89,7 +93,8 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
           </>
         )}
       </View>
-      {hasCrosshair(tool) && <PlaceButtons editor={editor} view={view} />}
+      {isOnWalk && <WalkButtons editor={editor} view={view} />}
+      {hasCrosshair(tool) && !isRecording(editor) && <PlaceButtons editor={editor} view={view} />}
       <ToolOptions editor={editor} sketch={sketch} />
     </MapPanel>
   );

@@ -2,8 +2,13 @@ import { router } from 'expo-router';
 
 import type { Aim } from '@/domain/editor/snap';
 import { moduleOf, type Tool } from '@/domain/editor/tool';
+import type { Position } from '@/domain/schema/polygon';
 import { closeTool } from '@/hooks/useMapTool';
 import { dispatch } from '@/store/EditorStore';
+
+export function pointFormAt(form: string, [lon, lat]: Position, accuracyM?: number | null): string {
+  return `${form}?lon=${lon}&lat=${lat}${accuracyM ? `&accuracy=${accuracyM}` : ''}`;
+}
 
 /** Gives the open tool a place. A new marker or symbol goes on to its form, which warns of a poor fix. */
 export function aimTool(
@@ -14,7 +19,6 @@ export function aimTool(
 ): void {
   const { form } = moduleOf(tool);
   if (!form) return dispatch({ type, aim });
-  const [lon, lat] = aim.position;
   void closeTool();
-  router.push(`${form}?lon=${lon}&lat=${lat}${accuracyM ? `&accuracy=${accuracyM}` : ''}`);
+  router.push(pointFormAt(form, aim.position, accuracyM));
 }

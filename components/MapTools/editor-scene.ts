@@ -1,6 +1,8 @@
 import { colors, treatmentColors } from '@/constants/theme';
+import type { Editor } from '@/domain/editor/editor';
 import type { Handle } from '@/domain/editor/handles';
 import type { Sketch } from '@/domain/editor/sketch';
+import { listGaps } from '@/domain/editor/walk';
 import type { SceneShape } from '@/types/map-scene.types';
 
 const OTHER_COLORS = [
@@ -40,4 +42,13 @@ export function shapesOf({ results, dashed = [], line = [] }: Sketch): SceneShap
   if (line.length > 1)
     shapes.push({ id: 'line', kind: 'line', positions: line, color: colors.accent });
   return shapes;
+}
+
+export function gapShapesOf(editor: Editor | null): SceneShape[] {
+  return (editor ? listGaps(editor) : []).map((positions, index) => ({
+    id: `gap ${index}`,
+    kind: 'line',
+    positions,
+    color: colors.destructive,
+  }));
 }
