@@ -6,14 +6,14 @@ import type { Texts } from '@/constants/translations/catalogue';
 import type { PastAction, PastChange } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
-import { measureSteps } from '@/domain/rules/treatment-steps';
+import { listSteps, measureSteps } from '@/domain/rules/treatment-steps';
 import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
 import type { Treatment } from '@/domain/schema/treatment';
 
 import { UNKNOWN, type Format } from './create-format';
 import { describeValue, listShownFields, nameField } from './describe-field';
-import { describeStep } from './describe-treatment';
+import { describeStep, nameStep } from './describe-treatment';
 
 export interface Wording {
   readonly texts: Texts;
@@ -25,7 +25,13 @@ const SHORT_TEXT = { length: 40, omission: '…' };
 
 function wordFollowUps(treatment: Treatment, { texts, format, records }: Wording): string {
   const stand = records.getEvenIfDeleted('stand', treatment.standId);
-  if (!stand) return describeValue(findFieldSpec('followUps'), treatment.followUps, texts, format);
+  // A consequence holds only the fields that change.
+  if (!stand) {
+    const names = listSteps(treatment)
+      .slice(1)
+      .map((step) => nameStep(step, texts));
+    return names.join('; ') || UNKNOWN;
+  }
   const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
   const [, ...later] = measureSteps(treatment, stand, productiveHa);
   return later.map((step) => describeStep(step, texts, format)).join('; ') || UNKNOWN;

@@ -3,12 +3,14 @@ import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { ChoiceField } from '@/components/Form/ChoiceField';
 import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
+import { Inline } from '@/components/Layout/Inline';
 import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { AppText } from '@/components/Text/AppText';
 import { mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
@@ -55,19 +57,20 @@ export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactEleme
   const years = uniq([thisYear - 1, thisYear, Math.min(plannedYear ?? thisYear, thisYear)]);
   const isCut = removesWood(values.category);
   const inventoryYear = stand.inventoryYear ?? thisYear;
-  const hasOldWood = isCut && inventoryYear < values.year && typeof values.removedM3 === 'number';
+  const isWoodOfOtherYear =
+    isCut && (stand.inventoryYear ?? values.year) !== values.year && values.removedM3 !== null;
   return (
     <>
-      <FieldGrid>
-        <NumberField name="year" label={work.year} spec={yearSpec} />
-        {asksShare ? <TableField name="areaSharePct" /> : null}
-      </FieldGrid>
-      <Chips
-        label={work.recentYears}
-        choices={sortBy(years).map((year) => ({ value: year, label: String(year) }))}
-        selected={[values.year]}
-        onPress={(year) => setValue('year', year, { shouldValidate: true })}
-      />
+      <Inline style={styles.year}>
+        <NumberField name="year" label={work.year} spec={yearSpec} style={styles.typedYear} />
+        <Chips
+          label={work.recentYears}
+          choices={sortBy(years).map((year) => ({ value: year, label: String(year) }))}
+          selected={[values.year]}
+          onPress={(year) => setValue('year', year, { shouldValidate: true })}
+        />
+      </Inline>
+      {asksShare && <TableField name="areaSharePct" />}
       {values.year >= yearSpec.min && mayIncludeWork(stand, values as Work) && (
         <ChoiceField
           name="isMeasuredAfter"
@@ -84,8 +87,13 @@ export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactEleme
           <TableField name="removedM3" />
         </FieldGrid>
       )}
-      {hasOldWood && <AppText variant="secondary">{work.oldWood(inventoryYear)}</AppText>}
+      {isWoodOfOtherYear && <AppText variant="secondary">{work.oldWood(inventoryYear)}</AppText>}
       {needsSpecies(stand, values) && <PlantedSpeciesField />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  year: { alignItems: 'flex-end' },
+  typedYear: { flexGrow: 1, flexBasis: 100 },
+});

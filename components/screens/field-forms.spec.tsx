@@ -82,3 +82,19 @@ it('replaces a stand’s treatments with "No action" in a year from the picker',
     ).toMatchObject([{ category: 'noAction', plannedYear: 2061 }]),
   );
 });
+
+it('marks a felling as carried out, and proposes its next step', async () => {
+  const { bundle, onServer } = await openDemoPlan();
+  const { id, standId, category } = bundle.treatments.find((each) => each.removalPct === 80);
+  const { volumeM3ha } = bundle.stands.find((stand) => stand.id === standId);
+  await open(`/carry-out?standId=${standId}&id=${id}&category=${category}`);
+  await type('Removal (%)', '50');
+  await press('Save');
+
+  await waitFor(async () => {
+    const { stands, treatments, completedTreatments } = await onServer();
+    expect(completedTreatments).toContainEqual(expect.objectContaining({ standId, category }));
+    expect(treatments.find((each) => each.id === id).category).toBe('soilScarification');
+    expect(stands.find((each) => each.id === standId).volumeM3ha).toBe(Math.round(volumeM3ha / 2));
+  });
+});

@@ -67,9 +67,28 @@ function join(first: Chain, second: Chain): Chain | undefined {
   };
 }
 
+/** The year of `held` stays, unless it has passed or leaves no time for the work before it. */
+function joinBefore(added: Chain, held: Chain, thisYear: number): Chain | undefined {
+  const lengthYears = listSteps(added).reverse()[0].yearsAfter;
+  const heldYear = held.plannedYear ?? Infinity;
+  const worked = join(added, held);
+  const plannedYear =
+    added.plannedYear ?? (worked?.plannedYear && Math.max(worked.plannedYear, thisYear));
+  const fits = (plannedYear ?? 0) + lengthYears <= heldYear;
+  if (!fits && added.plannedYear && heldYear >= thisYear) return undefined;
+  return join({ ...added, plannedYear }, fits ? held : { ...held, plannedYear: null });
+}
+
+function joinAfter(held: Chain, added: Chain, thisYear: number): Chain | undefined {
+  const worked = join(held, added);
+  if (held.plannedYear || !added.plannedYear || !worked?.plannedYear) return worked;
+  const earliestYear = Math.min(thisYear, added.plannedYear);
+  return join({ ...held, plannedYear: Math.max(worked.plannedYear, earliestYear) }, added);
+}
+
 /**
- * One treatment that holds both, on the ground of `held`. Every year that was given stays.
- * Undefined if the years say the other order, or there would be too many steps.
+ * One treatment that holds both, on the ground of `held`. A year that is only worked out makes
+ * nothing overdue. Undefined if the years say the other order, or there would be too many steps.
  */
 export function joinChains(
   held: TreatmentFields,
@@ -77,11 +96,8 @@ export function joinChains(
   order: Order,
   thisYear: number,
 ): (Chain & Pick<TreatmentFields, 'priority' | 'comment'>) | undefined {
-  const [first, second] = order === 'after' ? [held, added] : [added, held];
-  let chain = join(first, second);
-  // A year that is only worked out must not make new work overdue.
-  if (!first.plannedYear && (chain?.plannedYear ?? thisYear) < thisYear)
-    chain = join({ ...first, plannedYear: Math.min(thisYear, second.plannedYear ?? 0) }, second);
-  const comment = uniq(compact([first.comment, second.comment])).join('\n') || null;
+  const chain =
+    order === 'after' ? joinAfter(held, added, thisYear) : joinBefore(added, held, thisYear);
+  const comment = uniq(compact([held.comment, added.comment])).join('\n') || null;
   return chain && { ...chain, comment, priority: held.priority };
 }

@@ -82,9 +82,19 @@ describe('two treatments on the same ground', () => {
     ]);
   });
 
+  it('move an overdue treatment to after the work that is put before it', () => {
+    const overdue = { ...held, plannedYear: 2019 };
+    for (const plannedYear of [2027, null])
+      expect(years(join('before', { category: 'cleaning', plannedYear }, overdue))).toEqual([
+        'cleaning 2027',
+        'finalFelling 2028',
+      ]);
+  });
+
   it('are not joined against their years, or past six follow-ups', () => {
     expect(join('after', { plannedYear: 2028 })).toBeUndefined();
     expect(join('before', { plannedYear: 2030 })).toBeUndefined();
+    expect(join('before', { plannedYear: 2028, followUps: USUAL_CHAIN })).toBeUndefined();
     expect(join('after', { followUps: USUAL_CHAIN }, FELLING)).toBeUndefined();
   });
 });

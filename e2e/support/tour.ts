@@ -70,6 +70,8 @@ export const TOURS = {
     await lookAtErrors('note');
     await lookAtForm('treatment', `/treatment?standId=${stand.id}`);
     await lookAtErrors('treatment');
+    await lookAtForm('work carried out', `/carry-out?standId=${stand.id}`);
+    await lookAtForm('bring forward', `/bring-forward?id=${(await demo.stand('11')).id}`);
     await lookAtForm('land use', `/stand-land-use?id=${stand.id}`);
     await lookAtErrors('land use', /\(ha\)/);
     await lookAtForm('stand', `/stand?id=${stand.id}`);

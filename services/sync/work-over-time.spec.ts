@@ -186,6 +186,14 @@ it('refuses "No action" with follow-ups, as one, or as work carried out', async 
   ]);
 });
 
+it('keeps "No action" alone when it meets a colleague’s new follow-ups', async () => {
+  const { me, colleague, id, live } = await proposed(THINNING);
+  await colleague.runAndSync(saveTreatment({ id, values: { followUps: USUAL_CHAIN } }));
+  await me.runAndSync(saveTreatment({ id, values: { category: 'noAction' } }));
+  expect(await me.choose('keepMine')).toMatchObject([{ type: 'set', to: { followUps: [] } }]);
+  expect(await live('treatments')).toMatchObject([{ category: 'noAction', followUps: [] }]);
+});
+
 it('asks where a treatment goes on a full stand, and touches shares only for another part', async () => {
   const { me, standId, id, live } = await proposed({ ...THINNING, plannedYear: 2029 });
   const values = treatment(standId, { category: 'finalFelling', areaSharePct: 50 });
