@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 
 import { areaM2 } from '@/domain/geometry/area';
+import { findOutlineFault } from '@/domain/geometry/outline-fault';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
 import { at, environment, NOW, polygon, rowOfStands } from '@/domain/testing/fixtures';
+import { planOf, shape } from '@/domain/testing/shapes';
 
 import { newEditor, placeOf } from './editor';
 import { handlesOf } from './handles';
@@ -173,6 +175,25 @@ describe('reshaping', () => {
     const gainM2 = Math.round((10 * (hold.span.beforeM + hold.span.afterM)) / 2 / 10) * 10;
     expect(gainM2).toBeGreaterThanOrEqual(200);
     expect(session.save()).toEqual({ 1: 10_000 + gainM2, 2: 10_000 - gainM2, 3: 10_000 });
+  });
+
+  it('lets a junction be dragged past the next corners of the border between two neighbours', () => {
+    const records = planOf({
+      a: shape('0,0 100,0 100,50 100,100 0,100'),
+      b: shape('100,0 200,0 200,50 110,50 100,50'),
+      c: shape('100,50 110,50 200,50 200,100 100,100'),
+    });
+    const hold = { kind: 'handle', corner: { ring: 0, index: 2 }, position: at(100, 50) };
+    const opened = newEditor(newTool({ kind: 'reshape', standId: 'a' }, records));
+    const { tool, corner } = reduceEditor(
+      opened,
+      { type: 'dropHandle', hold, aim: aim(130, 50, 0) },
+      records,
+    );
+    const outlines = Object.values(tool.outlines);
+    expect(outlines.filter(findOutlineFault)).toEqual([]);
+    expect(outlines.map(rounded)).toEqual([11_500, 4250, 4250]);
+    expect(pathsOf(tool)[0][corner.index]).toEqual(at(130, 50));
   });
 
   it('moves it alone when switched off, and then offers to trim', () => {

@@ -3,7 +3,12 @@ import omit from 'lodash/omit';
 import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { reduceCorners, type Corners, type Hold } from '@/domain/editor/corners';
 import { violationOf, withStep, type Editor } from '@/domain/editor/editor';
-import { pathsOfPolygon, polygonThrough } from '@/domain/editor/paths';
+import {
+  nearestCorner,
+  pathsOfPolygon,
+  polygonThrough,
+  type CornerIndex,
+} from '@/domain/editor/paths';
 import { outlinesIn, snap } from '@/domain/editor/snap';
 import type { ToolModule } from '@/domain/editor/tool-module';
 import {
@@ -12,6 +17,8 @@ import {
   trimOutline,
   type Trimmable,
 } from '@/domain/editor/trim-outline';
+import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
+import { mendDrag } from '@/domain/geometry/mend-drag';
 import { BORDER_TOLERANCE_M, rulerAt } from '@/domain/geometry/ruler';
 import {
   grabCorner,
@@ -22,7 +29,7 @@ import {
 } from '@/domain/geometry/shared-border';
 import { grabSpan } from '@/domain/geometry/span';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Polygon } from '@/domain/schema/polygon';
+import type { Polygon, Position } from '@/domain/schema/polygon';
 
 export interface ReshapeTool extends Trimmable {
   readonly kind: 'reshape';
@@ -80,6 +87,26 @@ const corners: Corners<ReshapeTool> = {
   },
 };
 
+/** Too slow for every frame, so it is done once the corner has been let go. */
+function withFoldsMended(
+  editor: Editor<ReshapeTool>,
+  moved: Editor,
+  at: Position,
+  records: PlanRecords,
+): Editor {
+  const { tool } = moved;
+  if (tool.kind !== 'reshape' || tool === editor.tool || !editor.moveNeighbours) return moved;
+  const cornerIn = (step: ReshapeTool): CornerIndex | undefined =>
+    nearestCorner(corners.paths(step), at)?.corner;
+  const corner = moved.corner ?? cornerIn(tool);
+  const box = boxAroundBoxes(Object.values(tool.outlines).map(boxOf));
+  const before = outlinesIn(box, records, editor.tool.outlines);
+  const mended = corner && mendDrag(before, tool.outlines, { standId: tool.standId, ...corner });
+  if (!mended) return moved;
+  const next = withOutlines(editor.tool, mended);
+  return withStep(editor, next, moved.corner && cornerIn(next));
+}
+
 export const reshape = {
   icon: 'move-outline',
   group: 'borders',
@@ -95,7 +122,10 @@ export const reshape = {
   standIds: (tool) => Object.keys(tool.outlines),
   withoutStand: (tool, id): ReshapeTool => ({ ...tool, outlines: omit(tool.outlines, id) }),
   reduce(editor, event, records): Editor {
-    if (event.type !== 'remedy') return reduceCorners(corners, editor, event, records);
+    if (event.type !== 'remedy') {
+      const next = reduceCorners(corners, editor, event, records);
+      return 'aim' in event ? withFoldsMended(editor, next, event.aim.position, records) : next;
+    }
     const { standId, outlines } = editor.tool;
     const withOutline = (left: Polygon): ReshapeTool =>
       withOutlines(editor.tool, { [standId]: left });
