@@ -6,12 +6,14 @@ import { checkEstateAreas } from './estate-areas';
 import { checkEstateBorders } from './estate-borders';
 import { checkEstateEdits } from './estate-edits';
 import { checkEstateFormats } from './estate-formats';
+import { checkEstateVolumes } from './estate-volumes';
 import { checkSwedishOutlines } from './swedish-outlines';
 import { checkWalks } from './walks';
 
 /** Each gets the data folder, prints what it found, and throws if that is not good enough. */
 const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
   checkEstateAreas,
+  checkEstateVolumes,
   checkEstateFormats,
   checkSwedishOutlines,
   checkEstateEdits,

@@ -1,31 +1,12 @@
 import { at } from '@/domain/testing/fixtures';
 
 import { expect, test } from './support/fixtures';
+import { field, fillRows, gpsAt, group, seedPlot, startPlot } from './support/plots';
 import { openRowPlan } from './support/row-plan';
-
-const gpsAt = (x, y, accuracy = 5) => ({ longitude: at(x, y)[0], latitude: at(x, y)[1], accuracy });
-const field = (page, species) => page.getByLabel(`${species} (m²/ha)`);
-const group = (page, name) => page.getByRole('group', { name, exact: true });
-
-async function startPlot(server, planner, seed?) {
-  const plan = await openRowPlan(server, planner, seed);
-  await plan.tapFirstStand();
-  await planner.page
-    .getByRole('region')
-    .getByRole('button', { name: /sample plot|provyta/ })
-    .click();
-  return plan;
-}
 
 async function typeKeys(page, species, text) {
   await field(page, species).clear();
   await field(page, species).pressSequentially(text);
-}
-
-async function fillRows(page, ...values) {
-  for (const [index, species] of ['Pine', 'Spruce', 'Birch'].entries()) {
-    await field(page, species).fill(values[index]);
-  }
 }
 
 async function expectPercents(page, ...percents) {
@@ -42,13 +23,7 @@ test.describe('with GPS in stand 1', () => {
     page,
     server,
   }) => {
-    const plan = await startPlot(server, planner, ([standId]) => {
-      const [lon, lat] = at(20, 20);
-      const basalAreas = [{ species: 'pine', basalAreaM2: 10 }];
-      const takenAt = '2026-05-03T08:00:00Z';
-      const payload = { standId, lon, lat, radiusM: 10, takenAt, basalAreas };
-      return [{ entity: 'samplePlot', payload }];
-    });
+    const plan = await startPlot(server, planner, ([standId]) => [seedPlot(standId, 10)]);
     await expectPercents(page, '–', '–', '–', '–');
     await expect(page.getByRole('button', { name: 'Apply to stand' })).toBeDisabled();
     await fillRows(page, '12', '6', '2');
@@ -56,9 +31,12 @@ test.describe('with GPS in stand 1', () => {
 
     await expect(page.getByText('GPS ±5 m')).toBeVisible();
     await planner.tap('Apply to stand');
-    await expect(group(page, 'The stand now')).toContainText('– m²/ha');
-    await expect(group(page, 'This plot')).toContainText('20.0 m²/ha');
-    await expect(group(page, 'Mean of 2 plots')).toContainText('Pine 73%Spruce 20%Birch 7%');
+    await expect(page.getByRole('dialog').getByRole('checkbox', { checked: true })).toContainText([
+      /Plot 1.*10\.0 m²\/ha/,
+      /This plot.*20\.0 m²\/ha/,
+      'Pine 73%, Spruce 20%, Birch 7%',
+      '– → 15.0 m²/ha',
+    ]);
     await planner.tap('Apply the mean');
     await plan.expectOnServer('samplePlots').toHaveLength(2);
     expect((await plan.bundle()).stands.find(({ number }) => number === '1')).toMatchObject({
@@ -151,6 +129,10 @@ test.describe('with GPS in stand 1', () => {
     await expect(page.getByText('Accuracy is worse than 20 m.')).toBeVisible();
     await expect(page.getByText('The plot lies outside stand 1.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Move to stand 2' })).toBeVisible();
+    await planner.tap('Count one Pine');
+    await planner.tap('Apply to stand');
+    await expect(page.getByRole('dialog')).toContainText('The plot lies outside stand 1.');
+    await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
     await planner.tap('Use stand 2');
 
     await context.setGeolocation(gpsAt(160, 50, 20));

@@ -3,31 +3,37 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/Button/RoundButton';
+import { Touchable } from '@/components/Button/Touchable';
 import { NumberField } from '@/components/Form/NumberField';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, typeScale } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { countTree } from '@/domain/rules/relascope';
-import { BASAL_AREA_FIELDS } from '@/domain/schema/sample-plot';
 import type { Species } from '@/domain/schema/species';
-import { useTexts } from '@/hooks/useTexts';
+import { useFormat, useTexts } from '@/hooks/useTexts';
 import { UNKNOWN } from '@/utils/create-format';
 import { speciesColor } from '@/utils/describe-species';
 
+import { METHOD_SPECS, type Method } from './plot-form';
 import { SpeciesDot } from './SpeciesDot';
 
 interface Props {
+  readonly method: Method;
   readonly species: Species;
   /** Undefined when there is nothing to take a share of. */
   readonly percent: number | undefined;
-  readonly factor: number;
+  /** What one tree adds. */
+  readonly step: number;
   readonly onRemove: () => unknown;
 }
 
-export function CountRow({ species, percent, factor, onRemove }: Props): ReactElement {
+export function CountRow({ method, species, percent, step, onRemove }: Props): ReactElement {
   const { terms, plots, common } = useTexts();
   const { getValues, setValue, trigger } = useFormContext();
-  const field = `counts.${species}`;
+  const format = useFormat();
+  const spec = METHOD_SPECS[method];
+  const isStems = method === 'stems';
+  const field = `${method}.${species}`;
   const shown = useWatch({ name: field });
   const name = nameOf(terms.species, species);
 
@@ -35,7 +41,7 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
   useEffect(() => void trigger(field), [trigger, field, shown]);
 
   const counted = (value: number | string | null, trees: 1 | -1): number | undefined =>
-    typeof value === 'string' ? undefined : countTree(value ?? 0, trees, factor);
+    typeof value === 'string' ? undefined : countTree(value ?? 0, trees, step, spec);
 
   function count(trees: 1 | -1): void {
     // From the form itself: a quick second tap may come before the first is drawn.
@@ -63,7 +69,7 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
       <View style={styles.counting}>
         <RoundButton
           icon="remove"
-          label={plots.countDown(name)}
+          label={isStems ? plots.stemDown(name) : plots.countDown(name)}
           disabled={counted(shown, -1) === undefined}
           onPress={() => count(-1)}
           style={[styles.button, styles.down]}
@@ -72,18 +78,21 @@ export function CountRow({ species, percent, factor, onRemove }: Props): ReactEl
           hideLabel
           name={field}
           label={name}
-          spec={BASAL_AREA_FIELDS.basalAreaM2}
+          spec={spec}
           style={styles.field}
           inputStyle={styles.input}
         />
-        <RoundButton
-          icon="add"
-          color={colors.onDark}
-          label={plots.countUp(name)}
+        <Touchable
+          repeats
+          aria-label={isStems ? plots.stemUp(name) : plots.countUp(name)}
           disabled={counted(shown, 1) === undefined}
           onPress={() => count(1)}
           style={[styles.button, styles.up, { backgroundColor: speciesColor(species) }]}
-        />
+        >
+          <AppText variant="figure" color={colors.onDark}>
+            {`+${format.number(step)}`}
+          </AppText>
+        </Touchable>
       </View>
     </View>
   );
@@ -96,14 +105,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    marginTop: -spacing.tight,
+    marginTop: -spacing.gap,
   },
   name: { flexShrink: 1, marginLeft: spacing.tight },
   percent: { marginLeft: 'auto' },
   counting: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
   button: { height: HEIGHT, borderRadius: radii.button },
   down: { width: '20%', backgroundColor: colors.divider },
-  up: { flexGrow: 1, flexBasis: '22%' },
+  up: { flexGrow: 1, flexBasis: '22%', alignItems: 'center', justifyContent: 'center' },
   field: { flexGrow: 1, flexBasis: HEIGHT },
   input: { ...typeScale.figure, minHeight: HEIGHT, textAlign: 'center' },
 });

@@ -1,51 +1,93 @@
 import { router } from 'expo-router';
-import sortBy from 'lodash/sortBy';
-import type { ReactElement } from 'react';
+import compact from 'lodash/compact';
+import { useState, type ReactElement } from 'react';
 
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
 import { colors } from '@/constants/theme';
-import { figuresOf, type PlotFigures } from '@/domain/rules/plot-figures';
-import { useChildren } from '@/hooks/useRecords';
+import { editStand } from '@/domain/commands/edit-stand';
+import { chooseUsualPlots } from '@/domain/plots/choose-plots';
+import { combinePlots } from '@/domain/plots/combine-plots';
+import type { AppliedFigures } from '@/domain/plots/propose-figures';
+import { isMeasured, mixOf, type Plot } from '@/domain/plots/read-plot';
+import { useFigureCheck } from '@/hooks/useFigureCheck';
+import { useRecord } from '@/hooks/useRecords';
+import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { describeCounts, describeError } from '@/utils/describe-plot';
 import { describeMix } from '@/utils/describe-species';
 
-/** A stand's plots in the order that they were taken, and their mean. */
+import { ApplyDialog } from './ApplyDialog';
+import { useStandPlots } from './useStandPlots';
+
+/** A stand's plots in the order that they were taken, and the mean of the current ones. */
 export function PlotList({ standId }: { readonly standId: string }): ReactElement {
   const texts = useTexts();
+  const { plots } = texts;
   const format = useFormat();
-  const plots = sortBy(useChildren('samplePlot', standId), (plot) => Date.parse(plot.takenAt));
+  const save = useSave();
+  const checkFigures = useFigureCheck();
+  const stand = useRecord('stand', standId);
+  const [isApplying, setApplying] = useState(false);
+  const { all, work } = useStandPlots(standId);
+  const usual = chooseUsualPlots(all, work);
+  const leftCount = all.length - usual.length;
 
-  const told = ({ speciesMix, basalAreaM2 }: PlotFigures): { detail: string; value: string } => ({
-    detail: describeMix(speciesMix, texts),
-    value: `${format.number(basalAreaM2, 1)} ${texts.terms.units.m2PerHa}`,
-  });
+  function describe(some: readonly Plot[], ...more: (string | false | undefined)[]): string {
+    const mix = mixOf(some);
+    const counts = compact([describeCounts(some, texts, format), ...more]).join(' · ');
+    return compact([counts, mix.length > 0 && describeMix(mix, texts)]).join('\n');
+  }
+
+  async function apply(figures: AppliedFigures): Promise<void> {
+    setApplying(false);
+    if (!stand || !(await checkFigures(figures))) return;
+    await save(editStand(standId, figures), { message: plots.appliedOnly(stand.number) });
+  }
 
   return (
-    <Group heading={texts.plots.heading}>
-      {plots.map((plot, index) => (
+    <>
+      <Group heading={plots.heading}>
+        {all.map((plot, index) => (
+          <Row
+            key={plot.id}
+            label={`${plots.numbered(index + 1)} · ${format.moment(plot.takenAt)}`}
+            detail={describe([plot])}
+            badge={<RefusalPill recordId={plot.id} />}
+            onPress={() => router.navigate(`/plot?id=${plot.id}`)}
+          />
+        ))}
+        {usual.length > 1 && (
+          <Row
+            label={plots.meanOf(usual.length)}
+            detail={describe(
+              usual,
+              describeError(combinePlots(usual), texts),
+              leftCount > 0 && plots.leftOut(leftCount),
+            )}
+          />
+        )}
+        {all.some(isMeasured) && (
+          <Row
+            icon="arrow-up-circle-outline"
+            color={colors.accentText}
+            label={plots.apply}
+            trailing={null}
+            onPress={() => setApplying(true)}
+          />
+        )}
         <Row
-          key={plot.id}
-          label={`${texts.plots.numbered(index + 1)} · ${format.moment(plot.takenAt)}`}
-          {...told(figuresOf(plot.basalAreas))}
-          badge={<RefusalPill recordId={plot.id} />}
-          onPress={() => router.navigate(`/plot?id=${plot.id}`)}
+          icon="add-circle-outline"
+          color={colors.accentText}
+          label={plots.add}
+          trailing={null}
+          onPress={() => router.navigate(`/plot?standId=${standId}`)}
         />
-      ))}
-      {plots.length > 1 && (
-        <Row
-          label={texts.plots.meanOf(plots.length)}
-          {...told(figuresOf(...plots.map((plot) => plot.basalAreas)))}
-        />
+      </Group>
+      {isApplying && stand && (
+        <ApplyDialog stand={stand} onApply={apply} onClose={() => setApplying(false)} />
       )}
-      <Row
-        icon="add-circle-outline"
-        color={colors.accentText}
-        label={texts.plots.add}
-        trailing={null}
-        onPress={() => router.navigate(`/plot?standId=${standId}`)}
-      />
-    </Group>
+    </>
   );
 }

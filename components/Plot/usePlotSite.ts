@@ -4,7 +4,7 @@ import type { FieldValues, UseFormSetValue } from 'react-hook-form';
 import { contains } from '@/domain/geometry/contains';
 import { standAt } from '@/domain/geometry/stand-at';
 import type { Stand } from '@/domain/schema/stand';
-import { useFirstFix } from '@/hooks/useLocation';
+import { useFirstFix, useFreshFix } from '@/hooks/useLocation';
 import { useRecords } from '@/hooks/useRecords';
 
 import { placeOf, type Place, type PlotFormValues } from './plot-form';
@@ -22,13 +22,15 @@ export interface PlotSite {
 /**
  * The plot's place and stand. The first fix joins the form only once the planner has `begun`:
  * alone it is no unsaved work, but a half-counted plot must keep it through a kill.
+ * A plot that `isAwaited` opens where the last one lay, so it follows the planner until then.
  */
 export function usePlotSite(
   { place: chosen, standId }: PlotFormValues,
-  begun: boolean,
+  { begun, isAwaited }: { begun: boolean; isAwaited: boolean },
   setValue: UseFormSetValue<FieldValues>,
 ): PlotSite {
-  const fix = useFirstFix();
+  const [first, latest] = [useFirstFix(), useFreshFix()];
+  const fix = isAwaited ? latest : first;
   const place = useMemo(() => chosen ?? (fix && placeOf(fix)), [chosen, fix]);
   useEffect(() => {
     if (begun && place && !chosen) setValue('place', place);

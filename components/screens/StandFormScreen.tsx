@@ -9,6 +9,7 @@ import { TextField } from '@/components/Form/TextField';
 import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
+import { VolumeNotice } from '@/components/Stand/Form/VolumeNotice';
 import { askRemoveCuts } from '@/components/Treatment/ask-treatment-question';
 import { nameOf } from '@/constants/translations/bilingual';
 import { changedFields } from '@/domain/commands/command';
@@ -112,6 +113,7 @@ function StandForm({ stand, focus }: Props): ReactElement {
         </FieldGrid>
         <RepeatedNumberNotice standId={stand.id} />
         <FieldGrid>{listFigures('number').map(showInput)}</FieldGrid>
+        <VolumeNotice stand={stand} />
         {listFigures('choice').map(showInput)}
         <FieldGrid>{FREE_TEXTS.map(showInput)}</FieldGrid>
       </Card>

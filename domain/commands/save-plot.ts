@@ -1,4 +1,6 @@
-import type { PlotFigures } from '@/domain/rules/plot-figures';
+import isEmpty from 'lodash/isEmpty';
+
+import type { AppliedFigures } from '@/domain/plots/propose-figures';
 import type { SamplePlotFields } from '@/domain/schema/sample-plot';
 import { propose, remove, upsert, type Command } from './command';
 
@@ -8,7 +10,7 @@ export type PlotInput = (
   | { readonly id: string; readonly values: Partial<SamplePlotFields> }
 ) & {
   /** "Apply to stand": the figures that the user was shown and chose. */
-  readonly apply?: PlotFigures;
+  readonly apply?: AppliedFigures;
 };
 
 export function savePlot(input: PlotInput): Command {
@@ -20,11 +22,7 @@ export function savePlot(input: PlotInput): Command {
       ...values,
     } as SamplePlotFields;
     const plot = upsert('samplePlot', id, values);
-    // A zero total has no mix, and must not wipe the stand's.
-    return propose(
-      'edit',
-      apply?.speciesMix.length ? [plot, upsert('stand', standId, apply)] : [plot],
-    );
+    return propose('edit', isEmpty(apply) ? [plot] : [plot, upsert('stand', standId, apply)]);
   };
 }
 

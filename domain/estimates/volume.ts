@@ -1,6 +1,7 @@
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 
+import { boxOf } from '@/domain/geometry/box';
 import type { BasalArea } from '@/domain/schema/sample-plot';
 import type { StandFields } from '@/domain/schema/stand';
 
@@ -61,19 +62,22 @@ export function estimateVolume(
 
 export type StandStock = MeanTree & Pick<StandFields, 'basalAreaM2' | 'speciesMix'>;
 
+export function spreadBasalArea({ basalAreaM2, speciesMix }: StandStock): BasalArea[] {
+  return (speciesMix ?? []).map(({ species, percent }) => ({
+    species,
+    basalAreaM2: ((basalAreaM2 ?? 0) * percent) / 100,
+  }));
+}
+
 /** What a stand's figures give, in whole m³sk/ha; undefined if one is missing or out of range. */
 export function estimateStandVolume(stock: StandStock, latitude: number): number | undefined {
-  const basalAreas = (stock.speciesMix ?? []).map(({ species, percent }) => ({
-    species,
-    basalAreaM2: ((stock.basalAreaM2 ?? 0) * percent) / 100,
-  }));
-  const { m3ha } = estimateVolume(basalAreas, stock, latitude);
+  const { m3ha } = estimateVolume(spreadBasalArea(stock), stock, latitude);
   return m3ha === undefined ? undefined : Math.round(m3ha);
 }
 
-/** A stand is small beside a degree, so any of its corners tells its functions. */
 export function latitudeOf({ geometry }: Pick<StandFields, 'geometry'>): number {
-  return geometry.coordinates[0][0][1];
+  const [, south, , north] = boxOf(geometry);
+  return (south + north) / 2;
 }
 
 export const VOLUME_TOLERANCE_PCT = 15;

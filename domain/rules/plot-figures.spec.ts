@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { SPECIES } from '@/domain/schema/species';
 import { isAccurate, isFresh } from './gps-fix';
 import { figuresOf } from './plot-figures';
-import { countTree, withFactor } from './relascope';
+import { countTree, RELASCOPE_FACTORS, recount } from './relascope';
 
 const plot = (...values) =>
   values.map((basalAreaM2, index) => ({ species: SPECIES[index], basalAreaM2 }));
@@ -55,7 +55,18 @@ it('totals 100, with each share within a point of its exact value, in any row or
 it('counts trees by the factor, from 0 to 80', () => {
   expect([countTree(0.1, 1, 0.5), countTree(76, 1, 4), countTree(1, -1, 2)]).toEqual([0.6, 80, 0]);
   expect([countTree(77, 1, 4), countTree(0, -1, 1)]).toEqual([undefined, undefined]);
-  expect(withFactor(14, 2, 0.5)).toBe(3.5);
+});
+
+it('recounts with another factor, and comes back to the very same rows', () => {
+  const counts = { pine: 22, spruce: 5, birch: 0.1, oak: null, beech: '1,2,' };
+  expect(recount(counts, 1, 4).counts).toEqual({ ...counts, pine: 88, spruce: 20, birch: 0.4 });
+  for (const from of RELASCOPE_FACTORS) {
+    for (const to of RELASCOPE_FACTORS) {
+      const there = recount(counts, from, to);
+      expect(recount(there.counts, to, from, there).counts).toEqual(counts);
+    }
+  }
+  expect(recount({ pine: 3 }, 0.5, 4, recount(counts, 4, 0.5)).counts).toEqual({ pine: 24 });
 });
 
 it('takes a fix up to 10 s old, and warns past 20 m', () => {
