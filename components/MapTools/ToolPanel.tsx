@@ -93,8 +93,8 @@ export function ToolPanel({ editor, sketch, view }: Props): ReactElement {
           </>
         )}
       </View>
-      {isOnWalk && <WalkButtons editor={editor} view={view} />}
       {hasCrosshair(tool) && !isRecording(editor) && <PlaceButtons editor={editor} view={view} />}
+      {isOnWalk && <WalkButtons editor={editor} view={view} />}
       <ToolOptions editor={editor} sketch={sketch} />
     </MapPanel>
   );

@@ -3,6 +3,8 @@ import type { Editor } from '@/domain/editor/editor';
 import type { Handle } from '@/domain/editor/handles';
 import type { Sketch } from '@/domain/editor/sketch';
 import { listGaps } from '@/domain/editor/walk';
+import { pointBetween } from '@/domain/geometry/segment';
+import { measurePathM } from '@/domain/walk/track';
 import type { SceneShape } from '@/types/map-scene.types';
 
 const OTHER_COLORS = [
@@ -44,11 +46,13 @@ export function shapesOf({ results, dashed = [], line = [] }: Sketch): SceneShap
   return shapes;
 }
 
+/** A ring round each gap, since a line along it would lie under the outline. */
 export function gapShapesOf(editor: Editor | null): SceneShape[] {
-  return (editor ? listGaps(editor) : []).map((positions, index) => ({
+  return (editor ? listGaps(editor) : []).map((gap, index) => ({
     id: `gap ${index}`,
-    kind: 'line',
-    positions,
+    kind: 'circle',
+    centre: pointBetween(...gap, 0.5),
+    radiusM: measurePathM(gap) / 2,
     color: colors.destructive,
   }));
 }

@@ -11,7 +11,7 @@ export const walk = bilingual(
     paused: (length: string) => `Paused, ${length}`,
     noPosition: 'No good position, so nothing is recorded',
     gaps: (count: number, length: string) =>
-      `${count} ${count === 1 ? 'gap' : 'gaps'} of ${length} in all, marked in red`,
+      `${count} ${count === 1 ? 'gap' : 'gaps'} of ${length} in all, ringed in red`,
   },
   {
     start: 'Gå',
@@ -23,6 +23,6 @@ export const walk = bilingual(
     paused: (length) => `Pausad, ${length}`,
     noPosition: 'Ingen bra position, så inget spelas in',
     gaps: (count, length) =>
-      `${count} ${count === 1 ? 'lucka' : 'luckor'} på totalt ${length}, i rött`,
+      `${count} ${count === 1 ? 'lucka' : 'luckor'} på totalt ${length}, inringat i rött`,
   },
 );

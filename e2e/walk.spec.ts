@@ -1,0 +1,86 @@
+import { at } from '@/domain/testing/fixtures';
+
+import { expect } from './support/fixtures';
+import { tapAt, test } from './support/square-plan';
+
+/** A browser position that the test moves along, five metres and five seconds at a time. */
+function installLegs() {
+  const realNow = Date.now;
+  const ask = () => new Promise((resolve) => (window.answerWith = resolve));
+  const setTimer = window.setTimeout;
+  let skippedMs = 0;
+  Date.now = () => realNow() + skippedMs;
+  window.setTimeout = (task, ms, ...rest) => setTimer(task, ms === 1000 ? 0 : ms, ...rest);
+  navigator.geolocation.getCurrentPosition = (done) => void ask().then(done);
+  window.walkThrough = async (positions) => {
+    for (const [longitude, latitude] of positions) {
+      while (!window.answerWith) await new Promise((resolve) => setTimer(resolve, 1));
+      const answer = window.answerWith;
+      window.answerWith = undefined;
+      skippedMs += 5000;
+      answer({ coords: { longitude, latitude, accuracy: 5 }, timestamp: Date.now() });
+    }
+  };
+}
+
+function walk(page, ...corners) {
+  const positions = corners.slice(1).flatMap(([x, y], index) => {
+    const [fromX, fromY] = corners[index];
+    const count = Math.round(Math.hypot(x - fromX, y - fromY) / 5);
+    return Array.from({ length: count + 1 }, (_, step) =>
+      at(fromX + ((x - fromX) * step) / count, fromY + ((y - fromY) * step) / count),
+    );
+  });
+  return page.evaluate((each) => window.walkThrough(each), positions);
+}
+
+test.beforeEach(async ({ planner, page, squares }) => {
+  await squares.openOn(planner);
+  await planner.goOffline();
+  await page.evaluate(installLegs);
+  await tapAt(planner, [50, 50]);
+});
+
+test.use({ permissions: ['geolocation'] });
+
+test('an outline is walked in at most 5 taps from a selected stand, past its start', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  planner.taps = 0;
+  await planner.startTool('Draw stand');
+  await planner.tap('Walk');
+  await walk(page, [0, 120], [100, 120], [100, 220], [0, 220], [0, 120], [30, 121]);
+  await expect(page.getByText(/^Recording, 4[12]\d m$/)).toBeVisible();
+  await planner.tap('Save');
+  expect(planner.taps).toBeLessThanOrEqual(5);
+  await planner.goOnline();
+  await squares.expectHectares({ 1: 1, 2: 1, 3: 1, 4: 1 });
+});
+
+test('a walk takes a marker on the way, survives a kill, and shows the gap after it', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  await planner.startTool('Draw stand');
+  await planner.tap('Walk');
+  await walk(page, [0, 120], [100, 120]);
+  await planner.tap('Marker');
+  await walk(page, [100, 120], [100, 220]);
+  await planner.tap('Save');
+  await expect(page.getByText(/^Recording, 19\d m$/)).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText(/^Paused, 19\d m$/)).toBeVisible();
+  await page.evaluate(installLegs);
+  await planner.tap('Resume');
+  await walk(page, [50, 220], [0, 220], [0, 125]);
+  await planner.tap('Finish');
+  await expect(page.getByText(/1 gap of 5\d m/)).toBeVisible();
+  await planner.tap('Save');
+  await planner.goOnline();
+  await squares.expectHectares({ 1: 1, 2: 1, 3: 1, 4: 1 });
+  expect((await squares.bundle()).markers).toHaveLength(1);
+});
