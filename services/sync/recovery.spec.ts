@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 const edit = (fields) => editStand(first, fields);
-const noticesOf = (device) => device.replica.plan(plan.id).notices;
+const noticesOf = (device) => device.replica.plan(plan.id).notices ?? [];
 
 async function expectAllAgree(order = [me, colleague]) {
   for (const device of [...order, ...order, ...order]) await device.sync();
@@ -48,7 +48,7 @@ describe.each([
     expect(stands[0].meanHeightM).toBe(12);
     expect(await me.api.fetchHistory(plan.id)).toHaveLength(42);
     expect(noticesOf(me)).toMatchObject([{ type: 'restored', lostCount: 40 }]);
-    expect(noticesOf(colleague)).toBeUndefined();
+    expect(noticesOf(colleague)).toEqual([]);
   });
 
   it('is not misled when the server has come to the same versions again', async () => {
