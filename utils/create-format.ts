@@ -15,6 +15,8 @@ export interface Format {
   area(squareMetres: number, hectareDecimals?: number): string;
   /** Always in hectares with two decimals. */
   hectares(areaHa: number): string;
+  /** In whole metres. */
+  length(metres: number): string;
   bytes(count: number): string;
   time(timestamp: string): string;
   date(timestamp: string): string;
@@ -36,6 +38,7 @@ export function createFormat(language: Language, unitsHa: boolean): Format {
         ? `${format.number(squareMetres / 10_000, hectareDecimals)} ha`
         : `${format.count(squareMetres)} m²`,
     hectares: (areaHa) => `${format.number(areaHa, 2)} ha`,
+    length: (metres) => `${format.count(metres)}${NO_BREAK_SPACE}m`,
     bytes: (count) =>
       count < 1e6 ? `${format.count(count / 1e3)} kB` : `${format.number(count / 1e6, 1)} MB`,
     time: (timestamp) => dayjs(timestamp).format('HH:mm'),

@@ -4,8 +4,10 @@ import uniq from 'lodash/uniq';
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import { areaM2 } from '@/domain/geometry/area';
+import { lengthM } from '@/domain/geometry/line';
 import type { ChoiceSpec, FieldSpec, RowsSpec } from '@/domain/schema/field-spec';
 import { findFieldSpec, type ValueNames } from '@/domain/schema/field-tables';
+import type { LineString } from '@/domain/schema/plan-line';
 import type { Polygon } from '@/domain/schema/polygon';
 import { listRows, pickUnknownKeys } from '@/domain/schema/unknown-values';
 
@@ -52,6 +54,12 @@ function describeRows({ row }: RowsSpec, value: unknown, texts: Texts, format: F
     .join(' · ');
 }
 
+function describeGeometry(geometry: Polygon | LineString, format: Format): string {
+  return geometry.type === 'Polygon'
+    ? format.area(areaM2(geometry))
+    : format.length(lengthM(geometry.coordinates));
+}
+
 /** A value in words, without its unit. One of an unknown field is shown as it came. */
 export function describeValue(
   spec: FieldSpec | undefined,
@@ -60,7 +68,7 @@ export function describeValue(
   format: Format,
 ): string {
   if (value === null || value === undefined || value === '') return UNKNOWN;
-  if (spec?.kind === 'outline') return format.area(areaM2(value as Polygon));
+  if (spec?.kind === 'outline') return describeGeometry(value as Polygon | LineString, format);
   if (spec?.kind === 'date') return format.date(value as string);
   if (spec?.kind === 'choice') return nameValue(spec, value, texts);
   if (spec?.kind === 'rows') return describeRows(spec, value, texts, format) || UNKNOWN;

@@ -23,6 +23,7 @@ export const terms = bilingual(
       samplePlot: 'Sample plot',
       marker: 'Marker',
       planSymbol: 'Symbol',
+      planLine: 'Line',
       note: 'Note',
     },
     fields: {
@@ -65,6 +66,7 @@ export const terms = bilingual(
       siteIndexSpecies: 'Site index species',
       position: 'Position',
       type: 'Type',
+      kind: 'Type',
       label: 'Label',
       symbolCode: 'Symbol',
       rotationDeg: 'Rotation',
@@ -127,6 +129,14 @@ export const terms = bilingual(
       winter: 'Winter',
       frozenGround: 'Frozen ground',
     },
+    lineKinds: {
+      road: 'Road',
+      track: 'Track',
+      ditch: 'Ditch',
+      stream: 'Stream',
+      powerLine: 'Power line',
+      propertyBoundary: 'Property boundary',
+    },
     markerTypes: {
       point: 'Point',
       hazard: 'Hazard',
@@ -146,6 +156,7 @@ export const terms = bilingual(
       samplePlot: 'Provyta',
       marker: 'Markering',
       planSymbol: 'Karttecken',
+      planLine: 'Linje',
       note: 'Anteckning',
     },
     fields: {
@@ -188,6 +199,7 @@ export const terms = bilingual(
       siteIndexSpecies: 'Bonitetsvisande trädslag',
       position: 'Position',
       type: 'Typ',
+      kind: 'Typ',
       label: 'Etikett',
       symbolCode: 'Karttecken',
       rotationDeg: 'Vridning',
@@ -249,6 +261,14 @@ export const terms = bilingual(
       autumn: 'Höst',
       winter: 'Vinter',
       frozenGround: 'Tjälad mark',
+    },
+    lineKinds: {
+      road: 'Bilväg',
+      track: 'Traktorväg',
+      ditch: 'Dike',
+      stream: 'Bäck',
+      powerLine: 'Kraftledning',
+      propertyBoundary: 'Fastighetsgräns',
     },
     markerTypes: {
       point: 'Punkt',

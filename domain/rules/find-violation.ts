@@ -1,5 +1,6 @@
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findRepeatedWork } from './completed-work';
+import { findLineViolation } from './line-rules';
 import { findOutlineViolation } from './outline-rules';
 import { findParentViolation } from './parent-rules';
 import { findPointViolation } from './point-rules';
@@ -16,6 +17,7 @@ export function findViolation(before: PlanRecords, after: PlanRecords): Violatio
     findRepeatedWork(before, after) ??
     findOutlineViolation(before, after) ??
     findPointViolation(before, after) ??
+    findLineViolation(before, after) ??
     findParentViolation(before, after)
   );
 }

@@ -4,6 +4,7 @@ import { completedTreatmentFieldsSchema, type CompletedTreatment } from './compl
 import { landUseFieldsSchema, type LandUseArea } from './land-use';
 import { markerFieldsSchema, type Marker } from './marker';
 import { noteFieldsSchema, type Note } from './note';
+import { planLineFieldsSchema, type PlanLine } from './plan-line';
 import { planSymbolFieldsSchema, type PlanSymbol } from './plan-symbol';
 import { samplePlotFieldsSchema, type SamplePlot } from './sample-plot';
 import { standFieldsSchema, type Stand } from './stand';
@@ -17,6 +18,7 @@ interface RecordTypes {
   samplePlot: SamplePlot;
   marker: Marker;
   planSymbol: PlanSymbol;
+  planLine: PlanLine;
   note: Note;
 }
 export type Entity = keyof RecordTypes;
@@ -105,6 +107,14 @@ export const ENTITIES = {
     parents: ['plan'],
     geometry: 'point',
     namedBy: 'symbolCode',
+    inStand: null,
+  },
+  planLine: {
+    fields: planLineFieldsSchema,
+    bundleKey: 'lines',
+    parents: ['plan'],
+    geometry: 'line',
+    namedBy: 'kind',
     inStand: null,
   },
   note: {

@@ -4,6 +4,7 @@ import type { ChoiceSpec, FieldSpec, FieldTable, NumberSpec, TextSpec } from './
 import { LAND_USE_FIELDS } from './land-use';
 import { MARKER_FIELDS } from './marker';
 import { NOTE_FIELDS } from './note';
+import { PLAN_LINE_FIELDS } from './plan-line';
 import { PLAN_SYMBOL_FIELDS } from './plan-symbol';
 import { PLOT_FIELDS } from './sample-plot';
 import { STAND_FIELDS } from './stand';
@@ -17,6 +18,7 @@ export const FIELD_TABLES = {
   samplePlot: PLOT_FIELDS,
   marker: MARKER_FIELDS,
   planSymbol: PLAN_SYMBOL_FIELDS,
+  planLine: PLAN_LINE_FIELDS,
   note: NOTE_FIELDS,
 } satisfies Record<Entity, FieldTable>;
 

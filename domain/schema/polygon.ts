@@ -5,7 +5,7 @@ export type Position = [number, number];
 /** Closed: the last position repeats the first. */
 export type Ring = Position[];
 
-const positionSchema = z
+export const positionSchema = z
   .array(z.number())
   .min(2)
   .max(3)

@@ -58,8 +58,9 @@ function fit(draft: ResolutionDraft, context: Omit<RepairContext, 'draft' | 'res
 
 function adjustToColleagues(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
   const seenOutlines = new Map<string, Polygon>();
-  for (const { entityId, serverBefore } of changesOf(actions).reverse())
-    if (serverBefore?.geometry) seenOutlines.set(entityId, serverBefore.geometry as Polygon);
+  for (const { entity, entityId, serverBefore } of changesOf(actions).reverse())
+    if (entity === 'stand' && serverBefore?.geometry)
+      seenOutlines.set(entityId, serverBefore.geometry as Polygon);
   draft.adjust(adjustToOutlines(draft.result(), listPlaced(actions), seenOutlines));
 
   const result = draft.result();

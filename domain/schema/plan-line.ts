@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { labelSchema, type RecordMeta } from './common';
+import { buildSchema, field, type FieldTable } from './field-spec';
+import { positionSchema } from './polygon';
+
+// prettier-ignore
+export const LINE_KINDS = ['road', 'track', 'ditch', 'stream', 'powerLine', 'propertyBoundary'] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export const MAX_LINE_CORNERS = 10_000;
+
+/** A closed line repeats its first position last. */
+const lineStringSchema = z.object({
+  type: z.literal('LineString'),
+  coordinates: z
+    .array(positionSchema)
+    .min(2)
+    .max(MAX_LINE_CORNERS, `A line may have at most ${MAX_LINE_CORNERS} corners`)
+    .refine(
+      (all) => all.some(([lon, lat]) => lon !== all[0][0] || lat !== all[0][1]),
+      'A line needs 2 different corners',
+    ),
+});
+export type LineString = z.infer<typeof lineStringSchema>;
+
+export const PLAN_LINE_FIELDS = {
+  planId: field.planId,
+  kind: field.choice(LINE_KINDS, 'lineKinds'),
+  geometry: field.plain('outline', lineStringSchema),
+  label: field.optional(field.text(labelSchema)),
+} satisfies FieldTable;
+
+export const planLineFieldsSchema = buildSchema(PLAN_LINE_FIELDS);
+export type PlanLineFields = z.infer<typeof planLineFieldsSchema>;
+export type PlanLine = PlanLineFields & RecordMeta;
