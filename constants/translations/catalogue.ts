@@ -18,6 +18,7 @@ import { restores } from './restores';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { stands } from './stands';
+import { summary } from './summary';
 import { sync } from './sync';
 import { terms } from './terms';
 import { treatments } from './treatments';
@@ -43,6 +44,7 @@ const SECTIONS = {
   settings,
   signIn,
   stands,
+  summary,
   sync,
   terms,
   treatments,

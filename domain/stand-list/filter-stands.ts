@@ -11,6 +11,7 @@ import { byStandNumber, plainText } from './stand-number';
 
 export interface ListedStand {
   readonly stand: Stand;
+  readonly landUse: readonly LandUseArea[];
   readonly productiveHa: number;
   /** The most urgent first. */
   readonly treatments: readonly Treatment[];
@@ -46,6 +47,7 @@ export function listStands(
   const rowsByStand = groupBy(landUse, 'standId');
   return byStandNumber(stands).map((stand) => ({
     stand,
+    landUse: rowsByStand[stand.id] ?? [],
     productiveHa: measureProductiveHa(stand, rowsByStand[stand.id] ?? []),
     treatments: byUrgency(byStand[stand.id] ?? []),
   }));
