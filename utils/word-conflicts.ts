@@ -1,11 +1,11 @@
 import lowerFirst from 'lodash/lowerFirst';
 
 import type { Side } from '@/domain/schema/api-level';
-import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import type { ConflictCard } from '@/domain/sync/conflicts/cards';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
 import type { CardPreview } from '@/domain/sync/conflicts/preview';
 import type { Question } from '@/domain/sync/conflicts/resolve';
+import { findSameWork } from '@/domain/sync/conflicts/work-once';
 import type { Consequence } from '@/domain/sync/consequence';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf } from '@/domain/sync/queued-action';
@@ -42,17 +42,6 @@ function buildsOnLostWork({ actions }: ConflictCard, view: LocalView): boolean {
   );
 }
 
-/** A colleague's record of a proposal that the card, too, marks as carried out in that stand. */
-function findSameWork({ actions }: ConflictCard, view: LocalView): CompletedTreatment | undefined {
-  return changesOf(actions)
-    .filter(({ before, payload }) => !before && payload?.proposalKey)
-    .flatMap(({ payload }) =>
-      view.copy
-        .children('completedTreatment', String(payload?.standId))
-        .filter(({ proposalKey }) => proposalKey === payload?.proposalKey),
-    )[0];
-}
-
 /** Why a card that waits for a choice is there. */
 export function wordConflict(
   card: ConflictCard,
@@ -70,7 +59,7 @@ export function wordConflict(
     if (buildsOnLostWork(card, view)) return texts.restores.lacking;
     if (card.cause?.reason === 'stale') return texts.restores.clash;
   }
-  const sameWork = findSameWork(card, view);
+  const [sameWork] = findSameWork(card.actions, view.copy).values();
   if (sameWork) return texts.work.markedByBoth(sameWork.updatedBy ?? someoneElse);
   if (!card.cause) return causes.unknown;
   const { violation, reason, message } = card.cause;

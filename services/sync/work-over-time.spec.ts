@@ -110,7 +110,8 @@ describe.each(['keepMine', 'drop'])('two planners mark one treatment, then %s', 
     const { me, colleague, mark, live, stand, standId } = await proposed(fields);
     await colleague.runAndSync(await mark(colleague, { year: 2021 }));
     await me.runAndSync(await mark(me, { year: 2023 }));
-    await me.choose(choice);
+    const asked = await me.choose(choice);
+    if (isMine) expect(asked).toEqual([]);
     expect(await me.cards()).toEqual([]);
     expect(await live('completedTreatments')).toMatchObject([{ year: isMine ? 2023 : 2021 }]);
     expect(await live('treatments')).toHaveLength(fields.followUps ? 1 : 0);

@@ -8,15 +8,47 @@ import { readProposalKey } from '@/domain/rules/completed-work';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { markForReview } from '@/domain/sync/crossed-work';
+import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 
 import type { ResolutionDraft } from './resolution-draft';
 
 // Two planners may mark the same treatment as carried out. Its ground must be counted once.
 
+/** By the id of my new record, the one that its stand already holds of the same work. */
+export function findSameWork(
+  actions: readonly QueuedAction[],
+  records: PlanRecords,
+): Map<string, CompletedTreatment> {
+  const changes = changesOf(actions).filter(({ entity }) => entity === 'completedTreatment');
+  const isTouched = (id: string, op?: string): boolean =>
+    changes.some((each) => each.entityId === id && each.op === (op ?? each.op));
+  const pairs = changes.flatMap(({ entityId, before, payload }) => {
+    if (before || !payload?.proposalKey || isTouched(entityId, 'delete')) return [];
+    const twin = records
+      .children('completedTreatment', String(payload.standId))
+      .find(({ id, proposalKey }) => proposalKey === payload.proposalKey && !isTouched(id));
+    return twin ? [[entityId, twin] as const] : [];
+  });
+  return new Map(pairs);
+}
+
+/** Aims my values at the colleague's record, so that the card compares the two. */
+export function adoptSameWork(actions: readonly QueuedAction[], base: PlanRecords): QueuedAction[] {
+  const twins = findSameWork(actions, base);
+  return actions.map((action) => ({
+    ...action,
+    changes: action.changes.map((change) => ({
+      ...change,
+      entityId: twins.get(change.entityId)?.id ?? change.entityId,
+    })),
+  }));
+}
+
+/** The records that I made, as against those that I only changed or moved. */
 function listMyWork(draft: ResolutionDraft, result: PlanRecords): CompletedTreatment[] {
   return draft.changes
     .filter(({ entity, entityId }) => entity === 'completedTreatment' && draft.isMine(entityId))
-    .filter(({ entityId }) => !draft.base.getEvenIfDeleted('completedTreatment', entityId))
+    .filter(({ payload }) => payload?.recordedAt)
     .flatMap(({ entityId }) => result.get('completedTreatment', entityId) ?? []);
 }
 
@@ -45,7 +77,8 @@ function leaveChainIfBehind(draft: ResolutionDraft, twin: CompletedTreatment): v
 /** Drops the record of the side that yields. It runs while both sides' outlines are whole. */
 export function dropRepeatedWork(draft: ResolutionDraft, yielding: 'mine' | 'theirs'): void {
   const result = draft.result();
-  const pairs = listMyWork(draft, result).flatMap((mine) =>
+  const myWork = listMyWork(draft, result);
+  const pairs = myWork.flatMap((mine) =>
     draft.base
       .all('completedTreatment')
       .filter(({ proposalKey }) => !!proposalKey && proposalKey === mine.proposalKey)
@@ -59,7 +92,9 @@ export function dropRepeatedWork(draft: ResolutionDraft, yielding: 'mine' | 'the
     const stand = result.get('stand', standId);
     if (stand && mine.standId !== twin.standId) draft.adjust(markForReview(stand));
   }
-  for (const { twin } of pairs) leaveChainIfBehind(draft, twin);
+  const adopted = myWork.flatMap(({ id }) => draft.base.get('completedTreatment', id) ?? []);
+  for (const twin of [...adopted, ...pairs.map((pair) => pair.twin)])
+    leaveChainIfBehind(draft, twin);
 }
 
 /** My work covers no more than its treatment now does, if a colleague has made the stand smaller. */

@@ -120,6 +120,8 @@ export function judgeOnlyMyFields({ removed, added }, question) {
   for (const { entity, entityId, payload, before } of changesOf(added)) {
     const isTold = question?.consequences.some(({ id }) => id === entityId);
     if (!before || entity === 'landUseArea' || isTold) continue;
+    // My record of work is written onto a colleague's record of the same.
+    if (payload?.recordedAt) continue;
     const mine = changesOf(removed).filter((change) => change.entityId === entityId);
     const allowed = [
       'deleted',
