@@ -12,7 +12,8 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen subPage title={title}>
       {[...sections, { heading: server, text: API_URL }].map(({ heading, text }) => (
-        <Card key={heading}>
+        // The page has nothing else by which a keyboard could scroll it.
+        <Card key={heading} tabIndex={0}>
           <AppText variant="card" role="heading">
             {heading}
           </AppText>

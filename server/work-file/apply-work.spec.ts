@@ -126,5 +126,5 @@ it('reads a file with a byte-order mark, and names the fault in any other', asyn
   await expect(read(text.slice(0, -9))).rejects.toThrow('cut short');
   await expect(read(Buffer.from(text, 'latin1'))).rejects.toThrow('not UTF-8');
   await expect(read('{"type":"FeatureCollection"}')).rejects.toThrow('Save unsynced work');
-  await expect(read(text.replace('"note"', '"road"'))).rejects.toThrow('newer than this server');
+  await expect(read(text.replaceAll('"note"', '"road"'))).rejects.toThrow('newer than this server');
 });

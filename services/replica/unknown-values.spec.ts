@@ -15,7 +15,7 @@ import { testDevice } from '@/services/testing/test-device';
 
 const mix = (percents) =>
   Object.entries(percents).map(([species, percent]) => ({ species, percent }));
-const FOLLOW_UPS = [{ category: 'planting', yearsAfter: 2 }];
+const FOLLOW_UPS = [{ category: 'planting', yearsAfter: 2, season: 'any' }];
 const COUNTS = [
   { species: 'pine', basalAreaM2: 12, trees: 6 },
   { species: 'aspen', basalAreaM2: 4 },

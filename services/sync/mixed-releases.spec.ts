@@ -7,7 +7,7 @@ import { editStand } from '@/domain/commands/edit-stand';
 import { olderSideOf } from '@/domain/schema/api-level';
 import { at } from '@/domain/testing/fixtures';
 import { twoPlanners } from '@/services/testing/two-planners';
-import { wordCause } from '@/utils/word-conflicts';
+import { wordFailure } from '@/utils/word-conflicts';
 
 const cairn = addSymbol(at(50, 50), { symbolCode: 'cairn', rotationDeg: 0 });
 
@@ -57,7 +57,7 @@ it('keeps a change that an older server cannot take, and says to update the serv
   await me.runAndSync(cairn);
   const [card] = await me.cards();
   const olderSide = olderSideOf(me.replica.plans[0].plan);
-  expect(wordCause(card, [], { texts: CATALOGUE.en }, olderSide)).toMatch('update the server');
+  expect(wordFailure(card, { texts: CATALOGUE.en }, olderSide)).toMatch('update the server');
 
   me.useLink(undefined);
   await me.choose('retry');

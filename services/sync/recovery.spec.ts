@@ -1,4 +1,4 @@
-import { addMarker, deleteMarker } from '@/domain/commands/edit-point';
+import { addMarker, deleteMarker, editMarker } from '@/domain/commands/edit-point';
 import { editStand, setStandStatus } from '@/domain/commands/edit-stand';
 import { deleteStand } from '@/domain/commands/delete-stand';
 import { savePlot } from '@/domain/commands/save-plot';
@@ -80,6 +80,23 @@ describe.each([
     await me.sync();
     expect(await me.cards()).toHaveLength(1);
     expect((await stand(first)).ageYears).toBe(60);
+  });
+
+  it('asks about a new record that a colleague brought back and then deleted', async () => {
+    await me.runAndSync(addMarker(at(10, 10), { type: 'hazard' }));
+    await colleague.sync();
+    const [{ id }] = (await colleague.records()).all('marker');
+    await restore();
+    await colleague.runAndSync(editMarker(id, { label: 'Brant' }));
+    await colleague.choose('keepMine');
+    await colleague.runAndSync(deleteMarker(id));
+    await me.sync();
+    await colleague.runAndSync(edit({ ageYears: 60 }));
+    await me.sync();
+    expect((await bundle()).markers).toEqual([]);
+    await me.choose('keepMine');
+    await expectAllAgree();
+    expect((await bundle()).markers).toMatchObject([{ id, label: 'Brant' }]);
   });
 
   it.each([

@@ -38,6 +38,8 @@ export function weighChange(
     !isEqual(present(field), payload[field] ?? null) &&
     !(before && isEqual(present(field), before[field] ?? null));
   const isGone = held.deleted && payload.deleted !== false;
+  // A colleague sent my new record in my place, and it was then deleted: to keep it is to restore it.
+  if (isGone && !before) payload.deleted = false;
   return {
     change: { ...change, payload },
     clashes: isGone || Object.keys(payload).some(disagrees),
