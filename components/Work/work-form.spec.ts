@@ -1,0 +1,37 @@
+import { treatment } from '@/domain/testing/fixtures';
+
+import { buildWorkSchema, initialWorkValues, readWorkForm } from './work-form';
+
+const YEAR = new Date().getFullYear();
+const stand = { number: '1', volumeM3ha: 200, ageYears: 45, inventoryYear: YEAR };
+const ground = { stand, productiveHa: 2 };
+
+function save(fields, typed?) {
+  const values = initialWorkValues(ground, treatment('s', fields), typed);
+  const { data, error } = buildWorkSchema(ground).safeParse(values);
+  return data ? readWorkForm(ground, data) : error.issues.map(({ path }) => path.join());
+}
+
+it('records 120 m³sk for a 30% thinning of 2 ha at 200, and leaves 140 per hectare', () => {
+  expect(save({ removalPct: 30 })).toEqual({
+    work: { category: 'thinning', year: YEAR, areaHa: 2, removedM3: 120, comment: null },
+    figures: { volumeM3ha: 140 },
+  });
+});
+
+it('starts a stored thinning that has no removal at the usual one, on its share', () => {
+  expect(save({ areaSharePct: 50 })).toMatchObject({
+    work: { areaHa: 1, removedM3: 60 },
+    figures: { volumeM3ha: 170 },
+  });
+});
+
+it('needs a past year, a planting’s species, and to know if later figures include the work', () => {
+  expect(save({}, { year: YEAR + 1 })).toEqual(['year']);
+  expect(save({ category: 'planting' })).toEqual(['species']);
+  expect(save({}, { year: YEAR - 3 })).toEqual(['isMeasuredAfter']);
+  expect(save({}, { year: YEAR - 3, isMeasuredAfter: true })).toEqual({
+    work: expect.objectContaining({ removedM3: null }),
+    figures: {},
+  });
+});
