@@ -9,7 +9,6 @@ import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
-import { nameOf } from '@/constants/translations/bilingual';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useConflictedStandIds } from '@/hooks/useConflicts';
 import { useRecords } from '@/hooks/useRecords';
@@ -18,12 +17,13 @@ import { useTexts } from '@/hooks/useTexts';
 
 import { LayerChips } from './LayerChips';
 import { MapPanel } from './MapPanel';
-import { colorKeyOf, colorOf, NO_TREATMENT, PALETTES } from './stand-look';
+import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from './stand-look';
 import { Swatch } from './Swatch';
 
 /** Explains the colours that the plan uses, with how many stands have each. */
 export function Legend({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const { map, terms, common } = useTexts();
+  const texts = useTexts();
+  const { map, terms, common } = texts;
   const colorBy = useSettings((settings) => settings.colorStandsBy);
   const counts = useRecords((records) =>
     countBy(records.all('stand'), (stand) => colorKeyOf(stand, colorBy, records)),
@@ -31,7 +31,7 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
   const conflicts = useConflictedStandIds().size;
   useBackButton(onClose);
 
-  const names = { ...terms.categories, ...terms.statuses, [NO_TREATMENT]: map.noTreatment };
+  const labels = { ...terms.fields, treatment: terms.entities.treatment };
   const keys = union(Object.keys(PALETTES[colorBy]), Object.keys(counts));
   return (
     <MapPanel label={map.legend}>
@@ -41,10 +41,10 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
           <Labelled label={map.colourBy}>
             <Chips
               label={map.colourBy}
-              choices={[
-                { value: 'treatment' as const, label: terms.entities.treatment },
-                { value: 'status' as const, label: terms.fields.status },
-              ]}
+              choices={(Object.keys(PALETTES) as ColorBy[]).map((value) => ({
+                value,
+                label: labels[value],
+              }))}
               selected={[colorBy]}
               onPress={(value) => changeSetting('colorStandsBy', value)}
             />
@@ -57,7 +57,7 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
           .filter((key) => counts[key])
           .map((key) => (
             <Swatch key={key} color={colorOf(key, colorBy)} style={styles.entry}>
-              {nameOf(names, key)} <AppText variant="secondary">({counts[key]})</AppText>
+              {describeColorKey(key, texts)} <AppText variant="secondary">({counts[key]})</AppText>
             </Swatch>
           ))}
         {conflicts > 0 && (

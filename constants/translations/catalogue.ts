@@ -15,6 +15,7 @@ import { points } from './points';
 import { privacy } from './privacy';
 import { refusals } from './refusals';
 import { restores } from './restores';
+import { review } from './review';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { stands } from './stands';
@@ -41,6 +42,7 @@ const SECTIONS = {
   privacy,
   refusals,
   restores,
+  review,
   settings,
   signIn,
   stands,

@@ -11,7 +11,9 @@ export const settingsSchema = z.looseObject({
   lastPlotRadiusM: z.number().default(10),
   lastStemRadiusM: z.number().default(2.82),
   relascopeFactor: z.number().default(1),
-  colorStandsBy: z.enum(['treatment', 'status']).default('treatment'),
+  colorStandsBy: z
+    .enum(['treatment', 'status', 'cuttingClass', 'goalClass', 'ageYears'])
+    .default('treatment'),
   baseLayer: z.string().nullable().default(null),
   openPlanId: z.string().nullable().default(null),
 });
