@@ -30,7 +30,18 @@ const FIGURES = {
   cuttingClass: 'G1',
   speciesMix: [{ species: 'oak', percent: 100 }],
 };
-const PLOT = { radiusM: 10, takenAt: NOW, basalAreas: [{ species: 'pine', basalAreaM2: 12 }] };
+const PLOT = {
+  radiusM: 10,
+  takenAt: NOW,
+  basalAreas: [{ species: 'pine', basalAreaM2: 12 }],
+  relascopeFactor: 0.5,
+  stemCounts: [{ species: 'birch', stems: 7 }],
+  meanHeightM: 19.5,
+  meanDiameterCm: 23,
+  topHeightM: 21,
+  ageYears: 64,
+  siteIndexSpecies: 'spruce',
+};
 const changes = [
   upsert('stand', standIds[0], FIGURES),
   add('samplePlot', { standId: standIds[0], lon, lat, ...PLOT }),

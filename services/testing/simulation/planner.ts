@@ -21,6 +21,7 @@ import { deleteTreatment } from '@/domain/commands/save-treatment';
 import { splitStand } from '@/domain/commands/split-stand';
 import { boxOf } from '@/domain/geometry/box';
 import { findFreePieces } from '@/domain/geometry/trim';
+import { proposeFigures } from '@/domain/plots/propose-figures';
 import { STAND_STATUSES } from '@/domain/schema/stand';
 import { SEASONS } from '@/domain/schema/treatment';
 import { at, NOW, square, treatment } from '@/domain/testing/fixtures';
@@ -74,8 +75,15 @@ export function randomEdit(records, { between, pick }) {
       radiusM: 10,
       takenAt: NOW,
       basalAreas: [{ species: 'pine', basalAreaM2 }],
+      relascopeFactor: pick([null, 1, 2]),
+      stemCounts: pick([null, [{ species: 'birch', stems: whole(0, 30) }]]),
+      meanHeightM: pick([null, whole(4, 30)]),
+      meanDiameterCm: pick([null, whole(10, 30)]),
+      topHeightM: pick([null, whole(10, 30)]),
+      ageYears: pick([null, whole(20, 120)]),
+      siteIndexSpecies: pick([null, 'spruce']),
     };
-    const apply = { basalAreaM2, speciesMix: [{ species: 'pine', percent: 100 }] };
+    const apply = proposeFigures(records.get('stand', standId), [{ id: '', ...values }]).chosen;
     return savePlot({ values, apply: pick([apply, undefined]) });
   }
   const treat = ({ id }) =>
@@ -109,7 +117,14 @@ export function randomEdit(records, { between, pick }) {
     ['treatment', ({ id }) => deleteTreatment(id)],
     [
       'samplePlot',
-      ({ id }) => pick([savePlot({ id, values: { radiusM: whole(5, 20) } }), deletePlot(id)]),
+      ({ id }) =>
+        pick([
+          savePlot({
+            id,
+            values: pick([{ radiusM: whole(5, 20) }, { meanHeightM: whole(4, 30) }]),
+          }),
+          deletePlot(id),
+        ]),
     ],
     [
       'marker',
