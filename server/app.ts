@@ -7,6 +7,7 @@ import { privateLog, type LogStream } from './private-log';
 import { authRoutes, requireSignIn } from './routes/auth-routes';
 import type { ServerContext } from './routes/context';
 import { replyWithError } from './routes/errors';
+import { addHealth } from './routes/health';
 import { planRoutes } from './routes/plan-routes';
 import { addSecurityHeaders } from './routes/security-headers';
 import { syncRoutes } from './routes/sync-routes';
@@ -16,14 +17,14 @@ export interface AppOptions {
   /** The folder of the browser build; without it only the API is served. */
   readonly webRoot?: string;
   /** Which proxies may name the client's address, for the limit on failed sign-ins. */
-  readonly trustProxy?: boolean | string;
+  readonly trustProxy?: string;
   /** Standard output by default. */
   readonly logStream?: LogStream;
 }
 
 export async function buildApp(
   context: ServerContext,
-  { webRoot, trustProxy, logStream }: AppOptions = {},
+  { webRoot, trustProxy = 'loopback', logStream }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({ logger: privateLog(logStream), trustProxy });
   app.setValidatorCompiler(validatorCompiler);
@@ -38,7 +39,7 @@ export async function buildApp(
     syncThreshold: Infinity,
   });
 
-  app.get('/health', async () => ({ status: 'ok' }));
+  addHealth(app, context);
   await app.register(authRoutes, context);
   await app.register(async (signedIn) => {
     signedIn.addHook('onRequest', requireSignIn(context));

@@ -36,7 +36,7 @@ export interface Config {
   readonly host: string;
   readonly dataDir: string;
   readonly databaseUrl?: string;
-  /** The proxies whose X-Forwarded-For is believed. */
+  /** The proxies whose X-Forwarded-For is believed. By default, one on this machine. */
   readonly trustProxy?: string;
 }
 

@@ -1,7 +1,7 @@
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { RuleRefusal } from '@/domain/commands/command';
-import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
+import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import { sumOverlapHa, type Violation } from '@/domain/rules/violation';
 
 import type { Format } from './create-format';

@@ -11,6 +11,9 @@ export const refusals = bilingual(
       selfIntersection: 'The outline crosses or touches itself.',
       holeOutside: 'A hole lies outside the stand or inside another hole.',
       tooSmall: 'The outline covers less than 1 m².',
+      tooWide: 'The outline is more than 50 km across.',
+      tooIntricate:
+        'The outline is too intricate to check against its neighbours. Use fewer corners.',
       outsideSweden: 'The outline is not within Sweden.',
     },
     overlap: (number: string, area: string, limit: string) =>
@@ -40,6 +43,8 @@ export const refusals = bilingual(
       selfIntersection: 'Gränsen korsar eller nuddar sig själv.',
       holeOutside: 'Ett hål ligger utanför avdelningen eller i ett annat hål.',
       tooSmall: 'Ytan är mindre än 1 m².',
+      tooWide: 'Ytan är mer än 50 km lång eller bred.',
+      tooIntricate: 'Gränsen är för krokig för att kontrolleras mot grannarna. Använd färre hörn.',
       outsideSweden: 'Ytan ligger inte inom Sverige.',
     },
     overlap: (number, area, limit) =>

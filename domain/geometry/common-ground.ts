@@ -12,6 +12,9 @@ interface Slope {
   readonly polygon: number;
 }
 
+/** Told how many steps were just taken. It may throw, to end work that has grown too long. */
+export type Spend = (steps: number) => void;
+
 /** Enough to place a meridian within a millionth of the width searched. */
 const HALVINGS = 20;
 /** Just off the half, which would fall between two equal pieces. */
@@ -38,36 +41,43 @@ export function slopesBetween(pair: readonly Polygon[], west: number, east: numb
   return slopes.sort((a, b) => a.west - b.west);
 }
 
-function areaBetween(a: Slope, b: Slope, west: number, east: number): number {
-  const first = latAt(a, west) - latAt(b, west);
-  const last = latAt(a, east) - latAt(b, east);
-  const gaps = Math.abs(first) + Math.abs(last);
-  // A trapezoid, or two triangles where the edges cross.
-  return ((east - west) * (first * last >= 0 ? gaps : (first ** 2 + last ** 2) / gaps)) / 2;
-}
-
 /**
  * In square degrees. Two stretches of a meridian share half the signed sum of the gaps between
  * their ends, so the common area is half the signed sum of the areas between pairs of edges.
  * Unlike clipping, this never compares a polygon's edges with each other.
  */
-export function commonArea(slopes: readonly Slope[], west: number, east: number): number {
+export function commonArea(
+  slopes: readonly Slope[],
+  west: number,
+  east: number,
+  spend: Spend,
+): number {
   const open: Slope[][] = [[], []];
-  let doubled = 0;
+  let fourfold = 0;
   for (const slope of slopes) {
     const from = Math.max(slope.west, west);
+    const until = Math.min(slope.east, east);
+    const lat = latAt(slope, from);
     const others = open[1 - slope.polygon];
+    spend(others.length + 1);
     let stillOpen = 0;
-    for (const other of others) {
+    // No calls in this loop: with no JIT they would be most of its time.
+    for (let index = 0; index < others.length; index++) {
+      const other = others[index];
       if (other.east <= from) continue;
       others[stillOpen++] = other;
-      const to = Math.min(slope.east, other.east, east);
-      doubled -= slope.side * other.side * areaBetween(slope, other, from, to);
+      const width = (other.east < until ? other.east : until) - from;
+      const first = lat - (other.westLat + other.rise * (from - other.west));
+      const last = first + (slope.rise - other.rise) * width;
+      // A trapezoid, or two triangles where the edges cross.
+      const gaps =
+        first * last >= 0 ? first + last : (first * first + last * last) / (first - last);
+      fourfold -= slope.side * other.side * width * (gaps < 0 ? -gaps : gaps);
     }
     others.length = stillOpen;
     open[slope.polygon].push(slope);
   }
-  return doubled / 2;
+  return fourfold / 4;
 }
 
 function middleOfLongestStretch(slopes: readonly Slope[], lon: number): Position {
@@ -86,13 +96,18 @@ function middleOfLongestStretch(slopes: readonly Slope[], lon: number): Position
 }
 
 /** A point of the common ground, on the meridian that has about half of it on each side. */
-export function commonPoint(slopes: readonly Slope[], west: number, east: number): Position {
-  let wanted = commonArea(slopes, west, east) * MIDDLE;
+export function commonPoint(
+  slopes: readonly Slope[],
+  west: number,
+  east: number,
+  spend: Spend,
+): Position {
+  let wanted = commonArea(slopes, west, east, spend) * MIDDLE;
   let near = slopes;
   for (let step = 0; step < HALVINGS; step++) {
     const middle = (west + east) / 2;
     const western = near.filter((slope) => slope.west < middle);
-    const area = commonArea(western, west, middle);
+    const area = commonArea(western, west, middle, spend);
     if (area >= wanted) [near, east] = [western, middle];
     else
       [near, west, wanted] = [near.filter((slope) => slope.east > middle), middle, wanted - area];

@@ -1,4 +1,4 @@
-import { areaPaths, type Path64, type Paths64, type Point64 } from 'clipper2-ts';
+import type { Path64, Point64 } from 'clipper2-ts';
 
 import type { Position, Ring } from '@/domain/schema/polygon';
 import { localPlaneAt } from './local-plane';
@@ -23,8 +23,4 @@ export function gridAt(origin: Position): Grid {
     toPath: (ring) => ring.map(toPoint),
     toPosition: ({ x, y }) => plane.toDegrees([x / UNITS_PER_METRE, y / UNITS_PER_METRE]),
   };
-}
-
-export function gridAreaM2(paths: Paths64): number {
-  return areaPaths(paths) / UNITS_PER_METRE ** 2;
 }

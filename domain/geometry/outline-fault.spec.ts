@@ -70,7 +70,7 @@ test('refuses Oslo, and an edge that runs through Norway between Swedish corners
   const triangle = (a, b) => polygonOf([ringThrough([a, b, [15, 60]])]);
   expect(findOutlineFault(triangle(oslo, kiruna))).toEqual({ fault: 'outsideSweden', at: oslo });
   expect(findOutlineFault(triangle(stromstad, [12.2, 63.3])).fault).toBe('outsideSweden');
-  expect(findOutlineFault(triangle([14, 60], kiruna))).toBeUndefined();
+  expect(findOutlineFault(triangle([14, 60], kiruna)).fault).toBe('tooWide');
 });
 
 test('accepts 10,000 corners and no more', () => {

@@ -2,6 +2,7 @@ import { LIMITS } from '@/domain/schema/limits';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import { flatAreaM2, MIN_AREA_M2 } from './area';
 import { boxHolds, boxOf } from './box';
+import { localPlaneAt } from './local-plane';
 import { cornerCount, withoutRepeats } from './ring';
 import { samePosition } from './segment';
 import { findPlaceAbroad } from './sweden';
@@ -14,11 +15,20 @@ export type OutlineFault =
   | 'selfIntersection'
   | 'holeOutside'
   | 'tooSmall'
+  | 'tooWide'
+  /** Of an action's outlines and their neighbours together. */
+  | 'tooIntricate'
   | 'outsideSweden';
 
 export interface FoundFault {
   readonly fault: OutlineFault;
   readonly at?: Position;
+}
+
+function isTooWide(polygon: Polygon): boolean {
+  const [west, south, east, north] = boxOf(polygon);
+  const sides = localPlaneAt([west, south]).toMetres([east, north]);
+  return Math.max(...sides) > LIMITS.standWidthKm * 1000;
 }
 
 /** What, if anything, keeps a polygon from being a stand's outline, and where. */
@@ -37,6 +47,7 @@ export function findOutlineFault(polygon: Polygon): FoundFault | undefined {
 
   const abroad = findPlaceAbroad(shell);
   if (abroad) return { fault: 'outsideSweden', at: abroad };
+  if (isTooWide(polygon)) return { fault: 'tooWide' };
   // This also keeps absurd coordinates, which would overflow, out of the sweep.
   const stray = holes.flat().find((corner) => !boxHolds(boxOf(polygon), corner));
   if (stray) return { fault: 'holeOutside', at: stray };

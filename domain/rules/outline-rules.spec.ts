@@ -4,7 +4,8 @@ import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { splitStand } from '@/domain/commands/split-stand';
 import { contains } from '@/domain/geometry/contains';
 import { applyChanges } from '@/domain/records/apply-changes';
-import { environment, NOW, square } from '@/domain/testing/fixtures';
+import { star } from '@/domain/testing/extreme-shapes';
+import { environment, NOW, polygon, square } from '@/domain/testing/fixtures';
 import { line, planOf } from '@/domain/testing/shapes';
 import { findOutlineViolation } from './outline-rules';
 
@@ -46,8 +47,64 @@ describe('in an import where two stands overlap by 0.1 ha', () => {
   test.each([
     ['growing the overlap', reshapeStands({ a: square(1, 0) })],
     ['growing it from both sides', reshapeStands({ a: square(1, 0), b: square(89, 0) })],
+    [
+      'moving it to a stand that took none of its ground',
+      (records, environment) => ({
+        changes: [
+          ...reshapeStands({ a: square(0, 0, 90) })(records, environment).changes,
+          ...drawStand(square(180, 0, 20))(records, environment).changes,
+        ],
+      }),
+    ],
+    [
+      'doubling it',
+      (records, environment) => ({
+        changes: [
+          ...reshapeStands({ a: square(0, 0, 95) })(records, environment).changes,
+          ...drawStand(
+            polygon([
+              [95, 0],
+              [104, 0],
+              [104, 95],
+              [95, 95],
+            ]),
+          )(records, environment).changes,
+        ],
+      }),
+    ],
     ['drawing a third stand on it', drawStand(square(80, 0, 20))],
   ])('%s is refused', (_, command) => {
     expect(violationOf(flawed, command)).toMatchObject({ rule: 'overlap' });
   });
+});
+
+test('refuses outlines that would take too long to compare, and not either beside a plain one', () => {
+  const [mine, theirs] = [star(10_000), star(10_000, 600)];
+  expect(violationOf({ a: theirs }, drawStand(mine))).toMatchObject({ fault: 'tooIntricate' });
+  expect(violationOf({ a: square(-600, -600, 1200) }, drawStand(mine))).toMatchObject({
+    rule: 'overlap',
+  });
+});
+
+test('allows a mire of 10,000 corners with 400 neighbours in its box', () => {
+  const inCorner = Array.from({ length: 400 }, (_, n) => [
+    n,
+    square(3600 + 60 * (n % 20), 3600 + 60 * Math.floor(n / 20), 60),
+  ]);
+  expect(
+    violationOf(Object.fromEntries(inCorner), drawStand(star(10_000, 5000, 4990))),
+  ).toBeUndefined();
+});
+
+test('allows a stand up to 50 km across', () => {
+  const strip = (metres) =>
+    drawStand(
+      polygon([
+        [0, 0],
+        [metres, 0],
+        [metres, 50],
+      ]),
+    );
+  expect(violationOf({}, strip(49_900))).toBeUndefined();
+  expect(violationOf({}, strip(50_100))).toMatchObject({ fault: 'tooWide' });
 });

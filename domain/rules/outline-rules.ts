@@ -1,83 +1,22 @@
-import { boxesMeet, boxOf } from '@/domain/geometry/box';
+import sumBy from 'lodash/sumBy';
+
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
-import { overlapM2, overlapWithinM2, placeOfOverlap } from '@/domain/geometry/overlap';
+import { cornerCount } from '@/domain/geometry/ring';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Polygon } from '@/domain/schema/polygon';
+import { LIMITS } from '@/domain/schema/limits';
 import type { Stand } from '@/domain/schema/stand';
+import { findOverlap } from './overlap-rule';
 import type { Violation } from './violation';
 
-export const MAX_OVERLAP_M2 = 100;
-/** What new corners along an old overlap may add to it by rounding. */
-const ROUNDING_M2 = 1;
-
-/**
- * The overlap that two stands did not get from this action: what they had before, or else what
- * came with ground from the `replaced` stands, as in a split or a merge.
- */
-function inheritedM2(
-  stand: Stand,
-  other: Stand,
-  replaced: readonly Stand[],
-  before: PlanRecords,
-): number {
-  const [was, otherWas] = [stand, other].map(({ id }) => before.get('stand', id));
-  const sources = replaced.filter(({ geometry }) =>
-    boxesMeet(boxOf(geometry), boxOf(stand.geometry)),
-  );
-  const otherIsUnchanged = otherWas?.geometry === other.geometry;
-  const pairs = sources.flatMap((source, index) =>
-    (otherIsUnchanged ? [other] : sources.slice(index + 1)).map(
-      ({ geometry }): [Polygon, Polygon] => [source.geometry, geometry],
-    ),
-  );
-  return Math.max(
-    was && otherWas ? overlapM2(was.geometry, otherWas.geometry) : 0,
-    overlapWithinM2(stand.geometry, other.geometry, pairs),
-  );
-}
-
-function listFurther(
-  stand: Stand,
-  named: Stand,
-  before: PlanRecords,
-  after: PlanRecords,
-): { number: string; overlapHa: number }[] {
-  const was = before.get('stand', stand.id);
-  return after.standsIn(boxOf(stand.geometry)).flatMap(({ id, number, geometry }) => {
-    if (id === stand.id || id === named.id) return [];
-    const areaM2 = overlapM2(stand.geometry, geometry);
-    const isNew = areaM2 > ROUNDING_M2 + (was ? overlapM2(was.geometry, geometry) : 0);
-    return isNew ? { number, overlapHa: areaM2 / 10_000 } : [];
-  });
-}
-
-function findOverlap(
-  reshaped: readonly Stand[],
-  replaced: readonly Stand[],
-  before: PlanRecords,
-  after: PlanRecords,
+/** Whether one action's new outlines have too many corners, which takes no time to tell. */
+export function findCornerExcess(
+  stands: readonly Pick<Stand, 'id' | 'geometry'>[],
 ): Violation | undefined {
-  const checked = new Set<string>();
-  for (const stand of reshaped) {
-    checked.add(stand.id);
-    for (const other of after.standsIn(boxOf(stand.geometry))) {
-      if (checked.has(other.id)) continue;
-      const areaM2 = overlapM2(stand.geometry, other.geometry);
-      if (areaM2 <= MAX_OVERLAP_M2) continue;
-      const inherited = inheritedM2(stand, other, replaced, before);
-      if (inherited > MAX_OVERLAP_M2 && areaM2 <= inherited + ROUNDING_M2) continue;
-      return {
-        rule: 'overlap',
-        entityId: stand.id,
-        otherId: other.id,
-        otherNumber: other.number,
-        overlapHa: areaM2 / 10_000,
-        further: listFurther(stand, other, before, after),
-        at: placeOfOverlap(stand.geometry, other.geometry),
-      };
-    }
-  }
-  return undefined;
+  const huge = stands.find(({ geometry }) => cornerCount(geometry) > LIMITS.cornersPerStand);
+  if (huge) return { rule: 'outline', entityId: huge.id, fault: 'tooManyCorners' };
+  return sumBy(stands, ({ geometry }) => cornerCount(geometry)) > LIMITS.cornersPerAction
+    ? { rule: 'outline', entityId: stands[0].id, fault: 'tooIntricate' }
+    : undefined;
 }
 
 export function findOutlineViolation(
@@ -92,9 +31,12 @@ export function findOutlineViolation(
     changedIds.flatMap((id) => records.get('stand', id) ?? []),
   );
 
+  if (reshaped.length === 0) return undefined;
+  const excess = findCornerExcess(reshaped);
+  if (excess) return excess;
   for (const stand of reshaped) {
     const found = findOutlineFault(stand.geometry);
     if (found) return { rule: 'outline', entityId: stand.id, ...found };
   }
-  return findOverlap(reshaped, replaced, before, after);
+  return findOverlap({ reshaped, replaced, before, after });
 }

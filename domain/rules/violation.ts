@@ -38,6 +38,8 @@ const OUTLINE_MESSAGES: Record<OutlineFault, string> = {
   selfIntersection: 'The outline crosses or touches itself',
   holeOutside: 'A hole lies outside the outline or inside another hole',
   tooSmall: 'The outline covers less than 1 m²',
+  tooWide: `The outline is more than ${LIMITS.standWidthKm} km across`,
+  tooIntricate: `The outlines are too intricate to check together; one group may set ${LIMITS.cornersPerAction} corners and compare ${LIMITS.overlapSteps} pairs of edges`,
   outsideSweden: 'The outline is not within Sweden',
 };
 

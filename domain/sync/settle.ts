@@ -88,7 +88,9 @@ export function settle(
     const result = results.get(change.id);
     const refusal = refusalOf(result);
     const held = copy.getEvenIfDeleted(entity, entityId);
-    const lost = held && refusal.reason === 'stale' && lostEntry({ entity, record: held }).record;
+    // A large answer may leave out a record that the server has; the pull then brings it.
+    const isAbsent = refusal.reason === 'stale' && !result?.serverVersion;
+    const lost = held && isAbsent && lostEntry({ entity, record: held }).record;
     const current = result?.serverRecord ?? lost;
     if (current && current.version !== held?.version) {
       foreignVersions.set(entityId, current.version);

@@ -9,7 +9,7 @@ import { areaM2 } from '@/domain/geometry/area';
 import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
-import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
+import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import type { Violation } from '@/domain/rules/violation';
 import type { Polygon } from '@/domain/schema/polygon';
 import { turfCrossesItself, turfOverlapM2, turfUncoveredM2 } from './turf-oracle';

@@ -31,9 +31,18 @@ export function boxOfTile({ z, x, y }: Tile): Box {
   return [...fromGrid(x, y + 1, z), ...fromGrid(x + 1, y, z)];
 }
 
-export function tilesIn([west, south, east, north]: Box, z: number): Tile[] {
+/** The first and last column and row of the tiles that a box reaches. */
+export function gridRangeOf(
+  [west, south, east, north]: Box,
+  z: number,
+): Record<'left' | 'top' | 'right' | 'bottom', number> {
   const [left, top] = toGrid([west, north], z).map(Math.floor);
   const [right, bottom] = toGrid([east, south], z).map(Math.floor);
+  return { left, top, right, bottom };
+}
+
+export function tilesIn(box: Box, z: number): Tile[] {
+  const { left, top, right, bottom } = gridRangeOf(box, z);
   return range(left, right + 1).flatMap((x) => range(top, bottom + 1).map((y) => ({ z, x, y })));
 }
 

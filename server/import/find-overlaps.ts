@@ -2,7 +2,7 @@ import RBush from 'rbush';
 
 import { boxOf } from '@/domain/geometry/box';
 import { overlapM2 } from '@/domain/geometry/overlap';
-import { MAX_OVERLAP_M2 } from '@/domain/rules/outline-rules';
+import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import type { Stand } from '@/domain/schema/stand';
 
 import { DOUBTS, type Doubt } from './doubts';

@@ -63,7 +63,7 @@ function addPart(ground: Ground, rings: unknown): Flaw | undefined {
     ground.outlines.push(polygon);
   } else if (found.fault === 'tooSmall' || !hasCorners(polygon.coordinates[0])) {
     if (rings.length > 0) ground.remarks.push(SLIVER);
-  } else if (found.fault === 'outsideSweden' || found.fault === 'tooManyCorners') {
+  } else if (['outsideSweden', 'tooManyCorners', 'tooWide'].includes(found.fault)) {
     ground.problems.push(describeFault(found));
   } else {
     return { ground, polygon: polygonOf(polygon.coordinates.filter(hasCorners)), found };

@@ -5,7 +5,14 @@ import uniqBy from 'lodash/uniqBy';
 
 import { boxAround, boxAroundBoxes, type Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
-import { ancestorOf, boxOfTile, pathOf, tilesIn, type Tile } from '@/domain/tiles/tile-grid';
+import {
+  ancestorOf,
+  boxOfTile,
+  gridRangeOf,
+  pathOf,
+  tilesIn,
+  type Tile,
+} from '@/domain/tiles/tile-grid';
 
 import type { Strip } from './tile-source';
 
@@ -14,6 +21,8 @@ const METRES_PER_DEGREE = 111_200;
 const COUNTY = { cellZoom: 11, marginM: 5_000, maxZoom: 13 };
 /** A plan goes as deep as it can with this many tiles in its last zoom. */
 const PLAN = { cellZoom: 15, marginM: 1_000, tilesAtMaxZoom: 2_500 };
+/** Past either count, such as for a stand the size of a county, a plan's cells get coarser. */
+const MOST = { cells: 25_000, cellsWithRepeats: 2_000_000 };
 
 /** The ground of a package, as tiles of one zoom: an edit within them changes nothing. */
 export interface TileArea {
@@ -42,13 +51,30 @@ export function countyArea(coordinates: Position[][][]): TileArea {
   return { cells: uniqBy([...alongBorder, ...inside], pathOf), maxZoom };
 }
 
+/** Undefined if they are too many. */
+function cellsUnder(boxes: readonly Box[], z: number): Tile[] | undefined {
+  const cells = new Map<number, Tile>();
+  let visited = 0;
+  for (const box of boxes) {
+    const { left, top, right, bottom } = gridRangeOf(box, z);
+    for (let x = left; x <= right; x++) {
+      for (let y = top; y <= bottom; y++) cells.set(x * 2 ** z + y, { z, x, y });
+      visited += bottom - top + 1;
+      if (cells.size > MOST.cells || visited > MOST.cellsWithRepeats) return undefined;
+    }
+  }
+  return [...cells.values()];
+}
+
 /** Around each stand, so that the land between distant parcels is left out. */
-export function planArea(standBoxes: readonly Box[]): TileArea {
-  const { cellZoom, marginM, tilesAtMaxZoom } = PLAN;
-  const around = standBoxes.flatMap((box) => tilesIn(widened(box, marginM), cellZoom));
-  const cells = uniqBy(around, pathOf);
-  const deeper = Math.floor(Math.log2(tilesAtMaxZoom / cells.length) / 2);
-  return { cells, maxZoom: cellZoom + Math.max(0, deeper) };
+export function planArea(standBoxes: readonly Box[], z = PLAN.cellZoom): TileArea {
+  const cells = cellsUnder(
+    standBoxes.map((box) => widened(box, PLAN.marginM)),
+    z,
+  );
+  if (!cells) return planArea(standBoxes, z - 1);
+  const deeper = Math.floor(Math.log2(PLAN.tilesAtMaxZoom / cells.length) / 2);
+  return { cells, maxZoom: z + Math.max(0, deeper) };
 }
 
 /** The area's tiles at a zoom, from west to east. */

@@ -1,5 +1,6 @@
 import type { Reached } from '@/domain/schema/standing';
 import type { ChangeResult } from '@/domain/schema/wire';
+import type { Pace } from '@/domain/sync/server/pace';
 import { processSync } from '@/domain/sync/server/process-sync';
 import { sqlSyncStorage } from '@/server/storage/sql-sync-storage';
 import type { Database } from '@/server/storage/tables';
@@ -18,8 +19,9 @@ export interface SyncRequest {
 export async function applySync(
   trx: Database,
   { accountId, changes, reached, clock }: SyncRequest,
+  pace?: Pace,
 ): Promise<ChangeResult[]> {
   await requireReached(trx, accountId, reached);
   const storage = await sqlSyncStorage(trx, accountId);
-  return processSync(storage, changes, new Date(clock()).toISOString(), reached?.planId);
+  return processSync(storage, changes, new Date(clock()).toISOString(), reached?.planId, pace);
 }

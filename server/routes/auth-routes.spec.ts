@@ -1,3 +1,5 @@
+import { createHash, randomUUID } from 'node:crypto';
+
 import { rowOfStands } from '@/domain/testing/fixtures';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@/server/accounts/tokens';
 import { PASSWORD, startTestServer } from '@/server/testing/test-server';
@@ -67,14 +69,70 @@ it('refreshes an expired access token once for parallel calls', async () => {
   expect(replace).toHaveBeenCalledTimes(1);
 });
 
+const refresh = async (tokens) => (await post('/auth/refresh', tokens)).body;
+const statusOfRefresh = async (tokens) => (await post('/auth/refresh', tokens)).status;
+
 it('accepts a refresh token until its successor is used, and none after logout', async () => {
-  const old = { refreshToken: planner.holder.tokens.refreshToken };
-  await post('/auth/refresh', old);
-  const successor = (await post('/auth/refresh', old)).body;
-  const newest = (await post('/auth/refresh', successor)).body;
-  expect((await post('/auth/refresh', old)).status).toBe(401);
+  const old = planner.holder.tokens;
+  const [, late] = [await refresh(old), await refresh(old), await refresh(old)];
+  const newest = await refresh(late);
+  expect(newest.userId).toBe(planner.userId);
   await post('/auth/logout', newest);
-  expect((await post('/auth/refresh', newest)).status).toBe(401);
+  expect(await statusOfRefresh(newest)).toBe(401);
+});
+
+it.each([1, 5])(
+  'ends a sign-in for both holders when a token comes back %i refreshes later',
+  async (count) => {
+    const other = await server.signIn('a@example.com');
+    const stolen = planner.holder.tokens;
+    let tokens = await refresh(stolen);
+    for (let n = 0; n < count; n++) tokens = await refresh(tokens);
+    planner.holder.tokens = tokens;
+    expect(await planner.api.listPlans()).toEqual([]);
+
+    expect(await statusOfRefresh(stolen)).toBe(401);
+    await expect(planner.api.listPlans()).rejects.toMatchObject({ failure: 'unauthorized' });
+    expect(await other.api.listPlans()).toEqual([]);
+  },
+);
+
+it("goes on from the first release's token, and notices when that comes back", async () => {
+  const old = { refreshToken: 'of-the-first-release' };
+  const hash = createHash('sha256').update(old.refreshToken).digest('base64url');
+  const row = {
+    hash,
+    kind: 'refresh',
+    sign_in_id: randomUUID(),
+    account_id: planner.userId,
+    issued_at: 0,
+  };
+  await server.db.insertInto('token').values(row).execute();
+  await refresh(old);
+  const newest = await refresh(await refresh(old));
+  expect(newest.userId).toBe(planner.userId);
+  expect([await statusOfRefresh(old), await statusOfRefresh(newest)]).toEqual([401, 401]);
+});
+
+it('keeps a few rows for a sign-in, however often it is refreshed', async () => {
+  const countRows = async () => (await server.db.selectFrom('token').selectAll().execute()).length;
+  let tokens;
+  for (let n = 0; n < 20; n++) tokens = await refresh(planner.holder.tokens);
+  expect(await countRows()).toBe(9);
+  for (let n = 0; n < 20; n++) tokens = await refresh(tokens);
+  expect(await countRows()).toBe(3);
+});
+
+it("keeps a stranger's guesses from locking planners out behind a proxy on this machine", async () => {
+  const logIn = async (client, password) => {
+    const headers = { 'content-type': 'application/json', 'x-forwarded-for': client };
+    const body = JSON.stringify({ email: 'a@example.com', password });
+    return (await fetch(`${server.url}/auth/login`, { method: 'POST', headers, body })).status;
+  };
+  // The proxy adds the last address, and the stranger makes up the rest.
+  for (let n = 1; n <= 110; n++) await logIn(`192.0.2.${n}, 2001:db8::${n}`, 'wrong');
+  expect(await logIn('2001:db8::ffff', PASSWORD)).toBe(429);
+  expect(await logIn('198.51.100.7', PASSWORD)).toBe(200);
 });
 
 it('keeps an unassigned plan out of reach', async () => {
@@ -123,7 +181,7 @@ it('refuses a request past the limits, and names the limit', async () => {
 it('answers a deeply nested payload as one bad change', async () => {
   const plan = rowOfStands();
   planner = await server.addPlanner('b@example.com', [await server.addPlan(plan)]);
-  const nested = '{"a":'.repeat(50_000) + '1' + '}'.repeat(50_000);
+  const nested = `{"a":${'['.repeat(50_000)}${']'.repeat(50_000)}}`;
   const change = `{"entity":"stand","entityId":"${plan.standIds[0]}","op":"upsert","baseVersion":1,"payload":${nested}}`;
   expect(await post('/sync', `[${change}]`)).toMatchObject({
     status: 200,

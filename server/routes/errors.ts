@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { findStorageFault } from '@/server/storage/storage-fault';
+
 /** A refusal with a code for programs and a message for people. */
 export class HttpError extends Error {
   constructor(
@@ -18,12 +20,15 @@ export function replyWithError(
 ): FastifyReply {
   const status = error.statusCode ?? 500;
   if (status >= 500) {
-    request.log.error({ err: error, req: request }, 'request failed');
+    const fault = findStorageFault(error);
+    request.log.error({ err: error, req: request }, fault ?? 'request failed');
+    // Not 500, for which the app would in the end blame the action that it sent.
+    if (fault) return reply.code(503).send({ error: 'unavailable', message: fault });
     return reply
       .code(500)
       .send({ error: 'internal', message: 'The server could not finish the request' });
   }
-  if (status === 413) {
+  if (status === 413 && !(error instanceof HttpError)) {
     const message = `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes`;
     return reply.code(status).send({ error: 'tooLarge', message });
   }

@@ -1,5 +1,6 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import once from 'lodash/once';
 
 import type { Credentials } from '@/domain/schema/auth';
 
@@ -7,12 +8,17 @@ import { HttpError } from './errors';
 
 const WINDOW_MS = 15 * 60 * 1000;
 const emailOf = (request: FastifyRequest): string => (request.body as Credentials).email;
+/** An IPv6 client has a whole network of addresses, which counts as one. */
+const clientOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
 /** The tight limit is per client, so that a stranger cannot lock a planner out with ten guesses. */
 const FAILURE_LIMITS = [
-  { max: 10, keyGenerator: (request: FastifyRequest) => `${request.ip} ${emailOf(request)}` },
+  {
+    max: 10,
+    keyGenerator: (request: FastifyRequest) => `${clientOf(request)} ${emailOf(request)}`,
+  },
   { max: 100, keyGenerator: emailOf },
-  { max: 100, keyGenerator: (request: FastifyRequest) => request.ip },
+  { max: 100, keyGenerator: clientOf },
 ];
 
 type LimitedAttempt = (
@@ -28,6 +34,12 @@ export async function signInLimit(app: FastifyInstance): Promise<LimitedAttempt>
     app.createRateLimit({ ...limit, timeWindow: WINDOW_MS }),
   );
 
+  const warnOfProxy = once(() =>
+    app.log.warn(
+      'A sign-in came through a proxy that TRUST_PROXY does not name. Until it does, all planners share one limit on failed sign-ins',
+    ),
+  );
+
   async function refuseIfSpent(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     for (const counter of counters) {
       const state = await counter(request, { increment: false });
@@ -38,6 +50,7 @@ export async function signInLimit(app: FastifyInstance): Promise<LimitedAttempt>
   }
 
   return async (request, reply, attempt) => {
+    if (request.headers['x-forwarded-for'] && request.ips?.length === 1) warnOfProxy();
     await refuseIfSpent(request, reply);
     const accountId = await attempt();
     // Again, since guesses sent at once all pass the first check.

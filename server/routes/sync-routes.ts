@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/domain/schema/limits';
-import { minimalResults } from '@/domain/sync/server/minimal-results';
-import { applySync } from '@/server/plans/apply-sync';
+import { syncInTurns } from '@/server/plans/sync-in-turns';
 
 import type { Routes } from './context';
+import { findExcess } from './count-json';
+import { HttpError } from './errors';
 import { reachedIn } from './reached-header';
 
 // Items are checked one by one later, so that one bad change does not fail the others.
@@ -13,16 +14,25 @@ const body = z
   .max(LIMITS.changesPerRequest, `may hold at most ${LIMITS.changesPerRequest} changes`);
 
 export const syncRoutes: Routes = async (app, { db, clock }) => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => {
+      const excess = findExcess(json);
+      if (excess) done(new HttpError(413, 'tooLarge', excess));
+      else void parseJson(request, json, done);
+    },
+  );
+
   app.post('/sync', { bodyLimit: LIMITS.requestBytes, schema: { body } }, (request) =>
-    db.transaction().execute(async (trx) => {
-      const { accountId, body: changes } = request;
-      const results = await applySync(trx, {
-        accountId,
-        changes,
-        clock,
-        reached: reachedIn(request),
-      });
-      return request.headers.prefer === 'return=minimal' ? minimalResults(results) : results;
+    syncInTurns(db, {
+      accountId: request.accountId,
+      changes: request.body,
+      clock,
+      reached: reachedIn(request),
+      isMinimal: request.headers.prefer === 'return=minimal',
+      isAbandoned: () => request.socket.destroyed,
     }),
   );
 };

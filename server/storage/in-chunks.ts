@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk';
 
+import { giveWay } from '@/server/maps/give-way';
+
 /** Keeps each statement well under every database's limit on parameters. */
 const ROWS_PER_STATEMENT = 500;
 
@@ -8,6 +10,9 @@ export async function inChunks<Item, Row>(
   run: (items: Item[]) => Promise<Row[]>,
 ): Promise<Row[]> {
   const rows: Row[][] = [];
-  for (const part of chunk(items, ROWS_PER_STATEMENT)) rows.push(await run(part));
+  for (const part of chunk(items, ROWS_PER_STATEMENT)) {
+    if (rows.length > 0) await giveWay();
+    rows.push(await run(part));
+  }
   return rows.flat();
 }

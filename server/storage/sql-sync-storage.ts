@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy';
+import memoize from 'lodash/memoize';
 
 import type { SyncStorage } from '@/domain/sync/server/sync-storage';
 import { holdAccount } from '@/server/accounts/accounts';
@@ -7,6 +9,8 @@ import { writeHistory } from './history';
 import { inChunks } from './in-chunks';
 import { entryOf, selectRecords, writeRecords } from './records';
 import type { Database } from './tables';
+
+const WHOLE_WORLD_DEG = 360;
 
 // A change's id is any text, but no database keeps a NUL or half a surrogate pair as it came.
 const escaped = (changeId: string): string => JSON.stringify(changeId).slice(1, -1);
@@ -23,6 +27,17 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
   const heldPlanIds = new Set<string>();
   // Filtered here rather than in SQL, where it tempts the planner to scan whole plans.
   const isHeld = (row: { plan_id: string }): boolean => heldPlanIds.has(row.plan_id);
+
+  const searchedPlanIds = new Set<string>();
+  /** In degrees, with room for rounding. It lets the index skip the stands far to the west. */
+  const widestIn = memoize(async (planId: string): Promise<number> => {
+    const { widest } = await trx
+      .selectFrom('record')
+      .select(sql<number | null>`max(east - west)`.as('widest'))
+      .where((eb) => eb.and({ plan_id: planId, entity: 'stand', deleted: 0 }))
+      .executeTakeFirstOrThrow();
+    return 1.01 * (widest ?? 0);
+  });
 
   return {
     versionFloor: server.version_floor,
@@ -57,8 +72,12 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
     },
 
     async findStands(planId, [west, south, east, north]) {
+      // One look-up is quicker than finding the widest stand first.
+      const reach = searchedPlanIds.has(planId) ? await widestIn(planId) : WHOLE_WORLD_DEG;
+      searchedPlanIds.add(planId);
       const rows = await records
         .where((eb) => eb.and({ plan_id: planId, entity: 'stand', deleted: 0 }))
+        .where('west', '>=', west - reach)
         .where('west', '<=', east)
         .where('east', '>=', west)
         .where('south', '<=', north)

@@ -1,3 +1,4 @@
+import { chmodSync, existsSync, statSync, writeFileSync } from 'node:fs';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 
 import {
@@ -18,7 +19,19 @@ const LONGEST_KEPT_STATEMENT = 1000;
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
+/** SQLite makes a file that all can read, and gives its companions the same mode. */
+function keepPrivate(path: string): void {
+  // Never opened if it exists: closing it would drop this process's locks on it.
+  if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
+  for (const file of [path, `${path}-wal`, `${path}-shm`]) {
+    const stats = statSync(file, { throwIfNoEntry: false });
+    const isOpenToAll = stats && stats.uid === process.getuid?.() && stats.mode & 0o007;
+    if (isOpenToAll) chmodSync(file, 0o600);
+  }
+}
+
 function openFile(path: string): SqliteDatabase {
+  keepPrivate(path);
   // The operator's commands write while the server runs, so a writer waits for its turn.
   const database = new DatabaseSync(path, { timeout: 30_000 });
   // FULL makes a commit durable before `ok` is sent.

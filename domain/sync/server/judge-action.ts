@@ -1,12 +1,15 @@
 import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
+import { findCornerExcess } from '@/domain/rules/outline-rules';
 import { describeViolation, type Violation } from '@/domain/rules/violation';
 import { parentOf, type AnyRecord, type Entry } from '@/domain/schema/entities';
 import { FIELD_TABLES } from '@/domain/schema/field-tables';
 import { parsePayload } from '@/domain/schema/payload';
+import type { Polygon } from '@/domain/schema/polygon';
 import { findUnknownValues } from '@/domain/schema/unknown-values';
 import type { WireChange, Refusal, RefusalReason } from '@/domain/schema/wire';
+import type { Pace } from './pace';
 import type { HeldPlan, Receipt } from './sync-storage';
 import type { WorkingSet } from './working-set';
 
@@ -16,6 +19,7 @@ export interface JudgeContext {
   readonly receipts: ReadonlyMap<string, Receipt>;
   readonly versionFloor: number;
   readonly now: string;
+  readonly pace: Pace;
 }
 
 export type Verdict =
@@ -28,11 +32,11 @@ const refuse = (reason: RefusalReason, message: string): Refusal => ({ reason, m
 const FORBIDDEN = refuse('forbidden', 'This plan is not assigned to you');
 const UNKNOWN_RECORD = refuse('stale', 'The server has no such record');
 
-const broken = (violation: Violation): Refusal => ({
-  reason: 'rule',
-  message: describeViolation(violation),
-  violation,
-});
+function blame(action: readonly WireChange[], violation: Violation): Verdict {
+  const culprit = action.find((change) => change.entityId === violation.entityId) ?? action[0];
+  const refusal = { ...refuse('rule', describeViolation(violation)), violation };
+  return { refusals: new Map([[culprit, refusal]]) };
+}
 
 function namedPlanId(
   { entity, entityId, payload }: WireChange,
@@ -106,7 +110,7 @@ export async function judgeAction(
   action: readonly WireChange[],
   context: JudgeContext,
 ): Promise<Verdict> {
-  const { workingSet, now } = context;
+  const { workingSet, now, pace } = context;
   const planId = action.map((change) => namedPlanId(change, workingSet)).find(Boolean);
   const before = workingSet.recordsOf(planId ?? '');
   const hasUnknownValue = action.some(
@@ -138,16 +142,24 @@ export async function judgeAction(
       accepted.push(outcome);
       versions.push(version);
     }
+    await pace.giveWay();
   }
   if (refusals.size > 0) return { refusals };
 
+  // Before any outline is measured, which is most of the work.
+  const excess = findCornerExcess(
+    accepted.flatMap(({ entity, entityId: id, payload }) =>
+      entity === 'stand' && payload?.geometry ? { id, geometry: payload.geometry as Polygon } : [],
+    ),
+  );
+  if (excess) return blame(action, excess);
+
   const after = applyChanges(before, accepted, now);
+  await pace.giveWay();
   await workingSet.loadSurroundings(after);
+  await pace.giveWay();
   const violation = findViolation(before, after);
-  if (violation) {
-    const culprit = action.find((change) => change.entityId === violation.entityId) ?? action[0];
-    return { refusals: new Map([[culprit, broken(violation)]]) };
-  }
+  if (violation) return blame(action, violation);
   if (!planId) return { refusals: new Map([[action[0], FORBIDDEN]]) };
 
   for (const [id, { entity, record }] of latest) {

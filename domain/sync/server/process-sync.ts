@@ -4,6 +4,7 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import type { WireChange, ChangeResult, Refusal } from '@/domain/schema/wire';
 import { historyOf } from './history-of';
 import { judgeAction, type JudgeContext } from './judge-action';
+import { UNHURRIED, type Pace } from './pace';
 import { readActions, type ReceivedChange } from './read-actions';
 import type { HeldPlan, HistoryWrite, Receipt, StampedEntry, SyncStorage } from './sync-storage';
 import { WorkingSet } from './working-set';
@@ -76,8 +77,9 @@ export async function processSync(
   body: readonly unknown[],
   now: string,
   reachedPlanId?: string,
+  pace: Pace = UNHURRIED,
 ): Promise<ChangeResult[]> {
-  const actions = readActions(body);
+  const actions = await readActions(body, pace);
   const changes = actions.flat().flatMap((received) => received.change ?? []);
   const plans = new Map((await storage.holdPlans()).map((plan) => [plan.id, plan]));
   const changeIds = uniq(changes.flatMap((change) => [change.id ?? [], change.after ?? []].flat()));
@@ -88,7 +90,7 @@ export async function processSync(
   await workingSet.loadRecords(changes);
 
   const { versionFloor, epoch, author } = storage;
-  const context: JudgeContext = { workingSet, plans, receipts, versionFloor, now };
+  const context: JudgeContext = { workingSet, plans, receipts, versionFloor, now, pace };
   const written = new Map<string, StampedEntry>();
   const newReceipts: Receipt[] = [];
   const history: HistoryWrite[] = [];
@@ -115,7 +117,9 @@ export async function processSync(
 
   async function judge(action: readonly WireChange[]): Promise<Outcome[]> {
     const verdict = await judgeAction(action, context);
+    await pace.giveWay();
     if ('after' in verdict) apply(action, verdict.after);
+    await pace.giveWay();
     return action.map((change, index) => {
       const outcome =
         'after' in verdict
@@ -143,6 +147,7 @@ export async function processSync(
     action.forEach(
       (received, position) => (outcomes[received.index] = [received, judged[position]]),
     );
+    if (pace.isTurnOver()) break;
   }
   await storage.write({ entries: [...written.values()], receipts: newReceipts, history });
   const results = outcomes.map(([received, outcome]) => resultOf(received, outcome, context));

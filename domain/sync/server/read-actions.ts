@@ -4,8 +4,10 @@ import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 
 import type { Payload } from '@/domain/schema/entities';
+import { LIMITS } from '@/domain/schema/limits';
 import { describeIssues } from '@/domain/schema/payload';
 import { wireChangeSchema, type WireChange } from '@/domain/schema/wire';
+import type { Pace } from './pace';
 
 /** One item of a request: a change, or the reason why it is not one. */
 export interface ReceivedChange {
@@ -18,6 +20,8 @@ export interface ReceivedChange {
 const textOf = (value: unknown): string | undefined =>
   typeof value === 'string' ? value : undefined;
 
+/** More than any record can have, so there is no need to read them. */
+const MOST_FIELDS = 200;
 const ID_FIELDS = ['planId', 'standId', 'targetId'];
 
 /** Reads a change as other languages write it: null for an absent field, and UUIDs in either case. */
@@ -33,18 +37,41 @@ function normalised(raw: unknown): unknown {
   return change;
 }
 
-/** Gathers a request's changes into actions. A malformed one still counts as part of its own. */
-export function readActions(body: readonly unknown[]): ReceivedChange[][] {
-  const actions = new Map<string | number, ReceivedChange[]>();
+/** The places in the request of each action's changes. A malformed one still counts. */
+export function groupIntoActions(body: readonly unknown[]): number[][] {
+  const actions = new Map<string | number, number[]>();
   body.forEach((raw, index) => {
-    const { id, groupId } = (raw ?? {}) as Record<string, unknown>;
-    const parsed = wireChangeSchema.safeParse(normalised(raw));
-    const received: ReceivedChange = parsed.success
-      ? { index, id: parsed.data.id, change: parsed.data }
-      : { index, id: textOf(id), problem: describeIssues(parsed.error) };
-    const key = textOf(groupId) ?? index;
-    if (actions.has(key)) actions.get(key)?.push(received);
-    else actions.set(key, [received]);
+    const key = textOf((raw as Payload | null)?.groupId) ?? index;
+    if (actions.has(key)) actions.get(key)?.push(index);
+    else actions.set(key, [index]);
   });
   return [...actions.values()];
+}
+
+function readChange(raw: unknown, index: number): ReceivedChange {
+  const { id, payload } = (raw ?? {}) as Payload;
+  if (
+    [raw, payload].some(
+      (each) => isPlainObject(each) && Object.keys(each as Payload).length > MOST_FIELDS,
+    )
+  ) {
+    const problem = `A record may hold at most ${LIMITS.unknownFields} unknown fields`;
+    return { index, id: textOf(id), problem };
+  }
+  const parsed = wireChangeSchema.safeParse(normalised(raw));
+  return parsed.success
+    ? { index, id: parsed.data.id, change: parsed.data }
+    : { index, id: textOf(id), problem: describeIssues(parsed.error) };
+}
+
+export async function readActions(
+  body: readonly unknown[],
+  { giveWay }: Pace,
+): Promise<ReceivedChange[][]> {
+  const received: ReceivedChange[] = [];
+  for (const raw of body) {
+    received.push(readChange(raw, received.length));
+    await giveWay();
+  }
+  return groupIntoActions(body).map((indexes) => indexes.map((index) => received[index]));
 }
