@@ -111,3 +111,22 @@ test('an idle page looks its files up, or a private window would drop the databa
   await page.clock.fastForward('05:00');
   await expect.poll(() => page.evaluate(() => window.found?.name)).toBe('expo-sqlite');
 });
+
+test('a failing server reads neither as no plans nor as no connection', async ({
+  planner,
+  page,
+}) => {
+  const fail = (route) => route.fulfill({ status: 502, body: 'Bad Gateway' });
+  await page.route('**/plans', fail);
+  await planner.startSignedIn();
+  await expect(page.getByText('Your plans could not be fetched')).toBeVisible();
+  await expect(page.getByText('No plans assigned yet')).toHaveCount(0);
+
+  await page.unroute('**/plans');
+  await page.route(/\/(bundle|tiles)/, fail);
+  await planner.tap('Refresh plans');
+  await page.getByRole('group', { name: 'Lillmossen' }).getByRole('switch').click();
+  await expect(page.getByText('The download failed')).toBeVisible();
+  await expect(page.getByText('Waiting for the server')).toBeVisible();
+  await expect(page.getByText(/connection|could not be reached/)).toHaveCount(0);
+});

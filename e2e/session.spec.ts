@@ -1,3 +1,4 @@
+import { accountIdOf } from '@/server/accounts/accounts';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@/server/accounts/tokens';
 import { DEMO_EMAILS } from '@/server/demo/demo-accounts';
 
@@ -31,6 +32,9 @@ test('an ended sign-in leads to Sign-in with the queue kept', async ({
   await server.db.deleteFrom('token').where('account_id', '=', userId).execute();
   await planner.goOnline();
   await expect(page.getByText('Sign in again to sync')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Your changes are kept on this device')).toBeVisible();
+  await expect(page.getByLabel('E-mail')).toHaveValue(DEMO_EMAILS[0]);
   await planner.signIn();
   await expectSynced(demo);
 });
@@ -59,4 +63,30 @@ test("sign-out asks first, and the next user neither sees nor sends the first on
   await planner.tap(/^Sign out/);
   await planner.signIn();
   await expectSynced(demo);
+});
+
+test('signing out offline asks first, and ends the token when coverage returns', async ({
+  planner,
+  page,
+  server,
+}) => {
+  const accountId = await accountIdOf(server.db, DEMO_EMAILS[0]);
+  const tokens = () =>
+    server.db.selectFrom('token').selectAll().where('account_id', '=', accountId).execute();
+  await planner.goOnline();
+  await planner.expectBanner(/^Synced/);
+  await planner.goOffline();
+  await planner.tap('Settings', 'tab');
+  await planner.tap(/^Sign out/);
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'You need a connection to sign in again',
+  );
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+  await page.reload();
+  await expect(page.getByLabel('E-mail')).toBeVisible();
+  expect(await tokens()).toHaveLength(2);
+
+  await planner.goOnline();
+  await expect.poll(tokens).toEqual([]);
 });

@@ -11,8 +11,8 @@ export interface MapProgress {
   readonly state: MapPackageState;
   readonly progressPct: number;
   readonly halt: Download['halt'];
-  /** It goes on by itself when the server can be reached. */
-  readonly waiting: boolean;
+  /** It goes on by itself when this is back. */
+  readonly waitsFor: 'connection' | 'server' | null;
   /** The stored tiles still work, but the server has newer ones. */
   readonly outdated: boolean;
 }
@@ -27,7 +27,7 @@ export function useMapProgress({ id, revision }: MapPackage): MapProgress {
         state,
         progressPct: download ? Math.floor((100 * bytes) / download.of.sizeBytes) : 0,
         halt: download?.halt ?? null,
-        waiting: state === 'downloading' && problem === 'connection',
+        waitsFor: state === 'downloading' && problem !== 'storage' ? problem : null,
         outdated: state === 'ready' && complete?.revision !== revision,
       };
     }),

@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 
+import { isUnreachable } from '@/services/api/api-error';
 import { syncStateOf, type SyncState } from '@/services/sync/sync-state';
 import { isRefused } from '@/domain/sync/queued-action';
 import { usePlanStore } from '@/store/PlanStore';
@@ -12,6 +13,12 @@ import { useFormat, useTexts } from './useTexts';
 export interface SyncSummary {
   readonly state: SyncState;
   readonly text: string;
+}
+
+/** Whether the device has no network, or its last try got no answer. */
+export function useIsOffline(): boolean {
+  const connected = useConnectionStore((state) => state.connected);
+  return useSyncStore(({ problem }) => isUnreachable(problem?.failure)) || !connected;
 }
 
 export function useSyncSummary(): SyncSummary {

@@ -11,10 +11,13 @@ import { cacheAppShell } from '@/services/offline-shell';
 import { Replica } from '@/services/replica/replica';
 import {
   clearSession,
+  expireSession,
+  readExpiredEmail,
   readSession,
   writeSession,
   type Session,
 } from '@/services/session/cached-session';
+import { SignOuts } from '@/services/session/sign-outs';
 import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
 import { isInFront, onWakeUp } from '@/services/sync/wake-ups';
 
@@ -30,6 +33,7 @@ import { useSyncStore } from './SyncStore';
 import { showToast } from './ToastStore';
 import { setWorkspace } from './workspace';
 
+const signOuts = new SignOuts(api);
 let db: Database;
 let active: { readonly holder: TokenHolder; readonly cleanUps: (() => void)[] } | null = null;
 
@@ -85,9 +89,14 @@ async function leave({ expired }: { expired: boolean }): Promise<void> {
   active?.cleanUps.forEach((cleanUp) => cleanUp());
   active = null;
   showToast(null);
-  await clearSession();
+  await (expired ? expireSession(useSessionStore.getState().email) : clearSession());
   useSessionStore.setState({ phase: 'signedOut', expired, ...(expired ? {} : { email: '' }) });
   setWorkspace(null);
+}
+
+async function showSignIn(): Promise<void> {
+  const email = await readExpiredEmail();
+  useSessionStore.setState({ phase: 'signedOut', expired: email !== null, email: email ?? '' });
 }
 
 /**
@@ -106,7 +115,9 @@ export async function startApp(): Promise<void> {
     persistStorage().then((storageRisk) => useSessionStore.setState({ storageRisk }), console.warn);
     const session = await readSession();
     if (session) await enter(session);
-    else useSessionStore.setState({ phase: 'signedOut' });
+    else await showSignIn();
+    onWakeUp(() => void signOuts.send());
+    void signOuts.send();
   } catch (error) {
     const storageProblem = { fault: faultOf(error as Error), detail: (error as Error).message };
     // No runner is going, so the next mount may try again.
@@ -123,7 +134,7 @@ export async function signIn(credentials: Credentials): Promise<void> {
 
 export async function signOut(): Promise<void> {
   const refreshToken = active?.holder.tokens.refreshToken;
+  if (refreshToken) await signOuts.add(refreshToken);
   await leave({ expired: false });
-  // Signing out must work offline too, where the server cannot be told.
-  if (refreshToken) api.logOut(refreshToken).catch(() => undefined);
+  void signOuts.send();
 }

@@ -3,9 +3,9 @@ import type { MapProgress } from '@/hooks/useOfflineMaps';
 
 export function describeProgress(
   texts: Texts['offlineMaps'],
-  { state, progressPct, waiting, outdated }: MapProgress,
+  { state, progressPct, waitsFor, outdated }: MapProgress,
 ): string {
   if (outdated) return texts.outdated;
   if (state === 'ready' || state === 'notDownloaded') return texts.states[state];
-  return texts.progress(waiting ? texts.waiting : texts.states[state], progressPct);
+  return texts.progress(waitsFor ? texts.waitingFor[waitsFor] : texts.states[state], progressPct);
 }

@@ -20,6 +20,7 @@ import { useDownloadPlan } from '@/hooks/useDownloadPlan';
 import { useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { useQueueLength } from '@/hooks/usePlans';
 import { useStandCount } from '@/hooks/useStandCount';
+import { useIsOffline } from '@/hooks/useSync';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { keepPlanOffline, openPlan } from '@/store/plan-actions';
 import { ask } from '@/store/QuestionStore';
@@ -38,6 +39,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
     status.download?.planId === plan.id ? status.download : null,
   );
   const running = useSyncStore((status) => status.running);
+  const waitingText = useIsOffline() ? texts.waiting : texts.waitingForServer;
   const map = useOfferedMaps().find(({ planId }) => planId === plan.id);
 
   async function open(): Promise<void> {
@@ -95,9 +97,7 @@ export function PlanCard({ local }: { readonly local: LocalPlan }): ReactElement
         <View style={styles.progress}>
           {running && <DownloadBar label={texts.download} />}
           <AppText variant="secondary">
-            {running
-              ? texts.downloading(format.bytes(download?.receivedBytes ?? 0))
-              : texts.waiting}
+            {running ? texts.downloading(format.bytes(download?.receivedBytes ?? 0)) : waitingText}
           </AppText>
         </View>
       )}

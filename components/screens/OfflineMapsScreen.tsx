@@ -27,10 +27,11 @@ export function OfflineMapsScreen(): ReactElement {
     <Screen title={texts.title} subPage>
       <SearchField label={texts.search} value={search} onChange={setSearch} />
       {problem === 'connection' && <Notice tone="info" text={texts.lastList} />}
+      {problem === 'server' && <Notice text={texts.serverFailed} />}
       {problem === 'storage' && <Notice text={texts.problems.storage} />}
       <PackageGroup heading={texts.planMaps} packages={planMaps} />
       <PackageGroup heading={texts.counties} packages={counties} />
-      {offered.length === 0 && (
+      {offered.length === 0 && problem !== 'server' && (
         <EmptyState icon="map-outline" title={texts.noList} message={texts.noListHint} />
       )}
       {offered.length > 0 && found.length === 0 && (

@@ -25,7 +25,8 @@ const MANY_PLANS = 5;
 export function PlanListScreen(): ReactElement {
   const texts = useTexts();
   const plans = usePlans();
-  const asked = useSyncStore((status) => !!(status.finishedAt ?? status.problem));
+  const hasFinished = useSyncStore((status) => !!status.finishedAt);
+  const hasFailed = useSyncStore((status) => !!status.problem);
   const [refreshing, setRefreshing] = useState(false);
   const [search, setSearch] = useState('');
   const searchable = plans.length >= MANY_PLANS || search !== '';
@@ -68,7 +69,14 @@ export function PlanListScreen(): ReactElement {
       {found.map((local) => (
         <PlanCard key={local.plan.id} local={local} />
       ))}
-      {plans.length === 0 && asked && (
+      {plans.length === 0 && hasFailed && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={texts.plans.notFetched}
+          message={texts.plans.notFetchedHint}
+        />
+      )}
+      {plans.length === 0 && hasFinished && !hasFailed && (
         <EmptyState
           icon="albums-outline"
           title={texts.plans.empty}

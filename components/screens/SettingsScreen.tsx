@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
 import { useQueueLength } from '@/hooks/usePlans';
 import { APP_VERSION } from '@/hooks/useSettings';
+import { useIsOffline } from '@/hooks/useSync';
 import { useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
 import { signOut } from '@/store/session-actions';
@@ -21,15 +23,20 @@ export function SettingsScreen(): ReactElement {
   const { settings: texts, common, privacy } = useTexts();
   const email = useSessionStore((session) => session.email);
   const queued = useQueueLength();
+  const isOffline = useIsOffline();
 
   async function confirmSignOut(): Promise<void> {
+    const warnings = compact([
+      queued > 0 && texts.signOutMessage(queued),
+      isOffline && texts.signOutOfflineMessage,
+    ]);
     const question = {
-      title: texts.signOutTitle,
-      message: texts.signOutMessage(queued),
+      title: queued > 0 ? texts.signOutTitle : texts.signOutOfflineTitle,
+      message: warnings.join(' '),
       confirmLabel: texts.signOut,
       destructive: true,
     };
-    if (queued === 0 || (await ask(question))) await signOut();
+    if (warnings.length === 0 || (await ask(question))) await signOut();
   }
 
   return (

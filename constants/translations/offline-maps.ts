@@ -24,7 +24,8 @@ export const offlineMaps = bilingual(
       failed: 'Stopped',
     },
     progress: (state: string, pct: number) => `${state} ${percent.en(pct)}`,
-    waiting: 'Waiting for a connection',
+    waitingFor: { connection: 'Waiting for a connection', server: 'Waiting for the server' },
+    serverFailed: 'The server could not give the maps. Downloads go on by themselves when it can.',
     outdated: 'Update available',
     problems: {
       lowStorage:
@@ -63,7 +64,9 @@ export const offlineMaps = bilingual(
       failed: 'Stoppad',
     },
     progress: (state, pct) => `${state} ${percent.sv(pct)}`,
-    waiting: 'Väntar på anslutning',
+    waitingFor: { connection: 'Väntar på anslutning', server: 'Väntar på servern' },
+    serverFailed:
+      'Servern kunde inte lämna ut kartorna. Hämtningar fortsätter av sig själva när den kan.',
     outdated: 'Uppdatering finns',
     problems: {
       lowStorage:

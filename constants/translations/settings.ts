@@ -11,6 +11,9 @@ export const settings = bilingual(
     version: (version: string, build: string) => `Version ${version} (build ${build})`,
     signOut: 'Sign out',
     signOutTitle: 'Sign out with unsynced changes?',
+    signOutOfflineTitle: 'Sign out without a connection?',
+    signOutOfflineMessage:
+      'You need a connection to sign in again. Until then you cannot open your plans.',
     signOutMessage: (count: number) =>
       `${count} ${count === 1 ? 'change has' : 'changes have'} not reached the server. Everything stays on this device until you sign in again.`,
   },
@@ -24,6 +27,9 @@ export const settings = bilingual(
     version: (version, build) => `Version ${version} (bygge ${build})`,
     signOut: 'Logga ut',
     signOutTitle: 'Logga ut med osynkade ändringar?',
+    signOutOfflineTitle: 'Logga ut utan anslutning?',
+    signOutOfflineMessage:
+      'Du behöver anslutning för att logga in igen. Till dess kan du inte öppna dina planer.',
     signOutMessage: (count) =>
       `${count} ${count === 1 ? 'ändring' : 'ändringar'} har inte nått servern. Allt ligger kvar på enheten tills du loggar in igen.`,
   },

@@ -31,7 +31,7 @@ function keepPrivate(path: string): void {
 }
 
 function openFile(path: string): SqliteDatabase {
-  keepPrivate(path);
+  if (path !== ':memory:') keepPrivate(path);
   // The operator's commands write while the server runs, so a writer waits for its turn.
   const database = new DatabaseSync(path, { timeout: 30_000 });
   // FULL makes a commit durable before `ok` is sent.

@@ -25,3 +25,8 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** Whether no answer came at all. Any status, a 5xx too, proves a connection. */
+export function isUnreachable(failure: string | undefined): boolean {
+  return failure === 'network' || failure === 'timeout';
+}

@@ -54,6 +54,54 @@ it('fails the one action that the server will not take, and sends the rest', asy
   ]);
 });
 
+describe('with an answer of 500', () => {
+  let runner;
+  const failWhen = (isFailing, status = 500) =>
+    api.postChanges.mockImplementation((changes) =>
+      isFailing(changes)
+        ? Promise.reject(new ApiError('server', 'It broke', status))
+        : standIn.postChanges(changes),
+    );
+  beforeEach(async () => {
+    for (const id of plan.standIds) await device.run(editStand(id, { ageYears: 50 }));
+    runner = new SyncRunner({ replica: device.replica, api, ...environment, onStatus() {} });
+  });
+  afterEach(() => runner.stop());
+
+  it('fails the action that always gets it in the third round, and sends the rest', async () => {
+    failWhen((changes) => changes.some(({ entityId }) => entityId === plan.standIds[1]));
+    await runner.syncNow();
+    await runner.syncNow();
+    expect(states()).toEqual(['pending', 'pending']);
+    await runner.syncNow();
+    expect(device.replica.queue).toMatchObject([
+      {
+        state: 'failed',
+        changes: [{ entityId: plan.standIds[1], refusal: { message: 'It broke' } }],
+      },
+    ]);
+  });
+
+  it.each([
+    ['for every request', () => true, 500],
+    ['as 503, for a full disk', (changes) => changes.length > 0, 503],
+  ])('blames no action when it comes %s', async (_, isFailing, status) => {
+    failWhen(isFailing, status);
+    for (let round = 0; round < 10; round++) await runner.syncNow();
+    expect(states()).toEqual(['pending', 'pending', 'pending']);
+  });
+});
+
+it('sends held work again only once while the server lists a plan that it forbids', async () => {
+  await device.run(editStand(first, { ageYears: 50 }));
+  const refusal = { status: 'conflict', reason: 'forbidden', serverVersion: 0, serverRecord: null };
+  api.postChanges.mockImplementation(async (changes) =>
+    changes.map(({ id }) => ({ id, ...refusal })),
+  );
+  await device.sync();
+  expect([states(), api.postChanges.mock.calls.length]).toEqual([['failed'], 2]);
+});
+
 it('syncs other plans while one keeps failing', async () => {
   await setPlanWanted(device.replica, other.id, true);
   await device.sync();

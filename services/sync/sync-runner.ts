@@ -16,10 +16,13 @@ import {
 } from '@/services/replica/store-answers';
 
 import { Batcher, exceedsLimits, type Batch } from './batcher';
+import { HeldWork } from './held-work';
 import { Recovery } from './recovery';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const TOO_LARGE = 'The change is too large to send';
+/** An action that the server fails on in this many rounds is marked failed. */
+const MOST_TRIES = 3;
 const POLL_MS = 30_000;
 /** After these, a call about another plan would fare no better. */
 const LINK_FAILURES = ['network', 'unauthorized', 'rateLimited', 'badAnswer', 'appTooOld'];
@@ -65,9 +68,13 @@ export class SyncRunner {
   private timer?: ReturnType<typeof setTimeout>;
 
   private readonly recovery: Recovery;
+  private readonly heldWork: HeldWork;
+  /** By action, the tries that the server has failed on. */
+  private readonly tries = new Map<string, number>();
 
   constructor(private readonly dependencies: Dependencies) {
     this.recovery = new Recovery({ ...dependencies, isStopped: () => this.stopped });
+    this.heldWork = new HeldWork(dependencies.replica, dependencies);
   }
 
   /** Resolves, and never rejects, when a round that began after this call has ended. */
@@ -153,6 +160,8 @@ export class SyncRunner {
       await attempt(local.plan.id, () => this.pull(local));
     for (const local of replica.plans.filter((each) => each.assigned))
       await attempt(local.plan.id, () => this.recovery.weighClashes(local));
+    for (const local of replica.plans)
+      await attempt(local.plan.id, () => this.heldWork.release(local));
     if (errors.size > 0) throw [...errors.values()][0];
   }
 
@@ -176,13 +185,26 @@ export class SyncRunner {
       results = await api.postChanges(changes, { timeoutMs, reached, minimal: true });
     } catch (error) {
       this.batcher.failed(batch, Date.now() - startedAt, error);
-      if (this.stopped || !(error instanceof ApiError && error.failure === 'rejected')) throw error;
-      // Halving narrows a rejected request down to the one action at fault.
-      if (actions.length === 1) await storeUnsendable(replica, actions[0], error.message);
+      if (!(await this.isToBlame(batch, error)) || this.stopped) throw error;
+      // Halving narrows such a request down to the one action at fault.
+      if (actions.length === 1)
+        await storeUnsendable(replica, actions[0], (error as Error).message);
       return;
     }
     this.batcher.answered(batch, Date.now() - startedAt);
     if (!this.stopped) await storeResults(replica, actions, results);
+  }
+
+  /** Whether something in the batch, and not the link or the server as a whole, made it fail. */
+  private async isToBlame({ actions }: Batch, error: unknown): Promise<boolean> {
+    if (this.stopped || !(error instanceof ApiError)) return false;
+    if (error.status !== 500) return error.failure === 'rejected';
+    // This throws in turn if the server fails whatever it is sent.
+    await this.dependencies.api.postChanges([]);
+    if (actions.length > 1) return true;
+    const tries = (this.tries.get(actions[0].id) ?? 0) + 1;
+    this.tries.set(actions[0].id, tries);
+    return tries >= MOST_TRIES;
   }
 
   private async pull(local: LocalPlan): Promise<void> {

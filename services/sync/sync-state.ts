@@ -1,3 +1,5 @@
+import { isUnreachable } from '@/services/api/api-error';
+
 import type { SyncProblem } from './sync-runner';
 
 export type SyncState = 'attention' | 'offline' | 'failing' | 'pending' | 'synced';
@@ -13,7 +15,7 @@ interface Facts {
 /** What the banner says. "Synced" needs an empty queue and a last round that went well. */
 export function syncStateOf({ queued, refused, connected, failure, syncedAt }: Facts): SyncState {
   if (refused > 0) return 'attention';
-  if (!connected || failure === 'network' || failure === 'timeout') return 'offline';
+  if (!connected || isUnreachable(failure)) return 'offline';
   if (failure) return 'failing';
   return queued > 0 || !syncedAt ? 'pending' : 'synced';
 }

@@ -14,7 +14,7 @@ import {
   type StoredMap,
 } from '@/domain/tiles/stored-map';
 import { unpackEntries } from '@/domain/tiles/tile-tar';
-import { ApiError } from '@/services/api/api-error';
+import { ApiError, isUnreachable } from '@/services/api/api-error';
 import type { Database } from '@/services/database/tables';
 
 import { fetchRange, listPackages, type Requester } from './map-api';
@@ -33,7 +33,7 @@ export interface MapStatus {
   /** The range that is on its way, counted from the package's first byte. */
   readonly arriving: { readonly id: string; readonly bytes: number } | null;
   /** Why the last round stopped. It is tried again by itself. */
-  readonly problem: 'connection' | 'storage' | null;
+  readonly problem: 'connection' | 'server' | 'storage' | null;
 }
 
 export const NO_MAPS: MapStatus = {
@@ -52,6 +52,11 @@ interface Dependencies {
   /** The plans that are on the device, or on their way to it. */
   readonly planIds: () => readonly string[];
   readonly onStatus: (status: MapStatus) => void;
+}
+
+function problemOf(error: unknown): MapStatus['problem'] {
+  if (!(error instanceof ApiError)) return 'storage';
+  return isUnreachable(error.failure) || error.failure === 'badAnswer' ? 'connection' : 'server';
 }
 
 /** One loop, one range at a time, plans' packages before counties. */
@@ -115,7 +120,7 @@ export class MapDownloader {
         else break;
       }
     } catch (error) {
-      this.report({ problem: error instanceof ApiError ? 'connection' : 'storage' });
+      this.report({ problem: problemOf(error) });
       if (!this.stopped && (this.nextDownload() || this.lacksPlanMap()))
         this.retryTimer = setTimeout(() => void this.refresh(), RETRY_MS);
     }
