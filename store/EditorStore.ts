@@ -1,9 +1,10 @@
+import compact from 'lodash/compact';
 import { create } from 'zustand';
 
 import { CATALOGUE, inEveryLanguage, type Texts } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
 import { reduceEditor, withoutDeletedStands, type EditorEvent } from '@/domain/editor/reduce';
-import { hasWork, kindOf, standIdsOf } from '@/domain/editor/tool';
+import { hasWork, kindOf, lineIdOf, standIdsOf } from '@/domain/editor/tool';
 import { isRecording, reduceWalk } from '@/domain/editor/walk';
 import type { Seen } from '@/domain/sync/local-view';
 import type { Draft } from '@/types/draft.types';
@@ -60,8 +61,10 @@ function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
 export function setEditor(editor: Editor | null): void {
   const { view } = usePlanStore.getState();
   const before = useEditorStore.getState();
-  // A stand keeps the version at which it was first read, so that a colleague's later edit conflicts.
-  const seen = editor ? { ...view.seen(standIdsOf(editor.tool)), ...before.seen } : {};
+  // A record keeps the version at which it was first read, so that a colleague's later edit conflicts.
+  const seen = editor
+    ? { ...view.seen(compact([...standIdsOf(editor.tool), lineIdOf(editor.tool)])), ...before.seen }
+    : {};
   useEditorStore.setState({ planId: view.planId, editor, seen });
   if (editor?.tool === before.editor?.tool) return;
 

@@ -1,4 +1,5 @@
 import type { Box } from '@/domain/geometry/box';
+import type { LineString } from '@/domain/schema/plan-line';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 
 export interface SceneStand {
@@ -11,6 +12,14 @@ export interface SceneStand {
   readonly selected: boolean;
   /** In conflict: a dashed red outline, and "!" before its number. */
   readonly flagged?: boolean;
+}
+
+/** Drawn over the stands, in the look of its kind. */
+export interface SceneLine {
+  readonly id: string;
+  readonly kind: string;
+  readonly geometry: LineString;
+  readonly label?: string;
 }
 
 interface ShapeBase {
@@ -109,6 +118,8 @@ export interface PointDrag {
 /** Lists are compared item by item, so keeping a list's identity only saves that comparison. */
 export interface MapEngineProps {
   readonly stands: readonly SceneStand[];
+  /** The same list for as long as no line changes, since a new one is sent to Android's page whole. */
+  readonly lines?: readonly SceneLine[];
   readonly shapes?: readonly SceneShape[];
   readonly points?: readonly ScenePoint[];
   readonly tileLayers?: readonly TileLayer[];

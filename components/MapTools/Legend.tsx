@@ -16,6 +16,7 @@ import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
 
 import { LayerChips } from './LayerChips';
+import { LineLegend } from './LineLegend';
 import { MapPanel } from './MapPanel';
 import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from './stand-look';
 import { Swatch } from './Swatch';
@@ -65,6 +66,7 @@ export function Legend({ onClose }: { readonly onClose: () => void }): ReactElem
             {map.inConflict} <AppText variant="secondary">({conflicts})</AppText>
           </Swatch>
         )}
+        <LineLegend />
       </Inline>
     </MapPanel>
   );

@@ -5,19 +5,18 @@ import { colors } from '@/constants/theme';
 import type { Editor } from '@/domain/editor/editor';
 import type { Sketch } from '@/domain/editor/sketch';
 import { aimByEye } from '@/domain/editor/snap';
-import { standAt } from '@/domain/geometry/stand-at';
+import { lineIdOf } from '@/domain/editor/tool';
 import type { Position } from '@/domain/schema/polygon';
 import { useBaseMap } from '@/hooks/useBaseMap';
 import { useLocation } from '@/hooks/useLocation';
-import { currentRecords } from '@/hooks/useRecords';
-import { useTexts } from '@/hooks/useTexts';
+import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
-import { selectTappedStand } from '@/store/SelectionStore';
 import { guardTap } from '@/store/TapGuardStore';
 import type { ScenePoint, SceneShape } from '@/types/map-scene.types';
 
 import { aimTool } from './aim-tool';
 import { gapShapesOf, shapesOf } from './editor-scene';
+import { tapPlan } from './tap-plan';
 import type { MapCamera } from './useMapCamera';
 import { usePlanPointLayer } from './usePlanPointLayer';
 import type { PlanScene } from './usePlanScene';
@@ -44,7 +43,8 @@ export function MapCanvas({
   view: { target, camera, control },
   readOnly,
 }: Props): ReactElement {
-  const texts = useTexts().map;
+  const texts = useTexts();
+  const format = useFormat();
   const baseMap = useBaseMap();
   const { fix } = useLocation();
   const dragSketch = useDragStore((drag) => drag.sketch);
@@ -67,6 +67,12 @@ export function MapCanvas({
     [scene.stands, replaced, selectedId],
   );
 
+  const lineInHand = editor && lineIdOf(editor.tool);
+  const lines = useMemo(
+    () => scene.lines.filter(({ id }) => id !== lineInHand),
+    [scene.lines, lineInHand],
+  );
+
   const shapes: SceneShape[] = [
     ...scene.shapes,
     ...shapesOf(dragSketch ?? sketch),
@@ -75,21 +81,23 @@ export function MapCanvas({
   const points: ScenePoint[] = [...planLayer.points, ...toolLayer.points];
   if (fix) {
     const { position, accuracyM: radiusM } = fix;
-    points.push({ id: 'me', kind: 'myPosition', position, name: texts.myPosition });
+    points.push({ id: 'me', kind: 'myPosition', position, name: texts.map.myPosition });
     if (radiusM)
       shapes.push({ id: 'me', kind: 'circle', centre: position, radiusM, color: colors.mapAccent });
   }
 
   function onTap(position: Position): void {
-    if (!editor) return selectTappedStand(standAt(currentRecords(), position)?.id ?? null);
+    const metresPerPixel = camera?.metresPerPixel ?? 0;
+    if (!editor) return void tapPlan(position, metresPerPixel, texts, format);
     control.release();
-    aimTool(editor.tool, 'tapMap', aimByEye(position, camera?.metresPerPixel ?? 0));
+    aimTool(editor.tool, 'tapMap', aimByEye(position, metresPerPixel));
   }
 
   return (
     <MapEngine
       {...baseMap}
       stands={stands}
+      lines={lines}
       shapes={shapes}
       points={points}
       target={target}

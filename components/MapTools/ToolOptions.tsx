@@ -9,6 +9,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { dispatch } from '@/store/EditorStore';
 
+import { BoundaryTrim } from './BoundaryTrim';
+import { LineOptions } from './LineOptions';
 import { MergeOptions } from './MergeOptions';
 import { OffcutChoice } from './OffcutChoice';
 import { WorkPartOptions } from './WorkPartOptions';
@@ -23,6 +25,7 @@ function DrawOptions({ editor, sketch }: Props<ToolOf<'draw'>>): ReactElement {
   const source = useRecord('stand', sketch.sourceId);
   return (
     <>
+      <BoundaryTrim editor={editor} />
       {source && <AppText variant="secondary">{map.startsAs(source.number)}</AppText>}
       <OffcutChoice tool={editor.tool} />
     </>
@@ -32,6 +35,7 @@ function DrawOptions({ editor, sketch }: Props<ToolOf<'draw'>>): ReactElement {
 function ReshapeOptions({ editor }: Props<ToolOf<'reshape'>>): ReactElement {
   return (
     <>
+      <BoundaryTrim editor={editor} />
       <SwitchRow
         label={useTexts().map.moveNeighbours}
         value={editor.moveNeighbours}
@@ -52,6 +56,7 @@ const OPTIONS: { [Kind in Tool['kind']]: ComponentType<Props<ToolOf<Kind>>> | nu
   merge: MergeOptions,
   marker: null,
   symbol: null,
+  line: LineOptions,
 };
 
 /** The part of the panel that is the open tool's own. */

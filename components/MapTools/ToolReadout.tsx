@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
+import { nameOf } from '@/constants/translations/bilingual';
 import type { Sketch, SketchedStand } from '@/domain/editor/sketch';
 import { pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
 import { areaM2, flatAreaM2 } from '@/domain/geometry/area';
+import { lengthM } from '@/domain/geometry/line';
 import { currentRecords, useRecord } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
@@ -18,7 +20,7 @@ interface Props {
   readonly sketch: Sketch;
 }
 
-/** What the tool works on, and the area that it would save. */
+/** What the tool works on, and the area or length that it would save. */
 export function ToolReadout({ tool, sketch }: Props): ReactElement {
   const { map, terms } = useTexts();
   const format = useFormat();
@@ -35,7 +37,7 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
     const changeM2 = areaM2(outline) - areaM2(saved.geometry);
     return ` (${changeM2 < 0 ? '−' : '+'}${format.area(Math.abs(changeM2))})`;
   };
-  const { results } = dragged ?? sketch;
+  const { results, line = [] } = dragged ?? sketch;
   const measure = dragged ? flatAreaM2 : areaM2;
   const areas = results.map(({ outline }) => format.area(Math.abs(measure(outline))));
   if (results.length > 1)
@@ -53,10 +55,14 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
 
   const area = areas[0] ?? (stand ? format.area(areaM2(stand.geometry)) : UNKNOWN);
   const corners = stand ? '' : ` · ${map.corners(pathsOf(tool).flat().length)}`;
+  const [name, size] =
+    tool.kind === 'line'
+      ? [nameOf(terms.lineKinds, tool.lineKind), format.length(lengthM(line))]
+      : [nameOfStand(stand?.id), area];
   return (
     <View style={styles.readout}>
-      <AppText variant="label">{nameOfStand(stand?.id) + corners}</AppText>
-      <AppText variant="figure">{area}</AppText>
+      <AppText variant="label">{name + corners}</AppText>
+      <AppText variant="figure">{size}</AppText>
     </View>
   );
 }

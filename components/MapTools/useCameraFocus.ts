@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { placeOf, type Editor } from '@/domain/editor/editor';
-import { cornersOfTool, pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
-import { boxAroundBoxes, boxOf, type Box } from '@/domain/geometry/box';
+import { cornersOfTool, lineIdOf, pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
+import { boxAroundBoxes, boxHolds, boxOf, type Box } from '@/domain/geometry/box';
 import { rulerAt } from '@/domain/geometry/ruler';
 import type { Position } from '@/domain/schema/polygon';
 import { currentRecords } from '@/hooks/useRecords';
@@ -21,8 +21,9 @@ export function boxNear(positions: readonly Position[]): Box {
   return rulerAt(positions[0]).boxNear(positions, SURROUNDINGS_M);
 }
 
-export function boxOfPlan({ stands, points }: PlanScene): Box | undefined {
-  if (stands.length > 0) return boxAroundBoxes(stands.map((stand) => boxOf(stand.geometry)));
+export function boxOfPlan({ stands, lines, points }: PlanScene): Box | undefined {
+  const boxes = [...stands, ...lines].map(({ geometry }) => boxOf(geometry));
+  if (boxes.length > 0) return boxAroundBoxes(boxes);
   return points.length > 0 ? boxNear(points.map((point) => point.position)) : undefined;
 }
 
@@ -31,12 +32,13 @@ function focusOnStand(standId: string | null, manner: Focus['manner']): Focus | 
   return stand ? { box: boxOf(stand.geometry), manner } : undefined;
 }
 
-function focusOnTool(tool: Tool): Focus | undefined {
+function focusOnTool(tool: Tool, view: Box | undefined): Focus | undefined {
   const [standId] = standIdsOf(tool);
   // A tool without corners works on whole stands, and needs the neighbours in view too.
   if (standId) return focusOnStand(standId, cornersOfTool(tool) ? 'closeIn' : 'reveal');
-  // A drawing that has corners when its tool opens was restored.
+  // A drawing that has corners when its tool opens was restored, or is a line that was just tapped.
   const corners = pathsOf(tool).flat();
+  if (view && lineIdOf(tool) && corners.some((corner) => boxHolds(view, corner))) return undefined;
   return corners.length > 0 ? { box: boxNear(corners), manner: 'fit' } : undefined;
 }
 
@@ -49,7 +51,7 @@ export function useCameraFocus({ camera, control }: MapCamera, editor: Editor | 
 
   const showSubject = useEffectEvent(() => {
     const focus = tool
-      ? focusOnTool(tool)
+      ? focusOnTool(tool, camera?.box)
       : focusOnStand(selection.standId, selection.tapped ? 'reveal' : 'fit');
     if (focus) control.show(focus);
     // The first view keeps following the plan; after that the map stays where it is.

@@ -11,7 +11,7 @@ import { useConflictedStandIds } from '@/hooks/useConflicts';
 import { useRecords } from '@/hooks/useRecords';
 import { useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
-import type { ScenePoint, SceneShape, SceneStand } from '@/types/map-scene.types';
+import type { SceneLine, ScenePoint, SceneShape, SceneStand } from '@/types/map-scene.types';
 
 import { colorKeyOf, colorOf } from './stand-look';
 
@@ -21,6 +21,7 @@ export type PlanPoint = Extract<ScenePoint, { kind: 'disc' }> & { readonly entit
 /** The plan as it is saved. */
 export interface PlanScene {
   readonly stands: readonly SceneStand[];
+  readonly lines: readonly SceneLine[];
   readonly points: readonly PlanPoint[];
   readonly shapes: readonly SceneShape[];
 }
@@ -53,9 +54,19 @@ function useStands(): SceneStand[] {
   );
 }
 
+function useLines(): SceneLine[] {
+  const lines = useRecords((records) => records.all('planLine'));
+  return useMemo(
+    () =>
+      lines.map(({ id, kind, geometry, label }) => ({ id, kind, geometry, label: label ?? '' })),
+    [lines],
+  );
+}
+
 export function usePlanScene(): PlanScene {
   const { terms, points: pointTexts } = useTexts();
   const stands = useStands();
+  const lines = useLines();
   const markers = useRecords((records) => records.all('marker'));
   const symbols = useRecords((records) => records.all('planSymbol'));
   const plots = useRecords((records) => records.all('samplePlot'));
@@ -94,5 +105,5 @@ export function usePlanScene(): PlanScene {
       })),
     [plots],
   );
-  return { stands, points, shapes };
+  return { stands, lines, points, shapes };
 }

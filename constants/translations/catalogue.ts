@@ -5,6 +5,7 @@ import { conflicts } from './conflicts';
 import { drafts } from './drafts';
 import { forms } from './forms';
 import { history } from './history';
+import { lines } from './lines';
 import { location } from './location';
 import { map } from './map';
 import { notes } from './notes';
@@ -32,6 +33,7 @@ const SECTIONS = {
   drafts,
   forms,
   history,
+  lines,
   location,
   map,
   notes,

@@ -12,6 +12,7 @@ export const mapTools = bilingual(
       workPart: 'Only a part',
       marker: 'Add marker',
       symbol: 'Add symbol',
+      line: 'Draw line',
       plot: 'Add sample plot',
     },
     hints: {
@@ -33,6 +34,7 @@ export const mapTools = bilingual(
       },
       marker: { start: 'Tap where the marker goes' },
       symbol: { start: 'Tap where the symbol goes' },
+      line: { start: 'Tap along the line, or walk it' },
     },
     cornerHint: 'Drag the corner, or use the buttons',
     standDeleted: 'The stand has been deleted, so the tool was closed.',
@@ -50,7 +52,12 @@ export const mapTools = bilingual(
     moveNeighbours: 'Move neighbours too',
     undoStep: 'Undo step',
     redoStep: 'Redo step',
-    remedies: { trim: 'Trim to neighbours', cutOut: 'Cut out of them', repair: 'Show a repair' },
+    remedies: {
+      trim: 'Trim to neighbours',
+      trimToProperty: 'Trim',
+      cutOut: 'Cut out of them',
+      repair: 'Show a repair',
+    },
     startsAs: (number: string) =>
       `The new stand starts with stand ${number}’s figures, and no treatments.`,
     inPieces: (count: number) => `The free ground is in ${count} pieces.`,
@@ -87,6 +94,7 @@ export const mapTools = bilingual(
       redraw: 'Border redrawn',
       split: 'Stand split',
       merge: 'Stands merged',
+      line: 'Line saved',
     },
   },
   {
@@ -100,6 +108,7 @@ export const mapTools = bilingual(
       workPart: 'Bara en del',
       marker: 'Ny markering',
       symbol: 'Nytt karttecken',
+      line: 'Rita linje',
       plot: 'Ny provyta',
     },
     hints: {
@@ -127,6 +136,7 @@ export const mapTools = bilingual(
       },
       marker: { start: 'Tryck där markeringen ska stå' },
       symbol: { start: 'Tryck där karttecknet ska stå' },
+      line: { start: 'Tryck längs linjen, eller gå den' },
     },
     cornerHint: 'Dra hörnet, eller använd knapparna',
     standDeleted: 'Avdelningen har tagits bort, så verktyget stängdes.',
@@ -144,7 +154,12 @@ export const mapTools = bilingual(
     moveNeighbours: 'Flytta grannarna också',
     undoStep: 'Ångra steg',
     redoStep: 'Gör om steg',
-    remedies: { trim: 'Klipp mot grannarna', cutOut: 'Skär ut ur dem', repair: 'Visa en lagning' },
+    remedies: {
+      trim: 'Klipp mot grannarna',
+      trimToProperty: 'Klipp',
+      cutOut: 'Skär ut ur dem',
+      repair: 'Visa en lagning',
+    },
     startsAs: (number) =>
       `Den nya avdelningen får värdena från avdelning ${number}, men inga åtgärder.`,
     inPieces: (count) => `Den fria marken består av ${count} bitar.`,
@@ -180,6 +195,7 @@ export const mapTools = bilingual(
       redraw: 'Gränsen är omritad',
       split: 'Avdelningen är delad',
       merge: 'Avdelningarna är sammanslagna',
+      line: 'Linjen är sparad',
     },
   },
 );

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 
 import { BORDER_TOLERANCE_M, rulerAt } from '@/domain/geometry/ruler';
@@ -25,7 +26,7 @@ export type Hold = Pick<Handle, 'kind' | 'corner' | 'position' | 'span'>;
 /** How a tool's corners are read and written. */
 export interface ToolPaths<T> {
   /** Whether the last corner joins the first. */
-  readonly shape: 'line' | 'outline';
+  closes(tool: T): boolean;
   /** The line or outline, then any holes. */
   paths(tool: T): readonly Path[];
   withPaths(tool: T, paths: readonly Path[]): T;
@@ -33,6 +34,8 @@ export interface ToolPaths<T> {
   isGrowing(tool: T): boolean;
   /** How much of the usual reach its corners snap within; all of it by default. */
   readonly snapShare?: number;
+  /** The saved line that these are the corners of. */
+  lineId?(tool: T): string | undefined;
 }
 
 export interface Corners<T extends Tool> extends ToolPaths<T> {
@@ -53,8 +56,14 @@ function spliced<T>(
   return withPaths(tool, copies);
 }
 
-function snapped<T>({ snapShare = 1 }: ToolPaths<T>, aim: Aim, records: PlanRecords): Position {
-  return snap({ ...aim, reachM: aim.reachM * snapShare }, records);
+function snapped<T>(
+  { snapShare = 1, lineId }: ToolPaths<T>,
+  tool: T,
+  aim: Aim,
+  records: PlanRecords,
+): Position {
+  const exceptIds = compact([lineId?.(tool)]);
+  return snap({ ...aim, reachM: aim.reachM * snapShare }, records, { exceptIds });
 }
 
 /** Corners that belong to the tool alone, so that no stand follows them. */
@@ -82,7 +91,7 @@ export function freeCorners<T extends Tool>(own: ToolPaths<T>): Corners<T> {
           paths.map((other) => (other === path ? moved : other)),
         );
       };
-      return (aim) => withStep(editor, movedTo(snapped(own, aim, records)), corner);
+      return (aim) => withStep(editor, movedTo(snapped(own, tool, aim, records)), corner);
     },
     remove(editor, corner) {
       const { tool } = editor;
@@ -131,7 +140,7 @@ export function reduceCorners<T extends Tool>(
           : undefined;
         return put({ kind: 'handle', corner, position: path[corner.index], span }, aim, false);
       }
-      if (isGrowing) return append(corners, editor, snapped(corners, aim, records));
+      if (isGrowing) return append(corners, editor, snapped(corners, tool, aim, records));
 
       const edge = nearestOnEdge(paths, aim.position);
       if (edge && event.type === 'place') return put({ kind: 'midpoint', ...edge }, aim, false);

@@ -1,6 +1,6 @@
 import type { PlanRecords } from '@/domain/records/plan-records';
 
-import { newEditor, type Editor, type ToolRefusal } from './editor';
+import { newEditor, withStep, type Editor, type ToolRefusal } from './editor';
 import { moduleOf, newTool, standIdsOf, type Tool } from './tool';
 import type { ToolEvent } from './tool-module';
 import { pickedStand } from './tools/pick';
@@ -11,6 +11,8 @@ export type EditorEvent =
   | WalkEvent
   /** An option in the tool's panel. It is no step to undo. */
   | { readonly type: 'choose'; readonly tool: Tool }
+  /** An option that changes the work itself, so that undoing a corner must not take it along. */
+  | { readonly type: 'step'; readonly tool: Tool }
   | { readonly type: 'moveNeighbours'; readonly on: boolean }
   | { readonly type: 'refused'; readonly refusal: ToolRefusal }
   | { readonly type: 'undo' }
@@ -56,6 +58,8 @@ export function reduceEditor(editor: Editor, event: EditorEvent, records: PlanRe
       return { ...editor, moveNeighbours: event.on };
     case 'choose':
       return { ...editor, tool: event.tool };
+    case 'step':
+      return withStep(editor, event.tool);
     case 'tapMap':
     case 'place':
     case 'tapHandle':

@@ -1,4 +1,7 @@
+import minBy from 'lodash/minBy';
+
 import { boxesMeet, boxOf, type Box } from '@/domain/geometry/box';
+import { findLinesNear } from '@/domain/geometry/lines-near';
 import { rulerAt } from '@/domain/geometry/ruler';
 import type { OutlinesById } from '@/domain/geometry/shared-border';
 import type { PlanRecords } from '@/domain/records/plan-records';
@@ -35,7 +38,7 @@ interface SnapOptions {
   readonly exceptIds?: readonly string[];
 }
 
-/** The nearest corner within reach, else the nearest place on an edge, else the position itself. */
+/** The nearest corner of a stand or line within reach, else the nearest edge, else the position. */
 export function snap(
   { position, reachM }: Aim,
   records: PlanRecords,
@@ -45,9 +48,12 @@ export function snap(
   const paths = Object.entries(outlinesIn(box, records, unsaved))
     .filter(([standId, outline]) => !exceptIds.includes(standId) && boxesMeet(box, boxOf(outline)))
     .flatMap(([, outline]) => pathsOfPolygon(outline));
-  for (const find of [nearestCorner, nearestOnEdge]) {
-    const found = find(paths, position);
-    if (found && found.distanceM <= reachM) return found.position;
-  }
-  return position;
+  const lines = findLinesNear(records, position, reachM).filter(
+    ({ line }) => !exceptIds.includes(line.id),
+  );
+  const linePaths = lines.map(({ line }) => line.geometry.coordinates);
+  const corner = nearestCorner([...paths, ...linePaths], position);
+  if (corner && corner.distanceM <= reachM) return corner.position;
+  const edge = minBy([nearestOnEdge(paths, position), lines[0]?.foot], 'distanceM');
+  return edge && edge.distanceM <= reachM ? edge.position : position;
 }

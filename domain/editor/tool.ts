@@ -7,6 +7,7 @@ import type { Path } from './paths';
 import type { Sketch } from './sketch';
 import type { Remedy, ToolCommand, ToolModule } from './tool-module';
 import { draw, type DrawTool } from './tools/draw';
+import { line, type LineTool } from './tools/line';
 import { merge, type MergeTool } from './tools/merge';
 import { SINGLE_TAP, type PickTool } from './tools/pick';
 import { marker, symbol, type MarkerTool, type SymbolTool } from './tools/place-point';
@@ -24,6 +25,7 @@ export type Tool =
   | MergeTool
   | MarkerTool
   | SymbolTool
+  | LineTool
   | WorkPartTool
   | PickTool;
 
@@ -32,7 +34,17 @@ export type ToolKind = Exclude<Tool['kind'], 'pick'>;
 export type ToolOf<Kind extends Tool['kind']> = Extract<Tool, { kind: Kind }>;
 
 /** In the toolbar's order. */
-export const TOOLS = { draw, reshape, redraw, split, merge, marker, symbol, workPart } satisfies {
+export const TOOLS = {
+  draw,
+  reshape,
+  redraw,
+  split,
+  merge,
+  marker,
+  symbol,
+  line,
+  workPart,
+} satisfies {
   [Kind in ToolKind]: ToolModule<ToolOf<Kind>>;
 };
 /** Those that the toolbar and the sheet offer. A form opens the other. */
@@ -73,6 +85,8 @@ export const cornersOfTool = (tool: Tool): Corners<Tool> | undefined => moduleOf
 export const pathsOf = (tool: Tool): readonly Path[] => cornersOfTool(tool)?.paths(tool) ?? [];
 export const hasWork = (tool: Tool): boolean => moduleOf(tool).hasWork(tool);
 export const standIdsOf = (tool: Tool): string[] => moduleOf(tool).standIds(tool);
+
+export const lineIdOf = (tool: Tool): string | undefined => cornersOfTool(tool)?.lineId?.(tool);
 
 export function sketchOf(tool: Tool, stands: readonly Stand[] = []): Sketch {
   return moduleOf(tool).sketch(tool, stands);

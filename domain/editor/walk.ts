@@ -62,7 +62,7 @@ function takeStep(editor: Editor, walk: Walk, { position, isAfterGap }: Step): E
 function finish(editor: Editor): Editor {
   const { tool } = editor;
   const [path] = pathsOf(tool);
-  const closed = cornersOfTool(tool)?.shape === 'outline' ? closeTrack(path) : path;
+  const closed = cornersOfTool(tool)?.closes(tool) ? closeTrack(path) : path;
   return closed === path ? editor : withStep(editor, withPath(tool, closed));
 }
 

@@ -1,3 +1,4 @@
+import type { LineString } from '@/domain/schema/plan-line';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 
 /** West, south, east, north. */
@@ -14,11 +15,15 @@ export function boxAround(positions: readonly Position[]): Box {
   return box;
 }
 
-const boxes = new WeakMap<Polygon, Box>();
+const boxes = new WeakMap<Polygon | LineString, Box>();
 
-export function boxOf(polygon: Polygon): Box {
-  let box = boxes.get(polygon);
-  if (!box) boxes.set(polygon, (box = boxAround(polygon.coordinates[0] ?? [])));
+export function boxOf(geometry: Polygon | LineString): Box {
+  let box = boxes.get(geometry);
+  if (!box) {
+    const { type, coordinates } = geometry;
+    box = boxAround(type === 'LineString' ? coordinates : (coordinates[0] ?? []));
+    boxes.set(geometry, box);
+  }
   return box;
 }
 

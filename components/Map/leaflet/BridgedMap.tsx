@@ -13,17 +13,20 @@ function useRevision(value: unknown): number {
   return seen.revision + 1;
 }
 
-/** The app's side of the Leaflet page, which asks for stands instead of getting them as props. */
-export function BridgedMap({ stands, ...scene }: MapEngineProps): ReactElement {
+/** The app's side of the Leaflet page, which asks for stands and lines instead of getting them as props. */
+export function BridgedMap({ stands, lines, ...scene }: MapEngineProps): ReactElement {
   const [feed] = useState(() => new StandFeed());
   const [crashes, setCrashes] = useState(0);
   const standsRevision = useRevision(stands);
+  const linesRevision = useRevision(lines);
   const targetRevision = useRevision(scene.target);
   return (
     <LeafletMap
       {...scene}
       key={crashes}
       standsRevision={standsRevision}
+      linesRevision={linesRevision}
+      pullLines={async () => lines ?? []}
       targetRevision={targetRevision}
       pullStands={async (pageSerial) => feed.next(stands, pageSerial)}
       dom={{

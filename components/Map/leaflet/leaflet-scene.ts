@@ -3,6 +3,7 @@ import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
+import { withLineLabels } from '@/components/Map/scene/line-labels';
 import {
   isDistant,
   shapeLook,
@@ -27,6 +28,7 @@ import type {
   CameraTarget,
   MapEngineProps,
   PointDrag,
+  SceneLine,
   ScenePoint,
   SceneShape,
   SceneStand,
@@ -37,7 +39,7 @@ import { CasedCanvas } from './cased-canvas';
 import { KeyedLayers } from './keyed-layers';
 import { latLngOf } from './lat-lng';
 import { labelMarker, pointMarker } from './markers';
-import { optionsOf, shapePath, standPath } from './paths';
+import { linePath, optionsOf, shapePath, standPath } from './paths';
 import { watchGestures } from './point-gestures';
 import { StoredTiles } from './stored-tiles';
 
@@ -63,6 +65,7 @@ const MAP_OPTIONS: L.MapOptions = {
 export class LeafletScene {
   private readonly map: L.Map;
   private readonly stands: KeyedLayers<SceneStand, L.Path>;
+  private readonly lines: KeyedLayers<SceneLine, L.Path>;
   private readonly shapes: KeyedLayers<SceneShape, L.Path>;
   private readonly labels: KeyedLayers<StandLabel, L.Marker>;
   private readonly points: KeyedLayers<ScenePoint, L.Marker>;
@@ -97,6 +100,9 @@ export class LeafletScene {
       (stand) => standPath(stand, this.lookOf(stand), standCanvas),
       sameStand,
     );
+    map.createPane('lines').style.zIndex = '425';
+    const lineCanvas = new CasedCanvas({ pane: 'lines' });
+    this.lines = new KeyedLayers(map, (line) => linePath(line, lineCanvas));
     this.shapes = new KeyedLayers(map, (shape) =>
       shapePath(shape, shapeLook(shape, this.isOnDark), shapeCanvas),
     );
@@ -141,6 +147,7 @@ export class LeafletScene {
       for (const { id } of scene.stands.filter(standsOut)) this.stands.layerOf(id)?.bringToFront();
       this.drawLabels();
     }
+    if (scene.lines !== before?.lines && this.lines.show(scene.lines ?? [])) this.drawLabels();
     this.shapes.show(scene.shapes ?? []);
     if (this.tiles.show(scene.tileLayers ?? [])) this.credit();
     if (scene.points !== before?.points) this.drawPoints();
@@ -204,8 +211,9 @@ export class LeafletScene {
   }
 
   private drawLabels(): void {
-    if (this.scene && this.viewport)
-      this.labels.show(placeLabels(this.scene.stands, this.viewport));
+    if (!this.scene || !this.viewport) return;
+    const { stands, lines = [] } = this.scene;
+    this.labels.show(withLineLabels(placeLabels(stands, this.viewport), lines, this.viewport));
   }
 
   private drawPoints(): void {

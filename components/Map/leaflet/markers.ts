@@ -41,9 +41,9 @@ function marker(position: Position, html: HTMLElement, level: number): L.Marker 
   });
 }
 
-export function labelMarker({ position, text, flagged }: StandLabel): L.Marker {
+export function labelMarker({ position, text, flagged, isOfLine }: StandLabel): L.Marker {
   const element = pill(text, flagged);
-  element.dataset.testid = 'stand-label';
+  element.dataset.testid = isOfLine ? 'line-label' : 'stand-label';
   return marker(position, element, 0);
 }
 

@@ -1,8 +1,8 @@
 import L from 'leaflet';
 
-import type { PathLook } from '@/components/Map/scene/path-look';
+import { lineLook, type PathLook } from '@/components/Map/scene/path-look';
 import type { Position } from '@/domain/schema/polygon';
-import type { SceneShape, SceneStand } from '@/types/map-scene.types';
+import type { SceneLine, SceneShape, SceneStand } from '@/types/map-scene.types';
 
 import type { CasedOptions } from './cased-canvas';
 import { latLngOf } from './lat-lng';
@@ -24,6 +24,11 @@ const ringsOf = (rings: readonly (readonly Position[])[]): L.LatLngTuple[][] =>
 
 export function standPath(stand: SceneStand, look: PathLook, renderer: L.Renderer): L.Path {
   return L.polygon(ringsOf(stand.geometry.coordinates), { ...optionsOf(look), renderer });
+}
+
+export function linePath(line: SceneLine, renderer: L.Renderer): L.Path {
+  const options = { ...optionsOf(lineLook(line)), renderer };
+  return L.polyline(line.geometry.coordinates.map(latLngOf), options);
 }
 
 export function shapePath(shape: SceneShape, look: PathLook, renderer: L.Renderer): L.Path {

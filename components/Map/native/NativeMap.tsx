@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { type MapViewProps } from 'react-native-maps';
 
 import { attributionOf } from '@/components/Map/scene/attribution';
+import { withLineLabels } from '@/components/Map/scene/line-labels';
 import { isDistant } from '@/components/Map/scene/path-look';
 import { placePoints, pointAt } from '@/components/Map/scene/place-points';
 import { placeLabels } from '@/components/Map/scene/stand-labels';
@@ -14,7 +15,7 @@ import type { Position } from '@/domain/schema/polygon';
 import type { MapEngineProps } from '@/types/map-scene.types';
 
 import { MapLabel } from './MapLabel';
-import { NativeShape, NativeStands } from './NativePaths';
+import { NativeLine, NativeShape, NativeStands } from './NativePaths';
 import { NativeTiles } from './NativeTiles';
 import { PointOverlay } from './PointOverlay';
 import { useNativeCamera } from './useNativeCamera';
@@ -31,9 +32,21 @@ const BARE_MAP: MapViewProps = {
 };
 
 export function NativeMap(props: MapEngineProps): ReactElement {
-  const { stands, shapes = [], points = [], tileLayers = [], onTap, onPointTap, onDrag } = props;
+  const {
+    stands,
+    lines,
+    shapes = [],
+    points = [],
+    tileLayers = [],
+    onTap,
+    onPointTap,
+    onDrag,
+  } = props;
   const { viewport, moving, mapProps } = useNativeCamera(props);
-  const labels = useMemo(() => (viewport ? placeLabels(stands, viewport) : []), [stands, viewport]);
+  const labels = useMemo(
+    () => (viewport ? withLineLabels(placeLabels(stands, viewport), lines ?? [], viewport) : []),
+    [stands, lines, viewport],
+  );
   const attribution = viewport && attributionOf(tileLayers, viewport);
   const isOnDark = hasDarkLayer(tileLayers);
 
@@ -61,6 +74,9 @@ export function NativeMap(props: MapEngineProps): ReactElement {
       >
         <NativeTiles layers={tileLayers} />
         <NativeStands stands={stands} distant={isDistant(viewport)} isOnDark={isOnDark} />
+        {lines?.map((line) => (
+          <NativeLine key={line.id} line={line} />
+        ))}
         {shapes.map((shape) => (
           <NativeShape key={shape.id} shape={shape} isOnDark={isOnDark} />
         ))}

@@ -2,10 +2,16 @@ import isEqual from 'lodash/isEqual';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Circle, Polygon, Polyline, type MapPolygonProps } from 'react-native-maps';
 
-import { shapeLook, standLook, standsOut, type PathLook } from '@/components/Map/scene/path-look';
+import {
+  lineLook,
+  shapeLook,
+  standLook,
+  standsOut,
+  type PathLook,
+} from '@/components/Map/scene/path-look';
 import { sameStand } from '@/components/Map/scene/stand-changes';
 import type { Position } from '@/domain/schema/polygon';
-import type { SceneShape, SceneStand } from '@/types/map-scene.types';
+import type { SceneLine, SceneShape, SceneStand } from '@/types/map-scene.types';
 
 import { latLngOf } from './lat-lng';
 
@@ -80,6 +86,13 @@ export const NativeStands = memo(function NativeStands({
     .map((stand) => <NativeStand key={stand.id} stand={stand} {...backdrop} />);
 });
 
+export const NativeLine = memo(function NativeLine({ line }: { readonly line: SceneLine }) {
+  const coordinates = line.geometry.coordinates.map(latLngOf);
+  return passesOf(lineLook(line), 3).map(({ look, zIndex }, index) => (
+    <Polyline key={index} {...strokeOf(look)} coordinates={coordinates} zIndex={zIndex} />
+  ));
+}, isEqual);
+
 function ShapePass({
   shape,
   look,
@@ -109,7 +122,7 @@ export const NativeShape = memo(function NativeShape({
   shape,
   isOnDark,
 }: Pick<Backdrop, 'isOnDark'> & { readonly shape: SceneShape }) {
-  return passesOf(shapeLook(shape, isOnDark), 3).map((pass, index) => (
+  return passesOf(shapeLook(shape, isOnDark), 4).map((pass, index) => (
     <ShapePass key={index} shape={shape} {...pass} />
   ));
 }, isEqual);

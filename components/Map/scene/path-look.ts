@@ -1,5 +1,6 @@
+import { lookOfLine } from '@/constants/line-looks';
 import { colors, noTreatmentColor } from '@/constants/theme';
-import type { SceneShape, SceneStand } from '@/types/map-scene.types';
+import type { SceneLine, SceneShape, SceneStand } from '@/types/map-scene.types';
 
 import { zoomOf, type Viewport } from './viewport';
 
@@ -54,6 +55,12 @@ export function standLook(
   };
   return isOnDark ? onPhoto(look, color) : look;
 }
+
+/** Its own casing shows on a photo too. */
+export const lineLook = ({ kind }: SceneLine): PathLook => ({
+  ...lookOfLine(kind),
+  fill: 'transparent',
+});
 
 export function shapeLook({ kind, color, dashed }: SceneShape, isOnDark = false): PathLook {
   const look = {

@@ -16,6 +16,7 @@ export interface StandLabel {
   readonly id: string;
   readonly text: string;
   readonly flagged: boolean;
+  readonly isOfLine?: boolean;
   readonly position: Position;
   readonly pixel: Pixel;
 }

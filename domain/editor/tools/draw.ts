@@ -10,7 +10,7 @@ import {
   type Path,
 } from '@/domain/editor/paths';
 import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
-import type { Remedy, ToolModule } from '@/domain/editor/tool-module';
+import type { Fix, Remedy, ToolModule } from '@/domain/editor/tool-module';
 import {
   saveWithOffcuts,
   sketchWithOffcuts,
@@ -39,7 +39,7 @@ export interface DrawTool extends Trimmable {
 const COVERED_SHARE = 0.999;
 
 const corners = freeCorners<DrawTool>({
-  shape: 'outline',
+  closes: () => true,
   paths: (tool) => tool.paths,
   withPaths: (tool, paths) => ({ ...tool, paths }),
   isGrowing: (tool) => !tool.trimmed,
@@ -58,7 +58,7 @@ function remedies({ tool, refusal }: Editor<DrawTool>): Remedy[] {
   return isCovered ? ['cutOut'] : ['trim', 'cutOut'];
 }
 
-function applyRemedy(editor: Editor<DrawTool>, remedy: Remedy, records: PlanRecords): Editor {
+function applyRemedy(editor: Editor<DrawTool>, remedy: Fix, records: PlanRecords): Editor {
   const { tool } = editor;
   const outline = polygonThrough(tool.paths);
   const withOutline = (next: Polygon): DrawTool => ({
@@ -68,7 +68,8 @@ function applyRemedy(editor: Editor<DrawTool>, remedy: Remedy, records: PlanReco
   });
   switch (remedy) {
     case 'trim':
-      return trimOutline(editor, { outline, withOutline }, records);
+    case 'trimToProperty':
+      return trimOutline(editor, remedy, { outline, cutsOut: tool.cutsOut, withOutline }, records);
     case 'cutOut': {
       const cut = cutOut(outline, outlinesById(records.all('stand')));
       return cut?.type === 'notTaken'

@@ -14,7 +14,7 @@ export interface RedrawTool {
 }
 
 const corners = freeCorners<RedrawTool>({
-  shape: 'line',
+  closes: () => false,
   paths: (tool) => [tool.line],
   withPaths: (tool, [line]) => ({ ...tool, line }),
   isGrowing: () => true,

@@ -65,7 +65,7 @@ function grab(
 }
 
 const corners: Corners<ReshapeTool> = {
-  shape: 'outline',
+  closes: () => true,
   paths: (tool) => pathsOfPolygon(tool.outlines[tool.standId]),
   withPaths: (tool, paths) => withOutlines(tool, { [tool.standId]: polygonThrough(paths) }),
   isGrowing: () => false,
@@ -131,6 +131,7 @@ export const reshape = {
       withOutlines(editor.tool, { [standId]: left });
     return trimOutline(
       editor,
+      event.remedy,
       { outline: outlines[standId], standId, unsaved: outlines, withOutline },
       records,
     );

@@ -13,7 +13,7 @@ export interface SplitTool {
 }
 
 const corners = freeCorners<SplitTool>({
-  shape: 'line',
+  closes: () => false,
   paths: (tool) => [tool.line],
   withPaths: (tool, [line]) => ({ ...tool, line }),
   isGrowing: () => true,

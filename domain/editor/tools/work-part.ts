@@ -15,7 +15,7 @@ export interface WorkPartTool {
 }
 
 const corners = freeCorners<WorkPartTool>({
-  shape: 'line',
+  closes: () => false,
   paths: (tool) => [tool.line],
   withPaths: (tool, [line]) => ({ ...tool, line }),
   isGrowing: () => true,

@@ -1,0 +1,1 @@
+export { LineFormScreen as default } from '@/components/screens/LineFormScreen';
