@@ -18,17 +18,28 @@ const TONES = {
 interface Props {
   readonly tone?: keyof typeof TONES;
   readonly text: string;
+  /** For one that lies over the map. */
+  readonly maxFontSizeMultiplier?: number;
   /** Buttons that deal with it. */
   readonly children?: ReactNode;
 }
 
-export function Notice({ tone = 'error', text, children }: Props): ReactElement {
+export function Notice({
+  tone = 'error',
+  text,
+  maxFontSizeMultiplier,
+  children,
+}: Props): ReactElement {
   const look = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: look.background }]}>
       <View role={tone === 'info' ? 'status' : 'alert'} style={styles.line}>
         <Icon name={look.icon} size={sizes.smallIcon} color={look.text} />
-        <AppText color={look.text} style={styles.text}>
+        <AppText
+          color={look.text}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.text}
+        >
           {text}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components/Button/RoundButton';
 import { sizes, spacing } from '@/constants/theme';
+import type { IconName } from '@/constants/icons';
 import type { Box } from '@/domain/geometry/box';
 import { useLayerChoice } from '@/hooks/useBaseMap';
 import { useLocation } from '@/hooks/useLocation';
@@ -15,9 +16,17 @@ import type { MapCamera } from './useMapCamera';
 /** Close enough to tell which stand one is in. */
 const WALKING_M_PER_PX = 1.5;
 
+interface MapButton {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly disabled?: boolean;
+}
+
 interface Props {
   readonly view: MapCamera;
-  readonly planBox: Box;
+  /** Absent while a stand's sheet is up, when the map is to stay with that stand. */
+  readonly planBox?: Box;
   /** The height of the uncovered map. Buttons that find no room in it are left out. */
   readonly room: number;
   /** Absent while something else has the legend's place. Its button then changes the base map. */
@@ -48,31 +57,40 @@ export function MapButtons({ view, planBox, room, onLegend }: Props): ReactEleme
       };
 
   const fitting = Math.floor((room + spacing.tight) / (sizes.target + spacing.tight));
-  const main = [
-    {
-      icon: 'locate-outline',
-      label: texts.myPosition,
-      onPress: goToMe,
-      disabled: permission === 'denied',
-    } as const,
-    {
-      icon: 'scan-outline',
-      label: texts.zoomToPlan,
-      onPress: () => control.show({ box: planBox, manner: 'fit' }),
-    } as const,
-    ...(layersButton ? [{ icon: 'layers-outline', ...layersButton } as const] : []),
+  const me: MapButton = {
+    icon: 'locate-outline',
+    label: texts.myPosition,
+    onPress: goToMe,
+    disabled: permission === 'denied',
+  };
+  const wholePlan: MapButton[] = planBox
+    ? [
+        {
+          icon: 'scan-outline',
+          label: texts.zoomToPlan,
+          onPress: () => control.show({ box: planBox, manner: 'fit' }),
+        },
+      ]
+    : [];
+  const layers: MapButton[] = layersButton ? [{ icon: 'layers-outline', ...layersButton }] : [];
+  const zooming: MapButton[] = [
+    { icon: 'remove', label: texts.zoomOut, onPress: () => zoom(1 / 2) },
+    { icon: 'add', label: texts.zoomIn, onPress: () => zoom(2) },
   ];
-  const zooming = [
-    { icon: 'remove', label: texts.zoomOut, onPress: () => zoom(1 / 2) } as const,
-    { icon: 'add', label: texts.zoomIn, onPress: () => zoom(2) } as const,
-  ];
-  const buttons = fitting >= main.length + zooming.length ? [...main, ...zooming] : main;
+  // Gloves cannot pinch, so zooming comes first in close work. The legend has no other way in.
+  const wanted = onLegend ? [layers, wholePlan, zooming] : [zooming, layers, wholePlan];
+  const kept = wanted.reduce(
+    (some, more) => (some.length + more.length <= fitting ? [...some, ...more] : some),
+    [me],
+  );
 
   return (
     <View style={styles.column}>
-      {buttons.slice(0, Math.max(1, fitting)).map((button) => (
-        <RoundButton key={button.icon} look="floating" {...button} />
-      ))}
+      {[me, ...wholePlan, ...layers, ...zooming]
+        .filter((button) => kept.includes(button))
+        .map((button) => (
+          <RoundButton key={button.icon} look="floating" {...button} />
+        ))}
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { Crosshair, CROSSHAIR_SIZE } from './Crosshair';
 /** A map lower than this has no room for a panel under its crosshair. */
 const LOWEST_FOR_PANEL = 480;
 const SIDE_PANEL_WIDTH = 320;
+/** On a low screen, the toolbar and the notices keep to this much of its side. */
+const SIDE_COLUMN = 290;
 const WIDEST_PANEL = 480;
 /** The base map's credit line lies along the map's lower edge. */
 const CREDIT_HEIGHT = 16;
@@ -61,14 +63,17 @@ export function MapLayout(props: Props): ReactElement {
   const { right } = insets;
   const room = height - topHeight - bottomHeight - sheetCovers.bottom;
   const crosshairY = height * (isLow ? 0.5 : CROSSHAIR_SHARE);
-  const top = topShare ? height * topShare : topHeight;
-  const bottom = toolbarHeight + bottomHeight + sheetCovers.bottom;
+  const top = topShare && !isLow ? height * topShare : topHeight;
+  const sideColumn =
+    isLow && !panel && width - left > 2 * SIDE_COLUMN ? SIDE_COLUMN + spacing.gap : 0;
+  const bottom =
+    (sideColumn ? 0 : toolbarHeight + spacing.tight) + bottomHeight + sheetCovers.bottom;
   const belowSight = hasCrosshair ? height - 2 * crosshairY : sheetCovers.bottom;
   useEffect(() => {
     if (!height) return;
-    const padding = { top, bottom, left, right: right + BUTTON_COLUMN };
+    const padding = { top, bottom, left: left + sideColumn, right: right + BUTTON_COLUMN };
     onFrame({ width, height, padding, sight: { bottom: belowSight, left: sheetCovers.left } });
-  }, [onFrame, width, height, top, bottom, left, right, belowSight, sheetCovers.left]);
+  }, [onFrame, width, height, top, bottom, left, right, sideColumn, belowSight, sheetCovers.left]);
 
   const aboveCrosshair = crosshairY - CROSSHAIR_SIZE / 2;
   const belowCrosshair = height - crosshairY - CROSSHAIR_SIZE / 2;
@@ -95,7 +100,7 @@ export function MapLayout(props: Props): ReactElement {
             {!isLow && notices}
           </View>
           <View style={styles.uncovered}>
-            <View style={styles.besideButtons}>
+            <View style={[styles.besideButtons, isLow && { maxWidth: SIDE_COLUMN }]}>
               <View style={styles.lowNotices}>{isLow && notices}</View>
               {props.shortcut(room)}
               <View style={styles.toolbar} onLayout={onToolbarLayout}>
@@ -139,6 +144,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: spacing.tight,
     pointerEvents: 'box-none',
   },

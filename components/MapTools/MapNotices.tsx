@@ -1,7 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '@/components/Button/Button';
 import { RoundButton } from '@/components/Button/RoundButton';
+import { DialogFrame } from '@/components/Feedback/DialogFrame';
 import { DraftNotices } from '@/components/Feedback/DraftNotices';
 import { Notice } from '@/components/Feedback/Notice';
 import { openLocationSettings } from '@/components/Location/open-location-settings';
@@ -25,34 +28,37 @@ interface FoldProps {
 
 /** Notices that turn out too high, as with large text, fold into one button that shows them. */
 function Fold({ count, children }: FoldProps): ReactElement {
-  const { map } = useTexts();
-  const mostHeight = useWindowDimensions().height * HEIGHT_SHARE;
-  const [state, setState] = useState<'fitting' | 'folded' | 'unfolded'>('fitting');
-  const isFolded = state === 'folded';
+  const { map, common } = useTexts();
+  const maxHeight = useWindowDimensions().height * HEIGHT_SHARE;
+  const [isFolded, setIsFolded] = useState(false);
+  const [isShown, setIsShown] = useState(false);
+  const hide = useCallback(() => setIsShown(false), []);
+  // A notice's button may lead to another screen.
+  useFocusEffect(useCallback(() => hide, [hide]));
+
+  if (!isFolded)
+    return (
+      <View style={[styles.notices, { maxHeight }]}>
+        <View
+          style={styles.content}
+          onLayout={({ nativeEvent }) => setIsFolded(nativeEvent.layout.height > maxHeight)}
+        >
+          {children}
+        </View>
+      </View>
+    );
   return (
     <>
-      {state !== 'fitting' && (
-        <NoticeStrip
-          icon={isFolded ? 'warning-outline' : 'chevron-up'}
-          text={isFolded ? map.showNotices(count) : map.foldNotices}
-          aria-expanded={!isFolded}
-          onPress={() => setState(isFolded ? 'unfolded' : 'folded')}
-        />
-      )}
-      {!isFolded && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={[styles.notices, state === 'fitting' && { maxHeight: mostHeight }]}
-        >
-          <View
-            style={styles.content}
-            onLayout={({ nativeEvent }) => {
-              if (state === 'fitting' && nativeEvent.layout.height > mostHeight) setState('folded');
-            }}
-          >
-            {children}
-          </View>
-        </ScrollView>
+      <NoticeStrip
+        icon="warning-outline"
+        text={map.showNotices(count)}
+        onPress={() => setIsShown(true)}
+      />
+      {isShown && (
+        <DialogFrame title={map.notices} onDismiss={hide}>
+          {children}
+          <Button tone="grey" label={common.close} onPress={hide} />
+        </DialogFrame>
       )}
     </>
   );
@@ -103,6 +109,6 @@ export function MapNotices(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
-  content: { gap: spacing.tight },
+  notices: { width: '100%', maxWidth: WIDEST, alignSelf: 'center', pointerEvents: 'box-none' },
+  content: { gap: spacing.tight, pointerEvents: 'box-none' },
 });

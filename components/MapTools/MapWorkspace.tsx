@@ -6,6 +6,7 @@ import { hasCrosshair, sketchOf, standIdsOf } from '@/domain/editor/tool';
 import { useEditor } from '@/hooks/useEditor';
 import { useLocationPermission } from '@/hooks/useLocation';
 import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useTabBarRoom } from '@/hooks/useTabBarRoom';
 import { useWideScreen } from '@/hooks/useWideScreen';
 import { attachEditor } from '@/store/EditorStore';
 import { useSelectionStore } from '@/store/SelectionStore';
@@ -29,7 +30,7 @@ import { useMapCamera } from './useMapCamera';
 import type { PlanScene } from './usePlanScene';
 
 /** With less uncovered map than this, only the toolbar and the round buttons have room. */
-const ROOM_FOR_SCALE = 210;
+const ROOM_FOR_SCALE = 220;
 const ROOM_FOR_SHORTCUT = 150;
 /** Of a phone's map: room for the header and the prompts that are likely to come. */
 const TOP_SHARES = { granted: 0.2, asking: 0.26, denied: 0.26 } as const;
@@ -61,6 +62,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   const [sheetWidth, setSheetWidth] = useState(0);
   const sheetStand = !wide && !editor ? selected : undefined;
   const busy = !!editor || !!sheetStand;
+  useTabBarRoom(busy);
   const legendShown = legendWanted && !busy;
   const stands = useRecords((records) => (tool ? records.all('stand') : []));
   const sketch = useMemo(() => (tool ? sketchOf(tool, stands) : NO_SKETCH), [tool, stands]);
@@ -111,7 +113,7 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
         <MapButtons
           view={view}
           room={room}
-          planBox={planBox ?? SWEDEN}
+          planBox={sheetStand ? undefined : (planBox ?? SWEDEN)}
           onLegend={busy ? undefined : () => setLegendWanted(!legendWanted)}
         />
       )}

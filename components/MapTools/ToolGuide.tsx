@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
@@ -17,6 +17,8 @@ import { describeRefusal } from '@/utils/describe-refusal';
 import { GuidePill } from './GuidePill';
 import { WalkGuide } from './WalkGuide';
 
+/** Two fit across the narrowest phone; larger text stacks them. */
+const REMEDY_WIDTH = 130;
 const REMEDY_ICONS: Record<Remedy, IconName> = {
   trim: 'crop-outline',
   cutOut: 'cut-outline',
@@ -39,6 +41,7 @@ interface Props {
 export function ToolGuide({ editor, sketch }: Props): ReactElement {
   const texts = useTexts();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { refusal } = editor;
   const reason =
     refusal &&
@@ -52,7 +55,7 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
   const remedies = remediesOf(editor);
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.refusal}>
-      <Notice text={reason}>
+      <Notice text={reason} maxFontSizeMultiplier={1.15}>
         {remedies.length > 0 && (
           <View style={styles.remedies}>
             {remedies.map((remedy) => (
@@ -61,7 +64,7 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
                 icon={REMEDY_ICONS[remedy]}
                 label={texts.map.remedies[remedy]}
                 onPress={() => dispatch({ type: 'remedy', remedy })}
-                style={styles.remedy}
+                style={[styles.remedy, { flexBasis: REMEDY_WIDTH * fontScale }]}
               />
             ))}
           </View>
@@ -73,6 +76,6 @@ export function ToolGuide({ editor, sketch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   refusal: { flexGrow: 0, width: '100%', maxWidth: 480, alignSelf: 'center' },
-  remedies: { flexDirection: 'row', gap: spacing.tight },
-  remedy: { flex: 1, paddingHorizontal: spacing.tight },
+  remedies: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  remedy: { flexGrow: 1, paddingHorizontal: spacing.tight },
 });

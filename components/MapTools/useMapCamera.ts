@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import { projectionOf } from '@/components/Map/scene/viewport';
 import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 import type { Camera, CameraTarget } from '@/types/map-scene.types';
@@ -39,7 +40,13 @@ interface Tracked {
 
 const PIXEL_IN_DEGREES_PER_METRE = 1e-5;
 
-/** A resized map reports its camera too, give or take a pixel. */
+const aspectOf = ({ box }: Camera): number =>
+  projectionOf({ box, width: 1, height: 1 }).toPixel([box[2], box[1]])[1];
+
+const isResized = (before: Camera, after: Camera): boolean =>
+  Math.abs(aspectOf(after) / aspectOf(before) - 1) > 0.01;
+
+/** A map that is shown again reports its camera too, give or take a pixel. */
 function hasMoved(before: Camera, after: Camera): boolean {
   const slack = 4 * after.metresPerPixel * PIXEL_IN_DEGREES_PER_METRE;
   return (
@@ -98,9 +105,12 @@ export function useMapCamera(firstBox: Box): MapCamera {
       },
       onCamera(next) {
         const { camera: before, frame, moving } = tracked.current;
-        if (frame && !moving && before && hasMoved(before, next)) release();
-        Object.assign(tracked.current, { camera: next, moving: false });
+        tracked.current.camera = next;
         setCamera(next);
+        // Neither the user's move nor the one asked for, which may have been aimed at the old size.
+        if (before && isResized(before, next)) return aim();
+        tracked.current.moving = false;
+        if (frame && !moving && before && hasMoved(before, next)) release();
       },
     };
   }, []);

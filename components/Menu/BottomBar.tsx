@@ -16,9 +16,17 @@ const TABS = [
   { route: 'settings', name: 'settings', icon: 'settings-outline' },
 ] as const;
 
-export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function BottomBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { tabs } = useTexts().common;
   const queued = useQueueLength();
+  // The only style that a tab sets is the one that hides the bar.
+  if (descriptors[state.routes[state.index].key].options.tabBarStyle)
+    return <View style={[styles.bare, { height: insets.bottom }]} />;
   return (
     <View
       role="tablist"
@@ -45,6 +53,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
               variant={active ? 'label' : 'secondary'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.1}
             >
               {tabs[name]}
@@ -70,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...softShadow,
   },
+  bare: { backgroundColor: colors.card },
   tab: {
     flex: 1,
     maxWidth: sizes.column / 4,

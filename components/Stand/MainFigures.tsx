@@ -34,9 +34,17 @@ export function MainFigures({ stand }: { readonly stand: Stand }): ReactElement 
             onPress={() => openStandForm(stand.id, name)}
             style={[styles.figure, !isOneRow && styles.third]}
           >
-            <AppText variant="secondary">{headings[name] ?? label}</AppText>
-            <AppText variant="card">{value}</AppText>
-            {unit && <AppText variant="secondary">{unit}</AppText>}
+            <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
+              {headings[name] ?? label}
+            </AppText>
+            <View style={isOneRow ? styles.stacked : styles.inline}>
+              <AppText variant="card">{value}</AppText>
+              {unit && (
+                <AppText variant="secondary" maxFontSizeMultiplier={1.15}>
+                  {unit}
+                </AppText>
+              )}
+            </View>
           </Touchable>
         );
       })}
@@ -52,5 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   figure: { flexGrow: 1, alignItems: 'center', paddingVertical: 3 },
+  stacked: { alignItems: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
   third: { minWidth: '33%' },
 });

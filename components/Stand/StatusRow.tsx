@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
@@ -14,10 +14,11 @@ import { useTexts } from '@/hooks/useTexts';
 /** With its name, a circle makes a target of full size. */
 const CIRCLE = 34;
 
-/** One tap saves. */
+/** One tap saves. In large text a name takes two lines, so that the four stay in one row. */
 export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
   const { terms } = useTexts();
   const save = useSave();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={terms.fields.status} style={styles.row}>
       {STAND_STATUSES.map((status) => {
@@ -45,7 +46,7 @@ export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
               maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
-              {label}
+              {fontScale > 1.1 ? label.replace(' ', '\n') : label}
             </AppText>
           </Touchable>
         );

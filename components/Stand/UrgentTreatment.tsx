@@ -33,7 +33,12 @@ export function UrgentTreatment({ treatments }: Props): ReactElement {
       <View
         style={[styles.dot, { backgroundColor: treatmentColors[category] ?? colors.mutedText }]}
       />
-      <AppText variant="label" color={colors.secondaryText} style={styles.text}>
+      <AppText
+        variant="label"
+        color={colors.secondaryText}
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         {facts.filter(Boolean).join(' · ')}
       </AppText>
     </View>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
@@ -21,33 +21,31 @@ export function SyncBanner(): ReactElement {
   const { state, text } = useSyncSummary();
   useNoticeToast();
   return (
-    <Touchable
-      aria-label={text}
-      onPress={() => router.navigate('/changes')}
-      style={[styles.pill, state === 'attention' && styles.attention]}
-    >
-      <Icon name={ICONS[state]} size={sizes.smallIcon} color={colors.onDark} />
-      <AppText
-        variant="strong"
-        color={colors.onDark}
-        maxFontSizeMultiplier={1.15}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+    <Touchable aria-label={text} onPress={() => router.navigate('/changes')} style={styles.target}>
+      <View style={[styles.pill, state === 'attention' && styles.attention]}>
+        <Icon name={ICONS[state]} size={sizes.smallIcon} color={colors.onDark} />
+        <AppText
+          variant="label"
+          color={colors.onDark}
+          maxFontSizeMultiplier={1.3}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { alignSelf: 'center', maxWidth: '100%', justifyContent: 'center' },
   pill: {
-    alignSelf: 'center',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: spacing.card,
-    borderRadius: radii.round,
+    gap: spacing.tight,
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+    borderRadius: radii.dialog,
     backgroundColor: colors.mapPill,
     ...softShadow,
   },

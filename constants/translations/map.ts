@@ -17,7 +17,7 @@ export const map = bilingual(
     planNotes: 'Plan notes',
     showNotices: (count: number): string =>
       count === 1 ? 'Show 1 notice' : `Show ${count} notices`,
-    foldNotices: 'Hide notices',
+    notices: 'Notices',
     locationOff: 'Location is off. Allow it in settings',
     locationApproximate: 'Turn on precise location in settings',
     hideNotice: 'Hide this notice',
@@ -43,7 +43,7 @@ export const map = bilingual(
     planMenu: 'Planmeny',
     planNotes: 'Planens anteckningar',
     showNotices: (count) => (count === 1 ? 'Visa 1 meddelande' : `Visa ${count} meddelanden`),
-    foldNotices: 'Dölj meddelandena',
+    notices: 'Meddelanden',
     locationOff: 'Plats är av. Slå på i inställningarna',
     locationApproximate: 'Slå på exakt plats i inställningarna',
     hideNotice: 'Dölj meddelandet',

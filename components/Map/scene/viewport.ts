@@ -61,9 +61,9 @@ export function cameraOf(viewport: Viewport): Camera {
   return { centre, box: viewport.box, metresPerPixel };
 }
 
-/** Padding that would leave less than a quarter of the map is shrunk. */
+/** Padding that would leave less than a tenth of the map is shrunk. */
 function freeSpan(length: number, before = 0, after = 0): { length: number; middle: number } {
-  const share = Math.min(1, (length * 0.75) / (before + after));
+  const share = Math.min(1, (length * 0.9) / (before + after));
   const free = length - (before + after) * share;
   return { length: free, middle: before * share + free / 2 };
 }
