@@ -104,6 +104,7 @@ for (const [width, height] of [
       await expect(page.getByRole('button', { name: common.cancel })).toBeInViewport({ ratio: 1 });
       // A selected corner makes the panel as high as it gets.
       if (kind === 'reshape') {
+        await expectInView(planner, stand);
         await tapAt(planner, [100, 100]);
         await tryButtons(page, map.removeCorner);
       }

@@ -29,10 +29,10 @@ function Shortcut({ subject, action, href, background }: ShortcutProps): ReactEl
       onPress={() => router.navigate(href)}
       style={[styles.shortcut, { backgroundColor: background }]}
     >
-      <AppText variant="secondary" numberOfLines={1}>
+      <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {subject}
       </AppText>
-      <AppText variant="label" color={colors.accentText}>
+      <AppText variant="label" color={colors.accentText} maxFontSizeMultiplier={1.3}>
         {action}
       </AppText>
     </Touchable>

@@ -94,6 +94,9 @@ export const TOURS = {
   async 'the map and its tools'({ planner, demo, texts, look }) {
     const stand = await openDemoPlan({ planner, demo });
     await look('map');
+    await planner.tap(texts.map.planMenu);
+    await look('plan menu');
+    await planner.page.keyboard.press('Escape');
     await planner.tap(texts.map.legend);
     await look('legend');
     await planner.tap(texts.common.close);
