@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteStand } from '@/domain/commands/delete-stand';
+import { treatment } from '@/domain/testing/fixtures';
+
 import { expect } from './support/fixtures';
 import { tapAt, test } from './support/square-plan';
 
@@ -50,4 +55,44 @@ test('a patch is cut out offline in 4 taps plus its corners, as one change with 
   await squares.expectHectares({ 1: 0.85, 2: 0.65, 3: 1, 4: 0.5 });
   await planner.tap('Undo');
   await squares.expectHectares({ 1: 1, 2: 1, 3: 1 });
+});
+
+test('a merge shows its figures and losses first, and can keep the kept stand’s figures', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  const standNumbered = async (wanted) =>
+    (await squares.bundle()).stands.find(({ number }) => number === wanted);
+  const second = await standNumbered('2');
+  await squares.change('stand', second, { ageYears: 95 });
+  await squares.change('treatment', { id: randomUUID(), version: 0 }, treatment(second.id));
+  await planner.goOffline();
+  await planner.goOnline();
+
+  await tapAt(planner, [50, 50]);
+  await planner.startTool('Merge');
+  await tapAt(planner, [150, 50]);
+  const figures = page.getByRole('group', { name: 'Figures after the merge' });
+  await expect(figures).toHaveText('Age 45 → 70 years');
+  await expect(page.getByText('Stand 2’s treatments are deleted: Thinning')).toBeVisible();
+  await planner.tap('Keep stand 1’s figures', 'switch');
+  await expect(figures).toHaveText('Age 45 years');
+  await planner.tap('Save');
+  await expect.poll(() => standNumbered('1')).toMatchObject({ areaHa: 2, ageYears: 45 });
+});
+
+test('a tool closes, and says why, when a colleague deletes its stand', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  await tapAt(planner, [50, 50]);
+  await planner.startTool('Split stand');
+  await tapAt(planner, [50, 30]);
+  await squares.run(deleteStand(squares.plan.standIds[0]));
+  await planner.goOffline();
+  await planner.goOnline();
+  await expect(page.getByText('The stand has been deleted, so the tool was closed.')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Split stand' })).toHaveCount(0);
 });
