@@ -80,3 +80,33 @@ it('reads a GeoPackage', async () => {
   const { stands } = await caseOf('three-stands.gpkg');
   expect(stands.map(({ areaHa }) => areaHa)).toEqual([1, 1, 1]);
 });
+
+it('reads an old plan’s proposals, descriptions, parcels, growth and inventory year', async () => {
+  const plan = await caseOf('plan-with-proposals.geojson');
+  expect([plan.ignoredColumns, plan.warnings]).toEqual([[], []]);
+  expect(plan.stands[0]).toMatchObject({
+    parcel: '1',
+    growthM3ha: 6.1,
+    inventoryYear: 2017,
+    status: 'unvisited',
+  });
+  expect(plan.notes).toMatchObject([
+    { targetId: plan.stands[0].id, text: 'Grov gran, fuktigt i söder' },
+  ]);
+  expect(plan.treatments.map(({ standId }) => standId)).toEqual(plan.stands.map(({ id }) => id));
+  expect(plan.treatments).toMatchObject([
+    {
+      category: 'finalFelling',
+      priority: 1,
+      removalPct: 95,
+      areaSharePct: 100,
+      followUps: [
+        { category: 'soilScarification', yearsAfter: 1 },
+        { category: 'planting', yearsAfter: 2 },
+      ],
+    },
+    { category: 'thinning', plannedYear: 2029, removalPct: 30 },
+    { category: 'noAction' },
+    { category: 'other', priority: 2, comment: 'Stamkvistning' },
+  ]);
+});

@@ -2,12 +2,14 @@ import round from 'lodash/round';
 import { z } from 'zod';
 
 import { isAmbiguousNumber, parseTypedNumber } from '@/domain/rules/typed-number';
+import { textSchema } from '@/domain/schema/common';
 import type { FieldSpec, NumberRange } from '@/domain/schema/field-spec';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
 import { SPECIES_SHARE_FIELDS, STAND_FIELDS } from '@/domain/schema/stand';
 import { findUnknownValues } from '@/domain/schema/unknown-values';
 
 import { FIELDS, GARBLED, IS_GARBLED, isSpecies, plain, type Field } from './columns';
+import { isProposalField } from './proposal-columns';
 
 const EMPTY = /^\s*(|-|–|<?null>?|n\/?a)\s*$/i;
 /** Enough for any measurement, and few enough to drop the noise of 32-bit columns. */
@@ -86,6 +88,16 @@ export const shareCell = z.preprocess(
   numberCell({ ...SPECIES_SHARE_FIELDS.percent, decimals: 2 }),
 );
 
+const longTextCell = textCell.pipe(textSchema.trim());
+
+const removalCell = z
+  .preprocess(
+    (value) => (typeof value === 'string' ? value.replace(/%\s*$/, '') : value),
+    numberCell({ min: 0, max: 100 }),
+  )
+  .refine((percent) => percent === 0 || percent > 1, 'could be a fraction; write it in percent')
+  .transform(Math.round);
+
 /** A GIS turns a list into JSON text. */
 export function parsedOrAsItIs(value: unknown): unknown {
   try {
@@ -97,6 +109,7 @@ export function parsedOrAsItIs(value: unknown): unknown {
 
 function buildCell(field: Field): z.ZodType {
   if (isSpecies(field)) return shareCell;
+  if (isProposalField(field)) return field.startsWith('removalPct') ? removalCell : longTextCell;
   if (field === 'landUse') return choiceCell(field, LAND_USE_CLASSES);
   const spec: FieldSpec = STAND_FIELDS[field];
   if (spec.kind === 'number') return numberCell(spec);

@@ -5,6 +5,8 @@ import { SPECIES, type Species } from '@/domain/schema/species';
 import { STAND_FIELD_NAMES, STAND_FIELDS, type StandFieldWith } from '@/domain/schema/stand';
 import { UserError } from '@/server/user-error';
 
+import { PROPOSAL_NAMES } from './proposal-columns';
+
 type ImportedStandField = StandFieldWith<{ importNames: readonly string[] }>;
 const IMPORTED_STAND_FIELDS = STAND_FIELD_NAMES.filter(
   (name): name is ImportedStandField => STAND_FIELDS[name].importNames !== null,
@@ -43,6 +45,7 @@ const OTHER_NAMES = {
   ...STAND_NAMES,
   landUse: ['ÄGOSLAG'],
   ...mapValues(SPECIES_NAMES, asShares),
+  ...PROPOSAL_NAMES,
 };
 
 export type Field = keyof typeof OTHER_NAMES;

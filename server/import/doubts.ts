@@ -47,6 +47,10 @@ export const DOUBTS = {
     en: `${cell} is not a known land use, so the stand counts as productive forest for now`,
     sv: `${cell} är inget känt ägoslag, så avdelningen räknas tills vidare som produktiv skogsmark`,
   }),
+  followUpTime: (step: string, year?: number): Doubt => ({
+    en: `It is not clear how long after the first treatment "${step}"${year ? ` (${year})` : ''} is due, so it has the year of the step before`,
+    sv: `Det framgår inte hur långt efter första åtgärden ”${step}”${year ? ` (${year})` : ''} ska göras, så den har samma år som steget före`,
+  }),
   cutList: (column: string, kept: number): Doubt => ({
     en: `The file cut "${column}" short, as a Shapefile does. Whole records left: ${kept}`,
     sv: `Filen har kortat av ”${column}”, som en shapefil gör. Hela poster kvar: ${kept}`,

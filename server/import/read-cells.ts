@@ -7,6 +7,7 @@ import { STAND_FIELDS, type StandFields } from '@/domain/schema/stand';
 import { CELLS, isEmptyCell } from './cells';
 import { GARBLED, IS_GARBLED, isSpecies, type ColumnUse, type Field } from './columns';
 import { DOUBTS, type Doubt } from './doubts';
+import { isProposalField, type ProposalField } from './proposal-columns';
 import type { Properties } from './source';
 
 export interface Share {
@@ -20,6 +21,9 @@ export interface Share {
 export interface Row {
   readonly properties: Properties;
   readonly values: Partial<StandFields> & { landUse?: LandUseArea['class'] };
+  readonly proposal: {
+    readonly [Name in ProposalField]?: Name extends `removalPct${string}` ? number : string;
+  };
   readonly shares: readonly Share[];
   readonly problems: readonly string[];
   readonly doubts: readonly Doubt[];
@@ -27,20 +31,21 @@ export interface Row {
 
 /** A class that is not known can wait for the planner. A column called STATUS may mean anything. */
 function doubtAbout(field: Exclude<Field, Species>, cell: string): Doubt | undefined {
+  if (isProposalField(field)) return undefined;
   if (field === 'landUse') return DOUBTS.unknownLandUse(cell);
   const isClass = STAND_FIELDS[field].kind === 'choice' && field !== 'status';
   return isClass ? DOUBTS.unknownClass(cell) : undefined;
 }
 
 export function readCells(properties: Properties, uses: readonly ColumnUse[]): Row {
-  const values: Record<string, unknown> = {};
+  const [values, proposal]: Record<string, unknown>[] = [{}, {}];
   const [shares, problems, doubts]: [Share[], string[], Doubt[]] = [[], [], []];
   for (const { column, field } of uses) {
     if (isEmptyCell(properties[column])) continue;
     const { data, error } = CELLS[field].safeParse(properties[column]);
     if (!error) {
       if (isSpecies(field)) shares.push({ column, species: field, amount: data as number });
-      else values[field] = data;
+      else (isProposalField(field) ? proposal : values)[field] = data;
       continue;
     }
     const cell = `${column} ${truncate(JSON.stringify(properties[column]), { length: 80 })}`;
@@ -49,5 +54,5 @@ export function readCells(properties: Properties, uses: readonly ColumnUse[]): R
     else if (doubt) doubts.push(doubt);
     else problems.push(`${cell} ${error.issues[0].message}`);
   }
-  return { properties, values, shares, problems, doubts };
+  return { properties, values, proposal, shares, problems, doubts };
 }

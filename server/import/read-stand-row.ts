@@ -12,6 +12,7 @@ import { PlanRecords } from '@/domain/records/plan-records';
 import { DOUBTS, type Doubt } from './doubts';
 import type { Ground } from './outlines';
 import type { Row } from './read-cells';
+import { readProposal } from './read-proposal';
 import type { ReadContext, Reading } from './reading';
 import { readMix, type SpeciesScale } from './species-shares';
 
@@ -30,12 +31,14 @@ function doubtsAboutVolume({ values }: Row, outlines: Ground['outlines']): Doubt
   return isTotal ? [DOUBTS.totalVolume(volume, Math.round(perHa))] : [];
 }
 
-/** The stands of one row in a GIS table, one per part, each with a land-use row. */
+/** The stands of one row in a GIS table, one per part, each with its land use, proposal and note. */
 export function readStandRow(row: Row, { outlines }: Ground, context: RowContext): Reading {
   if (row.problems.length > 0) return { problems: row.problems };
   const { planId, now, speciesScale, takeFreeNumber } = context;
   const { landUse = 'productiveForest', number = takeFreeNumber(), ...fields } = row.values;
   const { mix, doubts } = readMix(row, speciesScale);
+  const { treatment, doubts: proposalDoubts } = readProposal(row);
+  const { description: text } = row.proposal;
   const changes = outlines.flatMap((part) => {
     // GeoJSON prefers its rings this way round, and a Shapefile the other.
     const geometry = polygonOf(insideOnTheLeft(part));
@@ -50,11 +53,15 @@ export function readStandRow(row: Row, { outlines }: Ground, context: RowContext
         speciesMix: mix,
       }),
       upsert('landUseArea', randomUUID(), { standId, class: landUse, areaHa: areaHa(geometry) }),
+      ...(treatment ? [upsert('treatment', randomUUID(), { standId, ...treatment })] : []),
+      ...(text
+        ? [upsert('note', randomUUID(), { targetType: 'stand', targetId: standId, text })]
+        : []),
     ];
   });
   return {
     entries: applyChanges(new PlanRecords(planId), changes, now).ownEntries(),
-    doubts: [...row.doubts, ...doubts, ...doubtsAboutVolume(row, outlines)],
+    doubts: [...row.doubts, ...doubts, ...proposalDoubts, ...doubtsAboutVolume(row, outlines)],
     remarks: [
       ...(row.values.number ? [] : [`It has no number, and became stand ${number}`]),
       ...(outlines.length > 1 ? [`Its ${outlines.length} parts became a stand each`] : []),

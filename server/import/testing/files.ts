@@ -68,6 +68,7 @@ export async function imported(path, options = {}) {
     source,
     stands: standsAmong(plan.entries),
     landUse: all('landUseArea'),
+    treatments: all('treatment'),
     notes: all('note'),
   };
 }
