@@ -115,6 +115,19 @@ test('old plots, and those from before a thinning, start left out', async ({
   await plots.getByRole('checkbox', { name: /^Plot 2/ }).click();
   await planner.tap('Apply the mean');
   await plan.expectOnServer('stands').toContainEqual(expect.objectContaining({ basalAreaM2: 26 }));
+
+  await test.step('from the stand’s list too, and a deleted plot leaves its figures', async () => {
+    await planner.tap('Show all details');
+    await planner.tap('Apply to stand');
+    await expect(plots.getByRole('checkbox', { checked: true })).toHaveText([/Plot 3/]);
+    await planner.tap('Apply this plot');
+    await plan
+      .expectOnServer('stands')
+      .toContainEqual(expect.objectContaining({ basalAreaM2: 20 }));
+    await planner.tap(/^Plot 3/);
+    await planner.tap('Delete');
+    await expect(page.getByText('Deleted. Stand 1 keeps the figures from it.')).toBeVisible();
+  });
 });
 
 test('moving a done stand’s only plot edits both stands', async ({

@@ -113,6 +113,12 @@ test('a young stand gets stems and their mix, and the next plot is counted alike
 }) => {
   const plan = await startPlot(server, planner);
   await planner.tap('Count stems');
+  await planner.tap('Count one Pine stem');
+  await page.goto('/map');
+  await plan.tapFirstStand();
+  await page.getByRole('region').getByRole('button', { name: 'Add sample plot' }).click();
+  await planner.tap('Start anew');
+  await planner.tap('Count stems');
   await expect(page.getByRole('radio', { name: '2.82 m' })).toBeChecked();
   for (const species of ['Pine', 'Pine', 'Spruce']) await planner.tap(`Count one ${species} stem`);
   await page.getByLabel('Birch (stems)').fill('4');

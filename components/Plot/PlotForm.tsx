@@ -28,6 +28,7 @@ import { MeanLine } from './MeanLine';
 import { Measurements } from './Measurements';
 import { namePlot, standOfPlot } from './name-plot';
 import {
+  hasEntries,
   newPlotValues,
   plotFields,
   plotFormSchema,
@@ -80,16 +81,14 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
   });
   const opened = initial as PlotFormValues;
   const shown = useWatch({ control: form.control }) as PlotFormValues;
-  const site = usePlotSite(
-    shown,
-    { begun: !isEqual(shown, initial), isAwaited: !!carried },
-    form.setValue,
-  );
+  // The next plot's factor or radius may well be chosen before the walk to it.
+  const begun = carried ? hasEntries(shown) : !isEqual(shown, initial);
+  const site = usePlotSite(shown, { begun, isAwaited: !!carried }, form.setValue);
   const { place, stand } = site;
   const latitude = place?.position[1] ?? (stand ? latitudeOf(stand) : SWEDENS_MIDDLE_LATITUDE);
   const inHand = plotInHand(shown, plot?.id ?? 'new', latitude);
   const { all, work } = useStandPlots(stand?.id ?? '', inHand);
-  const methods = useMethods(form, opened.radiusM, carried?.methods);
+  const methods = useMethods(form, carried?.methods);
   const questions = usePlotQuestions(inHand, plot);
 
   const tellSaved = useEffectEvent(() => carried && showToast({ text: plots.savedNext }));

@@ -40,8 +40,8 @@ export const plotFormSchema = samplePlotFieldsSchema
     place: z.custom<Place | null>(),
     /** The rows. */
     species: z.array(SPECIES_FIELD.schema),
-    counts: z.record(z.string(), METHOD_SPECS.counts.schema.nullable()),
-    stems: z.record(z.string(), METHOD_SPECS.stems.schema.nullable()),
+    counts: z.record(z.string(), METHOD_SPECS.counts.schema.nullish()),
+    stems: z.record(z.string(), METHOD_SPECS.stems.schema.nullish()),
   });
 export type PlotFormValues = z.infer<typeof plotFormSchema>;
 
@@ -96,6 +96,11 @@ export function savedPlotValues(plot: SamplePlot): PlotFormValues {
 /** Whether any row holds something, valid or not. */
 export function isUsed(values: PlotFormValues, method: Method): boolean {
   return values.species.some((species) => !isNil(values[method][species]));
+}
+
+export function hasEntries(values: PlotFormValues): boolean {
+  const hasFigure = PLOT_MEASUREMENTS.some((name) => !isNil(values[name]));
+  return hasFigure || METHODS.some((method) => isUsed(values, method));
 }
 
 /** The rows that hold a valid number. An empty row is a species that was not counted. */

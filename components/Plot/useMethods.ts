@@ -12,27 +12,35 @@ export interface Methods {
   start(method: Method): void;
 }
 
+function listUsed(values: unknown): Method[] {
+  return METHODS.filter((method) => isUsed(values as PlotFormValues, method));
+}
+
 export function useMethods(
-  { getValues, setValue }: Pick<UseFormReturn<FieldValues>, 'getValues' | 'setValue'>,
-  openedRadiusM: number,
+  {
+    getValues,
+    setValue,
+    formState,
+  }: Pick<UseFormReturn<FieldValues>, 'getValues' | 'setValue' | 'formState'>,
   carried: readonly Method[] = ['counts'],
 ): Methods {
   const settings = useSettings();
-  const listUsed = (): Method[] =>
-    METHODS.filter((method) => isUsed(getValues() as PlotFormValues, method));
-  const [first] = useState(() => (listUsed().length > 0 ? listUsed() : carried));
-  const [shown, setShown] = useState(first);
+  // These are a draft's values until "Start anew", which must bring back the first card too.
+  const opened = formState.defaultValues as PlotFormValues;
+  const first = listUsed(opened).length > 0 ? listUsed(opened) : carried;
+  const [chosen, setChosen] = useState({ opened, shown: first });
 
   function start(method: Method): void {
-    setShown([...listUsed(), method]);
+    const used = listUsed(getValues());
+    setChosen({ opened, shown: [...used, method] });
     // A relascope plot's wide circle would make a young stand look all but empty.
     const radii = first.includes('stems')
-      ? { counts: settings.lastPlotRadiusM, stems: openedRadiusM }
-      : { counts: openedRadiusM, stems: settings.lastStemRadiusM };
+      ? { counts: settings.lastPlotRadiusM, stems: opened.radiusM }
+      : { counts: opened.radiusM, stems: settings.lastStemRadiusM };
     const isUntouched = Object.values(radii).includes(getValues('radiusM'));
-    if (isUntouched && !listUsed().includes('stems'))
+    if (isUntouched && !used.includes('stems'))
       setValue('radiusM', radii[method], { shouldValidate: true });
   }
 
-  return { shown, start };
+  return { shown: chosen.opened === opened ? chosen.shown : first, start };
 }

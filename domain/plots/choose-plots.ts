@@ -47,8 +47,8 @@ export function chooseUsualPlots(
   );
 }
 
-/** Their 128 combinations are tried in a moment. */
-const MOST_PLOTS_TRIED = 7;
+/** Each one more doubles the combinations to try, while the planner waits. */
+const MOST_PLOTS_TRIED = 5;
 
 function listCombinations(plots: readonly Plot[]): Plot[][] {
   return plots.reduce<Plot[][]>(
