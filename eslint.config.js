@@ -14,7 +14,7 @@ const LAYERS = {
   hooks: ['domain', ...SHARED, 'services', 'store'],
   components: ['domain', ...SHARED, 'store', 'hooks'],
   app: ['components', 'store', 'hooks'],
-  server: ['domain'],
+  server: ['domain', ...SHARED],
 };
 const REACT = ['react', 'react-dom', 'zustand'];
 const BANNED_PACKAGES = {
