@@ -43,7 +43,7 @@ test('a patch is cut out offline in 4 taps plus its corners, as one change with 
   await tapAt(planner, [70, 25], [170, 25], [170, 75], [70, 75]);
   await planner.tap('Save');
   await expect(page.getByRole('alert')).toContainText(
-    /overlaps 2 stands \(., .\) by 0\.(49|5\d) ha/,
+    /overlaps 2 stands \(1, 2\) by 0\.(49|5\d) ha/,
   );
   await planner.tap('Cut out of them');
   await expect(page.getByText('starts with stand 2’s figures')).toBeVisible();

@@ -3,6 +3,7 @@ import type { Texts } from '@/constants/translations/catalogue';
 import type { RuleRefusal } from '@/domain/commands/command';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import { sumOverlapHa, type Violation } from '@/domain/rules/violation';
+import { byStandNumber } from '@/domain/stand-list/stand-number';
 
 import type { Format } from './create-format';
 
@@ -24,7 +25,9 @@ export function wordViolation(violation: Violation, { refusals }: Texts, format:
       const limit = format.area(MAX_OVERLAP_M2);
       const { otherNumber, further = [] } = violation;
       if (further.length === 0) return refusals.overlap(otherNumber, area, limit);
-      const numbers = [otherNumber, ...further.map(({ number }) => number)];
+      const numbers = byStandNumber(
+        [{ number: otherNumber }, ...further].map(({ number }) => ({ id: number, number })),
+      ).map(({ number }) => number);
       const named =
         numbers.slice(0, MOST_NAMED).join(', ') + (numbers.length > MOST_NAMED ? ' …' : '');
       return refusals.overlaps(numbers.length, named, area);

@@ -31,13 +31,17 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
     const number = id && currentRecords().get('stand', id)?.number;
     return number ? terms.standNamed(number) : map.newStand;
   };
+  const nameOfResult = ({ standId, fromId }: SketchedStand): string => {
+    const number = fromId && fromId !== stand?.id && currentRecords().get('stand', fromId)?.number;
+    return number ? map.newFrom(number) : nameOfStand(standId);
+  };
   const describeChange = ({ standId, outline }: SketchedStand): string => {
     const saved = standId && currentRecords().get('stand', standId);
     if (!saved) return '';
     const changeM2 = areaM2(outline) - areaM2(saved.geometry);
     return ` (${changeM2 < 0 ? '−' : '+'}${format.area(Math.abs(changeM2))})`;
   };
-  const { results, line = [] } = dragged ?? sketch;
+  const { results, line = [], lineKind } = dragged ?? sketch;
   const measure = dragged ? flatAreaM2 : areaM2;
   const areas = results.map(({ outline }) => format.area(Math.abs(measure(outline))));
   if (results.length > 1)
@@ -45,7 +49,7 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
       <View style={styles.readout}>
         {results.map((result, index) => (
           <Swatch key={index} color={resultColor(index)}>
-            <AppText variant="secondary">{nameOfStand(result.standId)}</AppText>{' '}
+            <AppText variant="secondary">{nameOfResult(result)}</AppText>{' '}
             <AppText variant="strong">{areas[index]}</AppText>
             <AppText variant="secondary">{describeChange(result)}</AppText>
           </Swatch>
@@ -55,10 +59,9 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
 
   const area = areas[0] ?? (stand ? format.area(areaM2(stand.geometry)) : UNKNOWN);
   const corners = stand ? '' : ` · ${map.corners(pathsOf(tool).flat().length)}`;
-  const [name, size] =
-    tool.kind === 'line'
-      ? [nameOf(terms.lineKinds, tool.lineKind), format.length(lengthM(line))]
-      : [nameOfStand(stand?.id), area];
+  const [name, size] = lineKind
+    ? [nameOf(terms.lineKinds, lineKind), format.length(lengthM(line))]
+    : [nameOfStand(stand?.id), area];
   return (
     <View style={styles.readout}>
       <AppText variant="label">{name + corners}</AppText>

@@ -66,6 +66,7 @@ export const mapTools = bilingual(
         ? `Keep the smaller one (${area}) as a stand too`
         : `Keep the ${count} smaller ones (${area}) as stands too`,
     newStand: 'New stand',
+    newFrom: (number: string) => `New, cut off from ${number}`,
     keepFrom: 'Keep the number and treatments of',
     keepFigures: (number: string) => `Keep stand ${number}’s figures`,
     mergedFigures: 'Figures after the merge',
@@ -168,6 +169,7 @@ export const mapTools = bilingual(
         ? `Gör även den mindre (${area}) till en avdelning`
         : `Gör även de ${count} mindre (${area}) till avdelningar`,
     newStand: 'Ny avdelning',
+    newFrom: (number) => `Ny, avskild från ${number}`,
     keepFrom: 'Behåll nummer och åtgärder från',
     keepFigures: (number) => `Behåll värdena från avdelning ${number}`,
     mergedFigures: 'Värden efter sammanslagningen',

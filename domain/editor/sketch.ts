@@ -1,5 +1,6 @@
 import type { PiecesById } from '@/domain/geometry/give-way';
 import type { OutlinesById } from '@/domain/geometry/shared-border';
+import type { LineKind } from '@/domain/schema/plan-line';
 import type { Polygon } from '@/domain/schema/polygon';
 
 import type { Path } from './paths';
@@ -9,6 +10,8 @@ export interface SketchedStand {
   readonly outline: Polygon;
   /** Undefined for a new stand. */
   readonly standId?: string;
+  /** The saved stand that a new one is cut off from. */
+  readonly fromId?: string;
 }
 
 /** What a tool shows of its work. */
@@ -22,6 +25,8 @@ export interface Sketch {
   /** Outlines that the map shows in place of the saved ones. */
   readonly replaced?: OutlinesById;
   readonly line?: Path;
+  /** Set when the line itself is what would be saved. */
+  readonly lineKind?: LineKind;
 }
 
 export const NO_SKETCH: Sketch = { results: [] };
@@ -29,6 +34,8 @@ export const NO_SKETCH: Sketch = { results: [] };
 /** Each stand keeps its largest piece, and the others become new stands. */
 export function sketchPieces(pieces: PiecesById): SketchedStand[] {
   return Object.entries(pieces).flatMap(([standId, outlines]) =>
-    outlines.map((outline, index) => (index === 0 ? { standId, outline } : { outline })),
+    outlines.map((outline, index) =>
+      index === 0 ? { standId, outline } : { fromId: standId, outline },
+    ),
   );
 }

@@ -90,7 +90,11 @@ function sketchOutline({ paths, cutsOut }: DrawTool, stands: readonly Stand[]): 
   const outline = polygonThrough(paths);
   const cut = cutsOut && stands.length > 0 ? cutOut(outline, outlinesById(stands)) : undefined;
   if (cut?.type !== 'cut') return { results: [{ outline }] };
-  return { results: [{ outline: cut.patch }, ...sketchPieces(cut.pieces)], sourceId: cut.giverId };
+  return {
+    results: [{ outline: cut.patch }, ...sketchPieces(cut.pieces)],
+    sourceId: cut.giverId,
+    line: cut.patch.coordinates[0],
+  };
 }
 
 export const draw = {

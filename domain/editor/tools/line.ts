@@ -55,7 +55,7 @@ export const line = {
   hasWork: ({ edited, path }) => edited && path.length > 0,
   standIds: () => [],
   reduce: (editor, event, records): Editor => reduceCorners(corners, editor, event, records),
-  sketch: (tool) => ({ results: [], line: courseOf(tool) }),
+  sketch: (tool) => ({ results: [], line: courseOf(tool), lineKind: tool.lineKind }),
   command(tool) {
     const geometry = lineThrough(courseOf(tool));
     if (!tool.edited || geometry.coordinates.length < 2) return undefined;
