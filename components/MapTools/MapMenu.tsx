@@ -53,6 +53,8 @@ function Popup({ title, items, opens, anchor, onClose }: PopupProps): ReactEleme
     <Portal>
       <Touchable aria-label={common.closeMenu} onPress={onClose} style={styles.backdrop} />
       <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         style={[
           styles.room,
           { top: insets.top, bottom: insets.bottom, opacity: anchor ? 1 : 0 },
@@ -65,7 +67,6 @@ function Popup({ title, items, opens, anchor, onClose }: PopupProps): ReactEleme
           <ScrollView
             role="menu"
             aria-label={title}
-            aria-modal
             alwaysBounceVertical={false}
             style={styles.card}
           >

@@ -23,3 +23,12 @@ it('draws a stand beside the plan, refuses it while it crosses itself, and syncs
     expect((await onServer()).stands).toHaveLength(bundle.stands.length + 1),
   );
 });
+
+it('starts a tool from its group’s menu, for the selected stand', async () => {
+  const { bundle, tapStand } = await openDemoPlan();
+  await tapStand(bundle.stands[0]);
+  await press('Borders');
+  await press('Split stand', 'menuitem');
+  expect(await screen.findByText('Tap a line right across the stand')).toBeOnTheScreen();
+  expect(screen.queryByRole('menuitem')).toBeNull();
+});
