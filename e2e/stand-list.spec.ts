@@ -46,11 +46,11 @@ test('what can be done on frozen ground in one year is one look', async ({
   const coveredHa = sumBy(
     wanted,
     ({ standId, areaSharePct }) =>
-      (forests.find((row) => row.standId === standId).areaHa * areaSharePct) / 100,
+      Math.round(forests.find((row) => row.standId === standId).areaHa * areaSharePct) / 100,
   );
 
   await openList(planner, 'Tjäderåsen');
-  await planner.tap('Filter by treatment');
+  await planner.tap('More filters');
   await planner.tap('Frozen ground', 'checkbox');
   await planner.tap(String(frozen[0].plannedYear), 'checkbox');
   await planner.tap(/^Show \d+ stands?$/);
@@ -68,5 +68,5 @@ test('on a tablet, the list and the detail sit beside the map', async ({ planner
   expect((await page.getByTestId('map').boundingBox()).x).toBeGreaterThanOrEqual(x + width);
 
   await planner.tap('Close');
-  await expect(page.getByRole('button', { name: /^Stand 3 Needs review/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Stand 3 .*Needs review/ })).toBeVisible();
 });

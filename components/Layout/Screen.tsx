@@ -24,6 +24,8 @@ export interface ScreenProps {
   readonly footer?: ReactNode;
   /** Off for a screen that brings its own list; give that list `screenContent`. */
   readonly scrolls?: boolean;
+  /** For a table, which takes the window's whole width. */
+  readonly isWide?: boolean;
   readonly scrollRef?: Ref<ScrollView>;
   readonly refreshControl?: ScrollViewProps['refreshControl'];
   readonly children: ReactNode;
@@ -35,6 +37,7 @@ export function Screen({
   action,
   footer,
   scrolls = true,
+  isWide,
   scrollRef,
   refreshControl,
   children,
@@ -43,7 +46,7 @@ export function Screen({
   return (
     <SafeAreaView style={styles.page} edges={subPage ? undefined : ['top', 'left', 'right']}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.column, styles.header]}>
+        <View style={[!isWide && styles.column, styles.header]}>
           <View style={subPage ? undefined : styles.blank}>
             {subPage && (
               <RoundButton icon="chevron-back" label={texts.common.back} onPress={goBack} />

@@ -9,9 +9,11 @@ import { MapMenu, type MenuItem } from './MapMenu';
 
 /** The screens that concern the whole plan. */
 export function PlanMenu(): ReactElement {
-  const { map, history, offlineMaps } = useTexts();
+  const { map, stands, summary, history, offlineMaps } = useTexts();
   const name = useOpenPlan()?.plan.name;
   const items: MenuItem[] = [
+    { icon: 'bar-chart-outline', label: summary.title, onPress: () => router.push('/summary') },
+    { icon: 'list-outline', label: stands.list, onPress: () => router.push('/stands') },
     {
       icon: 'document-text-outline',
       label: map.planNotes,

@@ -7,6 +7,7 @@ import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
 
 import { AddButtons } from './AddButtons';
+import { AttentionNotice } from './AttentionNotice';
 import { LandUseWarning } from './LandUseWarning';
 import { MainFigures } from './MainFigures';
 import { StandFigures } from './StandFigures';
@@ -22,6 +23,7 @@ export function StandSummary({ stand, brief }: Props): ReactElement {
   return (
     <View style={styles.summary}>
       <StandConflictNotice standId={stand.id} />
+      {!brief && <AttentionNotice stand={stand} />}
       <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
       {brief ? <MainFigures stand={stand} /> : <StandFigures stand={stand} />}

@@ -8,15 +8,19 @@ import { statusIcons } from '@/constants/icons';
 import { colors, radii, statusColors } from '@/constants/theme';
 import { setStandStatus } from '@/domain/commands/edit-stand';
 import { STAND_STATUSES, type Stand } from '@/domain/schema/stand';
+import { useConcerns } from '@/hooks/useConcerns';
 import { useSave } from '@/hooks/useSave';
 import { useTexts } from '@/hooks/useTexts';
+import { describeConcernsBriefly } from '@/utils/describe-concerns';
 
 /** With its name, a circle makes a target of full size. */
 const CIRCLE = 34;
 
-/** One tap saves. In large text a name takes two lines, so that the four stay in one row. */
+/** One tap saves, also when the stand needs attention. In large text a name takes two lines, so that the four stay in one row. */
 export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
-  const { terms } = useTexts();
+  const texts = useTexts();
+  const { terms } = texts;
+  const concerns = useConcerns(stand);
   const save = useSave();
   const { fontScale } = useWindowDimensions();
   return (
@@ -25,7 +29,8 @@ export function StatusRow({ stand }: { readonly stand: Stand }): ReactElement {
         const checked = stand.status === status;
         const color = statusColors[status];
         const label = terms.statuses[status];
-        const message = `${terms.standNamed(stand.number)}: ${label}`;
+        const left = status === 'done' && describeConcernsBriefly(concerns, texts);
+        const message = `${terms.standNamed(stand.number)}: ${label}${left ? `. ${left}` : ''}`;
         return (
           <Touchable
             key={status}

@@ -3,31 +3,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
-import { nameOf } from '@/constants/translations/bilingual';
-import { isOverdue, listSteps } from '@/domain/rules/treatment-steps';
 import type { Treatment } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
+import { describeUrgent } from '@/utils/describe-listed';
 
 interface Props {
   /** The most urgent first. */
   readonly treatments: readonly Treatment[];
+  readonly numberOfLines?: number;
 }
 
 /** One line on the treatment that colours a stand. */
-export function UrgentTreatment({ treatments }: Props): ReactElement {
-  const { terms, stands, common, treatments: words } = useTexts();
-  if (treatments.length === 0) return <AppText variant="secondary">{stands.noTreatment}</AppText>;
+export function UrgentTreatment({ treatments, numberOfLines }: Props): ReactElement {
+  const texts = useTexts();
+  const text = describeUrgent(treatments, texts);
+  if (treatments.length === 0)
+    return (
+      <AppText variant="secondary" numberOfLines={numberOfLines}>
+        {text}
+      </AppText>
+    );
 
-  const [{ category, season, plannedYear, areaSharePct }] = treatments;
-  const moreCount = treatments.flatMap(listSteps).length - 1;
-  const facts = [
-    nameOf(terms.categories, category),
-    plannedYear,
-    isOverdue(treatments[0], new Date().getFullYear()) && words.overdue,
-    season !== 'any' && nameOf(terms.seasons, season),
-    areaSharePct < 100 && common.percent(areaSharePct),
-    moreCount > 0 && stands.moreTreatments(moreCount),
-  ];
+  const [{ category }] = treatments;
   return (
     <View style={styles.line}>
       <View
@@ -39,7 +36,7 @@ export function UrgentTreatment({ treatments }: Props): ReactElement {
         maxFontSizeMultiplier={1.3}
         style={styles.text}
       >
-        {facts.filter(Boolean).join(' · ')}
+        {text}
       </AppText>
     </View>
   );

@@ -15,7 +15,6 @@ export const review = bilingual(
     previous: 'Previous stand',
     next: 'Next stand',
     place: (place: number, count: number) => `${place} of ${count} in the list`,
-    leftList: 'No longer in the list',
     notForest: 'Not productive forest',
 
     columns: { number: 'Stand', cuttingClass: 'Class', goalClass: 'Goal', changed: 'Changed' },
@@ -55,7 +54,6 @@ export const review = bilingual(
     previous: 'Föregående avdelning',
     next: 'Nästa avdelning',
     place: (place, count) => `${place} av ${count} i listan`,
-    leftList: 'Inte längre i listan',
     notForest: 'Ej produktiv skogsmark',
 
     columns: { number: 'Avd.', cuttingClass: 'Hkl', goalClass: 'Mål', changed: 'Ändrad' },

@@ -56,7 +56,6 @@ export const stands = bilingual(
 
     list: 'Stand list',
     search: 'Search stands',
-    treatmentFilter: 'Filter by treatment',
     showStands: (count: number) => `Show ${count} ${count === 1 ? 'stand' : 'stands'}`,
     noYear: 'No year',
     clearFilters: 'Clear filters',
@@ -126,7 +125,6 @@ export const stands = bilingual(
 
     list: 'Avdelningslista',
     search: 'Sök avdelning',
-    treatmentFilter: 'Filtrera på åtgärd',
     showStands: (count) => `Visa ${count} ${count === 1 ? 'avdelning' : 'avdelningar'}`,
     noYear: 'Utan år',
     clearFilters: 'Rensa filter',

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 
 import { measureProductiveHa } from '@/domain/rules/productive-area';
 import { listSteps } from '@/domain/rules/treatment-steps';
@@ -7,6 +8,7 @@ import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand, StandStatus } from '@/domain/schema/stand';
 import type { Season, Treatment, TreatmentCategory } from '@/domain/schema/treatment';
 
+import type { ReviewFlag } from './review-stands';
 import { byStandNumber, plainText } from './stand-number';
 
 export interface ListedStand {
@@ -25,6 +27,14 @@ export interface StandFilter {
   readonly seasons: readonly Season[];
   /** Null stands for treatments with no planned year. */
   readonly years: readonly (number | null)[];
+  /** In these three, null stands for "not recorded". */
+  readonly goalClasses: readonly (string | null)[];
+  readonly cuttingClasses: readonly (string | null)[];
+  readonly parcels: readonly (string | null)[];
+  /** The stands behind a row of the plan summary. */
+  readonly group: { readonly label: string; readonly standIds: readonly string[] } | null;
+  /** For `filterByReview`, which needs more than the records. */
+  readonly review: readonly ReviewFlag[];
 }
 
 export const NO_FILTER: StandFilter = {
@@ -33,6 +43,11 @@ export const NO_FILTER: StandFilter = {
   categories: [],
   seasons: [],
   years: [],
+  goalClasses: [],
+  cuttingClasses: [],
+  parcels: [],
+  group: null,
+  review: [],
 };
 
 /** The list says "Stand 12" or "Avdelning 12", so that is typed too. */
@@ -53,12 +68,12 @@ export function listStands(
   }));
 }
 
-function treatmentChoiceCount({ categories, seasons, years }: StandFilter): number {
-  return categories.length + seasons.length + years.length;
+export function choosesTreatments({ categories, seasons, years }: StandFilter): boolean {
+  return categories.length + seasons.length + years.length > 0;
 }
 
 export function narrowsList(filter: StandFilter): boolean {
-  return !!plainText(filter.search) || filter.statuses.length + treatmentChoiceCount(filter) > 0;
+  return !isEqual({ ...filter, search: plainText(filter.search) }, NO_FILTER);
 }
 
 function allows<Value>(chosen: readonly Value[], value: Value): boolean {
@@ -98,12 +113,22 @@ function matchesTreatment(treatment: Treatment, filter: StandFilter): boolean {
  * Category, season and year must be met by one and the same step. When any of them is
  * chosen, each stand keeps only the steps that meet them.
  */
-export function filterStands(listed: readonly ListedStand[], filter: StandFilter): ListedStand[] {
+export function filterStands<T extends ListedStand>(
+  listed: readonly T[],
+  filter: StandFilter,
+): T[] {
   const search = plainText(filter.search).replace(STAND_WORD, '');
+  const groupIds = filter.group && new Set(filter.group.standIds);
   const found = listed.filter(
-    ({ stand }) => allows(filter.statuses, stand.status) && matchesSearch(stand, search),
+    ({ stand }) =>
+      (groupIds?.has(stand.id) ?? true) &&
+      allows(filter.statuses, stand.status) &&
+      allows(filter.goalClasses, stand.goalClass ?? null) &&
+      allows(filter.cuttingClasses, stand.cuttingClass ?? null) &&
+      allows(filter.parcels, stand.parcel || null) &&
+      matchesSearch(stand, search),
   );
-  if (treatmentChoiceCount(filter) === 0) return found;
+  if (!choosesTreatments(filter)) return found;
   return found
     .map((each) => ({
       ...each,

@@ -12,11 +12,13 @@ export function plainText(text: string): string {
   return text.replace(/\s/g, '').toLowerCase();
 }
 
-/** 2, 10, 16, 16b, 100. Keys are made once each, since `Intl.Collator` is slow on Hermes. */
+/** Sorts as 2, 10, 16, 16b, 100. A key, since `Intl.Collator` is slow on Hermes. */
+export function countingKey(text: string): string {
+  return plainText(text.replace(/\d+/g, (digits) => digits.padStart(DIGITS_COMPARED, '0')));
+}
+
 export function byStandNumber<T extends Numbered>(stands: readonly T[]): T[] {
-  const sortKey = ({ number }: T): string =>
-    plainText(number.replace(/\d+/g, (digits) => digits.padStart(DIGITS_COMPARED, '0')));
-  return sortBy(stands, [sortKey, 'id']);
+  return sortBy(stands, [({ number }) => countingKey(number), 'id']);
 }
 
 /** Real plans repeat numbers, so this only ever leads to a warning. */

@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
 import { areaM2 } from '@/domain/geometry/area';
@@ -36,7 +37,11 @@ export function totalsOf(listed: readonly ListedStand[], unitsHa: boolean): Stan
   const treatedM2 = new Map<TreatmentCategory, number>();
   for (const each of listed) {
     for (const { category, areaSharePct } of unfoldSteps(each.treatments)) {
-      const covered = (shownProductiveM2(each, unitsHa) * areaSharePct) / 100;
+      // Rounded as each step is shown, and as the plan summary counts it.
+      const covered = round(
+        (shownProductiveM2(each, unitsHa) * areaSharePct) / 100,
+        unitsHa ? -2 : 0,
+      );
       treatedM2.set(category, (treatedM2.get(category) ?? 0) + covered);
     }
   }

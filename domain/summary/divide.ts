@@ -29,10 +29,14 @@ export interface RowOrder<Key> {
 
 const toWeight = (amount: number): number => Math.round(amount * 100);
 
+/** Drops the noise of floating point first, which would move a value that ends in a half. */
+export function roundCleanly(value: number, decimals: number): number {
+  return round(round(value, decimals + 4), decimals);
+}
+
 /** Rounds amounts so that they add up to their rounded total. */
 export function roundTogether(amounts: readonly number[], decimals: number): number[] {
-  // The first rounding drops the noise of a sum, which would move a total that ends in a half.
-  const total = Math.round(round(sum(amounts) * 10 ** decimals, 4));
+  const total = roundCleanly(sum(amounts) * 10 ** decimals, 0);
   return largestRemainder(amounts.map(toWeight), total).map((units) => units / 10 ** decimals);
 }
 

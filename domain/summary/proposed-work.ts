@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
@@ -13,6 +12,8 @@ import {
   type TreatmentCategory,
 } from '@/domain/schema/treatment';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
+
+import { roundCleanly } from './divide';
 
 /** Rounded as it is printed, to 0.01 ha and whole m³sk, so that any list of steps adds up. */
 export interface ProposedStep extends MeasuredStep {
@@ -52,8 +53,8 @@ export function listProposedSteps(listed: readonly ListedStand[]): ProposedStep[
           ...step,
           stand,
           treatment,
-          areaHa: round(step.areaHa, 2),
-          removedM3: step.removedM3 === null ? null : round(step.removedM3),
+          areaHa: roundCleanly(step.areaHa, 2),
+          removedM3: step.removedM3 === null ? null : roundCleanly(step.removedM3, 0),
         })),
     ),
   );

@@ -13,7 +13,14 @@ import { CUTTING_CLASSES, GOAL_CLASSES, type Stand } from '@/domain/schema/stand
 import { listStands, type ListedStand } from '@/domain/stand-list/filter-stands';
 
 import { AGE_CLASSES, ageClassOf, type AgeClass } from './age-class';
-import { divide, roundTogether, type Part, type RowOrder, type Share } from './divide';
+import {
+  divide,
+  roundCleanly,
+  roundTogether,
+  type Part,
+  type RowOrder,
+  type Share,
+} from './divide';
 import { summariseWork, type ProposedWork } from './proposed-work';
 
 /** A figure per hectare, summed over the productive forest where it is recorded. */
@@ -72,7 +79,7 @@ function measureStock(forest: readonly ListedStand[], field: PerHaField): Stock 
   const exact = exactTotalOf(known, field);
   const figures =
     known.length > 0
-      ? { total: roundTogether([exact], 0)[0], perHa: exact / knownHa }
+      ? { total: roundCleanly(exact, 0), perHa: exact / knownHa }
       : { total: null, perHa: null };
   return { ...figures, knownHa, lacking: idsOf(lacking) };
 }

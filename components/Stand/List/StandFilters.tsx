@@ -4,20 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { SearchField } from '@/components/Input/SearchField';
 import { Inline } from '@/components/Layout/Inline';
-import { narrowsList, NO_FILTER, type ListedStand } from '@/domain/stand-list/filter-stands';
+import { narrowsList, NO_FILTER } from '@/domain/stand-list/filter-stands';
+import type { ReviewedStand } from '@/domain/stand-list/review-stands';
 import { useTexts } from '@/hooks/useTexts';
 import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 
+import { MoreFilters } from './MoreFilters';
+import { ReviewFilter } from './ReviewFilter';
 import { StatusFilter } from './StatusFilter';
-import { TreatmentFilters } from './TreatmentFilters';
 
 interface Props {
-  readonly all: readonly ListedStand[];
+  readonly all: readonly ReviewedStand[];
   readonly foundCount: number;
 }
 
 export function StandFilters({ all, foundCount }: Props): ReactElement {
-  const { stands } = useTexts();
+  const { stands, review } = useTexts();
   const filter = useStandFilterStore();
   const [open, setOpen] = useState(false);
   return (
@@ -28,11 +30,12 @@ export function StandFilters({ all, foundCount }: Props): ReactElement {
         onChange={(search) => changeStandFilter({ search })}
       />
       <StatusFilter all={all} />
+      <ReviewFilter all={all} />
       <Inline>
         <Button
           tone={open ? 'primary' : 'tinted'}
           icon={open ? 'chevron-up' : 'funnel-outline'}
-          label={open ? stands.showStands(foundCount) : stands.treatmentFilter}
+          label={open ? stands.showStands(foundCount) : review.moreFilters}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={styles.toggle}
@@ -45,7 +48,7 @@ export function StandFilters({ all, foundCount }: Props): ReactElement {
           />
         )}
       </Inline>
-      {open && <TreatmentFilters all={all} />}
+      {open && <MoreFilters all={all} />}
     </>
   );
 }

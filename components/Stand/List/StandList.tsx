@@ -1,56 +1,96 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import lowerFirst from 'lodash/lowerFirst';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { EmptyState } from '@/components/Feedback/EmptyState';
+import { Button } from '@/components/Button/Button';
+import { Notice } from '@/components/Feedback/Notice';
 import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { screenContent } from '@/components/Layout/Screen';
-import { BringAllForward } from '@/components/Work/BringAllForward';
-import { spacing } from '@/constants/theme';
+import { BY_NUMBER } from '@/domain/stand-list/sort-stands';
 import { useStandList } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
+import { useWideScreen } from '@/hooks/useWideScreen';
 import { useSelectionStore } from '@/store/SelectionStore';
+import {
+  changeStandOrder,
+  useStandFilterStore,
+  useStandOrderStore,
+} from '@/store/StandFilterStore';
 
-import { StandFilters } from './StandFilters';
+import { layOutCards } from './card-rows';
+import { StandListHeader } from './StandListHeader';
 import { StandListRow } from './StandListRow';
-import { StandListTotals } from './StandListTotals';
+import { nameColumn } from './table-columns';
+import { useListPlace } from './useListPlace';
+import { useOpenListed } from './useOpenListed';
 
-interface Props {
-  readonly onChoose: (standId: string) => void;
+/** The cards keep the table's order, and have no headings to show it. */
+function OrderNotice(): ReactElement | null {
+  const texts = useTexts();
+  const { by, isDescending } = useStandOrderStore();
+  if (by === BY_NUMBER.by && !isDescending) return null;
+  return (
+    <Notice
+      tone="info"
+      text={texts.review.sortedBy(lowerFirst(nameColumn(by, texts)), isDescending)}
+    >
+      <Button
+        tone="accent"
+        label={texts.review.unsort}
+        onPress={() => changeStandOrder(BY_NUMBER)}
+      />
+    </Notice>
+  );
 }
 
-export function StandList({ onChoose }: Props): ReactElement {
-  const { stands } = useTexts();
+interface Props {
+  readonly width: number;
+  readonly onOpened?: () => void;
+}
+
+export function StandList({ width, onOpened }: Props): ReactElement {
+  const texts = useTexts();
+  const { fontScale } = useWindowDimensions();
+  const isWide = useWideScreen();
   const { all, found } = useStandList();
-  const selectedId = useSelectionStore((selection) => selection.standId);
-  if (all.length === 0)
-    return <EmptyState icon="map-outline" title={stands.noStands} message={stands.noStandsHint} />;
+  const flags = useStandFilterStore((filter) => filter.review);
+  const markedId = useSelectionStore(({ standId, lastListedId }) => standId ?? lastListedId);
+  const rows = useMemo(
+    () => layOutCards(found, flags, { width, fontScale }, texts),
+    [found, flags, width, fontScale, texts],
+  );
+  const { list, onHeaderLayout } = useListPlace('cards', rows);
+  const open = useOpenListed(found, onOpened);
 
   return (
     <FlatList
-      data={found}
-      keyExtractor={({ stand }) => stand.id}
+      {...keyboardInScroll}
+      {...list}
+      data={rows}
       renderItem={({ item }) => (
-        <StandListRow listed={item} selected={item.stand.id === selectedId} onChoose={onChoose} />
+        <StandListRow row={item} flags={flags} isMarked={item.id === markedId} onOpen={open} />
       )}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <StandFilters all={all} foundCount={found.length} />
-          {found.length > 0 && <StandListTotals all={all} found={found} />}
-          <BringAllForward listed={found} />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState icon="search-outline" title={stands.noMatch} message={stands.noMatchHint} />
+        <StandListHeader all={all} found={found} onLayout={onHeaderLayout}>
+          <OrderNotice />
+          {isWide && (
+            <Button
+              tone="tinted"
+              icon="grid-outline"
+              label={texts.review.table}
+              onPress={() => router.push('/stands')}
+            />
+          )}
+        </StandListHeader>
       }
       windowSize={7}
-      {...keyboardInScroll}
       contentContainerStyle={[screenContent, styles.rows]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.gap, paddingBottom: spacing.gap },
-  // Rows keep their own distance: the list leaves a gap out when it measures them.
-  rows: { gap: 0 },
+  // The header and the rows keep their own distances, which their heights must include.
+  rows: { gap: 0, paddingTop: 0 },
 });

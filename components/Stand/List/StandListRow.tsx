@@ -1,30 +1,39 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Button/Touchable';
 import { Pill } from '@/components/Card/Pill';
-import { Inline } from '@/components/Layout/Inline';
+import { AttentionCount } from '@/components/Stand/AttentionCount';
 import { UrgentTreatment } from '@/components/Stand/UrgentTreatment';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, statusColors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import { pickChange, type ReviewFlag } from '@/domain/stand-list/review-stands';
 import { shownAreaM2 } from '@/domain/stand-list/stand-totals';
 import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useSessionStore } from '@/store/SessionStore';
 import { describeFigure } from '@/utils/describe-field';
+import { nameAuthor } from '@/utils/describe-listed';
+
+import { CARD, type CardRow } from './card-rows';
 
 interface Props {
-  readonly listed: ListedStand;
-  readonly selected: boolean;
-  readonly onChoose: (standId: string) => void;
+  readonly row: CardRow;
+  readonly flags: readonly ReviewFlag[];
+  readonly isMarked: boolean;
+  readonly onOpen: (standId: string) => void;
 }
 
 export const StandListRow = memo(function StandListRow({
-  listed: { stand, treatments },
-  selected,
-  onChoose,
+  row: { listed, concerns, lines, height },
+  flags,
+  isMarked,
+  onOpen,
 }: Props): ReactElement {
+  const { stand, treatments } = listed;
+  const myEmail = useSessionStore((session) => session.email);
+  const change = lines.change > 0 && pickChange(listed, flags);
   const texts = useTexts();
   const { terms } = texts;
   const format = useFormat();
@@ -39,34 +48,50 @@ export const StandListRow = memo(function StandListRow({
     figure('volumeM3ha'),
   ];
   return (
-    <Touchable onPress={() => onChoose(stand.id)} style={[styles.row, selected && styles.selected]}>
-      <Inline style={styles.top}>
-        <AppText variant="card" style={styles.number}>
+    <Touchable
+      onPress={() => onOpen(stand.id)}
+      style={[styles.row, { height: height - CARD.below }, isMarked && styles.marked]}
+    >
+      <View style={styles.top}>
+        <AppText variant="card" numberOfLines={1} style={styles.number}>
           {terms.standNamed(stand.number)}
         </AppText>
+        {!concerns && <AttentionCount count={listed.concerns.length} />}
         <Pill
           label={nameOf(terms.statuses, stand.status)}
           color={statusColors[stand.status] ?? colors.mutedText}
         />
-      </Inline>
-      <AppText variant="secondary">{facts.filter(Boolean).join(' · ')}</AppText>
-      <UrgentTreatment treatments={treatments} />
+      </View>
+      <AppText variant="secondary" numberOfLines={lines.facts}>
+        {facts.filter(Boolean).join(' · ')}
+      </AppText>
+      <UrgentTreatment treatments={treatments} numberOfLines={lines.treatment} />
+      {!!concerns && (
+        <AppText variant="secondary" color={colors.warningText} numberOfLines={lines.concerns}>
+          {concerns}
+        </AppText>
+      )}
+      {change && (
+        <AppText variant="secondary" color={colors.accentText} numberOfLines={lines.change}>
+          {format.moment(change.at)} · {nameAuthor(change, myEmail, texts)}
+        </AppText>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    gap: 3,
-    marginBottom: spacing.tight,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderWidth: 2,
+    justifyContent: 'center',
+    gap: CARD.gap,
+    marginBottom: CARD.below,
+    paddingHorizontal: CARD.paddingX,
+    borderWidth: CARD.border,
     borderColor: colors.card,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.accent },
-  top: { alignItems: 'center', justifyContent: 'space-between' },
-  number: { flexShrink: 1 },
+  marked: { borderColor: colors.accent },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  number: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import sum from 'lodash/sum';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { radii } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import { choosesTreatments, type ListedStand } from '@/domain/stand-list/filter-stands';
 import { doneCountOf, totalsOf } from '@/domain/stand-list/stand-totals';
 import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
@@ -31,13 +32,19 @@ export function StandListTotals({ all, found }: Props): ReactElement {
   const filter = useStandFilterStore();
   const totals = useMemo(() => totalsOf(found, unitsHa), [found, unitsHa]);
   const doneCount = doneCountOf(all);
-  const chosen = criteriaOf(texts).flatMap(({ key, nameOfValue }) => filter[key].map(nameOfValue));
+  const chosen = compact([
+    filter.group?.label,
+    ...criteriaOf(texts).map(
+      ({ key, label, nameOfValue }) =>
+        filter[key].length > 0 && `${label}: ${filter[key].map(nameOfValue).join(', ')}`,
+    ),
+  ]);
 
   return (
     <Card>
-      {chosen.length > 0 && (
+      {chosen.length > 0 && <AppText variant="label">{chosen.join(' · ')}</AppText>}
+      {choosesTreatments(filter) && (
         <View role="status" style={styles.treated}>
-          <AppText variant="label">{chosen.join(' · ')}</AppText>
           <AppText variant="card">
             {stands.treated(format.area(sum([...totals.treatedM2.values()])))}
           </AppText>

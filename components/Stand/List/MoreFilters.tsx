@@ -11,7 +11,7 @@ import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore
 
 import { criteriaOf } from './criteria';
 
-export function TreatmentFilters({ all }: { readonly all: readonly ListedStand[] }): ReactElement {
+export function MoreFilters({ all }: { readonly all: readonly ListedStand[] }): ReactElement {
   const texts = useTexts();
   const filter = useStandFilterStore();
   const choices = useMemo(() => filterChoices(all, filter), [all, filter]);

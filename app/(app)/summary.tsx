@@ -1,0 +1,1 @@
+export { PlanSummaryScreen as default } from '@/components/screens/PlanSummaryScreen';
