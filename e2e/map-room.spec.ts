@@ -63,7 +63,9 @@ test('at 390x844, 70% of the screen is free map, and 45% with a stand selected',
   await planner.tap(map.youAreIn('2'));
   await planner.tap(terms.statuses.done, 'radio');
   await planner.expectBanner(/^Offline – 1/);
-  await expect(page.getByRole('button', { name: common.undo })).toBeHidden();
+  const undo = page.getByRole('button', { name: common.undo });
+  await expect(undo).toBeVisible();
+  await expect(undo).toBeHidden();
   await expect(page.getByText(work.bringUp)).toBeInViewport();
   const withStand = await freePercent();
   await expectInView(planner, stand);
