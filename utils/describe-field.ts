@@ -23,7 +23,10 @@ export function listShownFields(names: readonly string[]): string[] {
   );
 }
 
-export function nameField(name: string, { terms }: Texts): string {
+/** With the record, a line's geometry is told from a stand's. */
+export function nameField(name: string, { terms, lines }: Texts, record?: object): string {
+  const { geometry } = (record ?? {}) as { geometry?: Polygon | LineString };
+  if (name === 'geometry' && geometry?.type === 'LineString') return lines.course;
   if (findFieldSpec(name)?.kind === 'link') return terms.entities.stand;
   return name in terms.fields ? nameOf(terms.fields, name) : startCase(name);
 }

@@ -93,7 +93,7 @@ export function wordDifferences(
   const wordSides = (field: string): string =>
     shortenBoth(wordValue(field, from, wording), wordValue(field, to, wording)).join(' → ');
   return listShownFields(fields)
-    .map((field) => `${lowerFirst(nameField(field, wording.texts))} ${wordSides(field)}`)
+    .map((field) => `${lowerFirst(nameField(field, wording.texts, to))} ${wordSides(field)}`)
     .join(', ');
 }
 

@@ -10,7 +10,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
 import { concernsStand, type PastAction } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Polygon } from '@/domain/schema/polygon';
+import { geometryOf, hasGeometry, type Geometry } from '@/domain/records/geometry-apart';
 import { currentRecords } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { firstLines, wordAction } from '@/utils/word-changes';
@@ -25,18 +25,19 @@ interface Props {
   readonly onTakeBack?: () => unknown;
 }
 
-function listOutlines({ changes }: PastAction, records: PlanRecords): Polygon[][] {
+function listOutlines({ changes }: PastAction, records: PlanRecords): Geometry[][] {
   const sides = changes
-    .filter(({ entity }) => entity === 'stand')
-    .map(({ entityId, op, payload, before }) => {
-      const last = records.getEvenIfDeleted('stand', entityId)?.geometry;
+    .filter(({ entity }) => hasGeometry(entity))
+    .map(({ entity, entityId, op, payload, before }) => {
+      const record = records.getEvenIfDeleted(entity, entityId);
+      const last = record && geometryOf({ entity, record });
       if (op === 'delete') return [undefined, before?.geometry ?? last];
       return [
         payload?.geometry ?? (payload?.deleted === false ? last : undefined),
         before?.geometry,
       ];
     });
-  return [0, 1].map((side) => sides.flatMap((each) => (each[side] as Polygon | undefined) ?? []));
+  return [0, 1].map((side) => sides.flatMap((each) => (each[side] as Geometry | undefined) ?? []));
 }
 
 export function HistoryCard({ action, standId, onTakeBack }: Props): ReactElement {

@@ -53,7 +53,7 @@ function rowsOf(comparison: Comparison, { title, preview, wording }: Props): Row
   return listShownFields(fields).map((field) => {
     // An area is worded with its unit.
     const spec = field === 'areaHa' ? undefined : findFieldSpec(field);
-    const named = addUnit(nameField(field, texts), spec, texts);
+    const named = addUnit(nameField(field, texts, mine), spec, texts);
     const label = name === title ? named : `${name}: ${named}`;
     return [
       label,

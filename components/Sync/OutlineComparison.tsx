@@ -6,7 +6,6 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
-import type { Polygon } from '@/domain/schema/polygon';
 import type { OutlineSides } from '@/domain/sync/conflicts/compare';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -19,24 +18,25 @@ interface Props extends OutlineSides {
   readonly label?: string;
 }
 
-/** My outlines, solid, over the server's, dashed, at one scale with north up. */
+/** My outlines or lines, solid, over the server's, dashed, at one scale with north up. */
 export function OutlineComparison({ mine, server, names, label }: Props): ReactElement {
   const texts = useTexts().sync;
   const [west, south, east, north] = boxAroundBoxes([...mine, ...server].map(boxOf));
   const plane = localPlaneAt([(west + east) / 2, (south + north) / 2]);
   const [halfWidth, halfHeight] = plane.toMetres([east, north]);
   const scale = Math.min((WIDTH / 2 - MARGIN) / halfWidth, (HEIGHT / 2 - MARGIN) / halfHeight);
-  const pathOf = (polygons: readonly Polygon[]): string =>
-    polygons
-      .flatMap((polygon) => polygon.coordinates)
+  const pathOf = (side: OutlineSides['mine']): string =>
+    side
+      .flatMap(({ type, coordinates }) => (type === 'Polygon' ? coordinates : [coordinates]))
       .map((ring) =>
         ring
           .map(plane.toMetres)
           .map(([x, y]) => `${(x * scale).toFixed(1)} ${(-y * scale).toFixed(1)}`),
       )
-      .map((corners) => `M${corners.join('L')}Z`)
+      .map((corners) => `M${corners.join('L')}`)
       .join('');
-  const look = { strokeWidth: 2, fillOpacity: 0.15, fillRule: 'evenodd' } as const;
+  const isOfLines = [...mine, ...server].every(({ type }) => type === 'LineString');
+  const look = { strokeWidth: 2, fillOpacity: isOfLines ? 0 : 0.15, fillRule: 'evenodd' } as const;
 
   return (
     <View role="img" aria-label={label ?? texts.bothOutlines} style={styles.frame}>

@@ -1,5 +1,7 @@
+import { LIMITS } from '@/domain/schema/limits';
 import type { LineString } from '@/domain/schema/plan-line';
 import type { Polygon, Position } from '@/domain/schema/polygon';
+import { localPlaneAt } from './local-plane';
 
 /** West, south, east, north. */
 export type Box = [number, number, number, number];
@@ -49,6 +51,12 @@ export function boxHolds(box: Box, position: Position): boolean {
 /** What two boxes that meet have in common. */
 export function commonBox(a: Box, b: Box): Box {
   return [Math.max(a[0], b[0]), Math.max(a[1], b[1]), Math.min(a[2], b[2]), Math.min(a[3], b[3])];
+}
+
+/** For one stand or line, which the plan's map is to cover. */
+export function isTooWide([west, south, east, north]: Box): boolean {
+  const sides = localPlaneAt([west, south]).toMetres([east, north]);
+  return Math.max(...sides) > LIMITS.standWidthKm * 1000;
 }
 
 export function centreOf(box: Box): Position {

@@ -1,8 +1,7 @@
 import { LIMITS } from '@/domain/schema/limits';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import { flatAreaM2, MIN_AREA_M2 } from './area';
-import { boxHolds, boxOf } from './box';
-import { localPlaneAt } from './local-plane';
+import { boxHolds, boxOf, isTooWide } from './box';
 import { cornerCount, withoutRepeats } from './ring';
 import { samePosition } from './segment';
 import { findPlaceAbroad } from './sweden';
@@ -25,12 +24,6 @@ export interface FoundFault {
   readonly at?: Position;
 }
 
-function isTooWide(polygon: Polygon): boolean {
-  const [west, south, east, north] = boxOf(polygon);
-  const sides = localPlaneAt([west, south]).toMetres([east, north]);
-  return Math.max(...sides) > LIMITS.standWidthKm * 1000;
-}
-
 /** What, if anything, keeps a polygon from being a stand's outline, and where. */
 export function findOutlineFault(polygon: Polygon): FoundFault | undefined {
   if (cornerCount(polygon) > LIMITS.cornersPerStand) return { fault: 'tooManyCorners' };
@@ -47,7 +40,7 @@ export function findOutlineFault(polygon: Polygon): FoundFault | undefined {
 
   const abroad = findPlaceAbroad(shell);
   if (abroad) return { fault: 'outsideSweden', at: abroad };
-  if (isTooWide(polygon)) return { fault: 'tooWide' };
+  if (isTooWide(boxOf(polygon))) return { fault: 'tooWide' };
   // This also keeps absurd coordinates, which would overflow, out of the sweep.
   const stray = holes.flat().find((corner) => !boxHolds(boxOf(polygon), corner));
   if (stray) return { fault: 'holeOutside', at: stray };

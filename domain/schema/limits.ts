@@ -1,7 +1,9 @@
 /** Sizes past which input is refused. All lie well above what real plans hold. */
 export const LIMITS = {
   cornersPerStand: 10_000,
-  /** From west to east, and from south to north. */
+  /** A closed line's first corner counts twice. */
+  cornersPerLine: 10_000,
+  /** Of a stand or a line, from west to east, and from south to north. */
   standWidthKm: 50,
   /** Of all the outlines that one action sets. */
   cornersPerAction: 50_000,

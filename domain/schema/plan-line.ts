@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import { boxAround, isTooWide } from '@/domain/geometry/box';
+
 import { labelSchema, type RecordMeta } from './common';
 import { buildSchema, field, type FieldTable } from './field-spec';
+import { LIMITS } from './limits';
 import { positionSchema } from './polygon';
 
 // prettier-ignore
 export const LINE_KINDS = ['road', 'track', 'ditch', 'stream', 'powerLine', 'propertyBoundary'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
-
-export const MAX_LINE_CORNERS = 10_000;
 
 /** A closed line repeats its first position last. */
 const lineStringSchema = z.object({
@@ -16,10 +17,14 @@ const lineStringSchema = z.object({
   coordinates: z
     .array(positionSchema)
     .min(2)
-    .max(MAX_LINE_CORNERS, `A line may have at most ${MAX_LINE_CORNERS} corners`)
+    .max(LIMITS.cornersPerLine, `A line may have at most ${LIMITS.cornersPerLine} corners`)
     .refine(
       (all) => all.some(([lon, lat]) => lon !== all[0][0] || lat !== all[0][1]),
       'A line needs 2 different corners',
+    )
+    .refine(
+      (all) => !isTooWide(boxAround(all)),
+      `A line may be at most ${LIMITS.standWidthKm} km across`,
     ),
 });
 export type LineString = z.infer<typeof lineStringSchema>;

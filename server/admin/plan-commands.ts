@@ -4,15 +4,9 @@ import groupBy from 'lodash/groupBy';
 import { accountIdOf } from '@/server/accounts/accounts';
 import { userPath } from '@/server/config';
 import { FIELDS } from '@/server/import/columns';
-import {
-  assignPlan,
-  createPlan,
-  findPlans,
-  listAssignments,
-  unassignPlan,
-} from '@/server/plans/plans';
+import { assignPlan, findPlans, listAssignments, unassignPlan } from '@/server/plans/plans';
 
-import { exportFile, importFile, type PlanOptions } from './plan-files';
+import { createNewPlan, exportFile, importFile } from './plan-files';
 import { withDatabase } from './with-database';
 
 export function addPlanCommands(program: Command): void {
@@ -21,15 +15,22 @@ export function addPlanCommands(program: Command): void {
     plan
       .command(signature)
       .requiredOption('--name <name>', "the plan's name")
-      .option('--property <designation>', 'the property designation');
+      .option('--property <designation>', 'the property designation')
+      .option(
+        '--boundary <file>',
+        "the property's boundary, as polygons or lines in any format that import reads",
+        userPath,
+      )
+      .option('--boundary-layer <name>', 'the layer with the boundary, if the file has several')
+      .option('--boundary-crs <code>', "the boundary's coordinate system, if the file does not say")
+      .option(
+        '--encoding <name>',
+        "the text's encoding, such as windows-1252, if the file does not say",
+      );
 
   newPlanCommand('create')
-    .description('make an empty plan and print its id')
-    .action(({ name, property }: PlanOptions) =>
-      withDatabase(async (db) =>
-        console.log(await createPlan(db, { name, propertyDesignation: property })),
-      ),
-    );
+    .description('make a plan without stands, and print its id')
+    .action(createNewPlan);
 
   newPlanCommand('import')
     .description('make a plan from a file of stands, and print its id')
@@ -44,10 +45,6 @@ export function addPlanCommands(program: Command): void {
       '--column <field=COLUMN>',
       `the column that holds a field; "field=" leaves it out. Repeat for more. Fields: ${FIELDS.join(', ')}`,
       (choice: string, earlier: string[] = []) => [...earlier, choice],
-    )
-    .option(
-      '--encoding <name>',
-      "the text's encoding, such as windows-1252, if the file does not say",
     )
     .action(importFile);
 

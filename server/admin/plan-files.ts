@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 
@@ -8,15 +9,17 @@ import { exportCsv } from '@/server/export/export-csv';
 import { exportGeoJson } from '@/server/export/export-geojson';
 import { loadPlan } from '@/server/export/load-plan';
 import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
+import { boundaryEntries } from '@/server/import/read-boundary';
 import { readSource } from '@/server/import/read-source';
 import type { Source, SourceOptions } from '@/server/import/source';
 import { createPlan } from '@/server/plans/plans';
 import { UserError } from '@/server/user-error';
 import { writeThenRename } from '@/server/write-then-rename';
 
+import { readBoundaryOption, reportBoundary, type BoundaryOptions } from './plan-boundary';
 import { withDatabase } from './with-database';
 
-export interface PlanOptions extends SourceOptions {
+export interface PlanOptions extends SourceOptions, BoundaryOptions {
   readonly name: string;
   readonly property?: string;
   readonly column?: readonly string[];
@@ -56,18 +59,30 @@ function report({ usedColumns, ignoredColumns, warnings, entries }: ImportedPlan
   ];
 }
 
+export async function createNewPlan(options: PlanOptions): Promise<void> {
+  const boundary = await readBoundaryOption(options);
+  const id = randomUUID();
+  const { name, property: propertyDesignation } = options;
+  await withDatabase(async (db) => {
+    await createPlan(db, { id, name, propertyDesignation, entries: boundaryEntries(id, boundary) });
+    console.log([...reportBoundary(boundary, []), id].join('\n'));
+  });
+}
+
 export async function importFile(file: string, options: PlanOptions): Promise<void> {
+  const boundary = await readBoundaryOption(options);
   const source = await readSource(file, options);
   await withDatabase(async (db) => {
     const imported = await importWithProgress(source, options.column);
     const id = await createPlan(db, {
       id: imported.id,
-      entries: imported.entries,
+      entries: [...imported.entries, ...boundaryEntries(imported.id, boundary)],
       name: options.name,
       propertyDesignation: options.property ?? source.plan?.propertyDesignation,
       ownerRef: source.plan?.ownerRef,
     });
-    console.log([...report(imported), id].join('\n'));
+    const ofBoundary = reportBoundary(boundary, standsAmong(imported.entries));
+    console.log([...ofBoundary, ...report(imported), id].join('\n'));
   });
 }
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
+import { findLineViolation } from '@/domain/rules/line-rules';
 import { findTreatmentViolation } from '@/domain/rules/treatment-rules';
 import { describeViolation } from '@/domain/rules/violation';
 import { timestampSchema } from '@/domain/schema/common';
@@ -75,7 +76,7 @@ function readDrafts(drafts: readonly Draft[], { planId, now }: ReadContext): Rea
       records.putAll(applyChanges(empty, [edit], updatedAt).ownEntries());
     }
   }
-  const violation = findTreatmentViolation(empty, records);
+  const violation = findTreatmentViolation(empty, records) ?? findLineViolation(empty, records);
   if (violation) problems.push(describeViolation(violation));
   return { entries: records.ownEntries(), problems };
 }

@@ -43,7 +43,7 @@ async function filesAt(path: string, scratch: string): Promise<string[]> {
   return files.some(isMapFile) ? files.filter(isMapFile) : files;
 }
 
-async function layersAt(path: string, scratch: string, encoding?: string): Promise<Layer[]> {
+export async function layersAt(path: string, scratch: string, encoding?: string): Promise<Layer[]> {
   const files = (await filesAt(path, scratch)).filter((file) => endingOf(file) in READERS);
   if (files.length === 0) throw new UserError(`${path} is not, and does not hold, ${FORMATS}`);
   const layers: Layer[] = [];
@@ -60,17 +60,24 @@ function uniqueNames(layers: readonly Layer[]): string[] {
   });
 }
 
-function chooseLayer(layers: readonly Layer[], wanted?: string): Layer {
-  const candidates = layers.length > 1 ? layers.filter((layer) => layer.hasPolygons) : layers;
+/** A boundary may be lines, so any layer can hold it. */
+export function chooseLayer(
+  layers: readonly Layer[],
+  wanted: string | undefined,
+  content: 'stands' | 'boundary',
+): Layer {
+  const needsPolygons = content === 'stands' && layers.length > 1;
+  const candidates = needsPolygons ? layers.filter((layer) => layer.hasPolygons) : layers;
   if (candidates.length === 0) throw new UserError('The file holds no polygons');
   if (candidates.length === 1 && wanted === undefined) return candidates[0];
   const names = uniqueNames(candidates);
   const folded = (name?: string): string | undefined => name?.normalize().toLowerCase();
   const chosen = candidates[names.findIndex((name) => folded(name) === folded(wanted))];
   if (chosen) return chosen;
-  const lead = wanted === undefined ? 'Choose the stands' : `There is no layer "${wanted}". Choose`;
+  const lead =
+    wanted === undefined ? `Choose the ${content}` : `There is no layer "${wanted}". Choose`;
   throw new UserError(
-    `${lead} with --layer. The polygon layers are ${names.map((name) => `"${name}"`).join(', ')}`,
+    `${lead} with --layer. The ${content === 'stands' ? 'polygon ' : ''}layers are ${names.map((name) => `"${name}"`).join(', ')}`,
   );
 }
 
@@ -80,8 +87,8 @@ const isExported = ({ columns }: Layer): boolean => columns.some((name) => /^ent
 export function readSource(path: string, options: SourceOptions = {}): Promise<Source> {
   return withScratchFolder(async (scratch) => {
     const layers = await layersAt(path, scratch, options.encoding);
-    const stands = chooseLayer(layers, options.layer);
-    // A GIS saves an exported plan's plots, markers and symbols in layers of their own.
+    const stands = chooseLayer(layers, options.layer, 'stands');
+    // A GIS saves an exported plan's plots, markers, symbols and lines in layers of their own.
     const others = layers.filter(
       (layer) => layer !== stands && !layer.hasPolygons && isExported(layer) && isExported(stands),
     );

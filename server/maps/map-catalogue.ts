@@ -1,13 +1,17 @@
 import compact from 'lodash/compact';
 import memoize from 'lodash/memoize';
+import range from 'lodash/range';
 
-import type { Box } from '@/domain/geometry/box';
+import { boxAround, type Box } from '@/domain/geometry/box';
+import { isClosed } from '@/domain/geometry/line';
 import type { MapPackage } from '@/domain/schema/map-package';
 import type { Plan } from '@/domain/schema/plan';
+import type { PlanLine } from '@/domain/schema/plan-line';
 import { COUNTIES, type County } from '@/domain/tiles/counties';
 import { inventedMapsOf } from '@/server/demo/invent-map';
 import { findPlans } from '@/server/plans/plans';
 import type { ServerContext } from '@/server/routes/context';
+import { entryOf, selectRecords } from '@/server/storage/records';
 
 import { openLayers } from './imported-source';
 import { layersStamp } from './layer-files';
@@ -19,10 +23,12 @@ import type { TileSource } from './tile-source';
 type Storage = Pick<ServerContext, 'db' | 'dataDir'>;
 type MaybePackage = Promise<TilePackage | undefined>;
 
+const EDGES_PER_BOX = 20;
+
 const planPackageId = (plan: Plan): string => `plan-${plan.id}`;
 const areaOf = memoize(({ polygons }: County) => countyArea(polygons));
 
-/** Makes packages when they are asked for, from today's tiles and today's stands. */
+/** Makes packages when they are asked for, from today's tiles and today's stands and lines. */
 export class MapCatalogue {
   private readonly made = new Map<string, { basis: string; result: MaybePackage }>();
   private imported: { stamp: string; layers: TileSource[] } = { stamp: '', layers: [] };
@@ -59,11 +65,11 @@ export class MapCatalogue {
     );
   }
 
-  /** Every layer that covers it, or else the best there is. A plan without stands has none. */
+  /** Every layer that covers it, or else the best there is. An empty plan has none. */
   private planPackage(plan: Plan): MaybePackage {
     const identity = { id: planPackageId(plan), name: plan.name, planId: plan.id };
     return this.remember(identity.id, [plan.epoch, plan.version, plan.name], async (imported) => {
-      const boxes = await this.standBoxes(plan.id);
+      const boxes = [...(await this.standBoxes(plan.id)), ...(await this.lineBoxes(plan.id))];
       if (boxes.length === 0) return undefined;
       const area = planArea(boxes);
       const covering = await layersOver(area, imported);
@@ -82,6 +88,20 @@ export class MapCatalogue {
       .where((eb) => eb.and({ plan_id: planId, entity: 'stand', deleted: 0 }))
       .execute();
     return rows.map(({ west, south, east, north }) => [west, south, east, north] as Box);
+  }
+
+  /** A closed line brings the ground inside it, and an open one only the ground along it. */
+  private async lineBoxes(planId: string): Promise<Box[]> {
+    const rows = await selectRecords(this.context.db)
+      .where((eb) => eb.and({ plan_id: planId, entity: 'planLine', deleted: 0 }))
+      .execute();
+    return rows.flatMap((row) => {
+      const { coordinates } = (entryOf(row).record as PlanLine).geometry;
+      if (isClosed(coordinates)) return [boxAround(coordinates)];
+      return range(0, coordinates.length - 1, EDGES_PER_BOX).map((first) =>
+        boxAround(coordinates.slice(first, first + EDGES_PER_BOX + 1)),
+      );
+    });
   }
 
   /** Makes the package again only if its inputs have changed, or the layers have. */

@@ -6,6 +6,7 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import { changedFields } from '@/domain/commands/command';
+import { hasGeometry, type Geometry } from '@/domain/records/geometry-apart';
 import {
   parentOf,
   type AnyRecord,
@@ -13,7 +14,6 @@ import {
   type Entry,
   type Payload,
 } from '@/domain/schema/entities';
-import type { Polygon } from '@/domain/schema/polygon';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
@@ -80,20 +80,23 @@ export function obstaclesTo({ actions, cause }: ConflictCard, view: LocalView): 
 }
 
 export interface OutlineSides {
-  readonly mine: readonly Polygon[];
-  readonly server: readonly Polygon[];
+  readonly mine: readonly Geometry[];
+  readonly server: readonly Geometry[];
 }
 
-/** The outlines to draw for a card: those that differ, and the server's stands that mine overlap. */
+/** The outlines or lines to draw for a card: those that differ, and the server's stands that mine overlap. */
 export function outlinesOf({ actions }: ConflictCard, view: LocalView): OutlineSides | undefined {
   const pairs = sumActions(actions, view.copy)
     .changes.filter(
-      ({ entity, op, payload }) => entity === 'stand' && (op === 'delete' || payload?.geometry),
+      ({ entity, op, payload }) => hasGeometry(entity) && (op === 'delete' || payload?.geometry),
     )
-    .map(({ entityId, op }) => ({
-      mine: op === 'delete' ? undefined : view.records.getEvenIfDeleted('stand', entityId),
-      server: view.copy.get('stand', entityId),
-    }))
+    .map(({ entity, entityId, op }) => {
+      const drawn = entity as 'stand' | 'planLine';
+      return {
+        mine: op === 'delete' ? undefined : view.records.getEvenIfDeleted(drawn, entityId),
+        server: view.copy.get(drawn, entityId),
+      };
+    })
     .filter(({ mine, server }) => !isEqual(mine?.geometry, server?.geometry));
   const mine = pairs.flatMap((pair) => pair.mine?.geometry ?? []);
   const overlapped = changesOf(actions).map(({ refusal }) =>

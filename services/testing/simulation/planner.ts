@@ -27,6 +27,7 @@ import { SEASONS } from '@/domain/schema/treatment';
 import { at, NOW, square, treatment } from '@/domain/testing/fixtures';
 import { saveAgreeing } from '@/domain/testing/work-commands';
 
+import { listLineEdits } from './line-edits';
 import { listWorkEdits } from './work-edits';
 
 /** A random edit of what is on screen: its command, and the record that its form would show. */
@@ -136,6 +137,7 @@ export function randomEdit(records, { between, pick }) {
       ({ id }) => pick([editSymbol(id, { rotationDeg: whole(0, 359) }), deleteSymbol(id)]),
     ],
     ['note', ({ id }) => pick([editNote(id, { text: text() }), deleteNote(id)])],
+    ...listLineEdits(records, { between, pick }),
     ...listWorkEdits(records, { between, pick }),
   ]);
   if (!entity) return { command: commandFor() };
