@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button/Button';
 import { AppText } from '@/components/Text/AppText';
 import { colors, spacing } from '@/constants/theme';
 import type { Texts } from '@/constants/translations/catalogue';
@@ -12,6 +13,9 @@ import { addUnit, listShownFields, nameField } from '@/utils/describe-field';
 import { recordName, wordDifferences, wordValue, type Wording } from '@/utils/word-changes';
 
 import { SIDE_COLORS } from './OutlineComparison';
+
+/** Bringing a whole plan forward gives thousands of rows, which would bury the card's buttons. */
+const ROWS_AT_A_TIME = 20;
 
 type Row = readonly [label: string, mine: string, server: string];
 
@@ -83,7 +87,8 @@ export function ComparisonTable(props: Props): ReactElement {
   const { preview, obstacles, wording } = props;
   const { comparisons, volumes } = preview;
   const texts = wording.texts.sync;
-  const rows = [
+  const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
+  const allRows = [
     ...comparisons.flatMap((comparison) => rowsOf(comparison, props)),
     ...obstacles.map(({ entity, record }): Row => [
       recordName(entity, record.id, wording),
@@ -91,6 +96,7 @@ export function ComparisonTable(props: Props): ReactElement {
       shareOr(texts.sides.added, record, wording.texts),
     ]),
   ];
+  const rows = allRows.slice(0, shownCount);
   if (volumes) {
     const { count } = wording.format;
     rows.push([wording.texts.conflicts.planVolume, count(volumes.mine), count(volumes.server)]);
@@ -131,6 +137,14 @@ export function ComparisonTable(props: Props): ReactElement {
             </View>
           ))}
         </View>
+      )}
+      {allRows.length > shownCount && (
+        <Button
+          tone="grey"
+          icon="chevron-down"
+          label={texts.more(allRows.length - shownCount)}
+          onPress={() => setShownCount(shownCount * 2)}
+        />
       )}
       {wordTheirs(props).map((line) => (
         <AppText key={line} variant="secondary">
