@@ -45,6 +45,17 @@ async function checkServer(url: string, planId: string): Promise<void> {
   const { stands } = await call(`/plans/${planId}/bundle?since=${version}`);
   assert.equal(stands[0].ageYears, 77);
   assert.ok((await call('/maps')).length > 0);
+  for (const [format, start] of [
+    ['pdf', '%PDF'],
+    ['gpkg', 'SQLite'],
+  ]) {
+    const headers = { authorization: `Bearer ${token}` };
+    const file = await fetch(`${url}/plans/${planId}/export?format=${format}`, { headers });
+    assert.ok(
+      (await file.text()).startsWith(start),
+      `The ${format} export answered ${file.status}`,
+    );
+  }
 }
 
 async function checkPackage(folder: string): Promise<void> {

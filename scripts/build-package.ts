@@ -11,7 +11,8 @@ const COMMANDS = { server: 'server/serve.ts', admin: 'server/admin/main.ts' };
 // The package's two commands are bundled, so that they run with no TypeScript loader, and so that
 // only what cannot be bundled needs installing.
 buildSync({
-  entryPoints: COMMANDS,
+  // The server starts the last as a process of its own.
+  entryPoints: { ...COMMANDS, export: 'server/export/main.ts' },
   entryNames: '[name].bundle',
   // Beside dist/web, which the server finds as ../dist/web, just as it does from server/.
   outdir: 'dist',

@@ -7,6 +7,7 @@ import { privateLog, type LogStream } from './private-log';
 import { authRoutes, requireSignIn } from './routes/auth-routes';
 import type { ServerContext } from './routes/context';
 import { replyWithError } from './routes/errors';
+import { exportRoutes } from './routes/export-routes';
 import { addHealth } from './routes/health';
 import { planRoutes } from './routes/plan-routes';
 import { addSecurityHeaders } from './routes/security-headers';
@@ -48,6 +49,7 @@ export async function buildApp(
       async (_request, reply) => void reply.header('cache-control', 'no-store'),
     );
     await signedIn.register(planRoutes, context);
+    await signedIn.register(exportRoutes, context);
     await signedIn.register(syncRoutes, context);
     await signedIn.register(mapRoutes, context);
   });

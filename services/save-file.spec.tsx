@@ -1,6 +1,6 @@
 import { Directory } from 'expo-file-system';
 
-import { saveJsonFile } from './save-file';
+import { saveFile } from './save-file';
 
 jest.mock('expo-file-system', () => ({ Directory: { pickDirectoryAsync: jest.fn() } }));
 
@@ -9,15 +9,15 @@ it('writes the file into the folder that the planner picks', async () => {
   Directory.pickDirectoryAsync.mockResolvedValue({
     createFile: (name) => ({ write: (text) => (files[name] = text) }),
   });
-  expect(await saveJsonFile('work.json', '{}')).toBe(true);
+  expect(await saveFile('work.json', 'application/json', '{}')).toBe(true);
   expect(files).toEqual({ 'work.json': '{}' });
 });
 
 it('tells a closed picker from a failure', async () => {
   for (const code of ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']) {
     Directory.pickDirectoryAsync.mockRejectedValue({ code });
-    expect(await saveJsonFile('work.json', '{}')).toBe(false);
+    expect(await saveFile('work.json', 'application/json', '{}')).toBe(false);
   }
   Directory.pickDirectoryAsync.mockRejectedValue(new Error('No space'));
-  await expect(saveJsonFile('work.json', '{}')).rejects.toThrow('No space');
+  await expect(saveFile('work.json', 'application/json', '{}')).rejects.toThrow('No space');
 });

@@ -2,7 +2,7 @@ import { WORK_FILE_FORMAT, type WorkFile } from '@/domain/sync/work-file';
 import { environment } from '@/services/environment';
 import { readWork } from '@/services/replica/read-work';
 import { changePlan, removeLostPlan } from '@/services/replica/store-answers';
-import { saveJsonFile } from '@/services/save-file';
+import { saveFile } from '@/services/save-file';
 
 import { useSessionStore } from './SessionStore';
 import { workspace } from './workspace';
@@ -19,7 +19,7 @@ export async function saveUnsyncedWork(): Promise<string | undefined> {
     plans: await readWork(replica),
   };
   const name = `unsynced-work-${savedAt.slice(0, 19).replace(/[T:]/g, '-')}.json`;
-  return (await saveJsonFile(name, JSON.stringify(file))) ? name : undefined;
+  return (await saveFile(name, 'application/json', JSON.stringify(file))) ? name : undefined;
 }
 
 export function removePlanForGood(planId: string): Promise<void> {

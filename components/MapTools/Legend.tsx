@@ -14,11 +14,11 @@ import { useConflictedStandIds } from '@/hooks/useConflicts';
 import { useRecords } from '@/hooks/useRecords';
 import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from '@/utils/stand-look';
 
 import { LayerChips } from './LayerChips';
 import { LineLegend } from './LineLegend';
 import { MapPanel } from './MapPanel';
-import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from './stand-look';
 import { Swatch } from './Swatch';
 
 /** Explains the colours that the plan uses, with how many stands have each. */

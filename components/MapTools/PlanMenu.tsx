@@ -9,7 +9,7 @@ import { MapMenu, type MenuItem } from './MapMenu';
 
 /** The screens that concern the whole plan. */
 export function PlanMenu(): ReactElement {
-  const { map, stands, summary, history, offlineMaps } = useTexts();
+  const { map, stands, summary, history, handover, offlineMaps } = useTexts();
   const name = useOpenPlan()?.plan.name;
   const items: MenuItem[] = [
     { icon: 'bar-chart-outline', label: summary.title, onPress: () => router.push('/summary') },
@@ -20,6 +20,7 @@ export function PlanMenu(): ReactElement {
       onPress: () => router.push('/plan-notes'),
     },
     { icon: 'time-outline', label: history.title, onPress: () => router.push('/history') },
+    { icon: 'share-outline', label: handover.export, onPress: () => router.push('/export') },
     {
       icon: 'download-outline',
       label: offlineMaps.title,

@@ -12,8 +12,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
 import type { SceneLine, ScenePoint, SceneShape, SceneStand } from '@/types/map-scene.types';
-
-import { colorKeyOf, colorOf } from './stand-look';
+import { colorKeyOf, colorOf } from '@/utils/stand-look';
 
 export type PointEntity = 'marker' | 'planSymbol' | 'samplePlot';
 export type PlanPoint = Extract<ScenePoint, { kind: 'disc' }> & { readonly entity: PointEntity };

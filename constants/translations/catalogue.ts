@@ -4,6 +4,7 @@ import { common } from './common';
 import { conflicts } from './conflicts';
 import { drafts } from './drafts';
 import { forms } from './forms';
+import { handover } from './handover';
 import { history } from './history';
 import { lines } from './lines';
 import { location } from './location';
@@ -32,6 +33,7 @@ const SECTIONS = {
   conflicts,
   drafts,
   forms,
+  handover,
   history,
   lines,
   location,

@@ -1,4 +1,4 @@
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
 import groupBy from 'lodash/groupBy';
 
 import { accountIdOf } from '@/server/accounts/accounts';
@@ -50,9 +50,12 @@ export function addPlanCommands(program: Command): void {
 
   plan
     .command('export <planId>')
-    .description('write all of a plan as GeoJSON, or its stand table as CSV')
-    .requiredOption('--out <file>', 'a .geojson or .csv file', userPath)
-    .action((planId: string, { out }: { out: string }) => exportFile(planId, out));
+    .description('write a plan as a PDF, a GeoPackage or GeoJSON, or its stand table as CSV')
+    .requiredOption('--out <file>', 'a .pdf, .gpkg, .geojson or .csv file', userPath)
+    .addOption(
+      new Option('--lang <language>', "the PDF's language").choices(['sv', 'en']).default('sv'),
+    )
+    .action(exportFile);
 
   plan
     .command('assign <planId> <email>')

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 import sumBy from 'lodash/sumBy';
 
-import { exportCsv } from '@/server/export/export-csv';
-import { exportGeoJson } from '@/server/export/export-geojson';
+import { EXPORT_FORMATS, exportQuerySchema } from '@/domain/schema/export';
 import { loadPlan } from '@/server/export/load-plan';
+import { writeExport } from '@/server/export/write-export';
 import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
 import { boundaryEntries } from '@/server/import/read-boundary';
 import { readSource } from '@/server/import/read-source';
@@ -86,17 +85,19 @@ export async function importFile(file: string, options: PlanOptions): Promise<vo
   });
 }
 
-const FORMATS = new Map([
-  ['.geojson', exportGeoJson],
-  ['.csv', exportCsv],
-]);
-
-export async function exportFile(planId: string, file: string): Promise<void> {
-  const format = FORMATS.get(extname(file).toLowerCase());
-  if (!format) throw new UserError('The file after --out must end in .geojson or .csv');
+export async function exportFile(
+  planId: string,
+  { out, lang }: { out: string; lang: string },
+): Promise<void> {
+  const query = exportQuerySchema.safeParse({
+    format: extname(out).slice(1).toLowerCase(),
+    lang,
+  }).data;
+  if (!query)
+    throw new UserError(`The file after --out must end in .${EXPORT_FORMATS.join(', .')}`);
   await withDatabase(async (db) => {
     const loaded = await loadPlan(db, planId);
-    await writeThenRename(file, (draft) => writeFile(draft, format(loaded), { flush: true }));
-    console.log(`Wrote ${loaded.stands.length} stands to ${file}`);
+    await writeThenRename(out, (draft) => writeExport(loaded, draft, query));
+    console.log(`Wrote ${loaded.stands.length} stands to ${out}`);
   });
 }

@@ -3,13 +3,10 @@ import pick from 'lodash/pick';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { ENTITIES, type AnyRecord, type Entity } from '@/domain/schema/entities';
-import type { Marker } from '@/domain/schema/marker';
-import type { Stand } from '@/domain/schema/stand';
 
-import { NESTED, PLACED } from './layout';
+import { BOOKKEEPING, NESTED, PLACED, placeOf, PLAN_FIELDS } from './layout';
 import type { LoadedPlan } from './load-plan';
 
-const BOOKKEEPING = ['planId', 'version', 'deleted', 'updatedBy'];
 const IDS = ['id', 'standId', 'targetType', 'targetId'];
 
 /** Each record leaves out what its place says already, since a Shapefile cuts a list at 254 bytes. */
@@ -25,12 +22,14 @@ function nestedIn(records: PlanRecords, parent: { id: string; updatedAt?: string
 }
 
 function featureOf(records: PlanRecords, entity: Entity, record: AnyRecord): object {
-  const { geometry, lon, lat, ...fields } = record as Stand & Marker;
   return {
     type: 'Feature',
-    properties: { ...omit(fields, BOOKKEEPING), entity, ...nestedIn(records, record) },
-    geometry:
-      ENTITIES[entity].geometry === 'point' ? { type: 'Point', coordinates: [lon, lat] } : geometry,
+    properties: {
+      ...omit(record, BOOKKEEPING, 'geometry', 'lon', 'lat'),
+      entity,
+      ...nestedIn(records, record),
+    },
+    geometry: placeOf(entity, record),
   };
 }
 
@@ -39,7 +38,7 @@ export function exportGeoJson({ plan, records, stands }: LoadedPlan): string {
   const collection = {
     type: 'FeatureCollection',
     plan: {
-      ...pick(plan, 'name', 'propertyDesignation', 'ownerRef'),
+      ...pick(plan, PLAN_FIELDS),
       ...nestedIn(records, { id: plan.id }),
     },
     features: PLACED.flatMap((entity) =>

@@ -18,8 +18,12 @@ export interface LoadedPlan {
 export async function loadPlan(db: Database, planId: string): Promise<LoadedPlan> {
   const json = await readBundleJson(db, { planId });
   if (!json) throw noSuchPlan(planId);
-  const bundle: Bundle = JSON.parse(json);
-  const records = new PlanRecords(planId);
+  return parsePlan(json);
+}
+
+export function parsePlan(bundleJson: string): LoadedPlan {
+  const bundle: Bundle = JSON.parse(bundleJson);
+  const records = new PlanRecords(bundle.plan.id);
   records.putAll(entriesOf(bundle));
   return { plan: bundle.plan, records, stands: byStandNumber(bundle.stands) };
 }

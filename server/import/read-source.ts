@@ -5,6 +5,7 @@ import { withScratchFolder } from '@/server/gdal/scratch-folder';
 import { UserError } from '@/server/user-error';
 
 import { moveToWgs84 } from './coordinate-system';
+import { foldTables } from './fold-tables';
 import { layerOf, readGeoJson } from './read-geojson';
 import { geoPackageLayers } from './read-geopackage';
 import { kmlLayers } from './read-kml';
@@ -87,7 +88,9 @@ const isExported = ({ columns }: Layer): boolean => columns.some((name) => /^ent
 export function readSource(path: string, options: SourceOptions = {}): Promise<Source> {
   return withScratchFolder(async (scratch) => {
     const layers = await layersAt(path, scratch, options.encoding);
-    const stands = chooseLayer(layers, options.layer, 'stands');
+    // An exported plan may have no stands yet.
+    const isEmptyExport = layers.every((layer) => isExported(layer) && !layer.hasPolygons);
+    const stands = isEmptyExport ? layers[0] : chooseLayer(layers, options.layer, 'stands');
     // A GIS saves an exported plan's plots, markers, symbols and lines in layers of their own.
     const others = layers.filter(
       (layer) => layer !== stands && !layer.hasPolygons && isExported(layer) && isExported(stands),
@@ -98,6 +101,7 @@ export function readSource(path: string, options: SourceOptions = {}): Promise<S
       await moveToWgs84(source.features, options.crs ?? layer.system);
       sources.push(source);
     }
-    return { features: sources.flatMap(({ features }) => features), plan: sources[0].plan };
+    const features = sources.flatMap((source) => source.features);
+    return foldTables({ features, plan: sources[0].plan });
   });
 }

@@ -13,6 +13,9 @@ export class HttpError extends Error {
   }
 }
 
+export const notAssigned = (): HttpError =>
+  new HttpError(404, 'notFound', 'No such plan is assigned to you');
+
 export function replyWithError(
   error: FastifyError,
   request: FastifyRequest,

@@ -10,6 +10,7 @@ import {
   tokensSchema,
 } from '@/domain/schema/auth';
 import { ENTITIES } from '@/domain/schema/entities';
+import { EXPORT_TYPES, exportQuerySchema } from '@/domain/schema/export';
 import { historyEntrySchema } from '@/domain/schema/history';
 import { mapPackageSchema } from '@/domain/schema/map-package';
 import { planSchema } from '@/domain/schema/plan';
@@ -53,7 +54,15 @@ const RANGE = ['Range', 'If-Range'].map((name) => ({
   in: 'header',
   schema: { type: 'string' },
 }));
-const TAR = { 'application/x-tar': { schema: { type: 'string', format: 'binary' } } };
+const BINARY = { schema: { type: 'string', format: 'binary' } };
+const TAR = { 'application/x-tar': BINARY };
+const EXPORTS = Object.fromEntries(Object.values(EXPORT_TYPES).map((type) => [type, BINARY]));
+const EXPORT_QUERY = Object.entries(exportQuerySchema.shape).map(([name, schema]) => ({
+  name,
+  in: 'query',
+  required: name === 'format',
+  schema: schemaOf(schema),
+}));
 
 /** Built from the schemas that the server and the app validate with. */
 export const OPENAPI = {
@@ -99,6 +108,12 @@ export const OPENAPI = {
       get: operation("A page of a plan's or a stand's actions, newest first", {
         parameters: [ID, STAND_ID, BEFORE, LIMIT],
         responses: answers(z.array(historyEntrySchema)),
+      }),
+    },
+    '/plans/{id}/export': {
+      get: operation('The plan as a file', {
+        parameters: [ID, ...EXPORT_QUERY],
+        responses: { 200: { description: 'The file', content: EXPORTS } },
       }),
     },
     '/plans/{id}/standing': {

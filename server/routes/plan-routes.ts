@@ -7,7 +7,7 @@ import { requireReached, standingOf } from '@/server/plans/standing';
 import { readHistoryJson } from '@/server/storage/history';
 
 import type { Routes } from './context';
-import { HttpError } from './errors';
+import { notAssigned } from './errors';
 import { reachedIn } from './reached-header';
 
 const params = z.object({ id: z.string().toLowerCase() });
@@ -18,9 +18,6 @@ const historyQuery = z.object({
   before: version,
   limit: z.coerce.number().int().min(1).max(HISTORY_PAGE.most).optional(),
 });
-
-const notAssigned = (): HttpError =>
-  new HttpError(404, 'notFound', 'No such plan is assigned to you');
 
 export const planRoutes: Routes = async (app, { db }) => {
   app.get('/plans', ({ accountId }) => findPlans(db, { accountId }));

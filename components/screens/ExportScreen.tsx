@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+
+import { Group } from '@/components/Card/Group';
+import { Row } from '@/components/Card/Row';
+import { Notice } from '@/components/Feedback/Notice';
+import { Chips } from '@/components/Input/Chips';
+import { Labelled } from '@/components/Input/Labelled';
+import { Screen } from '@/components/Layout/Screen';
+import { Icon } from '@/components/Text/Icon';
+import type { Language } from '@/constants/translations/catalogue';
+import { EXPORT_FORMATS } from '@/domain/schema/export';
+import type { Plan } from '@/domain/schema/plan';
+import { useExport } from '@/hooks/useExport';
+import { useOpenPlan } from '@/hooks/usePlans';
+import { useIsOffline } from '@/hooks/useSync';
+import { useTexts } from '@/hooks/useTexts';
+import { useLanguageStore } from '@/store/LanguageStore';
+import { usePlanStore } from '@/store/PlanStore';
+
+import { GoneScreen } from './GoneScreen';
+
+const LANGUAGES: readonly Language[] = ['sv', 'en'];
+
+function ExportChoices({ plan }: { readonly plan: Plan }): ReactElement {
+  const texts = useTexts().handover;
+  const isOffline = useIsOffline();
+  const unsynced = usePlanStore(
+    ({ queue }) => queue.filter(({ planId }) => planId === plan.id).length,
+  );
+  const [lang, setLang] = useState(useLanguageStore.getState().language);
+  const { making, savedName, problem, start } = useExport(plan);
+  return (
+    <>
+      <Group heading={plan.name}>
+        {EXPORT_FORMATS.map((format) => (
+          <Row
+            key={format}
+            label={texts.formats[format][0]}
+            detail={making === format ? texts.working : texts.formats[format][1]}
+            trailing={<Icon name="download-outline" />}
+            onPress={() => start({ format, lang })}
+          />
+        ))}
+      </Group>
+      <Labelled label={texts.language}>
+        <Chips
+          label={texts.language}
+          choices={LANGUAGES.map((value) => ({ value, label: texts.languages[value] }))}
+          selected={[lang]}
+          onPress={setLang}
+        />
+      </Labelled>
+      {isOffline && <Notice tone="warning" text={texts.offline} />}
+      {unsynced > 0 && <Notice tone="warning" text={texts.unsynced(unsynced)} />}
+      {savedName && <Notice tone="info" text={texts.done(savedName)} />}
+      {problem && <Notice text={problem} />}
+    </>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const { handover } = useTexts();
+  const plan = useOpenPlan()?.plan;
+  if (!plan) return <GoneScreen />;
+  return (
+    <Screen subPage title={handover.export}>
+      <ExportChoices plan={plan} />
+    </Screen>
+  );
+}

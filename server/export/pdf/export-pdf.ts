@@ -1,0 +1,61 @@
+// This build holds its data tables, which the other reads from files that a bundle lacks.
+import pdfmake from 'pdfmake/build/pdfmake';
+import roboto from 'pdfmake/build/vfs_fonts';
+import type { TDocumentDefinitions } from 'pdfmake/interfaces';
+
+import { colors } from '@/constants/theme';
+import { CATALOGUE, type Language } from '@/constants/translations/catalogue';
+import { listStandsOf, summarisePlan } from '@/domain/summary/summarise-plan';
+import type { LoadedPlan } from '@/server/export/load-plan';
+import { createFormat } from '@/utils/create-format';
+import { wordSummary } from '@/utils/word-summary';
+
+import { writeSummaryChapter, writeTitlePage } from './front-chapters';
+import { writeMapChapter } from './map-chapter';
+import { MARGIN, type Printing } from './page';
+import { writeStandChapter } from './stand-chapter';
+import { writeYearsChapter } from './years-chapter';
+
+/** The plan as its owner reads it. Every figure comes from the code that the screens use. */
+export function writeDocument(loaded: LoadedPlan, language: Language): TDocumentDefinitions {
+  const [texts, format] = [CATALOGUE[language], createFormat(language, true)];
+  const today = new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Stockholm' });
+  const listed = listStandsOf(loaded.records);
+  const printing: Printing = { ...loaded, texts, format, listed, today };
+  const summary = wordSummary(summarisePlan(listed), texts, format);
+  const title = `${texts.handover.pdf.title}: ${loaded.plan.name}`;
+
+  return {
+    info: { title },
+    language,
+    pageSize: 'A4',
+    pageOrientation: 'landscape',
+    pageMargins: [MARGIN, MARGIN, MARGIN, MARGIN],
+    defaultStyle: { fontSize: 8.5, color: colors.text },
+    footer: (page, count) =>
+      page === 1
+        ? []
+        : {
+            margin: [MARGIN, 10],
+            fontSize: 7.5,
+            color: colors.mutedText,
+            columns: [
+              `${title}, ${today}`,
+              { text: `${page} / ${count}`, width: 60, alignment: 'right' },
+            ],
+          },
+    content: [
+      ...writeTitlePage(printing),
+      ...writeMapChapter(printing),
+      ...writeSummaryChapter(summary, printing),
+      ...writeStandChapter(printing),
+      ...writeYearsChapter(summary, printing),
+    ],
+  };
+}
+
+export function exportPdf(loaded: LoadedPlan, language: Language): Promise<Uint8Array> {
+  pdfmake.addVirtualFileSystem(roboto);
+  pdfmake.setUrlAccessPolicy(() => false);
+  return pdfmake.createPdf(writeDocument(loaded, language)).getBuffer();
+}
