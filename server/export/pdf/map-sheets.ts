@@ -25,6 +25,8 @@ const SCALES = [3, 4, 5, 6, 7].flatMap((power) =>
 const FINEST_SHEET_SCALE = 2500;
 /** The share of the stands whose number may spill over their border. */
 const MOST_SPILLING = 0.25;
+/** The share that may need a line. More would crowd the sheet's edges, where there is less room. */
+const MOST_ASIDE = 0.04;
 
 /** A piece of ground on paper. Ground is in metres east and north. */
 export interface Sheet {
@@ -78,7 +80,13 @@ function hasRoomForNumbers(stands: readonly Numbered[], box: Box, scale: number)
   const whole = sheetAround(centreOf(box), scale, size);
   const placed = placeNumbers(standsOn(whole, stands), [0, 0, ...size], []);
   const spilling = placed.filter(({ isInside }) => !isInside).length;
-  return placed.length === stands.length && spilling <= Math.max(MOST_SPILLING * stands.length, 2);
+  const aside = placed.filter(({ pointsAt }) => pointsAt).length;
+  const allowed = (share: number): number => Math.max(share * stands.length, 2);
+  return (
+    placed.length === stands.length &&
+    spilling <= allowed(MOST_SPILLING) &&
+    aside <= allowed(MOST_ASIDE)
+  );
 }
 
 /** Equal bands across one axis of the stands' ground, each with the stands whose middle is in it. */
