@@ -4,6 +4,7 @@ import { NO_FILTER, type StandFilter } from '@/domain/stand-list/filter-stands';
 import { BY_NUMBER, type StandOrder } from '@/domain/stand-list/sort-stands';
 
 import { usePlanStore } from './PlanStore';
+import { useSelectionStore } from './SelectionStore';
 
 /** Outlives the list, so that a planner can work through its stands one by one on the map. */
 export const useStandFilterStore = create<StandFilter>(() => NO_FILTER);
@@ -19,13 +20,19 @@ export interface ListPlace {
 /** Where each list was left. Nothing is drawn from it, so it is no store. */
 export const listPlaces = new Map<'cards' | 'table', ListPlace>();
 
-export function changeStandFilter(change: Partial<StandFilter>): void {
+/** Other rows, or another order, have no place to return to. */
+function forgetPlaces(): void {
   listPlaces.clear();
+  if (useSelectionStore.getState().lastListedId) useSelectionStore.setState({ lastListedId: null });
+}
+
+export function changeStandFilter(change: Partial<StandFilter>): void {
+  forgetPlaces();
   useStandFilterStore.setState(change);
 }
 
 export function changeStandOrder(order: StandOrder): void {
-  listPlaces.clear();
+  forgetPlaces();
   useStandOrderStore.setState(order);
 }
 

@@ -5,6 +5,8 @@ import { StandConflictNotice } from '@/components/Sync/StandConflictNotice';
 import { WorkShortcuts } from '@/components/Work/WorkShortcuts';
 import { colors, spacing } from '@/constants/theme';
 import type { Stand } from '@/domain/schema/stand';
+import { useSelectionStore } from '@/store/SelectionStore';
+import { useStandFilterStore } from '@/store/StandFilterStore';
 
 import { AddButtons } from './AddButtons';
 import { AttentionNotice } from './AttentionNotice';
@@ -20,10 +22,14 @@ interface Props {
 }
 
 export function StandSummary({ stand, brief }: Props): ReactElement {
+  // The resting sheet has room for the reasons only when they are what the planner came for.
+  const isFromList = useSelectionStore(({ listIds }) => listIds.length > 0);
+  const isReviewing =
+    useStandFilterStore(({ review }) => review.includes('attention')) && isFromList;
   return (
     <View style={styles.summary}>
       <StandConflictNotice standId={stand.id} />
-      {!brief && <AttentionNotice stand={stand} />}
+      {(!brief || isReviewing) && <AttentionNotice stand={stand} />}
       <LandUseWarning stand={stand} />
       <StatusRow stand={stand} />
       {brief ? <MainFigures stand={stand} /> : <StandFigures stand={stand} />}

@@ -67,7 +67,10 @@ export function SummaryCard({ table }: { readonly table: SummaryTable }): ReactE
       {rows.length > 0 && (
         <View>
           <View style={styles.units}>
-            <BarLine cells={columns} variant="secondary" />
+            <BarLine
+              cells={columns.map((column) => column.replace(', ', '\n'))}
+              variant="secondary"
+            />
           </View>
           {rows.map((row) => drawRow(row))}
           <View style={styles.row}>

@@ -61,7 +61,7 @@ export const summary = bilingual(
     tapHint: 'Tryck på en rad för att se dess avdelningar.',
     total: 'Summa',
     volumeBySpecies: 'Virkesförråd per trädslag',
-    meanVolume: 'Virkesförråd per hektar',
+    meanVolume: 'Förråd per hektar',
     growth: 'Tillväxt',
     meanGrowth: 'Tillväxt per hektar',
     perYear: 'm³sk/år',

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     padding: 4,
     borderRadius: radii.input,
     backgroundColor: colors.card,

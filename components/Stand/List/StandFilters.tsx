@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
 import { SearchField } from '@/components/Input/SearchField';
 import { Inline } from '@/components/Layout/Inline';
+import { spacing } from '@/constants/theme';
 import { narrowsList, NO_FILTER } from '@/domain/stand-list/filter-stands';
 import type { ReviewedStand } from '@/domain/stand-list/review-stands';
 import { useTexts } from '@/hooks/useTexts';
@@ -16,19 +18,32 @@ import { StatusFilter } from './StatusFilter';
 interface Props {
   readonly all: readonly ReviewedStand[];
   readonly foundCount: number;
+  readonly offersTable?: boolean;
 }
 
-export function StandFilters({ all, foundCount }: Props): ReactElement {
+export function StandFilters({ all, foundCount, offersTable }: Props): ReactElement {
   const { stands, review } = useTexts();
   const filter = useStandFilterStore();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <SearchField
-        label={stands.search}
-        value={filter.search}
-        onChange={(search) => changeStandFilter({ search })}
-      />
+      <View style={styles.line}>
+        <View style={styles.search}>
+          <SearchField
+            label={stands.search}
+            value={filter.search}
+            onChange={(search) => changeStandFilter({ search })}
+          />
+        </View>
+        {offersTable && (
+          <Button
+            tone="tinted"
+            icon="grid-outline"
+            label={review.table}
+            onPress={() => router.push('/stands')}
+          />
+        )}
+      </View>
       <StatusFilter all={all} />
       <ReviewFilter all={all} />
       <Inline>
@@ -54,5 +69,7 @@ export function StandFilters({ all, foundCount }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.tight },
+  search: { flex: 1 },
   toggle: { flexGrow: 1 },
 });

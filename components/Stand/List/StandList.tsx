@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import lowerFirst from 'lodash/lowerFirst';
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/Button/Button';
-import { Notice } from '@/components/Feedback/Notice';
+import { RoundButton } from '@/components/Button/RoundButton';
 import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
 import { screenContent } from '@/components/Layout/Screen';
+import { AppText } from '@/components/Text/AppText';
 import { BY_NUMBER } from '@/domain/stand-list/sort-stands';
 import { useStandList } from '@/hooks/useStandList';
 import { useTexts } from '@/hooks/useTexts';
@@ -31,16 +30,16 @@ function OrderNotice(): ReactElement | null {
   const { by, isDescending } = useStandOrderStore();
   if (by === BY_NUMBER.by && !isDescending) return null;
   return (
-    <Notice
-      tone="info"
-      text={texts.review.sortedBy(lowerFirst(nameColumn(by, texts)), isDescending)}
-    >
-      <Button
-        tone="accent"
+    <View style={styles.order}>
+      <AppText variant="label" style={styles.orderText}>
+        {texts.review.sortedBy(lowerFirst(nameColumn(by, texts)), isDescending)}
+      </AppText>
+      <RoundButton
+        icon="close"
         label={texts.review.unsort}
         onPress={() => changeStandOrder(BY_NUMBER)}
       />
-    </Notice>
+    </View>
   );
 }
 
@@ -72,16 +71,8 @@ export function StandList({ width, onOpened }: Props): ReactElement {
         <StandListRow row={item} flags={flags} isMarked={item.id === markedId} onOpen={open} />
       )}
       ListHeaderComponent={
-        <StandListHeader all={all} found={found} onLayout={onHeaderLayout}>
+        <StandListHeader all={all} found={found} offersTable={isWide} onLayout={onHeaderLayout}>
           <OrderNotice />
-          {isWide && (
-            <Button
-              tone="tinted"
-              icon="grid-outline"
-              label={texts.review.table}
-              onPress={() => router.push('/stands')}
-            />
-          )}
         </StandListHeader>
       }
       windowSize={7}
@@ -93,4 +84,6 @@ export function StandList({ width, onOpened }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The header and the rows keep their own distances, which their heights must include.
   rows: { gap: 0, paddingTop: 0 },
+  order: { flexDirection: 'row', alignItems: 'center' },
+  orderText: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { StandListTotals } from './StandListTotals';
 
 interface Props extends StandList, Pick<ViewProps, 'onLayout' | 'children'> {
   readonly isSideBySide?: boolean;
+  readonly offersTable?: boolean;
 }
 
 /** The filters and the totals, above the cards or the table. */
@@ -19,6 +20,7 @@ export function StandListHeader({
   all,
   found,
   isSideBySide,
+  offersTable,
   onLayout,
   children,
 }: Props): ReactElement {
@@ -30,7 +32,7 @@ export function StandListHeader({
   return (
     <View onLayout={onLayout} style={[styles.header, isSideBySide && styles.sideBySide]}>
       <View style={part}>
-        <StandFilters all={all} foundCount={found.length} />
+        <StandFilters all={all} foundCount={found.length} offersTable={offersTable} />
       </View>
       <View style={part}>
         {found.length > 0 ? (

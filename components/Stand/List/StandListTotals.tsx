@@ -87,6 +87,6 @@ export function StandListTotals({ all, found }: Props): ReactElement {
 const styles = StyleSheet.create({
   treated: { gap: 4 },
   line: { alignItems: 'center', justifyContent: 'space-between' },
-  track: { flexGrow: 1, minWidth: 80, height: 8 },
+  track: { flexGrow: 1, flexBasis: 80, height: 8 },
   bar: { height: 8, borderRadius: radii.round },
 });

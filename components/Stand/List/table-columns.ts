@@ -16,19 +16,19 @@ export interface Column {
 }
 
 const COLUMNS: readonly Column[] = [
-  { by: 'number', width: 76, rank: 0 },
-  { by: 'status', width: 112, rank: 2 },
+  { by: 'number', width: 70, rank: 0 },
+  { by: 'status', width: 92, rank: 2 },
   { by: 'parcel', width: 68, rank: 11 },
   { by: 'areaHa', width: 72, rank: 4, isNumber: true },
-  { by: 'ageYears', width: 68, rank: 5, isNumber: true },
-  { by: 'meanHeightM', width: 72, rank: 12, isNumber: true },
-  { by: 'volumeM3ha', width: 80, rank: 6, isNumber: true },
+  { by: 'ageYears', width: 76, rank: 5, isNumber: true },
+  { by: 'meanHeightM', width: 76, rank: 12, isNumber: true },
+  { by: 'volumeM3ha', width: 92, rank: 6, isNumber: true },
   { by: 'siteIndex', width: 56, rank: 9 },
   { by: 'cuttingClass', width: 64, rank: 8 },
   { by: 'goalClass', width: 60, rank: 7 },
-  { by: 'treatment', width: 170, rank: 3, grows: true },
-  { by: 'changed', width: 130, rank: 10 },
-  { by: 'attention', width: 84, rank: 4 },
+  { by: 'treatment', width: 190, rank: 3, grows: true },
+  { by: 'changed', width: 124, rank: 10 },
+  { by: 'attention', width: 92, rank: 6 },
 ];
 const REASONS_WIDTH = 250;
 

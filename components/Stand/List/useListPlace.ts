@@ -31,8 +31,11 @@ export function useListPlace<Row extends SizedRow>(
   stickyHeight = 0,
 ): Place<Row> {
   const ref = useRef<FlatList<Row>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const offset = useRef(0);
+  const [header, setHeader] = useState({ width: 0, height: 0 });
   const [height, setHeight] = useState(0);
+  const headerHeight = header.height;
+  const isShown = height > 0 && headerHeight > 0;
   const openedId = useSelectionStore((selection) => selection.lastListedId);
   const tops = useMemo(() => {
     const sums = [0];
@@ -40,25 +43,27 @@ export function useListPlace<Row extends SizedRow>(
     return sums;
   }, [rows]);
 
+  function remember(y: number): void {
+    offset.current = Math.max(0, y);
+    listPlaces.set(name, { scrolledPx: y > 0 ? y - headerHeight : undefined, shownId: openedId });
+  }
+
   const restore = useEffectEvent(() => {
-    const place = listPlaces.get(name);
-    // A new filter or order starts from where the list is.
-    if (!place) return void listPlaces.set(name, { shownId: openedId });
-    const index = openedId === place.shownId ? -1 : rows.findIndex(({ id }) => id === openedId);
-    const left = place.scrolledPx ?? -headerHeight;
-    const scrolledPx =
-      index < 0 ? left : clamp(left, tops[index + 1] - height, tops[index] - stickyHeight);
-    listPlaces.set(name, {
-      scrolledPx: index < 0 ? place.scrolledPx : scrolledPx,
-      shownId: openedId,
-    });
-    ref.current?.scrollToOffset({ offset: headerHeight + scrolledPx, animated: false });
+    const { scrolledPx = offset.current - headerHeight, shownId } = listPlaces.get(name) ?? {};
+    const isDue = openedId !== shownId || openedId === useSelectionStore.getState().standId;
+    const index = isDue ? rows.findIndex(({ id }) => id === openedId) : -1;
+    const wantedPx =
+      index < 0
+        ? scrolledPx
+        : clamp(scrolledPx, tops[index + 1] - height, tops[index] - stickyHeight);
+    remember(headerHeight + wantedPx);
+    ref.current?.scrollToOffset({ offset: offset.current, animated: false });
   });
-  const isShown = height > 0 && headerHeight > 0;
-  useEffect(() => void (isShown && restore()), [isShown, openedId]);
+  // A new width, as when the detail opens beside the table, gives the header another height.
+  useEffect(() => void (isShown && restore()), [isShown, openedId, header.width]);
 
   return {
-    onHeaderLayout: ({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height),
+    onHeaderLayout: ({ nativeEvent }) => setHeader(nativeEvent.layout),
     list: {
       ref,
       keyExtractor: ({ id }) => id,
@@ -69,9 +74,7 @@ export function useListPlace<Row extends SizedRow>(
       }),
       onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
       onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        if (!isShown || layoutMeasurement.height === 0) return;
-        const scrolledPx = contentOffset.y > 0 ? contentOffset.y - headerHeight : undefined;
-        listPlaces.set(name, { scrolledPx, shownId: openedId });
+        if (isShown && layoutMeasurement.height > 0) remember(contentOffset.y);
       },
     },
   };
