@@ -5,12 +5,15 @@ const moduleNameMapper = {
 };
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/(e2e|dist)/'];
 const modulePathIgnorePatterns = ['<rootDir>/(bench|dist)/'];
+// Each look-up of a global is slow in Jest's sandbox, and geometry makes millions.
+const sandboxInjectedGlobals = ['Math', 'Number', 'Array', 'Object', 'Infinity'];
 
 /** Screens and phone-only code: `.spec.tsx`, under each platform's preset. */
 const phoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['**/*.spec.tsx'],
+  sandboxInjectedGlobals,
   testPathIgnorePatterns,
   modulePathIgnorePatterns,
   moduleNameMapper,
@@ -36,6 +39,7 @@ module.exports = {
       // Logic and the server: `.spec.ts`, on plain Node.
       displayName: 'node',
       testMatch: ['**/*.spec.ts'],
+      sandboxInjectedGlobals,
       testPathIgnorePatterns,
       modulePathIgnorePatterns,
       moduleNameMapper,

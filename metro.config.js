@@ -13,5 +13,7 @@ config.cacheStores = ({ FileStore }) => [
 ];
 // The browser build has these written into a cached module of expo-constants.
 config.cacheVersion = `${version}+${buildNumber}`;
+// Terser takes a third of a build that starts with no cache.
+config.transformer.minifierPath = require.resolve('./scripts/minify');
 
 module.exports = config;

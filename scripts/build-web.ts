@@ -9,7 +9,7 @@ const OUTPUT = 'dist/web';
 const STAMP = 'dist/web.stamp';
 const SOURCES = [
   '{app,assets,components,constants,domain,hooks,public,services,store,types,utils}/**/*.*',
-  '{app.config.ts,babel.config.js,metro.config.js,package.json,package-lock.json,scripts/build-web.ts}',
+  '{app.config.ts,babel.config.js,metro.config.js,package.json,package-lock.json,scripts/build-web.ts,scripts/minify.js}',
 ];
 
 function hashOfSources(): string {
