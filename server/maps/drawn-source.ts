@@ -15,7 +15,7 @@ import { boxAround, boxesMeet, type Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
 import { boxOfTile, pathOf, TILE_PIXELS, toGrid, type Tile } from '@/domain/tiles/tile-grid';
 
-import { giveWay } from './give-way';
+import { giveWay } from '@/server/give-way';
 import { encodeTile } from './tile-painting';
 import type { ListedTile, TileSource } from './tile-source';
 

@@ -9,7 +9,7 @@ import type { MapPackage, PackageLayer } from '@/domain/schema/map-package';
 import { ancestorOf, boxOfTile, pathOf } from '@/domain/tiles/tile-grid';
 import { entryLength, packEntry, pathIn, TAR_END_BYTES } from '@/domain/tiles/tile-tar';
 
-import { giveWay } from './give-way';
+import { giveWay } from '@/server/give-way';
 import { folderOfLayer } from './layer-files';
 import { boxesOf, stripsOf, type TileArea } from './tile-area';
 import type { ListedTile, TileSource } from './tile-source';

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ChangeResult } from '@/domain/schema/wire';
 import { minimalResults } from '@/domain/sync/server/minimal-results';
 import { groupIntoActions } from '@/domain/sync/server/read-actions';
-import { giveWay } from '@/server/maps/give-way';
+import { giveWay } from '@/server/give-way';
 import type { Database } from '@/server/storage/tables';
 
 import { applySync, type SyncRequest } from './apply-sync';

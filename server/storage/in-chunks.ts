@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import { giveWay } from '@/server/maps/give-way';
+import { giveWay } from '@/server/give-way';
 
 /** Keeps each statement well under every database's limit on parameters. */
 const ROWS_PER_STATEMENT = 500;
