@@ -16,7 +16,7 @@ if (process.env.NODE_ENV === 'production' && API_URL) requireSecureUrl(API_URL);
 const ICON_GROUND = '#18181B';
 const LOCATION_PURPOSE = {
   en: 'Shows where you are on the map, and places the corners, plots and markers that you add.',
-  sv: 'Visar var du är i kartan och placerar de hörn, provytor och markeringar som du lägger till.',
+  sv: 'Visar var du är i kartan och placerar de brytpunkter, provytor och markeringar som du lägger till.',
 };
 /** The App Store demands this text, since expo-location links CoreMotion. It is never shown. */
 const MOTION_PURPOSE = {

@@ -6,6 +6,7 @@ import { sumOverlapHa, type Violation } from '@/domain/rules/violation';
 import { byStandNumber } from '@/domain/stand-list/stand-number';
 
 import type { Format } from './create-format';
+import { wordProblem } from './word-problem';
 
 export type SaveRefusal = RuleRefusal | { readonly type: 'writeFailed'; readonly problem: string };
 
@@ -60,8 +61,9 @@ export function describeRefusal(
     case 'removed':
       return texts.refusals[refusal.type];
     case 'invalid':
+      return texts.refusals.invalid(wordProblem(refusal.problem, texts));
     case 'writeFailed':
-      return texts.refusals[refusal.type](refusal.problem);
+      return texts.refusals.writeFailed(refusal.problem);
     default:
       return undefined;
   }

@@ -14,6 +14,7 @@ import { UNKNOWN } from './create-format';
 import { listShownFields, nameField } from './describe-field';
 import { wordOverlapArea, wordViolation } from './describe-refusal';
 import { recordName, wordDifferences, wordValue, type Wording } from './word-changes';
+import { wordProblem } from './word-problem';
 
 /** Who last changed the server's copy of what the card disputes. */
 function findColleague({ actions }: ConflictCard, view: LocalView): string | undefined {
@@ -75,17 +76,22 @@ export function wordConflict(
   }
   if (violation?.rule === 'parentMissing' && who !== someoneElse) return causes.deleted(who);
   if (violation) return wordViolation(violation, texts, format);
-  if (reason !== 'stale') return texts.sync.refusedAs(message);
+  if (reason !== 'stale') return texts.sync.refusedAs(wordProblem(message, texts));
   return (comparisons.some((each) => each.deletedOnServer) ? causes.deleted : causes.stale)(who);
 }
 
-export function wordFailure({ cause }: ConflictCard, { texts }: Wording, olderSide?: Side): string {
+export function wordFailure(
+  { cause }: ConflictCard,
+  { texts, format }: Wording,
+  olderSide?: Side,
+): string {
   if (!cause) return texts.conflicts.causes.unknown;
   if (cause.reason === 'forbidden') return texts.conflicts.causes.forbidden;
   // The app checks with the server's own schemas, so the two disagree only across releases.
   if (olderSide && ['invalid', 'rule'].includes(cause.reason))
     return texts.sync.mustUpdate[olderSide];
-  return texts.sync.refusedAs(cause.message);
+  if (cause.violation) return wordViolation(cause.violation, texts, format);
+  return texts.sync.refusedAs(wordProblem(cause.message, texts));
 }
 
 function wordMine({ mine, server, fields }: Comparison, wording: Wording): string {

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/Feedback/Notice';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useSyncStore } from '@/store/SyncStore';
+import { wordProblem } from '@/utils/word-problem';
 
 export function SyncProblemNotice(): ReactElement | null {
-  const { failures, lastError } = useTexts().sync;
+  const texts = useTexts();
+  const { failures, lastError } = texts.sync;
   const format = useFormat();
   const problem = useSyncStore((status) => status.problem);
   if (!problem) return null;
@@ -13,6 +15,7 @@ export function SyncProblemNotice(): ReactElement | null {
   // No coverage is the normal state in the forest, not an error.
   if (failure === 'network') return <Notice tone="info" text={failures.network} />;
   if (failure === 'appTooOld') return <Notice text={failures.appTooOld} />;
-  const reason = detail === failure ? failures[failure] : `${failures[failure]} (${detail})`;
+  const reason =
+    detail === failure ? failures[failure] : `${failures[failure]} ${wordProblem(detail, texts)}`;
   return <Notice text={lastError(format.moment(at), reason)} />;
 }

@@ -53,7 +53,7 @@ export const points = bilingual(
     deleteMarkerTitle: 'Ta bort markeringen och dess anteckningar?',
     symbols: {
       ancientMonument: 'Fornlämning',
-      culturalRemain: 'Kulturminne',
+      culturalRemain: 'Kulturlämning',
       charcoalHearth: 'Kolbotten',
       foundation: 'Husgrund',
       cairn: 'Odlingsröse',
@@ -75,7 +75,7 @@ export const points = bilingual(
       extractionRoute: 'Basväg',
       bridge: 'Bro',
       barrier: 'Vägbom',
-      powerLine: 'Elledning',
+      powerLine: 'Kraftledning',
       huntingTower: 'Jakttorn',
     },
   },

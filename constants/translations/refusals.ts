@@ -1,3 +1,7 @@
+import mapValues from 'lodash/mapValues';
+
+import { FIXED_MESSAGES } from '@/domain/schema/fixed-messages';
+
 import { bilingual } from './bilingual';
 import { percent } from './percent';
 
@@ -31,20 +35,24 @@ export const refusals = bilingual(
     childrenRemain: 'Something has been added to it that you have not seen.',
     otherRule: 'It breaks a rule on the server.',
     readOnly: 'This plan is no longer assigned to you, so it cannot be changed.',
-    invalid: (problem: string) => `A value is not allowed (${problem}).`,
+    invalid: (why: string) => `This cannot be saved. ${why}`,
+    badValues: (fields: string) => `The value of ${fields} is not allowed.`,
+    quoted: (message: string) => `Technical message: “${message}”.`,
+    fixed: mapValues(FIXED_MESSAGES, (message) => `${message}.`),
     writeFailed: (problem: string) =>
       `The device could not store this (${problem}). Free some space and try again.`,
   },
   {
     outline: {
-      tooFewCorners: 'En avdelning behöver minst 3 hörn.',
-      tooManyCorners: 'Gränsen har fler än 10 000 hörn.',
+      tooFewCorners: 'En avdelning behöver minst 3 brytpunkter.',
+      tooManyCorners: 'Gränsen har fler än 10 000 brytpunkter.',
       notClosed: 'Gränsen är inte sluten.',
       selfIntersection: 'Gränsen korsar eller nuddar sig själv.',
       holeOutside: 'Ett hål ligger utanför avdelningen eller i ett annat hål.',
       tooSmall: 'Ytan är mindre än 1 m².',
       tooWide: 'Ytan är mer än 50 km lång eller bred.',
-      tooIntricate: 'Gränsen är för krokig för att kontrolleras mot grannarna. Använd färre hörn.',
+      tooIntricate:
+        'Gränsen är för krokig för att kontrolleras mot grannarna. Använd färre brytpunkter.',
       outsideSweden: 'Ytan ligger inte inom Sverige.',
     },
     overlap: (number, area, limit) =>
@@ -62,7 +70,19 @@ export const refusals = bilingual(
     childrenRemain: 'Något som du inte har sett har lagts till där.',
     otherRule: 'Det bryter mot en regel på servern.',
     readOnly: 'Planen är inte längre tilldelad dig och kan inte ändras.',
-    invalid: (problem) => `Ett värde är inte tillåtet (${problem}).`,
+    invalid: (why) => `Det här går inte att spara. ${why}`,
+    badValues: (fields) => `Otillåtet värde för ${fields}.`,
+    quoted: (message) => `Tekniskt meddelande: ”${message}”.`,
+    fixed: {
+      diskFull: 'Serverns disk är full.',
+      diskFails: 'Serverns disk går inte att läsa eller skriva. Den kan vara full.',
+      readOnly: 'Serverns databas är skrivskyddad.',
+      damaged: 'Serverns databas är skadad.',
+      busy: 'Serverns databas är låst av ett annat program.',
+      unreachable: 'Serverns databas går inte att nå.',
+      internal: 'Ett fel uppstod på servern.',
+      tooLarge: 'Ändringen är för stor för att skickas.',
+    },
     writeFailed: (problem) =>
       `Enheten kunde inte spara (${problem}). Frigör utrymme och försök igen.`,
   },

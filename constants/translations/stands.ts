@@ -97,13 +97,13 @@ export const stands = bilingual(
 
     numberRepeated: (number) => `En annan avdelning har också nummer ${number}. Du kan spara ändå.`,
     siteIndexExample: 't.ex. T24',
-    editMix: 'Ändra trädslagsblandning',
+    editMix: 'Ändra trädslagsfördelning',
     mixTotal: (total) => `Summa ${percent.sv(total)}`,
-    mixUnknown: 'Lämna alla tomma om blandningen är okänd.',
+    mixUnknown: 'Lämna alla tomma om fördelningen är okänd.',
     mixOff: (total) =>
       `Summan är ${percent.sv(total)}, alltså ${Math.abs(100 - total)} för ${total < 100 ? 'lite' : 'mycket'}.`,
     scaleMix: 'Räkna om till 100 %',
-    scaleMixTitle: 'Räkna om trädslagsblandningen till 100 %?',
+    scaleMixTitle: 'Räkna om trädslagsfördelningen till 100 %?',
     scaleAndSave: 'Räkna om och spara',
 
     lone: {
@@ -117,7 +117,7 @@ export const stands = bilingual(
     landUseOf: (number) => `Ägoslag, avdelning ${number}`,
     editLandUse: 'Ändra ägoslag',
     addLandUse: 'Lägg till ägoslag',
-    removeLandUse: (name) => `Ta bort ${name}`,
+    removeLandUse: (name) => `Ta bort ${name.toLowerCase()}`,
     landUseTotal: (total, area) => `Summa ${total} av ${area}`,
     landUseOff: (total, area) => `Ägoslagen är sammanlagt ${total}, men avdelningen är ${area}.`,
     takeTheRest: (area) => `Ge den här raden resten, ${area}`,
@@ -128,12 +128,12 @@ export const stands = bilingual(
     showStands: (count) => `Visa ${count} ${count === 1 ? 'avdelning' : 'avdelningar'}`,
     noYear: 'Utan år',
     clearFilters: 'Rensa filter',
-    progress: (done, all) => `${done} av ${all} klara`,
+    progress: (done, all) => `${done} av ${all} inventerade`,
     standCount: 'Avdelningar',
     totalArea: 'Total areal',
-    totalVolume: 'Total volym',
+    totalVolume: 'Totalt virkesförråd',
     volumeUnit: 'm³sk',
-    productiveArea: (area) => `Volym och åtgärder räknas på produktiv skogsmark, ${area}.`,
+    productiveArea: (area) => `Virkesförråd och åtgärder räknas på produktiv skogsmark, ${area}.`,
     volumeMissing: (count) =>
       `Virkesförråd saknas för ${count === 1 ? 'en avdelning' : `${count} avdelningar`}.`,
     treated: (area) => `Åtgärderna omfattar ${area}`,

@@ -22,7 +22,7 @@ export const sync = bilingual(
     mine: 'Mine',
     server: 'Server',
     bothOutlines: 'My outline and the server’s',
-    refusedAs: (message: string) => `The server did not accept this (${message}).`,
+    refusedAs: (why: string) => `The server did not accept this. ${why}`,
     mustUpdate: {
       server:
         'The server is older than this app and cannot take this yet. Ask your office to update the server, then try again. The change is kept.',
@@ -74,7 +74,7 @@ export const sync = bilingual(
     mine: 'Min',
     server: 'Serverns',
     bothOutlines: 'Min gräns och serverns',
-    refusedAs: (message) => `Servern godtog inte detta (${message}).`,
+    refusedAs: (why) => `Servern godtog inte detta. ${why}`,
     mustUpdate: {
       server:
         'Servern är äldre än appen och kan inte ta emot detta än. Be kontoret uppdatera servern och försök sedan igen. Ändringen ligger kvar.',

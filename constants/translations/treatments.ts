@@ -55,7 +55,7 @@ export const treatments = bilingual(
   {
     heading: 'Åtgärder',
     add: 'Lägg till åtgärd',
-    chooseCategory: 'Välj en kategori',
+    chooseCategory: 'Välj en åtgärd',
     withBreaks: (name) => name.replace('/', '/\u200b').replace('savverk', 's\u00adavverk'),
     otherYear: 'Annat år',
     priorities: { 1: '1 Hög', 2: '2 Normal', 3: '3 Låg' },

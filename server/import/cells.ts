@@ -45,7 +45,7 @@ const OTHER_VALUES: Partial<Record<Field, Readonly<Record<string, readonly strin
   status: {
     unvisited: ['Ej besökt'],
     inProgress: ['Påbörjad'],
-    done: ['Klar'],
+    done: ['Inventerad', 'Klar'],
     needsReview: ['Behöver granskas'],
   },
   // K, for combined goals, is the older name.
@@ -53,7 +53,7 @@ const OTHER_VALUES: Partial<Record<Field, Readonly<Record<string, readonly strin
   landUse: {
     // Systems agree on the code for forest, and on no other.
     productiveForest: ['Skog', 'Skogsmark', 'Produktiv skogsmark', 'Prod. skogsmark', '1'],
-    lowProductive: ['Impediment', 'Skogligt impediment', 'Improduktiv skogsmark'],
+    lowProductive: ['Impediment', 'Skogligt impediment', 'Övrigt impediment', 'Improduktiv skogsmark'],
     mire: ['Myr', 'Myrmark', 'Myrimpediment', 'Kärr', 'Mosse'],
     rock: ['Berg', 'Bergimpediment', 'Hällmark'],
     other: [

@@ -33,7 +33,7 @@ export const DOUBTS = {
   }),
   unreadSpecies: (cell: string): Doubt => ({
     en: `${cell} looks like a species, and is not in the mix`,
-    sv: `${cell} ser ut som ett trädslag och ingår inte i blandningen`,
+    sv: `${cell} ser ut som ett trädslag och ingår inte i trädslagsfördelningen`,
   }),
   totalVolume: (volume: number, perHa: number): Doubt => ({
     en: `Its volume, ${volume}, fits its basal area and height only as a total, or ${perHa} m³sk/ha`,

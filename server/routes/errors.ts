@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { FIXED_MESSAGES } from '@/domain/schema/fixed-messages';
 import { findStorageFault } from '@/server/storage/storage-fault';
 
 /** A refusal with a code for programs and a message for people. */
@@ -27,9 +28,7 @@ export function replyWithError(
     request.log.error({ err: error, req: request }, fault ?? 'request failed');
     // Not 500, for which the app would in the end blame the action that it sent.
     if (fault) return reply.code(503).send({ error: 'unavailable', message: fault });
-    return reply
-      .code(500)
-      .send({ error: 'internal', message: 'The server could not finish the request' });
+    return reply.code(500).send({ error: 'internal', message: FIXED_MESSAGES.internal });
   }
   if (status === 413 && !(error instanceof HttpError)) {
     const message = `The request is larger than the limit of ${request.routeOptions.bodyLimit} bytes`;

@@ -2,7 +2,8 @@ import { statfs } from 'node:fs/promises';
 
 import type { FastifyInstance } from 'fastify';
 
-import { DISK_FULL, findStorageFault } from '@/server/storage/storage-fault';
+import { FIXED_MESSAGES } from '@/domain/schema/fixed-messages';
+import { findStorageFault } from '@/server/storage/storage-fault';
 
 import type { ServerContext } from './context';
 
@@ -27,7 +28,7 @@ export function addHealth(app: FastifyInstance, { dataDir, clock }: ServerContex
 
   app.get('/health', async (request, reply) => {
     const recent = last && clock() < last.until ? last.fault : undefined;
-    const fault = recent ?? ((await isDiskFull(dataDir)) ? DISK_FULL : undefined);
+    const fault = recent ?? ((await isDiskFull(dataDir)) ? FIXED_MESSAGES.diskFull : undefined);
     if (!fault) return { status: 'ok' };
     request.log.error(fault);
     return reply.code(503).send({ error: 'unavailable', message: fault });

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
+import { FIXED_MESSAGES } from '@/domain/schema/fixed-messages';
 import { reachedOf, type LocalPlan } from '@/domain/schema/plan';
 import { canContinueFrom } from '@/domain/sync/bundle';
 import { isRefused } from '@/domain/sync/queued-action';
@@ -20,7 +21,6 @@ import { HeldWork } from './held-work';
 import { Recovery } from './recovery';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-const TOO_LARGE = 'The change is too large to send';
 /** An action that the server fails on in this many rounds is marked failed. */
 const MOST_TRIES = 3;
 const POLL_MS = 30_000;
@@ -169,7 +169,8 @@ export class SyncRunner {
     const { replica } = this.dependencies;
     let batch: Batch | undefined;
     while (!this.stopped && (batch = this.batcher.next(replica.queue, planId))) {
-      if (exceedsLimits(batch)) await storeUnsendable(replica, batch.actions[0], TOO_LARGE);
+      if (exceedsLimits(batch))
+        await storeUnsendable(replica, batch.actions[0], FIXED_MESSAGES.tooLarge);
       else await this.send(batch);
     }
   }
