@@ -1,9 +1,13 @@
 import { at } from '@/domain/testing/fixtures';
+import { STEP_M } from '@/domain/walk/step-detector';
 
 import { expect } from './support/fixtures';
 import { tapAt, test } from './support/square-plan';
 
-/** A browser position that the test moves along, five metres and five seconds at a time. */
+/** At exactly STEP_M, a millisecond's jitter would decide whether the last fix counts. */
+const STRIDE_M = STEP_M * 1.25;
+
+/** A browser position that the test moves along, a stride and five seconds at a time. */
 function installLegs() {
   const realNow = Date.now;
   const ask = () => new Promise((resolve) => (window.answerWith = resolve));
@@ -26,7 +30,7 @@ function installLegs() {
 function walk(page, ...corners) {
   const positions = corners.slice(1).flatMap(([x, y], index) => {
     const [fromX, fromY] = corners[index];
-    const count = Math.round(Math.hypot(x - fromX, y - fromY) / 5);
+    const count = Math.round(Math.hypot(x - fromX, y - fromY) / STRIDE_M);
     return Array.from({ length: count + 1 }, (_, step) =>
       at(fromX + ((x - fromX) * step) / count, fromY + ((y - fromY) * step) / count),
     );
