@@ -16,6 +16,7 @@ export class HeldWork {
   constructor(
     private readonly replica: Replica,
     private readonly environment: Environment,
+    private readonly isStopped: () => boolean,
   ) {}
 
   /** Does what "Try again" does, once the plan is back. Answers whether there is more to send. */
@@ -28,8 +29,9 @@ export class HeldWork {
     if (releasedPlanIds.has(plan.id)) return false;
     const cards = cardsOf(await replica.view(plan.id), replica.queueOf(plan.id));
     const card = cards.find(({ actions }) => isHeld(actions));
-    const outcome = card && (await queueDecision(replica, { card, choice: 'retry' }, environment));
-    if (outcome?.type === 'resolved') releasedPlanIds.add(plan.id);
-    return outcome?.type === 'resolved';
+    if (!card || this.isStopped()) return false;
+    const outcome = await queueDecision(replica, { card, choice: 'retry' }, environment);
+    if (outcome.type === 'resolved') releasedPlanIds.add(plan.id);
+    return outcome.type === 'resolved';
   }
 }

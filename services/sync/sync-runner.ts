@@ -74,7 +74,7 @@ export class SyncRunner {
 
   constructor(private readonly dependencies: Dependencies) {
     this.recovery = new Recovery({ ...dependencies, isStopped: () => this.stopped });
-    this.heldWork = new HeldWork(dependencies.replica, dependencies);
+    this.heldWork = new HeldWork(dependencies.replica, dependencies, () => this.stopped);
   }
 
   /** Resolves, and never rejects, when a round that began after this call has ended. */

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 
+import differenceBy from 'lodash/differenceBy';
+
 import { undo } from '@/domain/commands/undo';
 import { cardsOf, holdsOtherWork } from '@/domain/sync/conflicts/cards';
 import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
 import { changesOf, isRefused } from '@/domain/sync/queued-action';
+import { firstIdOf } from '@/domain/sync/restore/attempt-ids';
 import { queueCommand } from '@/services/replica/queue-command';
 import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { Replica } from '@/services/replica/replica';
@@ -43,6 +46,22 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     }
   }
 
+  /** The runner itself tries held work again. It looks just like the planner's "Try again". */
+  function watchHeldWork(opened) {
+    let last = opened.queue;
+    opened.subscribe(() => {
+      const removed = differenceBy(last, opened.queue, 'id');
+      const added = differenceBy(opened.queue, last, 'id');
+      last = opened.queue;
+      const wasHeld = changesOf(removed).some(({ refusal }) => refusal?.reason === 'forbidden');
+      const isReissued = changesOf(added).every(({ id }) => firstIdOf(id) === id);
+      if (!wasHeld || added.length !== removed.length || !isReissued) return;
+      added.forEach(({ id }) => reported.add(id));
+      removed.forEach((action) => referee.withdrawn(action));
+      added.forEach((action) => referee.saved(userId, action, copiesIn(opened.views.get(planId))));
+    });
+  }
+
   const device = {
     userId,
     view,
@@ -60,6 +79,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       status = IDLE;
       const opened = replica;
       opened.subscribe(() => reportReconciled(opened));
+      watchHeldWork(opened);
       runner = new SyncRunner({
         replica,
         api,
@@ -108,6 +128,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
         judgeKeepMine({ preview, question: agreed, before: base.records, after });
       }
       judgeOnlyMyFields(outcome, agreed);
+      if (outcome.added.some(({ id }) => reported.has(id))) return outcome;
       outcome.removed.forEach((action) => referee.withdrawn(action));
       const shownCopyOf = copiesIn(await view());
       outcome.added.forEach((action) => referee.saved(userId, action, shownCopyOf));
