@@ -60,7 +60,7 @@ export function ApplyDialog({
   const [left, setLeft] = useState<AppliedField[]>([]);
   const measured = all.filter(isMeasured);
   const used = measured.filter((plot) => usedIds.includes(plot.id));
-  const { offered, chosen, remarks, agedBy } = proposeFigures(stand, used, left);
+  const { offered, chosen, remarks, carried } = proposeFigures(stand, used, left);
 
   const namePlot = (id: string): string =>
     id === inHand?.id
@@ -78,10 +78,13 @@ export function ApplyDialog({
 
   const details: Partial<Record<AppliedField, string | false>> = {
     speciesMix: remarks.some(({ type }) => type === 'mixByStems') && estimates.mixByStems,
-    ageYears: !!agedBy && estimates.agedSince(stand.inventoryYear ?? 0),
     volumeM3ha: estimates.estimate,
     siteIndex: estimates.estimate,
   };
+  for (const name of carried) {
+    const describe = offered[name] === null ? estimates.clearedSince : estimates.agedSince;
+    details[name] = describe(stand.inventoryYear ?? 0);
+  }
   const isGoingBack = !!chosen.inventoryYear && chosen.inventoryYear < (stand.inventoryYear ?? 0);
 
   const showLine = (name: AppliedField): ReactElement => (

@@ -11,6 +11,7 @@ import { currentRecords } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { ask, choose } from '@/store/QuestionStore';
+import { changeStandFilter } from '@/store/StandFilterStore';
 import { describeWood } from '@/utils/describe-treatment';
 
 interface Props {
@@ -58,6 +59,13 @@ export function BringAllForward({ listed }: Props): ReactElement | null {
   return (
     <Notice tone="info" text={work.oldCount(oldIds.length)}>
       <Button tone="accent" label={work.bringAllUp} onPress={confirmAndSave} />
+      {oldIds.length < listed.length && (
+        <Button
+          tone="tinted"
+          label={work.showOld}
+          onPress={() => changeStandFilter({ group: { label: work.oldFigures, standIds: oldIds } })}
+        />
+      )}
     </Notice>
   );
 }

@@ -30,12 +30,12 @@ export const estimates = bilingual(
       `${plots}: no height, so the volume uses the other plots’ ${height}.`,
     borrowedFromStand: (height: string) =>
       `No height was measured, so the volume uses the stand’s ${height}.`,
-    noVolume: (plots: string, why: string) =>
-      `${plots}: no volume, so the stand’s stays as it is. ${why}`,
+    noVolume: (plots: string, why: string) => `${plots}: no volume can be estimated. ${why}`,
     otherIndexSpecies: (plots: string) =>
       `${plots}: left out of the site index, since it is for another species.`,
     mixByStems: 'by stems',
     agedSince: (year: number) => `not measured; counted from ${year}`,
+    clearedSince: (year: number) => `not measured; cannot be counted from ${year}`,
     olderThanStand: (year: number) => `The stand’s figures are newer, from ${year}.`,
     disagrees: (volume: string, estimate: string) =>
       `The volume is ${volume}, but basal area, height and species mix give about ${estimate}.`,
@@ -68,11 +68,12 @@ export const estimates = bilingual(
       `${plots}: höjd saknas, så volymen räknas med övriga provytors ${height}.`,
     borrowedFromStand: (height) =>
       `Ingen höjd har mätts, så volymen räknas med avdelningens ${height}.`,
-    noVolume: (plots, why) => `${plots}: ingen volym, så avdelningens ändras inte. ${why}`,
+    noVolume: (plots, why) => `${plots}: ingen volym kan skattas. ${why}`,
     otherIndexSpecies: (plots) =>
       `${plots}: ingår inte i ståndortsindex, som gäller ett annat trädslag.`,
     mixByStems: 'efter stamantal',
     agedSince: (year) => `inte mätt; räknad från ${year}`,
+    clearedSince: (year) => `inte mätt; går inte att räkna från ${year}`,
     olderThanStand: (year) => `Avdelningens värden är nyare, från ${year}.`,
     disagrees: (volume, estimate) =>
       `Virkesförrådet är ${volume}, men grundyta, höjd och trädslag ger ungefär ${estimate}.`,

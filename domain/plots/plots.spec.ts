@@ -201,6 +201,19 @@ describe('applying', () => {
     expect(chosen([])).toEqual({});
   });
 
+  it('leaves no old height or volume under the new year', () => {
+    const old = { ...stand, meanHeightM: 18, volumeM3ha: 200, siteIndex: 'T24' };
+    const measured = proposeFigures(old, [plot('a', [20], { meanHeightM: 20 })]);
+    const borrowed = proposeFigures(old, [plot('a', [20])]);
+    expect(borrowed.chosen).toEqual(measured.chosen);
+    expect(borrowed.carried).toEqual(['meanHeightM', 'ageYears']);
+
+    const withoutCurve = (rest) =>
+      proposeFigures({ ...old, siteIndex: 'B22', ...rest }, [plot('a', [20])]).chosen;
+    expect(withoutCurve({ growthM3ha: 5 })).toMatchObject({ meanHeightM: null, volumeM3ha: 250 });
+    expect(withoutCurve({})).toMatchObject({ meanHeightM: null, volumeM3ha: null });
+  });
+
   it('leaves the age of a stand with no inventory year', () => {
     expect(proposeFigures({ ageYears: 60 }, [plot('a', [20])]).chosen).not.toHaveProperty(
       'ageYears',

@@ -1,7 +1,8 @@
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 
-import type { StandFields } from '@/domain/schema/stand';
+import { forecastFigures, GROWING_FIGURES } from '@/domain/rules/figures-this-year';
+import type { Stand, StandFields } from '@/domain/schema/stand';
 
 import { yearOf } from './choose-plots';
 import { combinePlots, PLOT_GIVEN, type Combined } from './combine-plots';
@@ -16,29 +17,35 @@ export interface Proposal extends Omit<Combined, 'figures'> {
   readonly offered: AppliedFigures;
   /** Those of them that the planner has not left as they are. */
   readonly chosen: AppliedFigures;
-  /** The years that were added to the stand's own age, since no plot has one. */
-  readonly agedBy: number | undefined;
+  /** The lines that no plot measured: the stand's own, moved to the plots' year, or else cleared. */
+  readonly carried: readonly AppliedField[];
+}
+
+/** An old figure under a new inventory year would pass for that year's, and never be brought forward. */
+function carryTo(year: number, stand: Stand): AppliedFigures {
+  const years = year - (stand.inventoryYear ?? year);
+  if (years === 0) return {};
+  const grown = years > 0 ? forecastFigures(stand, stand.areaHa, year).figures : stand;
+  const figures = { ...grown, ageYears: Math.max(0, (stand.ageYears ?? 0) + years) };
+  const moved = GROWING_FIGURES.filter(
+    (name) => typeof stand[name] === 'number' && figures[name] !== stand[name],
+  );
+  return Object.fromEntries(moved.map((name) => [name, figures[name] ?? null]));
 }
 
 /** What applying the plots would set in the stand. */
 export function proposeFigures(
-  stand: AppliedFigures,
+  stand: Stand,
   plots: readonly Plot[],
   left: readonly AppliedField[] = [],
 ): Proposal {
-  const { figures, ...rest } = combinePlots(plots, stand.meanHeightM);
-  if (isEmpty(figures)) return { ...rest, offered: {}, chosen: {}, agedBy: undefined };
-
   const inventoryYear = Math.max(...plots.map(yearOf));
-  // An old age under a new inventory year would pass for this year's, and never be brought forward.
-  const hasOldAge = figures.ageYears === undefined && typeof stand.ageYears === 'number';
-  const yearsPassed = inventoryYear - (stand.inventoryYear ?? inventoryYear);
-  const agedBy =
-    hasOldAge && yearsPassed !== 0 && !left.includes('inventoryYear') ? yearsPassed : undefined;
-  const offered = {
-    ...figures,
-    ...(agedBy && { ageYears: Math.max(0, (stand.ageYears ?? 0) + agedBy) }),
-    inventoryYear,
-  };
-  return { ...rest, offered, chosen: omit(offered, left), agedBy };
+  const own =
+    plots.length === 0 || left.includes('inventoryYear') ? {} : carryTo(inventoryYear, stand);
+  const { figures, ...rest } = combinePlots(plots, { ...stand, ...own }.meanHeightM);
+  if (isEmpty(figures)) return { ...rest, offered: {}, chosen: {}, carried: [] };
+
+  const offered = { ...own, ...figures, inventoryYear };
+  const carried = APPLIED_FIELDS.filter((name) => name in own && !(name in figures));
+  return { ...rest, offered, chosen: omit(offered, left), carried };
 }

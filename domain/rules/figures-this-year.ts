@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import round from 'lodash/round';
 
@@ -5,7 +6,7 @@ import { estimateHeightAt, HEIGHT_CURVES } from '@/domain/estimates/height-curve
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
 
-export const GROWING_FIGURES = ['ageYears', 'meanHeightM', 'volumeM3ha'] as const;
+export const GROWING_FIGURES = ['ageYears', 'meanHeightM', 'volumeM3ha', 'basalAreaM2'] as const;
 export type GrownFigures = Pick<Stand, (typeof GROWING_FIGURES)[number] | 'inventoryYear'>;
 
 /** What only the planner can give. `meanHeightM` is this year's. */
@@ -14,6 +15,9 @@ export type Lack = keyof Given;
 
 /** Where the curves end, a tree of this age has all but stopped growing in height. */
 const FULL_GROWN_YEARS = 120;
+
+/** The foresters' rule of thumb: volume is basal area times height times this. */
+const FORM_FACTOR = 0.5;
 
 const isKnown = (value: unknown): value is number => typeof value === 'number';
 
@@ -44,6 +48,16 @@ function growHeight(stand: Stand, years: number): number | null | undefined {
   return grown && round(Math.min(grown, STAND_FIELDS.meanHeightM.max), 1);
 }
 
+/** Left behind, it would contradict the new volume, and an estimate from it would undo the growth. */
+function growBasalArea(stand: Stand, grown: GrownFigures): number | null {
+  const { basalAreaM2, meanHeightM, volumeM3ha } = stand;
+  if (!basalAreaM2 || !meanHeightM || !grown.meanHeightM) return basalAreaM2 ?? null;
+  if (!isKnown(volumeM3ha) || !isKnown(grown.volumeM3ha)) return basalAreaM2;
+  const added = (grown.volumeM3ha - volumeM3ha) / FORM_FACTOR;
+  const carrying = (basalAreaM2 * meanHeightM + added) / grown.meanHeightM;
+  return round(clamp(carrying, basalAreaM2, STAND_FIELDS.basalAreaM2.max), 1);
+}
+
 export interface Forecast {
   /** A figure that something is lacking for is undefined. */
   readonly figures: GrownFigures;
@@ -57,9 +71,15 @@ export function forecastFigures(
   thisYear: number,
   given: Given = {},
 ): Forecast {
-  const { ageYears = null, meanHeightM = null, volumeM3ha = null } = stand;
+  const { ageYears = null, meanHeightM = null, volumeM3ha = null, basalAreaM2 = null } = stand;
   const years = thisYear - (stand.inventoryYear ?? thisYear);
-  const figures: GrownFigures = { ageYears, meanHeightM, volumeM3ha, inventoryYear: thisYear };
+  const figures: GrownFigures = {
+    ageYears,
+    meanHeightM,
+    volumeM3ha,
+    basalAreaM2,
+    inventoryYear: thisYear,
+  };
   if (stand.cuttingClass === 'K1' && !volumeM3ha) return { figures, lacks: [] };
   if (ageYears !== null) figures.ageYears = Math.min(ageYears + years, STAND_FIELDS.ageYears.max);
   if (productiveHa === 0) {
@@ -74,6 +94,7 @@ export function forecastFigures(
       ? Math.min(Math.round(volumeM3ha + growth * years), STAND_FIELDS.volumeM3ha.max)
       : undefined;
   }
+  figures.basalAreaM2 = growBasalArea(stand, figures);
   const lacks: Lack[] = [];
   if (figures.volumeM3ha === undefined) lacks.push('growthM3ha');
   if (figures.meanHeightM === undefined) lacks.push('meanHeightM');

@@ -183,12 +183,19 @@ describe('figures ten years on', () => {
       ageYears: 70,
       meanHeightM: 20,
       volumeM3ha: 261,
+      basalAreaM2: null,
       inventoryYear: 2027,
     });
     expect(forecast({ ageYears: 50, meanHeightM: 20, ...only('spruce') }).figures.meanHeightM).toBe(
       23.1,
     );
     expect(forecast({ ageYears: 140 }).figures).toMatchObject({ ageYears: 150, meanHeightM: 18 });
+  });
+
+  it('take the basal area along, so that it still agrees with the volume', () => {
+    // (23 × 18 + 61 / 0.5) / 20
+    expect(forecast({ basalAreaM2: 23 }).figures.basalAreaM2).toBe(26.8);
+    expect(forecast({ basalAreaM2: 23, growthM3ha: 0 }).figures.basalAreaM2).toBe(23);
   });
 
   it('lack what cannot be worked out, until it is given', () => {
