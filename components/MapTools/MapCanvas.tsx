@@ -57,14 +57,18 @@ export function MapCanvas({
   });
   const layer = editor ? toolLayer : planLayer;
 
-  const { replaced } = sketch;
+  const { replaced, results } = sketch;
+  // As one text, so that a walk's every step does not redraw the stands.
+  const sketchedIds = results.map(({ standId }) => standId).join('');
   const stands = useMemo(
     () =>
-      scene.stands.map((stand) => {
+      scene.stands.map((saved) => {
+        // Its own colour would mix with the sketch's, which the panel's swatches name.
+        const stand = sketchedIds.includes(saved.id) ? { ...saved, color: colors.card } : saved;
         if (replaced?.[stand.id]) return { ...stand, geometry: replaced[stand.id] };
         return stand.id === selectedId ? { ...stand, selected: true } : stand;
       }),
-    [scene.stands, replaced, selectedId],
+    [scene.stands, replaced, selectedId, sketchedIds],
   );
 
   const lineInHand = editor && lineIdOf(editor.tool);

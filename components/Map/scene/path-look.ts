@@ -68,6 +68,8 @@ export function shapeLook({ kind, color, dashed }: SceneShape, isOnDark = false)
     width: kind === 'circle' ? 1 : 3,
     fill: withOpacity(color, kind === 'circle' ? 0.12 : 0.22),
     dashes: dashed ? DASHES : undefined,
+    // A tool's line has much the colour of a stand that is to be thinned.
+    casing: kind === 'line' && !dashed ? { stroke: colors.card, width: 6 } : undefined,
   };
   return isOnDark ? onPhoto(look, color) : look;
 }
