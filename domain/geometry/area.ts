@@ -1,5 +1,6 @@
 import { Geodesic } from 'geographiclib-geodesic';
 import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
 
 import { LIMITS } from '@/domain/schema/limits';
 import type { Polygon, Ring } from '@/domain/schema/polygon';
@@ -8,6 +9,8 @@ import { localPlaneAt } from './local-plane';
 import { cornerCount, signedArea } from './ring';
 
 export const MIN_AREA_M2 = 1;
+/** Well above what rounding does to either way of measuring a ring. */
+const ROUNDING_M2 = 0.05;
 
 function geodesicRingAreaM2(ring: Ring): number {
   const outline = Geodesic.WGS84.Polygon(false);
@@ -40,8 +43,39 @@ export function areaM2(polygon: Polygon): number {
   return area;
 }
 
+/**
+ * The most by which a ring's flat area can differ from its geodesic one. Meridians converge by
+ * tan(latitude) / radius a metre, which both shrinks the ground northwards and bows each edge.
+ */
+function flatErrorM2(ring: Ring): number {
+  const [, south, , north] = boxAround(ring);
+  const lat = (south + north) / 2;
+  const { metresPerLon, metresPerLat } = localPlaneAt([0, lat]);
+  let sum = 0;
+  for (let index = 0; index < ring.length; index++) {
+    const from = ring[(index || ring.length) - 1];
+    const to = ring[index];
+    const east = (to[0] - from[0]) * metresPerLon;
+    const first = (from[1] - lat) * metresPerLat;
+    const last = (to[1] - lat) * metresPerLat;
+    const squares = first * first + last * last + east * east + (last - first) * (last - first);
+    sum += (east < 0 ? -east : east) * squares;
+  }
+  const convergence = (1 + Math.tan((Math.max(north, -south) * Math.PI) / 180)) / Geodesic.WGS84.a;
+  return ROUNDING_M2 + (sum * Math.abs(convergence)) / 4;
+}
+
+const hectaresOf = (area: number): number => round(area / 10_000, 2);
+
+/** `areaM2`, rounded. The flat area is many times as quick, and decides unless the call is close. */
 export function areaHa(polygon: Polygon): number {
-  return round(areaM2(polygon) / 10_000, 2);
+  const flat = flatAreaM2(polygon);
+  const error = sumBy(polygon.coordinates, flatErrorM2);
+  const isClear =
+    cornerCount(polygon) <= LIMITS.cornersPerStand &&
+    flat > error &&
+    hectaresOf(flat - error) === hectaresOf(flat + error);
+  return hectaresOf(isClear ? flat : areaM2(polygon));
 }
 
 /** Within about 0.01% of `areaM2` for a stand, and cheap enough for every frame of a drag. */

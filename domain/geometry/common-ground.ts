@@ -1,5 +1,5 @@
 import type { Polygon, Position } from '@/domain/schema/polygon';
-import { insideOnTheLeft } from './ring';
+import { signedArea } from './ring';
 
 /** An edge that is not a meridian, seen from west to east. */
 interface Slope {
@@ -19,25 +19,46 @@ export type Spend = (steps: number) => void;
 const HALVINGS = 20;
 /** Just off the half, which would fall between two equal pieces. */
 const MIDDLE = 0.49;
+const STEPS_PER_REPORT = 1000;
 
 const latAt = (slope: Slope, lon: number): number =>
   slope.westLat + slope.rise * (lon - slope.west);
 
+const turns = new WeakMap<Polygon, number[]>();
+
+/** For each ring, 1 if the polygon lies to its left and -1 if to its right. */
+function turnsOf(outline: Polygon): number[] {
+  let found = turns.get(outline);
+  if (!found) {
+    found = outline.coordinates.map((ring, at) => (signedArea(ring) > 0 === (at === 0) ? 1 : -1));
+    turns.set(outline, found);
+  }
+  return found;
+}
+
 /** The edges of two sound polygons that reach between two meridians, from west to east. */
 export function slopesBetween(pair: readonly Polygon[], west: number, east: number): Slope[] {
   const slopes: Slope[] = [];
-  pair.forEach((outline, polygon) => {
-    for (const ring of insideOnTheLeft(outline)) {
-      for (let index = 1; index < ring.length; index++) {
-        const side = Math.sign(ring[index][0] - ring[index - 1][0]);
-        const from = ring[side > 0 ? index - 1 : index];
-        const to = ring[side > 0 ? index : index - 1];
-        if (side === 0 || to[0] <= west || from[0] >= east) continue;
+  pair.forEach((outline, polygon) =>
+    turnsOf(outline).forEach((turn, at) => {
+      const ring = outline.coordinates[at];
+      const end = turn > 0 ? ring.length : -1;
+      let index = turn > 0 ? 0 : ring.length - 1;
+      let lon = ring[index][0];
+      while ((index += turn) !== end) {
+        const lonBefore = lon;
+        lon = ring[index][0];
+        // Most edges of a neighbour end here.
+        if (lon <= west ? lonBefore <= west : lon >= east && lonBefore >= east) continue;
+        if (lon === lonBefore) continue;
+        const side = lon > lonBefore ? 1 : -1;
+        const from = ring[side > 0 ? index - turn : index];
+        const to = ring[side > 0 ? index : index - turn];
         const rise = (to[1] - from[1]) / (to[0] - from[0]);
         slopes.push({ west: from[0], east: to[0], westLat: from[1], rise, side, polygon });
       }
-    }
-  });
+    }),
+  );
   return slopes.sort((a, b) => a.west - b.west);
 }
 
@@ -54,29 +75,36 @@ export function commonArea(
 ): number {
   const open: Slope[][] = [[], []];
   let fourfold = 0;
-  for (const slope of slopes) {
-    const from = Math.max(slope.west, west);
-    const until = Math.min(slope.east, east);
-    const lat = latAt(slope, from);
+  let steps = 0;
+  // Hardly any calls in these loops: with no JIT they would be most of the time.
+  for (let next = 0; next < slopes.length; next++) {
+    const slope = slopes[next];
+    const { rise, side } = slope;
+    const from = slope.west > west ? slope.west : west;
+    const until = slope.east < east ? slope.east : east;
+    const lat = slope.westLat + rise * (from - slope.west);
     const others = open[1 - slope.polygon];
-    spend(others.length + 1);
+    if ((steps += others.length + 1) > STEPS_PER_REPORT) {
+      spend(steps);
+      steps = 0;
+    }
     let stillOpen = 0;
-    // No calls in this loop: with no JIT they would be most of its time.
     for (let index = 0; index < others.length; index++) {
       const other = others[index];
       if (other.east <= from) continue;
       others[stillOpen++] = other;
       const width = (other.east < until ? other.east : until) - from;
       const first = lat - (other.westLat + other.rise * (from - other.west));
-      const last = first + (slope.rise - other.rise) * width;
+      const last = first + (rise - other.rise) * width;
       // A trapezoid, or two triangles where the edges cross.
       const gaps =
         first * last >= 0 ? first + last : (first * first + last * last) / (first - last);
-      fourfold -= slope.side * other.side * width * (gaps < 0 ? -gaps : gaps);
+      fourfold -= side * other.side * width * (gaps < 0 ? -gaps : gaps);
     }
-    others.length = stillOpen;
+    if (stillOpen < others.length) others.length = stillOpen;
     open[slope.polygon].push(slope);
   }
+  spend(steps);
   return fourfold / 4;
 }
 

@@ -26,9 +26,9 @@ function doubtsAboutVolume({ values }: Row, outlines: Ground['outlines']): Doubt
   const { volumeM3ha: volume, basalAreaM2, meanHeightM } = values;
   if (!volume || !basalAreaM2 || !meanHeightM) return [];
   const formOf = (perHa: number): number => perHa / (basalAreaM2 * meanHeightM);
+  if (inRange(formOf(volume), 0.25, 1)) return [];
   const perHa = volume / sumBy(outlines, areaHa);
-  const isTotal = !inRange(formOf(volume), 0.25, 1) && inRange(formOf(perHa), 0.4, 0.6);
-  return isTotal ? [DOUBTS.totalVolume(volume, Math.round(perHa))] : [];
+  return inRange(formOf(perHa), 0.4, 0.6) ? [DOUBTS.totalVolume(volume, Math.round(perHa))] : [];
 }
 
 /** The stands of one row in a GIS table, one per part, each with its land use, proposal and note. */

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import chunk from 'lodash/chunk';
+
 import { API_LEVEL } from '@/domain/schema/api-level';
 import type { Entry } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
@@ -17,6 +19,7 @@ export interface NewPlan {
 }
 
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
+const RECORDS_PER_COMMIT = 3000;
 
 /** Clears away what killed imports left behind. */
 async function dropAbandonedPlans(db: Database): Promise<void> {
@@ -34,7 +37,7 @@ async function dropAbandonedPlans(db: Database): Promise<void> {
 
 /**
  * Stores a plan, which shows with all its records or not at all. They are committed a few
- * hundred at a time, since one long transaction would keep a running server from writing.
+ * thousand at a time, since one long transaction would keep a running server from writing.
  */
 export async function createPlan(db: Database, plan: NewPlan): Promise<string> {
   const { id = randomUUID(), propertyDesignation = '', ownerRef = '', entries = [] } = plan;
@@ -57,15 +60,16 @@ export async function createPlan(db: Database, plan: NewPlan): Promise<string> {
       unfinished_since: Date.now(),
     })
     .execute();
-  await writeRecords(
-    db,
-    entries.map(({ entity, record }) => ({
+  for (const part of chunk(entries, RECORDS_PER_COMMIT)) {
+    const stamped = part.map(({ entity, record }) => ({
       entity,
       record: { ...record, version },
       planId: id,
       stamp: version,
-    })),
-  );
+    }));
+    const write = (trx: Database): Promise<void> => writeRecords(trx, stamped);
+    await (db.isTransaction ? write(db) : db.transaction().execute(write));
+  }
   await db.updateTable('plan').set({ unfinished_since: null }).where('id', '=', id).execute();
   return id;
 }
