@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '@/components/Button/Touchable';
@@ -11,6 +10,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useTexts } from '@/hooks/useTexts';
 import { selectStand } from '@/store/SelectionStore';
 
+import { SlidingView } from './sliding-height';
 import { StandDetail } from './StandDetail';
 import { StandHeader } from './StandHeader';
 import { StandSummary } from './StandSummary';
@@ -42,12 +42,11 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
   const fullHeight = sideways ? usable : Math.max(0, room - insets.top - sizes.toastBand);
   const wantedHeight = headerHeight + summaryHeight;
   const restingHeight = Math.min(wantedHeight, sideways ? usable : usable * RESTING_SHARE);
-  const { height, expanded, dragging, drags, setExpanded, newPan } = useSheetDrag({
+  const { heightStyle, expanded, dragging, drags, setExpanded, newPan } = useSheetDrag({
     restingHeight,
     fullHeight,
     onDismiss: close,
   });
-  const animatedHeight = useAnimatedStyle(() => ({ height: height.get() }));
   const scrolls = expanded || wantedHeight > restingHeight;
 
   const hiddenHeight = sideways ? 0 : restingHeight;
@@ -74,13 +73,13 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
       style={[StyleSheet.absoluteFill, styles.room]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >
-      <Animated.View
+      <SlidingView
         role="region"
         aria-label={terms.standNamed(stand.number)}
         style={[
           styles.sheet,
           sideways && { width: sizes.sideSheet, marginLeft: insets.left },
-          animatedHeight,
+          heightStyle,
         ]}
       >
         <GestureDetector gesture={newPan().withTestId('stand-sheet-drag')}>
@@ -102,7 +101,7 @@ export function StandSheet({ stand, onHeight, onWidth }: Props): ReactElement {
             </ScrollView>
           </View>
         </GestureDetector>
-      </Animated.View>
+      </SlidingView>
     </View>
   );
 }

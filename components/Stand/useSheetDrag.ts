@@ -1,14 +1,15 @@
 import { useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { useSlidingHeight } from './sliding-height';
 
 /** A finger that moves less than this is tapping. */
 const TAP_SLOP = 12;
 /** How far, with its flick counted in, a drag must go to move the sheet to its next stop. */
 const DECISIVE_DISTANCE = 70;
 const FLICK_SECONDS = 0.1;
-const SETTLING = { duration: 180 };
+const SETTLING_MS = 180;
 
 interface Options {
   readonly restingHeight: number;
@@ -17,7 +18,7 @@ interface Options {
 }
 
 interface SheetDrag {
-  readonly height: SharedValue<number>;
+  readonly heightStyle: object;
   readonly expanded: boolean;
   readonly dragging: boolean;
   /** How many drags have ended. */
@@ -32,12 +33,12 @@ export function useSheetDrag({ restingHeight, fullHeight, onDismiss }: Options):
   const [expanded, setExpanded] = useState(false);
   const [dragging, setDragging] = useState(false);
   const [drags, setDrags] = useState(0);
-  const height = useSharedValue(0);
+  const { style: heightStyle, jumpTo, slideTo } = useSlidingHeight(SETTLING_MS);
   const stop = expanded ? fullHeight : restingHeight;
 
   useEffect(() => {
-    if (!dragging) height.set(withTiming(stop, SETTLING));
-  }, [height, stop, dragging, drags]);
+    if (!dragging) slideTo(stop);
+  }, [slideTo, stop, dragging, drags]);
 
   function release(upward: number): void {
     setDragging(false);
@@ -52,11 +53,11 @@ export function useSheetDrag({ restingHeight, fullHeight, onDismiss }: Options):
       .activeOffsetY([-TAP_SLOP, TAP_SLOP])
       .onStart(() => scheduleOnRN(setDragging, true))
       .onUpdate(({ translationY }) =>
-        height.set(Math.max(0, Math.min(fullHeight, stop - translationY))),
+        jumpTo(Math.max(0, Math.min(fullHeight, stop - translationY))),
       )
       .onEnd(({ translationY, velocityY }, completed) =>
         scheduleOnRN(release, completed ? -(translationY + velocityY * FLICK_SECONDS) : 0),
       );
 
-  return { height, expanded, dragging, drags, setExpanded, newPan };
+  return { heightStyle, expanded, dragging, drags, setExpanded, newPan };
 }
