@@ -44,7 +44,14 @@ export const TOURS = {
     await planner.tap(texts.notes.addTemplate);
     await planner.tap(texts.common.save);
     await look('template with errors');
-    for (const address of ['offline-maps', 'privacy', 'plan-notes', 'stands', 'stand?id=gone']) {
+    for (const address of [
+      'offline-maps',
+      'privacy',
+      'plan-notes',
+      'stands',
+      'summary',
+      'stand?id=gone',
+    ]) {
       await visit(page, `/${address}`);
       await look(address);
     }
