@@ -8,8 +8,9 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { scaledToHa, totalHa } from '@/domain/rules/land-use';
 import type { LandUseFields } from '@/domain/schema/land-use';
 import type { Polygon } from '@/domain/schema/polygon';
+import type { Stand } from '@/domain/schema/stand';
 
-import { propose, upsert, type Command } from './command';
+import { propose, upsert, type Command, type Environment } from './command';
 import { drawStand } from './draw-stand';
 import { outlinesById, resizeStands, rowsHaFor, withGroundFollowed } from './move-ground';
 import { copyStand, type Part } from './split-stand';
@@ -49,6 +50,28 @@ function landUseOf(
   );
 }
 
+interface Patch {
+  readonly patch: Polygon;
+  readonly giver: Stand;
+  /** What is left of each stand under it. */
+  readonly pieces: PiecesById;
+}
+
+export function takePatch(
+  records: PlanRecords,
+  { patch: geometry, giver, pieces }: Patch,
+  environment: Environment,
+): Change[] {
+  const { newId, now } = environment;
+  const patch = { id: newId(), geometry };
+  const created = [
+    ...copyStand(records, giver, [patch]),
+    ...landUseOf(patch, records, pieces, newId),
+  ];
+  const resized = resizeStands(applyChanges(records, created, now()), pieces, environment);
+  return withGroundFollowed(records, [...created, ...resized]);
+}
+
 /** A new stand, taken out of those it lies over. It gets the main giver's figures and no treatments. */
 export function cutOutStand(drawn: Polygon): Command<CoverRefusal> {
   return (records, environment) => {
@@ -57,14 +80,6 @@ export function cutOutStand(drawn: Polygon): Command<CoverRefusal> {
     const giver = cut && records.get('stand', cut.giverId);
     // With nothing to cut, it is saved or refused as any drawn outline is.
     if (!giver) return drawStand(drawn)(records, environment);
-
-    const { newId, now } = environment;
-    const patch = { id: newId(), geometry: cut.patch };
-    const created = [
-      ...copyStand(records, giver, [patch]),
-      ...landUseOf(patch, records, cut.pieces, newId),
-    ];
-    const resized = resizeStands(applyChanges(records, created, now()), cut.pieces, environment);
-    return propose('draw', withGroundFollowed(records, [...created, ...resized]));
+    return propose('draw', takePatch(records, { ...cut, giver }, environment));
   };
 }

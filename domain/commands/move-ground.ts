@@ -39,19 +39,15 @@ export function resizeStands(
   const changes: Change[] = [];
   for (const stand of Object.keys(pieces).flatMap((id) => records.get('stand', id) ?? [])) {
     const outlines = pieces[stand.id];
-    changes.push(
-      ...resizeRows(records.children('landUseArea', stand.id), rowsHaFor(records, stand, outlines)),
-    );
-    changes.push(
-      ...(outlines.length === 1
-        ? [upsert('stand', stand.id, { geometry: outlines[0] })]
-        : divideStand(
-            applyChanges(records, changes, now()),
-            { ...stand, areaHa: piecesHa(outlines) },
-            outlines,
-            newId,
-          )),
-    );
+    const rows = records.children('landUseArea', stand.id);
+    const resized = resizeRows(rows, rowsHaFor(records, stand, outlines));
+    if (outlines.length === 1) {
+      changes.push(upsert('stand', stand.id, { geometry: outlines[0] }), ...resized);
+      continue;
+    }
+    changes.push(...resized);
+    const soFar = applyChanges(records, changes, now());
+    changes.push(...divideStand(soFar, { ...stand, areaHa: piecesHa(outlines) }, outlines, newId));
   }
   return changes;
 }
@@ -62,4 +58,13 @@ export function withGroundFollowed(records: PlanRecords, changes: readonly Chang
     entity === 'stand' && payload?.geometry ? [[entityId, payload.geometry]] : [],
   );
   return [...changes, ...followGround(records, Object.fromEntries(outlines))];
+}
+
+/** Only ground changes hands: every stand keeps its figures per hectare and its treatments. */
+export function moveGround(
+  records: PlanRecords,
+  pieces: PiecesById,
+  environment: Environment,
+): Change[] {
+  return withGroundFollowed(records, resizeStands(records, pieces, environment));
 }

@@ -2,10 +2,9 @@ import { redrawStretch, type RedrawRefusal } from '@/domain/geometry/redraw';
 import type { Position } from '@/domain/schema/polygon';
 
 import { propose, type Command, type RuleRefusal } from './command';
-import { outlinesById, resizeStands, withGroundFollowed } from './move-ground';
+import { moveGround, outlinesById } from './move-ground';
 import { standGone } from './stand-gone';
 
-/** Only ground changes hands: every stand keeps its figures per hectare and its treatments. */
 export function redrawBorder(
   standId: string,
   line: readonly Position[],
@@ -14,9 +13,6 @@ export function redrawBorder(
     if (!records.get('stand', standId)) return standGone(standId);
     const redrawn = redrawStretch(standId, line, outlinesById(records.all('stand')));
     if (redrawn.type !== 'redrawn') return redrawn;
-    return propose(
-      'reshape',
-      withGroundFollowed(records, resizeStands(records, redrawn.pieces, environment)),
-    );
+    return propose('reshape', moveGround(records, redrawn.pieces, environment));
   };
 }

@@ -14,6 +14,7 @@ import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
 import { compare, type Comparison } from './compare';
+import { fitFiguresToYear } from './figures-year';
 import { reviveDeleted } from './inherit';
 import { sumActions } from './my-changes';
 import { findMerged } from './redo-actions';
@@ -93,6 +94,7 @@ export function planKeepMine(
   dropRepeatedWork(draft, yielding);
   const parties = fit(draft, { yielding, environment, mergedInto });
   fitWorkToGround(draft);
+  fitFiguresToYear(draft, actions);
   adjustToColleagues(draft, actions);
   tellLosses(draft, compare(actions, mine, view));
 

@@ -8,6 +8,7 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
 import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
 import { redoActions, type Redone } from './redo-actions';
+import { dropUndone } from './undone-actions';
 import { adoptSameWork } from './work-once';
 
 /** What the planner wants, before it is made to fit the rules. */
@@ -38,7 +39,7 @@ function sumOf(changes: readonly QueuedChange[], records: PlanRecords): Change {
 
 /** What the actions add up to, on the plan as it is in `base`. */
 export function sumActions(actions: readonly QueuedAction[], base: PlanRecords): Mine {
-  const redone = redoActions(adoptSameWork(actions, base), base);
+  const redone = redoActions(adoptSameWork(dropUndone(actions, base), base), base);
   const byRecord = Object.values(groupBy(redone.changes, 'entityId'));
   return { ...redone, changes: byRecord.map((same) => sumOf(same, redone.records)) };
 }

@@ -1,17 +1,12 @@
 import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
-import partition from 'lodash/partition';
 
-import { splitBelongings } from '@/domain/commands/belongings';
 import { type Environment } from '@/domain/commands/command';
 import { mergeStands } from '@/domain/commands/merge-stand';
-import { reshapeStands } from '@/domain/commands/reshape-stand';
 import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
-import { writableFields } from '@/domain/schema/payload';
-import type { Polygon } from '@/domain/schema/polygon';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
+import { redoMovedGround, redoSplit } from './redo-ground';
 import { redoBringForward, redoWorkInPart } from './redo-work';
 
 // A merge's figures, a split's copies and the land use after either were worked out from what the
@@ -21,10 +16,10 @@ type Redo = (
   action: QueuedAction,
   records: PlanRecords,
   environment: Environment,
+  later: readonly QueuedAction[],
 ) => readonly Change[] | undefined;
 
 const isStand = ({ entity }: Change): boolean => entity === 'stand';
-const outlineOf = ({ payload }: Change): Polygon => payload?.geometry as Polygon;
 
 /** The stand that a merge kept and the one that it took over. */
 export function findMerged({ kind, changes }: QueuedAction): [string, string] | undefined {
@@ -48,45 +43,9 @@ const redoMerge: Redo = (action, records, environment) => {
   ];
 };
 
-const redoSplit: Redo = ({ changes }, records, { newId }) => {
-  const stands = changes.filter(isStand);
-  const stand = records.get('stand', stands[0].entityId);
-  if (!stand || stands.slice(1).some(({ before }) => before)) return undefined;
-  const description = omit(
-    writableFields('stand', stand),
-    'number',
-    'geometry',
-    'status',
-    'deleted',
-  );
-  const parts = stands.map((change) => ({ id: change.entityId, geometry: outlineOf(change) }));
-  return [
-    stands[0],
-    ...stands.slice(1).map((part) => ({ ...part, payload: { ...part.payload, ...description } })),
-    ...splitBelongings({ records, stand, parts, newId }),
-  ];
-};
-
 const redoSplitOffWork: Redo = (action, records, environment) => {
   const split = redoSplit(action, records, environment);
   return split && redoWorkInPart(action, split);
-};
-
-const redoReshape: Redo = ({ changes }, records, environment) => {
-  const stands = changes.filter(isStand);
-  if (!stands.every(outlineOf)) return undefined;
-  const outlines = Object.fromEntries(stands.map((change) => [change.entityId, outlineOf(change)]));
-  const redone = reshapeStands(outlines)(records, environment);
-  return redone.type === 'action' ? redone.changes : undefined;
-};
-
-/** A patch stays as it was drawn. What the stands under it are left with is worked out anew. */
-const redoCutOut: Redo = (action, records, environment) => {
-  const [made, held] = partition(action.changes, ({ before }) => !before);
-  if (made.filter(isStand).length !== 1 || !held.some(isStand)) return undefined;
-  const withPatch = applyChanges(records, made, action.createdAt);
-  const redone = redoReshape({ ...action, changes: held }, withPatch, environment);
-  return redone && [...made, ...redone];
 };
 
 const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
@@ -94,8 +53,8 @@ const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
   split: redoSplit,
   splitOffWork: redoSplitOffWork,
   bringForward: redoBringForward,
-  reshape: redoReshape,
-  draw: redoCutOut,
+  reshape: redoMovedGround,
+  draw: redoMovedGround,
 };
 
 /** The same ids each time, so that what the planner agrees to is about the records that are made. */
@@ -134,11 +93,12 @@ export function redoActions(actions: readonly QueuedAction[], base: PlanRecords)
   const mergedIds: string[] = [];
   const changes = actions.flatMap((action, index) => {
     const environment = { newId: deriveIds(action.id), now: () => action.createdAt };
-    let redone = REDOS[action.kind]?.(action, records, environment)?.map((change) =>
+    const later = actions.slice(index + 1);
+    let redone = REDOS[action.kind]?.(action, records, environment, later)?.map((change) =>
       asQueued(change, records),
     );
     if (redone) mergedIds.push(...(findMerged(action) ?? []));
-    if (redone && isBuiltOn(action, actions.slice(index + 1)))
+    if (redone && isBuiltOn(action, later))
       redone = [...redone.filter(isStand), ...action.changes.filter((each) => !isStand(each))];
     const applicable = (redone ?? action.changes).filter(
       ({ before, entity, entityId }) => !before || records.getEvenIfDeleted(entity, entityId),

@@ -5,7 +5,8 @@ import { bringForward } from '@/domain/commands/bring-forward';
 import { changedFields, type Environment } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { QueuedAction } from '@/domain/sync/queued-action';
+import { GROWING_FIGURES } from '@/domain/rules/figures-this-year';
+import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 
 /**
  * `split` is the action redone as a plain split. The part stays as I saved it, with my record in
@@ -25,20 +26,32 @@ export function redoWorkInPart({ changes }: QueuedAction, split: readonly Change
   ];
 }
 
-/** Of many stands, one whose figures a colleague has changed since is left as they left it. */
+/**
+ * Of many stands, one whose figures a colleague has changed since is left as they left it, unless
+ * I went on to give it a figure for this year.
+ */
 export function redoBringForward(
   { changes }: QueuedAction,
   records: PlanRecords,
   environment: Environment,
+  later: readonly QueuedAction[],
 ): readonly Change[] {
   if (changes.length === 1) {
     const [change] = changes;
     const status = records.getEvenIfDeleted('stand', change.entityId)?.status;
     return [{ ...change, payload: { ...change.payload, status } }];
   }
-  const untouched = changes.filter(({ entityId, before }) =>
-    isEmpty(changedFields(records.get('stand', entityId) ?? {}, omit(before, 'status'))),
+  const remeasured = new Set(
+    changesOf(later)
+      .filter(({ payload = {} }) => GROWING_FIGURES.some((name) => name in payload))
+      .map(({ entityId }) => entityId),
   );
-  const standIds = untouched.map(({ entityId }) => entityId);
+  const standIds = changes
+    .filter(
+      ({ entityId, before }) =>
+        remeasured.has(entityId) ||
+        isEmpty(changedFields(records.get('stand', entityId) ?? {}, omit(before, 'status'))),
+    )
+    .map(({ entityId }) => entityId);
   return bringForward(standIds)(records, environment).changes;
 }

@@ -5,6 +5,7 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import { parentOf } from '@/domain/schema/entities';
 import type { Origin } from '@/domain/schema/history';
 import type { Refusal } from '@/domain/schema/wire';
+import { isCopiedStand } from '@/domain/sync/conflicts/redo-ground';
 import type { LocalView } from '@/domain/sync/local-view';
 import {
   BLOCKED,
@@ -53,11 +54,13 @@ function weighAction(action: QueuedAction, view: LocalView, history: LaterHistor
   if (!origin) {
     return changes.map((change) => ({ change, clashes: hasOwnFault(change) }));
   }
+  // A merged stand, a part and a patch have their figures from all the values of other stands.
+  const isDerived = kind === 'merge' || changes.some(isCopiedStand);
   const weighed = changes.flatMap((change) => {
     const writes = history.othersWritesTo(change.entityId, origin);
     const outcome = weighChange(change, writes, view);
-    // A merged stand's figures were worked out from all the values of both.
-    const isOutdated = kind === 'merge' && change.entity === 'stand' && writes.rival.size > 0;
+    const isOutdated =
+      isDerived && !!change.before && change.entity === 'stand' && writes.rival.size > 0;
     return outcome ? { ...outcome, clashes: outcome.clashes || isOutdated } : [];
   });
   return keepingStatuses(weighed, origin, view, history);
