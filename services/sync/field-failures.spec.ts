@@ -13,9 +13,9 @@ import { twoPlanners } from '@/services/testing/two-planners';
 import { SyncRunner } from './sync-runner';
 
 // What users of other field apps have met, one test each.
-let plan, server, me, colleague, bundle, stand, first, second;
+let plan, server, me, colleague, addDevice, bundle, stand, first, second;
 beforeEach(async () => {
-  ({ plan, server, me, colleague, bundle, stand } = await twoPlanners());
+  ({ plan, server, me, colleague, addDevice, bundle, stand } = await twoPlanners());
   [first, second] = plan.standIds;
 });
 afterEach(() => {
@@ -188,7 +188,10 @@ it('edit height while an age edit is in flight: both arrive, no conflict', async
 
 it('"Keep mine" on an overlap, a "No action" clash and a missing record: each one ends', async () => {
   const restore = await server.backUp();
-  const lostId = createdBy(await me.run(drawStand(square(0, 400))));
+  // Its author would send it again, but never syncs after the restore.
+  const author = await addDevice();
+  const lostId = createdBy(await author.run(drawStand(square(0, 400))));
+  await author.sync();
   await me.sync();
   await restore();
   await colleague.runAndSync(

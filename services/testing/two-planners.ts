@@ -49,5 +49,5 @@ export async function twoPlanners() {
   const [me, colleague] = [await addDevice(), await addDevice()];
   const bundle = () => colleague.api.fetchBundle(plan.id);
   const stand = async (id) => (await bundle()).stands.find((each) => each.id === id);
-  return { plan, server, me, colleague, bundle, stand };
+  return { plan, server, me, colleague, addDevice, bundle, stand };
 }

@@ -16,12 +16,12 @@ import type { ResolutionDraft } from './resolution-draft';
 export function fitFiguresToYear(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
   const result = draft.result();
   const changesById = groupBy(changesOf(actions), 'entityId');
-  for (const { entity, entityId, payload = {} } of draft.changes) {
+  for (const { entity, entityId, payload } of draft.changes) {
     const stand = entity === 'stand' && result.get(entity, entityId);
     const changes = changesById[entityId] ?? [];
     const typed: Payload = Object.assign({}, ...changes.map((change) => change.payload));
     const names = GROWING_FIGURES.filter(
-      (name) => typeof typed[name] === 'number' && typed[name] === payload[name],
+      (name) => typeof typed[name] === 'number' && typed[name] === payload?.[name],
     );
     if (!stand || names.length === 0) continue;
     const noticed = changes.map((change) => change.serverBefore).reverse();

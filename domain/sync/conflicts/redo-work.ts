@@ -43,7 +43,7 @@ export function redoBringForward(
   }
   const remeasured = new Set(
     changesOf(later)
-      .filter(({ payload = {} }) => GROWING_FIGURES.some((name) => name in payload))
+      .filter(({ payload }) => GROWING_FIGURES.some((name) => payload?.[name] !== undefined))
       .map(({ entityId }) => entityId),
   );
   const standIds = changes
