@@ -10,6 +10,7 @@ import { undo } from '@/domain/commands/undo';
 import { environment, square, treatment } from '@/domain/testing/fixtures';
 import { line, shape } from '@/domain/testing/shapes';
 import { bringForwardNow, markDone } from '@/domain/testing/work-commands';
+import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { twoPlanners } from '@/services/testing/two-planners';
 
 const OLD = { volumeM3ha: 200, growthM3ha: 5, inventoryYear: 2017 };
@@ -85,6 +86,20 @@ describe('a colleague has surveyed the stand', () => {
     await me.runAndSync(edit());
     await me.choose('keepMine');
     expect(await me.cards()).toEqual([]);
+    expect(await describeStands()).toEqual(expected);
+  });
+
+  it.each(GROUND_EDITS)('%s can be kept, undone and kept again', async (_, edit, expected) => {
+    await colleague.runAndSync(surveyFirst);
+    await me.runAndSync(edit());
+    const decision = { card: (await me.cards())[0], choice: 'keepMine' };
+    const made = await queueDecision(me.replica, decision, environment);
+    await me.sync();
+    expect(await queueUndoChoice(me.replica, made, environment)).toMatchObject({
+      type: 'resolved',
+    });
+    await me.sync();
+    await me.choose('keepMine');
     expect(await describeStands()).toEqual(expected);
   });
 

@@ -60,7 +60,8 @@ function keepIdentities(redone: readonly Change[], { changes }: QueuedAction): C
     entityId: toMyId(change.entityId),
     payload: change.payload && {
       ...mapValues(change.payload, toMyId),
-      ...pick(mineById.get(change.entityId)?.payload, 'number', 'status'),
+      // After an undone "Keep mine" the server holds them as deleted.
+      ...pick(mineById.get(change.entityId)?.payload, 'number', 'status', 'deleted'),
     },
   }));
 }
