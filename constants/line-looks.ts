@@ -47,7 +47,7 @@ export function lookOfLine(kind: string): LineLook {
 }
 
 /** A sample of the line, as a complete SVG picture that is `length` wide and 24 high. */
-export function lineSvg(kind: string, length = 24): string {
+export function lineSvg(kind: string, length: number): string {
   const { casing, ...line } = lookOfLine(kind);
   const paths = [{ ...casing, dashes: undefined }, line].map(
     ({ stroke, width, dashes }) =>

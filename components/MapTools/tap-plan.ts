@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { lineSvg } from '@/constants/line-looks';
-import { colors } from '@/constants/theme';
+import { colors, sizes } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import { lengthM } from '@/domain/geometry/line';
@@ -50,7 +50,7 @@ export async function tapPlan(
       value: () => openLineForm(line),
       label: line.label || nameOf(terms.lineKinds, line.kind),
       detail: format.length(lengthM(line.geometry.coordinates)),
-      svg: lineSvg(line.kind),
+      svg: lineSvg(line.kind, sizes.target),
     })),
     { value: undefined, tone: 'grey' },
   ]);

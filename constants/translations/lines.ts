@@ -4,6 +4,7 @@ import { bilingual } from './bilingual';
 export const lines = bilingual(
   {
     course: 'Course',
+    whichKind: 'What kind of line?',
     length: 'Length',
     enclosed: 'Area inside',
     changeCorners: 'Change corners',
@@ -12,6 +13,7 @@ export const lines = bilingual(
   },
   {
     course: 'Sträckning',
+    whichKind: 'Vilken typ av linje?',
     length: 'Längd',
     enclosed: 'Areal innanför',
     changeCorners: 'Ändra sträckning',

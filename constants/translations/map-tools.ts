@@ -137,7 +137,7 @@ export const mapTools = bilingual(
       },
       marker: { start: 'Tryck där markeringen ska stå' },
       symbol: { start: 'Tryck där karttecknet ska stå' },
-      line: { start: 'Tryck längs linjen, eller gå den' },
+      line: { start: 'Tryck ut linjen, eller gå längs den' },
     },
     cornerHint: 'Dra brytpunkten, eller använd knapparna',
     standDeleted: 'Avdelningen har tagits bort, så verktyget stängdes.',

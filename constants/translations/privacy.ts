@@ -10,7 +10,7 @@ export const privacy = bilingual(
       },
       {
         heading: 'Sent to that server',
-        text: 'Your e-mail and password when you sign in, the changes that you save, and which plans and maps you download. Your position is sent only as part of a stand, plot, marker or symbol that you saved.',
+        text: 'Your e-mail and password when you sign in, the changes that you save, and which plans and maps you download. Your position is sent only as part of a stand, plot, marker, symbol or line that you saved.',
       },
       {
         heading: 'The plan’s history',
@@ -36,7 +36,7 @@ export const privacy = bilingual(
       },
       {
         heading: 'Skickas till den servern',
-        text: 'Din e-post och ditt lösenord när du loggar in, de ändringar du sparar och vilka planer och kartor du hämtar. Din position skickas bara som del av en avdelning, provyta, markering eller ett karttecken som du har sparat.',
+        text: 'Din e-post och ditt lösenord när du loggar in, de ändringar du sparar och vilka planer och kartor du hämtar. Din position skickas bara som del av en avdelning, provyta, markering, linje eller ett karttecken som du har sparat.',
       },
       {
         heading: 'Planens historik',

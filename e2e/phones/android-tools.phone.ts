@@ -25,7 +25,7 @@ const records = planOf({
 
 /** The app's editor on stand 1, with the page's taps and drags as its input and its scene drawn. */
 async function openTool(page, kind) {
-  const { seen, setScene } = await openMapPage(page, { stands: [], target });
+  const { seen, setScene, setLines } = await openMapPage(page, { stands: [], target });
   await expect.poll(() => seen.cameras.length).toBeGreaterThan(0);
   const planner = plannerOn(page);
   const aimAt = (position) => aimByEye(position, target.metresPerPixel);
@@ -41,6 +41,13 @@ async function openTool(page, kind) {
 
   return {
     handles,
+    /** Saves a line, and gives the page the plan's lines in place of the sketch. */
+    async saveLine() {
+      const { changes } = commandOf(editor.tool)(records, environment);
+      await setScene({ shapes: [], points: [] });
+      const lines = applyChanges(records, changes, NOW).all('planLine');
+      await setLines(lines.map((line) => ({ ...line, label: '<b>Brook</b>' })));
+    },
     remedy: (remedy) => send({ type: 'remedy', remedy }),
     choose: (options) => send({ type: 'choose', tool: { ...editor.tool, ...options } }),
     async tap(places) {
@@ -109,6 +116,16 @@ test('splits in three', async ({ page }) => {
   const tool = await openTool(page, 'split');
   await tool.tap('20,-20 20,120 70,120 70,-20');
   await tool.expectResult(at(45, 30), [0.5, 1, 0.3, 0.2]);
+});
+
+test('draws a line, which then has the look of its kind and its label', async ({ page }) => {
+  const tool = await openTool(page, 'line');
+  await tool.choose({ lineKind: 'stream' });
+  await tool.tap('20,-30 180,-30');
+  await tool.saveLine();
+  await expect(page.getByTestId('line-label')).toHaveText('<b>Brook</b>');
+  await expect.poll(() => hueAt(page, at(170, -30))).toBe('blue');
+  expect(await hueAt(page, at(170, -50))).toBe('grey');
 });
 
 test('merges', async ({ page }) => {

@@ -7,7 +7,7 @@ import { StandFeed } from '@/components/Map/leaflet/stand-feed';
 const BUNDLE = join(__dirname, '../../dist/phones/www.bundle');
 
 /** Opens the exported map page, and plays the app's side of Expo's DOM bridge. */
-export async function openMapPage(page, { stands, readTile = () => null, ...scene }) {
+export async function openMapPage(page, { stands, lines = [], readTile = () => null, ...scene }) {
   const [file] = globSync(join(BUNDLE, '*.html'));
   if (!file) throw new Error('No map page was found. Run "npm run build:phones" first.');
 
@@ -19,6 +19,7 @@ export async function openMapPage(page, { stands, readTile = () => null, ...scen
     onPointTap: (id) => seen.pointTaps.push(id),
     onDrag: (drag) => seen.drags.push(drag),
     onCamera: (camera) => seen.cameras.push(camera),
+    pullLines: () => lines,
     pullStands(serial) {
       seen.updates.push(feed.next(stands, serial));
       return seen.updates.at(-1);
@@ -26,7 +27,7 @@ export async function openMapPage(page, { stands, readTile = () => null, ...scen
   };
   const marshalled = {
     names: Object.keys(actions),
-    props: { ...scene, standsRevision: 0, targetRevision: 0 },
+    props: { ...scene, standsRevision: 0, linesRevision: 0, targetRevision: 0 },
   };
   const emit = (type, data) =>
     page.evaluate(
@@ -64,6 +65,11 @@ export async function openMapPage(page, { stands, readTile = () => null, ...scen
     seen,
     setScene(next) {
       Object.assign(marshalled.props, next);
+      return emit('$$props', marshalled);
+    },
+    setLines(next) {
+      lines = next;
+      marshalled.props.linesRevision += 1;
       return emit('$$props', marshalled);
     },
     setStands(next) {

@@ -38,6 +38,18 @@ it("gets a plan from the operator's folder to a planner and back, while the serv
   expect(await api.listPlans()).toEqual([]);
 });
 
+it.each(['create', 'import land.geojson'])('takes a boundary in plan %s', async (command) => {
+  const features = [{ properties: {}, geometry: square(0, 0) }];
+  writeFileSync(join(server.dataDir, 'land.geojson'), JSON.stringify({ features }));
+  const { stdout } = await admin(`plan ${command} --name Åsen --boundary land.geojson`);
+  expect(stdout).toContain('Boundary: 400 m round 1.00 ha');
+  const id = stdout.trimEnd().split('\n').at(-1);
+  const { api } = await server.addPlanner(EMAIL, [id]);
+  expect((await api.fetchBundle(id)).lines).toMatchObject([
+    { kind: 'propertyBoundary', geometry: { coordinates: square(0, 0).coordinates[0] } },
+  ]);
+});
+
 it('names a mistake in one line', async () => {
   writeFileSync(join(server.dataDir, 'cut.geojson'), '{\n"features": [\n}');
   const outcomes = await Promise.all([

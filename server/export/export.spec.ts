@@ -55,6 +55,12 @@ beforeAll(async () => {
     upsert('marker', markerId, { planId, standId, lon, lat, type: 'hazard' }),
     add('marker', { planId, standId: null, lon, lat, type: 'road' }),
     add('planSymbol', { planId, lon, lat, symbolCode: 'spring', rotationDeg: 90 }),
+    add('planLine', {
+      planId,
+      kind: 'ditch',
+      label: 'Norra diket',
+      geometry: { type: 'LineString', coordinates: square(0, 0).coordinates[0].slice(1) },
+    }),
     note('plan', planId, 'Ring ägaren'),
     note('marker', markerId, 'Brant'),
     note('stand', standId, '@blöt; "svacka"\n=2+2'),

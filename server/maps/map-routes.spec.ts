@@ -3,14 +3,17 @@ import { rmSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
 import { loadImage } from '@napi-rs/canvas';
+import range from 'lodash/range';
 import { extract } from 'tar-stream';
 
 import { propose, upsert } from '@/domain/commands/command';
+import { lineThrough } from '@/domain/geometry/line';
 import { at, rowOfStands, square } from '@/domain/testing/fixtures';
 import { countyAt, covers } from '@/domain/tiles/package-coverage';
 import { ancestorOf, tilesIn } from '@/domain/tiles/tile-grid';
 import { unpackEntries } from '@/domain/tiles/tile-tar';
 import { DEMO_ESTATES, inventPlan } from '@/server/demo/invent-plan';
+import { boundaryEntries } from '@/server/import/read-boundary';
 import { startTestServer } from '@/server/testing/test-server';
 import { listPackages } from '@/services/tiles/map-api';
 import { testDevice } from '@/services/testing/test-device';
@@ -176,6 +179,18 @@ it("follows the plan's stands, and changes only when its tiles do", async () => 
   expect([first, grown].map((each) => covers(each, at(7_000, 0)))).toEqual([false, true]);
   expect(covers(grown, at(3_500, 0))).toBe(false);
   expect(grown.sizeBytes).toBeGreaterThan(first.sizeBytes);
+});
+
+it('covers the ground inside a boundary and along a road, in a plan without stands', async () => {
+  importTiles(server, tilesAround({ reachM: 9_000 }));
+  const id = randomUUID();
+  const road = range(0, 7_001, 50).map((step) => at(-step, -step));
+  const entries = boundaryEntries(id, [square(0, 0, 7_000).coordinates[0], road].map(lineThrough));
+  await server.addPlan({ id, name: 'Only lines', entries });
+  const { api } = await server.addPlanner('lines@example.com', [id]);
+  const found = (await listPackages(api)).find(({ planId }) => planId === id);
+  const places = [at(3_500, 3_500), at(-7_000, -7_000), at(-7_000, 0)];
+  expect(places.map((place) => covers(found, place))).toEqual([true, true, false]);
 });
 
 it("draws an invented map for the demo's plans and no others", async () => {

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import MapView, { UrlTile } from 'react-native-maps';
 
+import { LINE_LOOKS } from '@/constants/line-looks';
 import { boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
 import { at, polygon, square } from '@/domain/testing/fixtures';
@@ -52,6 +53,17 @@ async function show(scene = {}) {
   await start();
   return { ...handlers, update: (more) => act(async () => screen.rerender(map(more))) };
 }
+
+it('draws a line in the look of its kind, over its casing, with its label', async () => {
+  const geometry = { type: 'LineString', coordinates: [at(-40, 150), at(140, 150)] };
+  await show({ lines: [{ id: 'b', kind: 'ditch', geometry, label: 'North ditch' }] });
+  const { stroke, dashes, casing } = LINE_LOOKS.ditch;
+  expect(screen.getAllByTestId('polyline').map(({ props }) => props)).toMatchObject([
+    { strokeColor: casing.stroke, lineDashPattern: undefined },
+    { strokeColor: stroke, lineDashPattern: dashes },
+  ]);
+  expect(screen.getByText('North ditch')).toBeOnTheScreen();
+});
 
 it('draws a stand with its hole, and its number as text while the map rests', async () => {
   const ring = (from, to) => [

@@ -21,6 +21,9 @@ export interface StandLabel {
   readonly pixel: Pixel;
 }
 
+export const widthOfPill = (text: string): number =>
+  Math.min(PILL.maxWidth, text.length * LETTER_WIDTH + 2 * PILL.padding);
+
 /** The numbers of the stands in view that have room for one, with none on top of another. */
 export function placeLabels(stands: readonly SceneStand[], viewport: Viewport): StandLabel[] {
   const { toPixel } = projectionOf(viewport);
@@ -29,7 +32,7 @@ export function placeLabels(stands: readonly SceneStand[], viewport: Viewport): 
     const box = boxOf(stand.geometry);
     if (!stand.label || !boxesMeet(box, viewport.box)) continue;
     const text = stand.flagged ? `! ${stand.label}` : stand.label;
-    const width = Math.min(PILL.maxWidth, text.length * LETTER_WIDTH + 2 * PILL.padding);
+    const width = widthOfPill(text);
     const [left, top] = toPixel([box[0], box[3]]);
     const [right, bottom] = toPixel([box[2], box[1]]);
     if (standsOut(stand) || (right - left > width && bottom - top > PILL.height))
