@@ -21,7 +21,9 @@ import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema
 import { writableFields } from '@/domain/schema/payload';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { Consequence } from '@/domain/sync/consequence';
+import { markForReview } from '@/domain/sync/crossed-work';
 
+import { listMisdescribed } from './misdescribed-stands';
 import { concernsStand, type PastAction, type PastChange } from './past-action';
 
 export type TakeBackStop =
@@ -125,7 +127,8 @@ export function takeBack(
     const statusesBefore = keepUntouched(action, newer, records);
     const reversed = reverseAction({ changes: standing, statusesBefore }, records);
     const tidied = tidy(reversed, records, now());
-    const changes = [...reversed, ...tidied];
+    const marks = listMisdescribed(standing, newer, records).flatMap(markForReview);
+    const changes = [...reversed, ...tidied, ...marks.map(({ change }) => change)];
     const after = applyChanges(records, changes, now());
     const lostParent = changes
       .filter(({ entity, entityId }) => after.get(entity, entityId))
@@ -141,6 +144,7 @@ export function takeBack(
           ? [{ type: 'move', entity, id, standId: String(payload.standId) }]
           : [];
       }),
+      ...marks.map(({ consequence }) => consequence),
     ];
     if (consequences.length > 0 && !isEqual(consequences, agreed))
       return { type: 'laterWork', consequences };

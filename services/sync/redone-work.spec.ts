@@ -9,7 +9,7 @@ import { splitStand } from '@/domain/commands/split-stand';
 import { undo } from '@/domain/commands/undo';
 import { environment, square, treatment } from '@/domain/testing/fixtures';
 import { line, shape } from '@/domain/testing/shapes';
-import { bringForwardNow, markDone } from '@/domain/testing/work-commands';
+import { bringForwardNow, eastOf, markDone } from '@/domain/testing/work-commands';
 import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { twoPlanners } from '@/services/testing/two-planners';
 
@@ -130,6 +130,16 @@ describe('a colleague has surveyed the stand', () => {
     expect(await me.cards()).toEqual([]);
     expect(await bundle()).toEqual(before);
   });
+});
+
+it('a part that I felled gets the site index that a colleague has given its stand', async () => {
+  await colleague.runAndSync(editStand(first, { siteIndex: 'G28', cuttingClass: 'S2' }));
+  const records = await me.records();
+  const part = eastOf(records.get('stand', first), 0.7);
+  await me.runAndSync(markDone(records, first, { category: 'finalFelling', part }));
+  await me.choose('keepMine');
+  const felled = (await live('stands')).find(({ number }) => number === '4');
+  expect(felled).toMatchObject({ siteIndex: 'G28', cuttingClass: 'K1', volumeM3ha: 0 });
 });
 
 describe('figures and their year stay together', () => {
