@@ -25,7 +25,7 @@ const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 /** Tries one edit, picked by a `spin` in 0–1. Undefined when the stand has no neighbour for it. */
 export type Trial = (records: PlanRecords, stand: Stand, spin: number) => string | undefined;
 
-export function readEstate(folder: string): PlanRecords {
+function readEstate(folder: string): PlanRecords {
   const { features }: FeatureCollection<Polygon, { number: string }> = JSON.parse(
     readFileSync(join(folder, 'estate/estate.geojson'), 'utf8'),
   );

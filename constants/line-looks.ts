@@ -20,7 +20,7 @@ const onWhite = (stroke: string, width: number, dashes?: number[]): LineLook => 
 });
 
 /** Each differs from the rest in more than colour, and its casing sets it off from stand borders. */
-export const LINE_LOOKS: Record<LineKind, LineLook> = {
+const LINE_LOOKS: Record<LineKind, LineLook> = {
   road: {
     stroke: colors.card,
     width: 3,

@@ -1,7 +1,8 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { splitOffPart, type Proposal, type WorkedPart } from '@/domain/commands/carry-out';
+import { splitOffPart, type SeenTreatment, type WorkedPart } from '@/domain/commands/carry-out';
 import type { Editor } from '@/domain/editor/editor';
+import { findLineFor } from '@/domain/editor/tools/work-part';
 import { buildProposalKey } from '@/domain/rules/completed-work';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
 import type { Position } from '@/domain/schema/polygon';
@@ -34,7 +35,7 @@ export interface OpenedWork {
   readonly href: string;
   readonly stand: Stand;
   readonly ground: Ground;
-  readonly proposal?: Proposal;
+  readonly proposal?: SeenTreatment;
   readonly part?: WorkedPart;
   readonly typed?: FieldValues;
 }
@@ -60,12 +61,19 @@ export function openWork({
 
   // The draft, since after a restart the map may not have taken the tool up yet.
   const draft = useDraftStore.getState().drafts[editorDraftKey(records.planId)];
-  const tool = (draft?.content as Editor | undefined)?.tool;
-  if (tool?.kind !== 'workPart' || tool.form?.href !== href) return undefined;
-  const part = { line: tool.line, at: point.split(',').map(Number) as Position };
+  const drawn = findLineFor(href, (draft?.content as Editor | undefined)?.tool);
+  if (!drawn) return undefined;
+  const part = { line: drawn.line, at: point.split(',').map(Number) as Position };
   let count = 0;
   const divided = splitOffPart(records, stand, part, () => `preview ${count++}`);
   if ('type' in divided) return undefined;
   const ground = measure(divided.part, divided.records);
-  return { href: `${href}&part=${point}`, stand, proposal, ground, part, typed: tool.form.values };
+  return {
+    href: `${href}&part=${point}`,
+    stand,
+    proposal,
+    ground,
+    part,
+    typed: drawn.form?.values,
+  };
 }

@@ -20,7 +20,7 @@ export interface WorkedPart {
 }
 
 /** A treatment as the planner saw it, with the `buildProposalKey` that it had then. */
-export interface Proposal {
+export interface SeenTreatment {
   readonly treatment: Treatment;
   readonly key: string;
 }
@@ -28,7 +28,7 @@ export interface Proposal {
 export interface CarriedOut {
   readonly standId: string;
   /** Without one, the work was never proposed. */
-  readonly proposal?: Proposal;
+  readonly proposal?: SeenTreatment;
   readonly part?: WorkedPart;
   readonly work: Omit<CompletedTreatmentFields, 'standId' | 'proposalKey' | 'recordedAt'>;
   /** Those that change, in the stand or in the part. */

@@ -20,7 +20,7 @@ export interface Environment {
   readonly now: () => string;
 }
 
-/** Names an action whose edits alone would not tell a planner what they did. */
+/** Names an action whose changes alone would not tell a planner what they did. */
 export type ActionKind =
   | 'edit'
   | 'draw'

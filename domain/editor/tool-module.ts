@@ -37,6 +37,8 @@ export interface ToolModule<T extends Tool = Tool> {
   /** The name of an Ionicon. The toolbar's types check it. */
   readonly icon: string;
   readonly group: ToolGroup;
+  /** The toolbar and the sheet do not offer it. */
+  readonly isOpenedByForm?: true;
   /** Undefined if the tool needs a stand and none is selected; the editor then asks for one. */
   start(selected: Stand | undefined): T | undefined;
   /** An event that the tool has no use for leaves the editor as it is. */

@@ -47,9 +47,9 @@ export const TOOLS = {
 } satisfies {
   [Kind in ToolKind]: ToolModule<ToolOf<Kind>>;
 };
-/** Those that the toolbar and the sheet offer. A form opens the other. */
+/** Those that the toolbar and the sheet offer. */
 export const TOOL_KINDS = (Object.keys(TOOLS) as ToolKind[]).filter(
-  (kind): boolean => kind !== 'workPart',
+  (kind) => !(TOOLS[kind] as ToolModule).isOpenedByForm,
 );
 
 export type SavingKind = {

@@ -1,11 +1,10 @@
-import round from 'lodash/round';
-
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { Species } from '@/domain/schema/species';
 
 import { estimateHeightAt, HEIGHT_CURVES } from './height-curve';
 
 /** No Swedish site lies outside this, so another result comes of a slip in height or age. */
-export const SITE_INDEX_RANGE_M = { min: 6, max: 49 } as const;
+const SITE_INDEX_RANGE_M = { min: 6, max: 49 } as const;
 
 export type SiteIndexGap = 'noCurve' | 'ageRange' | 'unlikely';
 
@@ -13,11 +12,6 @@ export type SiteIndexGap = 'noCurve' | 'ageRange' | 'unlikely';
 export type SiteIndexEstimate =
   | { readonly heightM: number; readonly gap?: undefined }
   | { readonly heightM?: undefined; readonly gap: SiteIndexGap };
-
-function wholeMetres(heightM: number): number {
-  // The curve returns 24.5 m at the reference age as 24.499999999999996.
-  return Math.round(round(heightM, 6));
-}
 
 export function estimateSiteIndex(
   species: Species,
@@ -29,12 +23,12 @@ export function estimateSiteIndex(
   const heightM = estimateHeightAt(species, { heightM: topHeightM, ageYears }, curve.referenceAge);
   if (heightM === undefined) return { gap: 'ageRange' };
   const { min, max } = SITE_INDEX_RANGE_M;
-  return wholeMetres(heightM) < min || wholeMetres(heightM) > max
+  return roundCleanly(heightM, 0) < min || roundCleanly(heightM, 0) > max
     ? { gap: 'unlikely' }
     : { heightM };
 }
 
 /** Such as T24. */
 export function writeSiteIndex(species: Species, heightM: number): string {
-  return `${HEIGHT_CURVES[species]?.letter}${wholeMetres(heightM)}`;
+  return `${HEIGHT_CURVES[species]?.letter}${roundCleanly(heightM, 0)}`;
 }

@@ -80,7 +80,7 @@ export function latitudeOf({ geometry }: Pick<StandFields, 'geometry'>): number 
   return (south + north) / 2;
 }
 
-export const VOLUME_TOLERANCE_PCT = 15;
+const VOLUME_TOLERANCE_PCT = 15;
 
 /** The estimate, if the stand's volume is more than the tolerance from it. */
 export function findDisagreeingEstimate(

@@ -10,7 +10,7 @@ import { pointBetween, samePosition } from './segment';
 type Line = readonly Position[];
 
 /** How far short of the border a split may stop. */
-export const CARRY_M = 10;
+const CARRY_M = 10;
 /** A redrawn border is tapped out with little snapping, so its ends may miss by a fingertip. */
 const ANCHOR_M = 25;
 

@@ -9,7 +9,7 @@ import { walkFaces } from './faces';
 import { keyOf } from './segment';
 
 /** A by-product smaller than this, 0.01 ha, is not worth a stand of its own. */
-export const SMALLEST_PIECE_M2 = 100;
+const SMALLEST_PIECE_M2 = 100;
 
 export const isCrumb = (piece: Polygon): boolean => flatAreaM2(piece) < SMALLEST_PIECE_M2;
 export const ringsOf = (pieces: readonly Polygon[]): Ring[] =>

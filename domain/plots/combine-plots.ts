@@ -2,13 +2,13 @@ import groupBy from 'lodash/groupBy';
 import isNil from 'lodash/isNil';
 import maxBy from 'lodash/maxBy';
 import omitBy from 'lodash/omitBy';
-import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { writeSiteIndex } from '@/domain/estimates/site-index';
 import { estimateVolume, type VolumeGap } from '@/domain/estimates/volume';
 import { figuresOf } from '@/domain/rules/plot-figures';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { Species } from '@/domain/schema/species';
 import type { StandFields } from '@/domain/schema/stand';
 
@@ -52,9 +52,8 @@ export interface Combined {
 
 const idsOf = (plots: readonly Plot[]): string[] => plots.map((plot) => plot.id);
 
-/** The first rounding takes away binary dust, so that an exact half always goes up. */
 function roundKnown(value: number | undefined, decimals: number): number | undefined {
-  return value === undefined ? undefined : round(round(value, 8), decimals);
+  return value === undefined ? undefined : roundCleanly(value, decimals);
 }
 
 function meanOf(values: readonly number[]): number | undefined {

@@ -3,7 +3,7 @@ import type { Entity, ParentRef } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
 import type { Position } from '@/domain/schema/polygon';
 
-/** A broken rule. `entityId` is the record whose edit broke it. */
+/** A broken rule. `entityId` is the record whose change broke it. */
 export type Violation = { readonly entityId: string } & (
   | { readonly rule: 'outline'; readonly fault: OutlineFault; readonly at?: Position }
   | {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { textSchema, type RecordMeta } from './common';
-import { buildSchema, field, type FieldTable, type Values } from './field-spec';
+import { buildSchema, field, type FieldTable } from './field-spec';
 import { SPECIES_FIELD } from './species';
 import { STAND_FIELDS } from './stand';
 
@@ -17,7 +17,6 @@ export const STEM_COUNT_FIELDS = {
   species: SPECIES_FIELD,
   stems: field.number({ min: 0, max: 999, decimals: 0, unit: 'stems' }),
 } satisfies FieldTable;
-export type StemCount = Values<typeof STEM_COUNT_FIELDS>;
 
 /** In both lists of counts, no rows means not measured, and a row of 0 that none were found. */
 export const PLOT_FIELDS = {

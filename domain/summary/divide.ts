@@ -1,10 +1,10 @@
-import round from 'lodash/round';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 
 import { largestRemainder } from '@/domain/rules/largest-remainder';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 
 /** What one stand adds to one row. A null key is "not recorded". */
 export interface Part<Key> {
@@ -28,11 +28,6 @@ export interface RowOrder<Key> {
 }
 
 const toWeight = (amount: number): number => Math.round(amount * 100);
-
-/** Drops the noise of floating point first, which would move a value that ends in a half. */
-export function roundCleanly(value: number, decimals: number): number {
-  return round(round(value, decimals + 4), decimals);
-}
 
 /** Rounds amounts so that they add up to their rounded total. */
 export function roundTogether(amounts: readonly number[], decimals: number): number[] {

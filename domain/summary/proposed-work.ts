@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import { totalHa } from '@/domain/rules/land-use';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { measureSteps, removesWood, type MeasuredStep } from '@/domain/rules/treatment-steps';
 import type { Stand } from '@/domain/schema/stand';
 import {
@@ -12,8 +13,6 @@ import {
   type TreatmentCategory,
 } from '@/domain/schema/treatment';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
-
-import { roundCleanly } from './divide';
 
 /** Rounded as it is printed, to 0.01 ha and whole m³sk, so that any list of steps adds up. */
 export interface ProposedStep extends MeasuredStep {

@@ -7,20 +7,14 @@ import uniq from 'lodash/uniq';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { landUseMismatch, totalHa } from '@/domain/rules/land-use';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { LAND_USE_CLASSES, type LandUseArea } from '@/domain/schema/land-use';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { CUTTING_CLASSES, GOAL_CLASSES, type Stand } from '@/domain/schema/stand';
 import { listStands, type ListedStand } from '@/domain/stand-list/filter-stands';
 
 import { AGE_CLASSES, ageClassOf, type AgeClass } from './age-class';
-import {
-  divide,
-  roundCleanly,
-  roundTogether,
-  type Part,
-  type RowOrder,
-  type Share,
-} from './divide';
+import { divide, roundTogether, type Part, type RowOrder, type Share } from './divide';
 import { summariseWork, type ProposedWork } from './proposed-work';
 
 /** A figure per hectare, summed over the productive forest where it is recorded. */

@@ -51,14 +51,14 @@ function onePerRecord(changes: readonly Change[]): Change[] {
   );
 }
 
-/** Whether the edit restores a record that the server has lost, and so must create it anew. */
+/** Whether the change restores a record that the server has lost, and so must create it anew. */
 function recreates({ entity, entityId, payload }: Change, view: LocalView): boolean {
   const lost =
     view.copy.getEvenIfDeleted(entity, entityId)?.version === 0 && !view.creationOf(entityId);
   return lost && payload?.deleted === false;
 }
 
-/** The edit cut down to what it changes; undefined if that is nothing. */
+/** The change cut down to what it alters; undefined if that is nothing. */
 function effectOf(
   change: Change,
   view: LocalView,
@@ -77,7 +77,7 @@ function effectOf(
         keepUnknownKeys(FIELD_TABLES[change.entity], shown, change.payload ?? {}),
       )
     : { ...writableFields(change.entity, held ?? {}), ...change.payload };
-  // An unchanged status still matters beside other edits: it overrules the automatic one.
+  // An unchanged status still matters beside other changes: it overrules the automatic one.
   const overrulesStatus = change.entity === 'stand' && !(alone && isEmpty(fields));
   if (overrulesStatus && change.payload?.status) fields.status = change.payload.status;
   const parsed = parseKnownFields(change.entity, fields, shown);

@@ -46,7 +46,7 @@ export const BLOCKED: Refusal = {
   message: 'It builds on a change that was refused',
 };
 
-/** A group is refused whole, so a change with no fault of its own is blocked by the others. */
+/** An action is refused whole, so a change with no fault of its own is blocked by the others. */
 export function withRefusal(change: QueuedChange): QueuedChange {
   return { ...change, refusal: change.refusal ?? BLOCKED };
 }

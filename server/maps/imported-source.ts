@@ -35,7 +35,7 @@ export function readFacts(file: DatabaseSync): LayerFacts {
  * The file closes when nothing refers to the source any more, so a response that began before
  * the next import ends with the tiles that it began with.
  */
-export function openLayer(path: string): TileSource {
+function openLayer(path: string): TileSource {
   const file = new DatabaseSync(path, { readOnly: true });
   const list = file.prepare(
     'select z, x, y, size, crc from tile where z = ? and x = ? and y between ? and ? order by y',

@@ -128,7 +128,7 @@ export async function isAssigned(
 export const noSuchPlan = (planId: string): UserError =>
   new UserError(`There is no plan with the id ${planId}`);
 
-export async function requirePlan(db: Database, planId: string): Promise<Plan> {
+async function requirePlan(db: Database, planId: string): Promise<Plan> {
   const [plan] = await findPlans(db, { planId });
   if (!plan) throw noSuchPlan(planId);
   return plan;

@@ -8,7 +8,7 @@ const FIRST_BYTES = 16 * 1024;
 /** Below the 1 MB that reverse proxies allow by default. */
 const MOST_BYTES = 512 * 1024;
 const QUICK_MS = 3_000;
-/** 16 kbit/s, the slowest link on which a group that goes alone must still get through. */
+/** 16 kbit/s, the slowest link on which an action that goes alone must still get through. */
 const SLOWEST_BYTES_PER_MS = 2;
 
 export interface Batch {
@@ -22,7 +22,7 @@ export function exceedsLimits({ changes, bytes }: Batch): boolean {
   return changes.length > LIMITS.changesPerRequest || bytes > LIMITS.requestBytes;
 }
 
-/** Cuts the queue into requests of whole groups, sized to what the link has managed so far. */
+/** Cuts the queue into requests of whole actions, sized to what the link has managed so far. */
 export class Batcher {
   private budget = FIRST_BYTES;
 
@@ -32,11 +32,11 @@ export class Batcher {
     let bytes = 0;
     for (const action of queue) {
       if (action.planId !== planId || isRefused(action)) continue;
-      const group = wireChangesOf(action);
-      const size = JSON.stringify(group).length;
+      const own = wireChangesOf(action);
+      const size = JSON.stringify(own).length;
       if (actions.length > 0 && bytes + size > this.budget) break;
       actions.push(action);
-      group.forEach((change) => changes.push(change));
+      own.forEach((change) => changes.push(change));
       bytes += size;
     }
     if (actions.length === 0) return undefined;

@@ -14,35 +14,16 @@ import {
   type StoredMap,
 } from '@/domain/tiles/stored-map';
 import { unpackEntries } from '@/domain/tiles/tile-tar';
-import { ApiError, isUnreachable } from '@/services/api/api-error';
 import type { Database } from '@/services/database/tables';
 
 import { fetchRange, listPackages, type Requester } from './map-api';
 import { folderOf, MapLibrary } from './map-library';
+import { NO_MAPS, problemOf, type MapStatus } from './map-status';
 import type { TileStore } from './tile-store.types';
 
 /** Maps never take this last part of the storage, so that edits can always be saved. */
 export const RESERVED_BYTES = 100_000_000;
 const RETRY_MS = 15_000;
-
-export interface MapStatus {
-  /** False until the device's own records have been read. */
-  readonly loaded: boolean;
-  readonly listed: readonly MapPackage[];
-  readonly stored: Readonly<Record<string, StoredMap>>;
-  /** The range that is on its way, counted from the package's first byte. */
-  readonly arriving: { readonly id: string; readonly bytes: number } | null;
-  /** Why the last round stopped. It is tried again by itself. */
-  readonly problem: 'connection' | 'server' | 'storage' | null;
-}
-
-export const NO_MAPS: MapStatus = {
-  loaded: false,
-  listed: [],
-  stored: {},
-  arriving: null,
-  problem: null,
-};
 
 interface Dependencies {
   readonly db: Database;
@@ -52,11 +33,6 @@ interface Dependencies {
   /** The plans that are on the device, or on their way to it. */
   readonly planIds: () => readonly string[];
   readonly onStatus: (status: MapStatus) => void;
-}
-
-function problemOf(error: unknown): MapStatus['problem'] {
-  if (!(error instanceof ApiError)) return 'storage';
-  return isUnreachable(error.failure) || error.failure === 'badAnswer' ? 'connection' : 'server';
 }
 
 /** One loop, one range at a time, plans' packages before counties. */

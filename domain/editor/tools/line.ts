@@ -26,7 +26,7 @@ const corners = freeCorners<LineTool>({
 });
 
 /** The positions of the line as it would be saved. */
-export function courseOf({ path, isClosed: closes }: LineTool): Path {
+function courseOf({ path, isClosed: closes }: LineTool): Path {
   return withoutRepeats(closes && path.length >= FEWEST_RING_CORNERS ? ringThrough(path) : path);
 }
 

@@ -1,6 +1,7 @@
 import { freeCorners, reduceCorners } from '@/domain/editor/corners';
 import type { Editor } from '@/domain/editor/editor';
 import type { Path } from '@/domain/editor/paths';
+import type { Tool } from '@/domain/editor/tool';
 import type { ToolModule } from '@/domain/editor/tool-module';
 
 import { split } from './split';
@@ -14,6 +15,11 @@ export interface WorkPartTool {
   readonly form?: { readonly href: string; readonly values: Readonly<Record<string, unknown>> };
 }
 
+/** The tool, if it holds the line that was drawn for this form. */
+export function findLineFor(href: string, tool: Tool | undefined): WorkPartTool | undefined {
+  return tool?.kind === 'workPart' && tool.form?.href === href ? tool : undefined;
+}
+
 const corners = freeCorners<WorkPartTool>({
   closes: () => false,
   paths: (tool) => [tool.line],
@@ -24,6 +30,7 @@ const corners = freeCorners<WorkPartTool>({
 export const workPart = {
   icon: split.icon,
   group: split.group,
+  isOpenedByForm: true,
   corners,
   start: (stand): WorkPartTool | undefined =>
     stand && { kind: 'workPart', standId: stand.id, line: [] },

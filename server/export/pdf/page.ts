@@ -8,7 +8,7 @@ import type { Wording } from '@/utils/word-changes';
 /** A4 on its side, in points. */
 export const MARGIN = 36;
 export const PAGE_WIDTH = 842 - 2 * MARGIN;
-export const CELL_PADDING = 3;
+const CELL_PADDING = 3;
 
 /** What every chapter is written from. */
 export interface Printing extends Wording, LoadedPlan {
