@@ -41,7 +41,8 @@ export async function openSite() {
     app.routing(request, response);
   });
   await once(front.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${front.address().port}`;
+  const { port } = front.address();
+  const url = `http://127.0.0.1:${port}`;
 
   return {
     url,
@@ -62,6 +63,9 @@ export async function openSite() {
       };
       return start();
     },
+    /** Nothing answers at the address until `plugIn`, whatever the browser. */
+    unplug: () => front.close().closeAllConnections(),
+    plugIn: () => once(front.listen(port, '127.0.0.1'), 'listening'),
     async close() {
       front.close().closeAllConnections();
       await seeded.remove();
