@@ -25,7 +25,7 @@ const phoneProject = (platform) => ({
   },
   setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|kysely|clipper2-ts|rbush|quickselect|polylabel|tinyqueue|d3-delaunay|delaunator|robust-predicates))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|kysely|clipper2-ts|rbush|quickselect|polylabel|tinyqueue|d3-|internmap|delaunator|robust-predicates))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });
