@@ -132,6 +132,53 @@ describe('a colleague has surveyed the stand', () => {
   });
 });
 
+describe('a colleague has changed the outline', () => {
+  const areas = async () =>
+    (await live('stands')).map(({ number, areaHa }) => `${number}: ${areaHa}`).sort();
+  const splitFirst = (course) => () => splitStand(first, line(course));
+  const [merge, cutOut] = [() => mergeStands(first, second), () => cutOutStand(square(10, 30, 40))];
+
+  // prettier-ignore
+  it.each([
+    ['my split keeps the ground that they merged in', merge, splitFirst('25,-10 25,110'), ['1: 1.75', '3: 1', '4: 0.25']],
+    ['also if that is then cut off', merge, splitFirst('75,-10 75,110'), ['1: 1', '3: 1', '4: 0.25', '5: 0.75']],
+    ['my patch keeps it too', merge, cutOut, ['1: 1.84', '3: 1', '4: 0.16']],
+    ['my patch leaves their part', splitFirst('75,-10 75,110'), cutOut, ['1: 0.59', '2: 1', '3: 1', '4: 0.25', '5: 0.16']],
+    ['my split leaves their patch', cutOut, splitFirst('75,-10 75,110'), ['1: 0.59', '2: 1', '3: 1', '4: 0.16', '5: 0.25']],
+  ])('%s', async (_, theirs, mine, expected) => {
+    await colleague.runAndSync(theirs());
+    await me.runAndSync(mine());
+    await me.choose('keepMine');
+    expect(await areas()).toEqual(expected);
+  });
+});
+
+it('marks a stand in which we each recorded a thinning of our own', async () => {
+  await colleague.runAndSync(markDone(await colleague.records(), first, THINNED));
+  await me.runAndSync(markDone(await me.records(), first, THINNED));
+  expect(await me.choose('keepMine')).toMatchObject([{ type: 'review', id: first }]);
+});
+
+it.each([
+  ['thinned', THINNED, 190],
+  ['felled', { category: 'finalFelling' }, 0],
+])(
+  'bringing a stand forward does not undo that a colleague has %s it',
+  async (_, work, volumeM3ha) => {
+    await colleague.runAndSync(markDone(await colleague.records(), first, work));
+    await me.runAndSync(bringForwardNow([first]));
+    await me.choose('keepMine');
+    expect(await stand(first)).toMatchObject({ inventoryYear: 2027, volumeM3ha });
+  },
+);
+
+it('keeps a growth that I typed for a stand that a colleague has brought forward', async () => {
+  await colleague.runAndSync(bringForwardNow([first]));
+  await me.runAndSync(bringForwardNow([first], { growthM3ha: 7 }));
+  await me.choose('keepMine');
+  expect(await stand(first)).toMatchObject({ volumeM3ha: 250, growthM3ha: 7 });
+});
+
 it('a part that I felled gets the site index that a colleague has given its stand', async () => {
   await colleague.runAndSync(editStand(first, { siteIndex: 'G28', cuttingClass: 'S2' }));
   const records = await me.records();

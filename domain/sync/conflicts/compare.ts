@@ -86,14 +86,15 @@ export interface OutlineSides {
 
 /** The outlines or lines to draw for a card: those that differ, and the server's stands that mine overlap. */
 export function outlinesOf({ actions }: ConflictCard, view: LocalView): OutlineSides | undefined {
-  const pairs = sumActions(actions, view.copy)
-    .changes.filter(
+  const { changes, records } = sumActions(actions, view.copy);
+  const pairs = changes
+    .filter(
       ({ entity, op, payload }) => hasGeometry(entity) && (op === 'delete' || payload?.geometry),
     )
     .map(({ entity, entityId, op }) => {
       const drawn = entity as 'stand' | 'planLine';
       return {
-        mine: op === 'delete' ? undefined : view.records.getEvenIfDeleted(drawn, entityId),
+        mine: op === 'delete' ? undefined : records.getEvenIfDeleted(drawn, entityId),
         server: view.copy.get(drawn, entityId),
       };
     })

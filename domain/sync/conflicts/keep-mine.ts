@@ -20,7 +20,7 @@ import { sumActions } from './my-changes';
 import { findMerged } from './redo-actions';
 import { partiesTo, repair, type RepairContext } from './repairs';
 import { ResolutionDraft } from './resolution-draft';
-import { dropRepeatedWork, fitWorkToGround } from './work-once';
+import { dropRepeatedWork, fitWorkToGround, markRivalCuts } from './work-once';
 
 /** Far more than any real clash needs; it only guards against two repairs undoing each other. */
 const MAX_REPAIRS = 500;
@@ -94,6 +94,7 @@ export function planKeepMine(
   dropRepeatedWork(draft, yielding);
   const parties = fit(draft, { yielding, environment, mergedInto });
   fitWorkToGround(draft);
+  markRivalCuts(draft);
   fitFiguresToYear(draft, actions);
   adjustToColleagues(draft, actions);
   tellLosses(draft, compare(actions, mine, view));

@@ -6,7 +6,7 @@ import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
-import { redoMovedGround, redoSplit } from './redo-ground';
+import { redoGround } from './redo-ground';
 import { redoBringForward, redoWorkInPart } from './redo-work';
 
 // A merge's figures, a split's copies and the land use after either were worked out from what the
@@ -16,7 +16,6 @@ type Redo = (
   action: QueuedAction,
   records: PlanRecords,
   environment: Environment,
-  later: readonly QueuedAction[],
 ) => readonly Change[] | undefined;
 
 const isStand = ({ entity }: Change): boolean => entity === 'stand';
@@ -44,17 +43,17 @@ const redoMerge: Redo = (action, records, environment) => {
 };
 
 const redoSplitOffWork: Redo = (action, records, environment) => {
-  const split = redoSplit(action, records, environment);
+  const split = redoGround(action, records, environment);
   return split && redoWorkInPart(action, split);
 };
 
 const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
   merge: redoMerge,
-  split: redoSplit,
+  split: redoGround,
   splitOffWork: redoSplitOffWork,
   bringForward: redoBringForward,
-  reshape: redoMovedGround,
-  draw: redoMovedGround,
+  reshape: redoGround,
+  draw: redoGround,
 };
 
 /** The same ids each time, so that what the planner agrees to is about the records that are made. */
@@ -93,12 +92,11 @@ export function redoActions(actions: readonly QueuedAction[], base: PlanRecords)
   const mergedIds: string[] = [];
   const changes = actions.flatMap((action, index) => {
     const environment = { newId: deriveIds(action.id), now: () => action.createdAt };
-    const later = actions.slice(index + 1);
-    let redone = REDOS[action.kind]?.(action, records, environment, later)?.map((change) =>
+    let redone = REDOS[action.kind]?.(action, records, environment)?.map((change) =>
       asQueued(change, records),
     );
     if (redone) mergedIds.push(...(findMerged(action) ?? []));
-    if (redone && isBuiltOn(action, later))
+    if (redone && isBuiltOn(action, actions.slice(index + 1)))
       redone = [...redone.filter(isStand), ...action.changes.filter((each) => !isStand(each))];
     const applicable = (redone ?? action.changes).filter(
       ({ before, entity, entityId }) => !before || records.getEvenIfDeleted(entity, entityId),

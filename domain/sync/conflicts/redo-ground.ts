@@ -6,64 +6,64 @@ import type { Environment } from '@/domain/commands/command';
 import { takePatch } from '@/domain/commands/cut-out-stand';
 import { moveGround } from '@/domain/commands/move-ground';
 import { divideStand } from '@/domain/commands/split-stand';
+import { contains } from '@/domain/geometry/contains';
+import { innerPoint } from '@/domain/geometry/inner-point';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Polygon } from '@/domain/schema/polygon';
-import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
+import { nextStandNumber } from '@/domain/rules/next-stand-number';
+import type { Stand } from '@/domain/schema/stand';
+import type { QueuedAction } from '@/domain/sync/queued-action';
+import { cutAgain, isCopiedStand, outlineOf, readGround, type Ground } from './read-ground';
 
-// My outlines stay as I drew them. What follows from them is worked out anew.
-
-const outlineOf = ({ payload }: Change): Polygon => payload?.geometry as Polygon;
-
-/** A stand that was drawn starts unvisited. One that took its values from another never does. */
-export function isCopiedStand({ entity, before, payload }: QueuedChange): boolean {
-  return entity === 'stand' && !before && payload?.status !== 'unvisited';
+function remake(
+  { kind }: QueuedAction,
+  { pieces, patch }: Ground,
+  records: PlanRecords,
+  environment: Environment,
+): Change[] {
+  if (kind === 'reshape') return moveGround(records, pieces, environment);
+  const stands = Object.keys(pieces).flatMap((id) => records.get('stand', id) ?? []);
+  if (!patch) return divideStand(records, stands[0], pieces[stands[0].id], environment.newId);
+  const giver = maxBy(stands, ({ geometry }) => overlapM2(patch, geometry)) as Stand;
+  return takePatch(records, { patch, giver, pieces }, environment);
 }
 
-interface Ground {
-  /** The outlines of each stand that was there before: its own, then its new parts'. */
-  readonly pieces: Record<string, Polygon[]>;
-  readonly patch?: Polygon;
-}
-
-/** A part follows the stand that it came from, and a patch comes before them all. */
-function readGround({ changes }: QueuedAction, records: PlanRecords): Ground | undefined {
-  const pieces: Ground['pieces'] = {};
-  const patches: Polygon[] = [];
-  let outlines = patches;
-  for (const change of changes.filter(({ entity }) => entity === 'stand')) {
-    if (!outlineOf(change)) return undefined;
-    if (change.before) {
-      if (!records.get('stand', change.entityId)) return undefined;
-      outlines = pieces[change.entityId] = [];
-    }
-    if (change.before || isCopiedStand(change)) outlines.push(outlineOf(change));
-  }
-  return outlines === patches ? undefined : { pieces, patch: patches[0] };
-}
-
-/** Gives the stands that were made again the ids and numbers that my later work knows them by. */
-function keepIdentities(redone: readonly Change[], { changes }: QueuedAction): Change[] {
+/**
+ * Gives the stands that were made again the ids and numbers that my later work knows them by.
+ * Undefined if one of mine is not among them.
+ */
+function keepIdentities(
+  remade: readonly Change[],
+  { changes }: QueuedAction,
+  records: PlanRecords,
+): Change[] | undefined {
+  const made = remade.filter(
+    ({ entity, entityId }) => entity === 'stand' && !records.get(entity, entityId),
+  );
   const copied = changes.filter(isCopiedStand);
   const mineById = new Map(
-    redone.flatMap((change) =>
-      copied
-        .filter((mine) => outlineOf(mine) === outlineOf(change))
-        .map((mine) => [change.entityId, mine] as const),
-    ),
+    copied.flatMap((mine) => {
+      const point = innerPoint(outlineOf(mine));
+      const same = made.find((each) => contains(outlineOf(each), point));
+      return same ? [[same.entityId, mine] as const] : [];
+    }),
   );
+  if (mineById.size < copied.length) return undefined;
+
+  const numbered = [...records.all('stand'), ...changes.map(({ payload }) => payload as Stand)];
+  let freeNumber = Number(nextStandNumber(numbered.filter((each) => each?.number)));
   const toMyId = <Value>(value: Value): Value | string =>
     mineById.get(value as string)?.entityId ?? value;
-  return redone.map((change) => ({
-    ...change,
-    entityId: toMyId(change.entityId),
-    payload: change.payload && {
-      ...mapValues(change.payload, toMyId),
-      // After an undone "Keep mine" the server holds them as deleted.
-      ...pick(mineById.get(change.entityId)?.payload, 'number', 'status', 'deleted'),
-    },
-  }));
+  return remade.map((change) => {
+    const mine = mineById.get(change.entityId);
+    // After an undone "Keep mine" the server holds mine as deleted.
+    const identity = mine
+      ? pick(mine.payload, 'number', 'status', 'deleted')
+      : made.includes(change) && { number: String(freeNumber++) };
+    const payload = change.payload && { ...mapValues(change.payload, toMyId), ...identity };
+    return { ...change, entityId: toMyId(change.entityId), payload };
+  });
 }
 
 /** The stands that were drawn beside the rest, with what they were given. */
@@ -76,31 +76,15 @@ function listDrawn({ changes }: QueuedAction): Change[] {
   );
 }
 
-export function redoSplit(
-  action: QueuedAction,
-  records: PlanRecords,
-  { newId }: Environment,
-): Change[] | undefined {
-  const [[standId, outlines] = []] = Object.entries(readGround(action, records)?.pieces ?? {});
-  const stand = records.get('stand', standId ?? '');
-  if (!stand || !outlines) return undefined;
-  return keepIdentities(divideStand(records, stand, outlines, newId), action);
-}
-
-/** A moved or redrawn border, or a cut-out. */
-export function redoMovedGround(
+/** A split, cut-out or moved border: what follows from its outlines is worked out anew. */
+export function redoGround(
   action: QueuedAction,
   records: PlanRecords,
   environment: Environment,
 ): Change[] | undefined {
   const ground = readGround(action, records);
-  if (!ground) return undefined;
-  const { pieces, patch } = ground;
-  const givers = Object.keys(pieces).flatMap((id) => records.get('stand', id) ?? []);
-  const giver = patch && maxBy(givers, ({ geometry }) => overlapM2(patch, geometry));
-  const redone =
-    patch && giver
-      ? takePatch(records, { patch, giver, pieces }, environment)
-      : moveGround(records, pieces, environment);
-  return [...keepIdentities(redone, action), ...listDrawn(action)];
+  const redo = (each: Ground | undefined): Change[] | undefined =>
+    each && keepIdentities(remake(action, each, records, environment), action, records);
+  const redone = ground && (redo(cutAgain(action, ground, records)) ?? redo(ground));
+  return redone && [...redone, ...listDrawn(action)];
 }

@@ -1,14 +1,12 @@
-import isEmpty from 'lodash/isEmpty';
-import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import { bringForward } from '@/domain/commands/bring-forward';
-import { changedFields, type Environment } from '@/domain/commands/command';
+import { upsert, type Environment } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { GROWING_FIGURES } from '@/domain/rules/figures-this-year';
+import type { Given } from '@/domain/rules/figures-this-year';
 import { STAND_FIELD_NAMES, STAND_FIELDS } from '@/domain/schema/stand';
-import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
+import { type QueuedAction } from '@/domain/sync/queued-action';
 
 /** What describes the site, such as its index and goal class, and so is the same after any work. */
 const SITE_FIELDS = STAND_FIELD_NAMES.filter(
@@ -37,31 +35,23 @@ export function redoWorkInPart({ changes }: QueuedAction, split: readonly Change
 }
 
 /**
- * Of many stands, one whose figures a colleague has changed since is left as they left it, unless
- * I went on to give it a figure for this year.
+ * A forecast is made again from what the stand holds now, so it never replaces a colleague's
+ * measurement or felling. The height that I ended with serves where no curve holds.
  */
 export function redoBringForward(
   { changes }: QueuedAction,
   records: PlanRecords,
   environment: Environment,
-  later: readonly QueuedAction[],
 ): readonly Change[] {
-  if (changes.length === 1) {
-    const [change] = changes;
-    const status = records.getEvenIfDeleted('stand', change.entityId)?.status;
-    return [{ ...change, payload: { ...change.payload, status } }];
-  }
-  const remeasured = new Set(
-    changesOf(later)
-      .filter(({ payload }) => GROWING_FIGURES.some((name) => payload?.[name] !== undefined))
-      .map(({ entityId }) => entityId),
-  );
-  const standIds = changes
-    .filter(
-      ({ entityId, before }) =>
-        remeasured.has(entityId) ||
-        isEmpty(changedFields(records.get('stand', entityId) ?? {}, omit(before, 'status'))),
-    )
-    .map(({ entityId }) => entityId);
-  return bringForward(standIds)(records, environment).changes;
+  return changes.flatMap(({ entityId, payload }) => {
+    const redo = (...names: (keyof Given)[]): readonly Change[] =>
+      bringForward([entityId], pick(payload, names) as Given)(records, environment).changes;
+    const byCurve = redo('growthM3ha');
+    const redone = byCurve.length > 0 ? byCurve : redo('growthM3ha', 'meanHeightM');
+    const { growthM3ha } = (payload ?? {}) as Given;
+    const status = records.get('stand', entityId)?.status;
+    // The growth was typed, and stays mine even with nothing left to bring forward.
+    const isGrowthLeft = redone.length === 0 && growthM3ha !== undefined && status;
+    return isGrowthLeft ? upsert('stand', entityId, { growthM3ha, status }) : redone;
+  });
 }

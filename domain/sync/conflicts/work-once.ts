@@ -6,6 +6,7 @@ import { overlapM2 } from '@/domain/geometry/overlap';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { readProposalKey } from '@/domain/rules/completed-work';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { removesWood } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { markForReview } from '@/domain/sync/crossed-work';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
@@ -111,5 +112,17 @@ export function fitWorkToGround(draft: ResolutionDraft): void {
     if (work.areaHa - areaHa < 0.015) continue;
     const removedM3 = work.removedM3 && Math.round((work.removedM3 * areaHa) / work.areaHa);
     draft.set('completedTreatment', work, { areaHa, removedM3 });
+  }
+}
+
+/** My figures and wood took no account of a cut that a colleague has recorded for the same year. */
+export function markRivalCuts(draft: ResolutionDraft): void {
+  const result = draft.result();
+  for (const { standId, year, category } of listMyWork(draft, result)) {
+    const stand = result.get('stand', standId);
+    const hasRival = result
+      .children('completedTreatment', standId)
+      .some((work) => work.year === year && removesWood(work.category) && !draft.isMine(work.id));
+    if (stand && hasRival && removesWood(category)) draft.adjust(markForReview(stand));
   }
 }

@@ -5,7 +5,7 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import { parentOf } from '@/domain/schema/entities';
 import type { Origin } from '@/domain/schema/history';
 import type { Refusal } from '@/domain/schema/wire';
-import { isCopiedStand } from '@/domain/sync/conflicts/redo-ground';
+import { isCopiedStand } from '@/domain/sync/conflicts/read-ground';
 import type { LocalView } from '@/domain/sync/local-view';
 import {
   BLOCKED,

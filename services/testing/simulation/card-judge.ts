@@ -117,6 +117,11 @@ export function judgeOnlyMyFields({ removed, added }, question) {
     )
   )
     return;
+  // A patch is cut out of the stands that lie under it now, which the card shows.
+  const isCutOut = removed.some(
+    ({ kind, changes }) =>
+      kind === 'draw' && changes.some(({ entity, before }) => entity === 'stand' && before),
+  );
   for (const { entity, entityId, payload, before } of changesOf(added)) {
     const isTold = question?.consequences.some(({ id }) => id === entityId);
     if (!before || entity === 'landUseArea' || isTold) continue;
@@ -126,6 +131,7 @@ export function judgeOnlyMyFields({ removed, added }, question) {
     const allowed = [
       'deleted',
       'standId',
+      ...(isCutOut ? ['geometry'] : []),
       ...mine.flatMap((each) => Object.keys(each.payload ?? {})),
     ];
     assert(
