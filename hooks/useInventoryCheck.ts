@@ -1,7 +1,12 @@
 import difference from 'lodash/difference';
 import pick from 'lodash/pick';
 
-import { forecastFigures, GROWING_FIGURES, hasOldFigures } from '@/domain/rules/figures-this-year';
+import {
+  forecastFigures,
+  GROWING_FIGURES,
+  hasFigures,
+  hasOldFigures,
+} from '@/domain/rules/figures-this-year';
 import type { Stand } from '@/domain/schema/stand';
 import type { StandFormValues } from '@/domain/schema/stand-form';
 import { choose } from '@/store/QuestionStore';
@@ -14,7 +19,8 @@ type Check = (values: StandFormValues, changed: object) => Promise<StandFormValu
 
 /**
  * A fresh measurement under an old inventory year would later get those years' growth on top. So
- * the planner is asked which year it is from. Answers the values to save, if any.
+ * the planner is asked which year it is from. A stand's first figures are from this year, or
+ * they could never be brought forward. Answers the values to save, if any.
  */
 export function useInventoryCheck(stand: Stand): Check {
   const texts = useTexts();
@@ -25,8 +31,10 @@ export function useInventoryCheck(stand: Stand): Check {
   return async (values, changed) => {
     const thisYear = new Date().getFullYear();
     const typed = GROWING_FIGURES.filter((name) => name in changed && values[name] !== null);
+    if (typed.length === 0 || 'inventoryYear' in changed) return values;
+    if (!hasFigures(stand)) return { ...values, inventoryYear: values.inventoryYear ?? thisYear };
     const oldYear = hasOldFigures(stand, thisYear) && stand.inventoryYear;
-    if (!oldYear || typed.length === 0 || 'inventoryYear' in changed) return values;
+    if (!oldYear) return values;
 
     const others = difference(GROWING_FIGURES, typed).filter((name) => values[name] !== null);
     const old = { ...stand, growthM3ha: values.growthM3ha };

@@ -21,9 +21,12 @@ const FORM_FACTOR = 0.5;
 
 const isKnown = (value: unknown): value is number => typeof value === 'number';
 
+export const hasFigures = (stand: Stand): boolean =>
+  GROWING_FIGURES.some((name) => isKnown(stand[name]));
+
 export function hasOldFigures(stand: Stand, thisYear: number): boolean {
   const isOld = (stand.inventoryYear ?? thisYear) < thisYear;
-  return isOld && GROWING_FIGURES.some((name) => isKnown(stand[name]));
+  return isOld && hasFigures(stand);
 }
 
 /** The largest share of the mix, or else the species that the site index is given for. */
