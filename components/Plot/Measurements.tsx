@@ -86,21 +86,19 @@ interface Props {
   readonly plot: Plot;
   /** A count of stems alone gives none. */
   readonly hasVolume: boolean;
+  readonly startsOpen: boolean;
 }
 
 /** Mean height with the volume that it gives, and the rest behind one tap. */
-export function Measurements({ plot, hasVolume }: Props): ReactElement {
+export function Measurements({ plot, hasVolume, startsOpen }: Props): ReactElement {
   const texts = useTexts();
   const {
     terms,
     plots: { estimates },
   } = texts;
   const format = useFormat();
-  const { getValues } = useFormContext();
   // It never closes, so no value that is saved is out of sight.
-  const [isOpen, setOpen] = useState(
-    () => !getValues(['meanDiameterCm', 'topHeightM', 'ageYears']).every(isNil),
-  );
+  const [isOpen, setOpen] = useState(startsOpen);
   const { m3ha, gap } = estimateVolume(plot.basalAreas, plot, plot.lat);
 
   function explain(): string | undefined {

@@ -29,6 +29,7 @@ import { Measurements } from './Measurements';
 import { namePlot, standOfPlot } from './name-plot';
 import {
   hasEntries,
+  hasMoreMeasured,
   newPlotValues,
   plotFields,
   plotFormSchema,
@@ -129,7 +130,9 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
     store(
       values,
       undefined,
-      () => stand && onNext(stand.id, { ...values, methods: methods.shown }),
+      () =>
+        stand &&
+        onNext(stand.id, { ...values, methods: methods.shown, hasMore: hasMoreMeasured(values) }),
     ),
   );
   function applyToStand(figures: AppliedFigures): Promise<void> {
@@ -179,7 +182,11 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
         >
           {index === 0 && (
             <>
-              <Measurements plot={inHand} hasVolume={methods.shown.includes('counts')} />
+              <Measurements
+                plot={inHand}
+                hasVolume={methods.shown.includes('counts')}
+                startsOpen={!!carried?.hasMore || hasMoreMeasured(shown)}
+              />
               <MeanLine plots={chooseUsualPlots(all, work, inHand)} />
             </>
           )}

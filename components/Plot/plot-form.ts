@@ -48,7 +48,12 @@ export type PlotFormValues = z.infer<typeof plotFormSchema>;
 /** What "Save and next" hands on to the next plot. */
 export type Carried = Pick<PlotFormValues, 'species' | 'radiusM' | 'relascopeFactor'> & {
   readonly methods: readonly Method[];
+  /** Whether diameter, top height or age was taken, so that the next plot shows them. */
+  readonly hasMore: boolean;
 };
+
+export const hasMoreMeasured = (values: PlotFormValues): boolean =>
+  ![values.meanDiameterCm, values.topHeightM, values.ageYears].every(isNil);
 
 const OPTIONAL = [...PLOT_MEASUREMENTS, 'relascopeFactor', 'siteIndexSpecies', 'note'] as const;
 const BLANK_ROWS = fromPairs(SPECIES.map((species) => [species, null]));
