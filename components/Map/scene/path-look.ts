@@ -25,11 +25,13 @@ const withOpacity = (color: string, opacity: number): string =>
     .toString(16)
     .padStart(2, '0');
 
-/** The same hue, mixed with white until it stands out from dark forest. */
+/** The same hue, mixed with white until it stands out from dark forest. Black becomes white. */
 const lightened = (color: string): string =>
-  color.replace(/\w\w/g, (channel) =>
-    Math.round(255 - (255 - parseInt(channel, 16)) * PHOTO.colorShare).toString(16),
-  );
+  color === colors.text
+    ? colors.card
+    : color.replace(/\w\w/g, (channel) =>
+        Math.round(255 - (255 - parseInt(channel, 16)) * PHOTO.colorShare).toString(16),
+      );
 
 /** A photo is there to be seen, and has both dark forest and pale clearings. */
 const onPhoto = (look: PathLook, color: string): PathLook => ({
