@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -15,5 +17,6 @@ export function measureProductiveHa(stand: Stand, rows: readonly LandUseArea[]):
 /** The standing volume in m³sk; undefined for forest whose volume is not recorded. */
 export function measureVolumeM3({ volumeM3ha }: Stand, productiveHa: number): number | undefined {
   if (productiveHa === 0) return 0;
-  return typeof volumeM3ha === 'number' ? volumeM3ha * productiveHa : undefined;
+  // Exact in hundredths. The noise of floating point would make 45 × 2.30 round down to 103.
+  return typeof volumeM3ha === 'number' ? round(volumeM3ha * productiveHa, 2) : undefined;
 }

@@ -64,7 +64,9 @@ function writeDescription(listed: ListedStand, printing: Printing): Content[] {
       .map((row) => `${nameOf(terms.landUse, row.class)} ${format.hectares(row.areaHa)}`),
   ];
   return [
-    { text: compact(facts).join(' · '), color: colors.secondaryText },
+    ...(facts.some(Boolean)
+      ? [{ text: compact(facts).join(' · '), color: colors.secondaryText }]
+      : []),
     ...treatments.flatMap((treatment) => writeTreatment(treatment, listed, printing)),
     ...byLatestWork(records.children('completedTreatment', stand.id)).map((work) =>
       compact([
