@@ -28,6 +28,7 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
   const { terms, common, stands } = useTexts();
   const format = useFormat();
   const treatments = useChildren('treatment', stand.id);
+  const landUse = useChildren('landUseArea', stand.id);
   const concerns = useConcerns(stand);
   return (
     <>
@@ -47,7 +48,7 @@ export function StandHeader({ stand, handle }: Props): ReactElement {
             <AppText maxFontSizeMultiplier={1.3}>{format.area(areaM2(stand.geometry))}</AppText>
             {handle && <AttentionCount count={concerns.length} />}
           </Inline>
-          <UrgentTreatment treatments={byUrgency(treatments)} />
+          <UrgentTreatment ground={{ treatments: byUrgency(treatments), landUse }} />
         </View>
         <RoundButton
           look="grey"

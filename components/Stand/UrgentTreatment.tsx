@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, treatmentColors } from '@/constants/theme';
-import type { Treatment } from '@/domain/schema/treatment';
 import { useTexts } from '@/hooks/useTexts';
-import { describeUrgent } from '@/utils/describe-listed';
+import { describeUrgent, type ProposedGround } from '@/utils/describe-listed';
 
 interface Props {
-  /** The most urgent first. */
-  readonly treatments: readonly Treatment[];
+  readonly ground: ProposedGround;
   readonly numberOfLines?: number;
 }
 
 /** One line on the treatment that colours a stand. */
-export function UrgentTreatment({ treatments, numberOfLines }: Props): ReactElement {
+export function UrgentTreatment({ ground, numberOfLines }: Props): ReactElement {
   const texts = useTexts();
-  const text = describeUrgent(treatments, texts);
+  const { treatments } = ground;
+  const text = describeUrgent(ground, texts);
   if (treatments.length === 0)
     return (
       <AppText variant="secondary" numberOfLines={numberOfLines}>

@@ -18,6 +18,7 @@ import {
 } from '@/domain/schema/land-use-form';
 import type { Stand } from '@/domain/schema/stand';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useForestCheck } from '@/hooks/useForestCheck';
 import { useChildren, useRecords } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 
@@ -27,6 +28,7 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   const { stands } = useTexts();
   const format = useFormat();
   const stored = useChildren('landUseArea', stand.id);
+  const checkForest = useForestCheck(stand);
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand-land-use?id=${stand.id}`,
     title: (texts) => texts.stands.landUseOf(stand.number),
@@ -36,9 +38,11 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const rows: LandUseRow[] = useWatch({ control: form.control, name: 'rows' });
-  const onSave = submit((values) =>
-    save(saveLandUse(stand.id, initial.rows as LandUseRow[], values.rows)),
-  );
+  const onSave = submit(async (values) => {
+    const figures = await checkForest(values.rows);
+    if (figures)
+      await save(saveLandUse(stand.id, initial.rows as LandUseRow[], values.rows, figures));
+  });
 
   const areas = [format.hectares(totalHaOf(rows)), format.hectares(stand.areaHa)] as const;
   const addsUp = landUseMismatch(stand, [{ areaHa: totalHaOf(rows) }]) === undefined;

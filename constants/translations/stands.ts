@@ -53,6 +53,13 @@ export const stands = bilingual(
       `Land use totals ${total}, but the stand is ${area}.`,
     takeTheRest: (area: string) => `Give this row the rest, ${area}`,
     fixLandUse: 'Adjust to stand area',
+    noForestLeft: {
+      title: 'Clear the forest’s figures?',
+      message:
+        'No productive forest is left in the stand. Its figures, classes and species mix no longer count, but are still shown in lists and in the plan.',
+      clear: 'Clear and save',
+      keep: 'Keep and save',
+    },
 
     list: 'Stand list',
     search: 'Search stands',
@@ -122,6 +129,13 @@ export const stands = bilingual(
     landUseOff: (total, area) => `Ägoslagen är sammanlagt ${total}, men avdelningen är ${area}.`,
     takeTheRest: (area) => `Ge den här raden resten, ${area}`,
     fixLandUse: 'Justera till avdelningens areal',
+    noForestLeft: {
+      title: 'Tömma skogsuppgifterna?',
+      message:
+        'Avdelningen har ingen produktiv skogsmark kvar. Dess värden, klasser och trädslag räknas inte längre, men syns ändå i listor och i planen.',
+      clear: 'Töm och spara',
+      keep: 'Behåll och spara',
+    },
 
     list: 'Avdelningslista',
     search: 'Sök avdelning',

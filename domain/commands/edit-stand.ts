@@ -38,6 +38,7 @@ export function saveLandUse(
   standId: string,
   shown: readonly LandUseRow[],
   rows: readonly LandUseRow[],
+  figures: Partial<StandValues> = {},
 ): Command {
   return (_, { newId }) => {
     const removals = shown.flatMap(({ recordId }) =>
@@ -51,6 +52,7 @@ export function saveLandUse(
       const changed = changedFields(shown.find((row) => row.recordId === recordId) ?? {}, fields);
       return isEmpty(changed) ? [] : [upsert('landUseArea', recordId, changed)];
     });
-    return propose('edit', [...removals, ...upserts]);
+    const ofStand = isEmpty(figures) ? [] : [upsert('stand', standId, figures)];
+    return propose('edit', [...removals, ...upserts, ...ofStand]);
   };
 }

@@ -31,7 +31,7 @@ export const StandListRow = memo(function StandListRow({
   isMarked,
   onOpen,
 }: Props): ReactElement {
-  const { stand, treatments } = listed;
+  const { stand } = listed;
   const myEmail = useSessionStore((session) => session.email);
   const change = lines.change > 0 && pickChange(listed, flags);
   const texts = useTexts();
@@ -65,7 +65,7 @@ export const StandListRow = memo(function StandListRow({
       <AppText variant="secondary" numberOfLines={lines.facts}>
         {facts.filter(Boolean).join(' · ')}
       </AppText>
-      <UrgentTreatment treatments={treatments} numberOfLines={lines.treatment} />
+      <UrgentTreatment ground={listed} numberOfLines={lines.treatment} />
       {!!concerns && (
         <AppText variant="secondary" color={colors.warningText} numberOfLines={lines.concerns}>
           {concerns}

@@ -29,7 +29,7 @@ interface Props {
 
 export const TableRow = memo(function TableRow(props: Props): ReactElement {
   const { listed, columns, flags, height, isMarked, onOpen } = props;
-  const { stand, treatments, concerns } = listed;
+  const { stand, concerns } = listed;
   const texts = useTexts();
   const format = useFormat();
   const myEmail = useSessionStore((session) => session.email);
@@ -46,7 +46,7 @@ export const TableRow = memo(function TableRow(props: Props): ReactElement {
     siteIndex: stand.siteIndex || UNKNOWN,
     cuttingClass: stand.cuttingClass ?? UNKNOWN,
     goalClass: stand.goalClass ?? UNKNOWN,
-    treatment: describeUrgent(treatments, texts),
+    treatment: describeUrgent(listed, texts),
     changed: change ? `${format.moment(change.at)} ${nameAuthor(change, myEmail, texts)}` : '',
     attention: describeConcernsBriefly(concerns, texts),
   };
@@ -56,7 +56,7 @@ export const TableRow = memo(function TableRow(props: Props): ReactElement {
     .map(({ by }) => `${nameColumn(by, texts)} ${words[by]}`);
 
   function drawCell(by: SortColumn): ReactElement {
-    if (by === 'treatment') return <UrgentTreatment treatments={treatments} numberOfLines={2} />;
+    if (by === 'treatment') return <UrgentTreatment ground={listed} numberOfLines={2} />;
     if (by === 'attention' && !flags.includes(by))
       return <AttentionCount count={concerns.length} />;
     const look = {

@@ -44,7 +44,7 @@ export function layOutCards(
       : '';
     const lines = {
       facts: countLines(FACTS_LENGTH),
-      treatment: countLines(describeUrgent(listed.treatments, texts).length + DOT_LENGTH),
+      treatment: countLines(describeUrgent(listed, texts).length + DOT_LENGTH),
       concerns: countLines(concerns.length),
       change,
     };
