@@ -1,23 +1,6 @@
-import { at } from '@/domain/testing/fixtures';
-import { STEP_M } from '@/domain/walk/step-detector';
-
 import { expect } from './support/fixtures';
-import { installLegs } from './support/legs';
+import { installLegs, walk } from './support/legs';
 import { tapAt, test } from './support/square-plan';
-
-/** At exactly STEP_M, a millisecond's jitter would decide whether the last fix counts. */
-const STRIDE_M = STEP_M * 1.25;
-
-function walk(page, ...corners) {
-  const positions = corners.slice(1).flatMap(([x, y], index) => {
-    const [fromX, fromY] = corners[index];
-    const count = Math.round(Math.hypot(x - fromX, y - fromY) / STRIDE_M);
-    return Array.from({ length: count + 1 }, (_, step) =>
-      at(fromX + ((x - fromX) * step) / count, fromY + ((y - fromY) * step) / count),
-    );
-  });
-  return page.evaluate((each) => window.walkThrough(each), positions);
-}
 
 test.beforeEach(async ({ planner, page, squares }) => {
   await squares.openOn(planner);

@@ -16,14 +16,15 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+export const findProgram = (names) =>
+  names
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+
 /** CHROME_PATH, then PATH, then the usual places, then Playwright's own download. */
 export function browserPath() {
-  const onPath = NAMES.flatMap((name) =>
-    process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
-  );
-  return [process.env.CHROME_PATH, ...onPath, ...USUAL_PLACES, chromium.executablePath()].find(
-    (path) => path && existsSync(path),
-  );
+  const places = [findProgram(NAMES), ...USUAL_PLACES, chromium.executablePath()];
+  return [process.env.CHROME_PATH, ...places].find((path) => path && existsSync(path));
 }
 
 export const launchOptions = {
