@@ -12,7 +12,7 @@ export const APPLIED_FIELDS = [...PLOT_GIVEN, 'inventoryYear'] as const;
 export type AppliedField = (typeof APPLIED_FIELDS)[number];
 export type AppliedFigures = Pick<StandFields, AppliedField>;
 
-export interface Proposal extends Omit<Combined, 'figures'> {
+export interface FigureOffer extends Omit<Combined, 'figures'> {
   /** Every line that is offered. */
   readonly offered: AppliedFigures;
   /** Those of them that the planner has not left as they are. */
@@ -38,7 +38,7 @@ export function proposeFigures(
   stand: Stand,
   plots: readonly Plot[],
   left: readonly AppliedField[] = [],
-): Proposal {
+): FigureOffer {
   const inventoryYear = Math.max(...plots.map(yearOf));
   const own =
     plots.length === 0 || left.includes('inventoryYear') ? {} : carryTo(inventoryYear, stand);
