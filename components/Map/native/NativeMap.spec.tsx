@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import MapView, { UrlTile } from 'react-native-maps';
 
-import { LINE_LOOKS } from '@/constants/line-looks';
+import { lookOfLine } from '@/constants/line-looks';
 import { boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
 import { at, polygon, square } from '@/domain/testing/fixtures';
@@ -57,10 +57,11 @@ async function show(scene = {}) {
 it('draws a line in the look of its kind, over its casing, with its label', async () => {
   const geometry = { type: 'LineString', coordinates: [at(-40, 150), at(140, 150)] };
   await show({ lines: [{ id: 'b', kind: 'ditch', geometry, label: 'North ditch' }] });
-  const { stroke, dashes, casing } = LINE_LOOKS.ditch;
-  expect(screen.getAllByTestId('polyline').map(({ props }) => props)).toMatchObject([
-    { strokeColor: casing.stroke, lineDashPattern: undefined },
-    { strokeColor: stroke, lineDashPattern: dashes },
+  const { stroke, dashes, casing } = lookOfLine('ditch');
+  const passes = screen.getAllByTestId('polyline');
+  expect(passes.map(({ props }) => [props.strokeColor, props.lineDashPattern])).toEqual([
+    [casing.stroke, undefined],
+    [stroke, dashes],
   ]);
   expect(screen.getByText('North ditch')).toBeOnTheScreen();
 });
