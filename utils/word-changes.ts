@@ -122,6 +122,10 @@ export function wordAction(
 ): string[] {
   const { splitOff, mergedWith } = wording.texts.sync;
   const stands = changes.filter((change) => change.entity === 'stand');
+  if (kind === 'bringForward' && stands.length > 1)
+    return [
+      wording.texts.work.broughtUpTo(stands.length, Number(stands[0].payload?.inventoryYear)),
+    ];
   const kept = stands.find((change) => change.before && change.op === 'upsert');
   const others = stands.filter((change) => !change.before || change.op === 'delete');
   if (kept && others.length > 0 && ['split', 'splitOffWork', 'merge'].includes(kind)) {

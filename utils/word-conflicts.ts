@@ -5,6 +5,7 @@ import type { ConflictCard } from '@/domain/sync/conflicts/cards';
 import type { Comparison } from '@/domain/sync/conflicts/compare';
 import type { CardPreview } from '@/domain/sync/conflicts/preview';
 import type { Question } from '@/domain/sync/conflicts/resolve';
+import { isRestOfSweep } from '@/domain/sync/conflicts/take-apart';
 import { findSameWork } from '@/domain/sync/conflicts/work-once';
 import type { Consequence } from '@/domain/sync/consequence';
 import type { LocalView } from '@/domain/sync/local-view';
@@ -52,6 +53,12 @@ export function wordConflict(
 ): string {
   const { causes, someoneElse } = texts.conflicts;
   const who = findColleague(card, view) ?? someoneElse;
+  if (isRestOfSweep(card)) {
+    const numbers = changesOf(card.actions).map(
+      ({ entityId }) => view.records.getEvenIfDeleted('stand', entityId)?.number ?? UNKNOWN,
+    );
+    return texts.work.changedMeanwhile(numbers.join(', '));
+  }
   if (heir) {
     const word = heir.isMerged ? causes.merged : causes.replaced;
     return word(heir.gone.updatedBy ?? someoneElse, heir.gone.number, heir.stand.number);

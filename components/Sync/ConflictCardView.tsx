@@ -12,6 +12,7 @@ import { olderSideOf } from '@/domain/schema/api-level';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { standIdOf, type ConflictCard } from '@/domain/sync/conflicts/cards';
 import { obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/compare';
+import { isRestOfSweep } from '@/domain/sync/conflicts/take-apart';
 import type { LocalView } from '@/domain/sync/local-view';
 import { useCardPreview } from '@/hooks/useCardPreview';
 import { useDecide } from '@/hooks/useDecide';
@@ -37,7 +38,9 @@ export function ConflictCardView({ card, local, view }: Props): ReactElement {
   const failed = card.kind === 'failed';
   const [first] = card.actions[0].changes;
   const standId = standIdOf(first, view);
-  const subject = recordName(standId ? 'stand' : first.entity, standId ?? first.entityId, wording);
+  const subject = isRestOfSweep(card)
+    ? texts.work.bringUp
+    : recordName(standId ? 'stand' : first.entity, standId ?? first.entityId, wording);
   const title = card.cause?.reason === 'forbidden' ? local.plan.name : subject;
   const preview = useCardPreview(card, view);
   const outlines = !failed && outlinesOf(card, view);

@@ -43,7 +43,10 @@ function BringForwardForm({ stand, productiveHa, lacks }: OldStand): ReactElemen
   });
   const typed = useWatch({ control: form.control });
   const growthM3ha = schema.shape.growthM3ha.safeParse(typed.growthM3ha).data;
-  const { figures } = forecastFigures({ ...stand, growthM3ha }, productiveHa, thisYear);
+  const meanHeightM = schema.shape.meanHeightM.safeParse(typed.meanHeightM).data;
+  const { figures } = forecastFigures({ ...stand, growthM3ha }, productiveHa, thisYear, {
+    meanHeightM,
+  });
 
   const onSave = submit(async (given) => {
     if (await checkFigures(changedFields(initial, given)))

@@ -44,6 +44,9 @@ export const work = bilingual(
     bringUp: 'Bring up to this year',
     bringUpTitle: 'Bring up',
     broughtUp: (count: number) => `${stands(count)} brought up to this year`,
+    broughtUpTo: (count: number, year: number) => `${stands(count)} brought up to ${year}`,
+    changedMeanwhile: (numbers: string) =>
+      `These stands were changed on the server meanwhile: ${numbers}. “Keep mine” brings up the figures that they have now.`,
     askGrowth: 'The growth is not recorded. Enter it, so that the volume can follow.',
     askHeight: 'No height curve holds for this species and age. Enter this year’s height.',
     estimated: 'These are estimates. Diameter, stems and status stay as they are.',
@@ -105,6 +108,9 @@ export const work = bilingual(
     bringUpTitle: 'Räkna fram',
     broughtUp: (count) =>
       `${avdelningar(count)} ${count === 1 ? 'framräknad' : 'framräknade'} till i år`,
+    broughtUpTo: (count, year) => `${avdelningar(count)} framräknade till ${year}`,
+    changedMeanwhile: (numbers) =>
+      `De här avdelningarna har ändrats på servern under tiden: ${numbers}. ”Behåll min” räknar fram de värden som de har nu.`,
     askGrowth: 'Tillväxten saknas. Ange den, så att virkesförrådet kan räknas fram.',
     askHeight: 'Ingen höjdkurva gäller för trädslaget och åldern. Ange årets höjd.',
     estimated: 'Värdena är skattade. Diameter, stamantal och status ändras inte.',

@@ -6,6 +6,7 @@ import {
   type Resolved,
   type Situation,
 } from '@/domain/sync/conflicts/resolve';
+import { isSweeping, takeApart } from '@/domain/sync/conflicts/take-apart';
 import { listTouchedIds, undoChoice, type MadeChoice } from '@/domain/sync/conflicts/undo-choice';
 
 import type { Replica } from './replica';
@@ -38,6 +39,16 @@ export function queueDecision(
   environment: Environment,
 ): Promise<DecisionOutcome> {
   return settleCard(replica, decision.card.planId, environment, (now) => resolve(decision, now));
+}
+
+/** Answers whether that has left something to send. */
+export async function queueUndisputed(
+  replica: Replica,
+  planId: string,
+  environment: Environment,
+): Promise<boolean> {
+  if (!replica.queueOf(planId).some(isSweeping)) return false;
+  return (await settleCard(replica, planId, environment, takeApart)).type === 'resolved';
 }
 
 export function queueUndoChoice(

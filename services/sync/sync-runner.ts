@@ -6,6 +6,7 @@ import { canContinueFrom } from '@/domain/sync/bundle';
 import { isRefused } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
+import { queueUndisputed } from '@/services/replica/queue-decision';
 import type { Replica } from '@/services/replica/replica';
 import {
   dropUnusedPlans,
@@ -173,6 +174,8 @@ export class SyncRunner {
         await storeUnsendable(replica, batch.actions[0], FIXED_MESSAGES.tooLarge);
       else await this.send(batch);
     }
+    if (!this.stopped && (await queueUndisputed(replica, planId, this.dependencies)))
+      await this.push(planId);
   }
 
   private async send(batch: Batch): Promise<void> {

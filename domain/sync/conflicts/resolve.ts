@@ -70,7 +70,7 @@ export function reissued(
   }));
 }
 
-function asPending(action: QueuedAction): QueuedAction {
+export function asPending(action: QueuedAction): QueuedAction {
   const changes = action.changes.map((change) => ({ ...change, refusal: undefined }));
   return { ...action, state: 'pending', changes };
 }

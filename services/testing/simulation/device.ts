@@ -5,6 +5,7 @@ import differenceBy from 'lodash/differenceBy';
 import { undo } from '@/domain/commands/undo';
 import { cardsOf, holdsOtherWork } from '@/domain/sync/conflicts/cards';
 import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
+import { isSweeping } from '@/domain/sync/conflicts/take-apart';
 import { changesOf, isRefused } from '@/domain/sync/queued-action';
 import { firstIdOf } from '@/domain/sync/restore/attempt-ids';
 import { queueCommand } from '@/services/replica/queue-command';
@@ -46,7 +47,7 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     }
   }
 
-  /** The runner itself tries held work again. It looks just like the planner's "Try again". */
+  /** The runner itself tries held and undisputed work again, much as "Try again" does. */
   function watchHeldWork(opened) {
     let last = opened.queue;
     opened.subscribe(() => {
@@ -55,7 +56,8 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       last = opened.queue;
       const wasHeld = changesOf(removed).some(({ refusal }) => refusal?.reason === 'forbidden');
       const isReissued = changesOf(added).every(({ id }) => firstIdOf(id) === id);
-      if (!wasHeld || added.length !== removed.length || !isReissued) return;
+      const isTakenApart = removed.some(isSweeping) && added.length > removed.length;
+      if (!(isTakenApart || (wasHeld && added.length === removed.length && isReissued))) return;
       added.forEach(({ id }) => reported.add(id));
       removed.forEach((action) => referee.withdrawn(action));
       added.forEach((action) => referee.saved(userId, action, copiesIn(opened.views.get(planId))));
