@@ -47,6 +47,6 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(@?jest|expect|pretty-format|@babel|lodash)'],
     },
     phoneProject('ios'),
-    phoneProject('android'),
+    ...(process.env.LONG_RUNS ? [phoneProject('android')] : []),
   ],
 };

@@ -208,3 +208,15 @@ describe('figures ten years on', () => {
     expect(forecast({ growthM3ha: null, volumeM3ha: 0 }, {}, 0).lacks).toEqual([]);
   });
 });
+
+it('gives no wood for a cut so far ahead that today’s volume says nothing of it', () => {
+  const followUps = [10, 15].map((yearsAfter) => ({
+    category: 'thinning',
+    yearsAfter,
+    season: 'any',
+    removalPct: 30,
+  }));
+  const chain = { category: 'preCommercialThinning', season: 'any', areaSharePct: 100, followUps };
+  const steps = measureSteps(chain, { volumeM3ha: 50 }, 2);
+  expect(steps.map(({ removedM3 }) => removedM3)).toEqual([null, 30, null]);
+});

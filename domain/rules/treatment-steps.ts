@@ -15,6 +15,8 @@ export const USUAL_REMOVAL_PCT: Partial<Record<TreatmentCategory, number>> = {
   finalFelling: 95,
 };
 
+const PLAN_PERIOD_YEARS = 10;
+
 /** What usually comes after a final felling. */
 export const USUAL_CHAIN: readonly FollowUp[] = [
   { category: 'soilScarification', yearsAfter: 1, season: 'any' },
@@ -69,7 +71,7 @@ export function listSteps(treatment: Chain): Step[] {
 /**
  * Every step covers its treatment's share of the productive area. A later cut takes its part of
  * what the earlier ones leave, with no growth counted. Today's volume says nothing of the forest
- * that follows a final felling.
+ * that follows a final felling, or of a cut more than a plan's period later.
  */
 export function measureSteps(
   treatment: Chain & Pick<TreatmentFields, 'areaSharePct'>,
@@ -80,7 +82,7 @@ export function measureSteps(
   let standingM3 = typeof volumeM3ha === 'number' ? volumeM3ha * areaHa : null;
   return listSteps(treatment).map((step) => {
     if (!removesWood(step.category)) return { ...step, areaHa, removedM3: null };
-    const before = standingM3;
+    const before = step.yearsAfter > PLAN_PERIOD_YEARS ? null : standingM3;
     const removedM3 = before === null || !step.removalPct ? null : (before * step.removalPct) / 100;
     const isKnown = before !== null && removedM3 !== null && step.category !== 'finalFelling';
     standingM3 = isKnown ? before - removedM3 : null;

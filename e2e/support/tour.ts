@@ -50,6 +50,8 @@ export const TOURS = {
       'plan-notes',
       'stands',
       'summary',
+      'history',
+      'export',
       'stand?id=gone',
     ]) {
       await visit(page, `/${address}`);
