@@ -29,5 +29,5 @@ export interface Tables {
 
 export type Database = Kysely<Tables>;
 
-/** Keeps each statement well under SQLite's limit on parameters. */
-export const ROWS_PER_STATEMENT = 500;
+/** Under half of SQLite's 32,766 parameters. In a browser, each statement is a trip to a worker. */
+export const ROWS_PER_STATEMENT = 2000;
