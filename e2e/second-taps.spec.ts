@@ -1,8 +1,12 @@
-import { at } from '@/domain/testing/fixtures';
+import { editStand } from '@/domain/commands/edit-stand';
+import { saveTreatment } from '@/domain/commands/save-treatment';
+import { at, treatment } from '@/domain/testing/fixtures';
+import { PASSWORD } from '@/server/testing/test-server';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { gloveOn } from './support/glove';
 import { openRowPlan } from './support/row-plan';
+import { tapAt, test } from './support/square-plan';
 
 const [longitude, latitude] = at(50, 50);
 test.use({ hasTouch: true, permissions: ['geolocation'], geolocation: { longitude, latitude } });
@@ -148,4 +152,109 @@ test('a second tap does not settle the next conflict', async ({ planner, page, s
   await tapTwice(first('Use server'), page.getByText('2 changes need your attention').last());
   await tapTwice(first('Keep mine'), page.getByText('1 change needs your attention').last());
   await expect(page.getByRole('button', { name: 'Use server' })).toHaveCount(1);
+});
+
+test('nor does it in signing in, work over time, plots, borders, lines and History', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  test.slow();
+  const { tapTwice } = await gloveOn(planner);
+  const button = (name) => page.getByRole('button', { name, exact: true }).last();
+  const dialog = page.getByRole('alertdialog');
+  let count = 0;
+  const saveWith = (name) => tapTwice(button(name), button(`Offline – ${++count} changes pending`));
+  const old = { inventoryYear: new Date().getFullYear() - 10, volumeM3ha: 150, growthM3ha: 5 };
+  for (const id of squares.plan.standIds) await squares.run(editStand(id, old));
+  await squares.run(saveTreatment({ values: treatment(squares.plan.standIds[0]) }));
+
+  await page.goto('/');
+  await page.getByLabel('E-mail').fill('squares@example.com');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tapTwice(button('Sign in'), page.getByRole('group', { name: 'Test plan' }));
+  await planner.openPlan('Test plan');
+  await planner.goOffline();
+
+  await test.step('work over time', async () => {
+    await tapAt(planner, [50, 50]);
+    await tapTwice(button(/Bring up to this year$/), button('Save'));
+    await saveWith('Save');
+    await tapTwice(button(/Carried out\?$/), button('Only a part'));
+    await saveWith('Save');
+    await planner.tap('Stand list');
+    await tapTwice(button('Bring all up to this year'), dialog);
+    await tapTwice(button('Bring up'), button(/^Stand 3 .* 200/));
+    count += 1;
+    await planner.tap('Back');
+  });
+
+  await test.step('Save and next', async () => {
+    await planner.tap('Add sample plot');
+    await page.getByLabel('Pine (m²/ha)').fill('20');
+    await page.getByTestId('plot-map').click();
+    await tapTwice(
+      button('Save and next'),
+      button('Apply to stand').and(page.locator(':disabled')),
+    );
+    count += 1;
+    await planner.tap('Cancel');
+  });
+
+  await test.step('borders and a line', async () => {
+    await planner.startTool('Edit geometry');
+    await planner.drag(at(0, 0), at(15, 15));
+    await saveWith('Save');
+    await planner.startTool('Draw stand');
+    await tapAt(planner, [30, 30], [70, 30], [70, 70]);
+    await tapTwice(button('Save'), button('Cut out of them'));
+    await tapTwice(button('Cut out of them'), page.getByText('starts with stand 1’s figures'));
+    await saveWith('Save');
+    await planner.startTool('Merge');
+    await tapAt(planner, [40, 70]);
+    await saveWith('Save');
+    await planner.startTool('Draw line');
+    await tapAt(planner, [30, 50], [70, 50]);
+    await saveWith('Save');
+    await tapAt(planner, [35, 50]);
+    await planner.tap(/^Road/);
+    await saveWith('Delete');
+  });
+
+  await planner.tap('Plan menu');
+  await planner.tap('History', 'menuitem');
+  const takeBack = page.getByRole('button', { name: 'Take back' });
+  await tapTwice(takeBack.first(), takeBack.nth(count));
+  await planner.goOnline();
+  await expect.poll(squares.bundle).toMatchObject({
+    completedTreatments: [{ removedM3: 60 }],
+    samplePlots: [{}],
+    lines: [{ deleted: false }],
+  });
+});
+
+test('nor in the question about a draft, or in deleting a treatment', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  const { tapTwice } = await gloveOn(planner);
+  const button = (name) => page.getByRole('button', { name, exact: true }).last();
+  await squares.run(saveTreatment({ values: treatment(squares.plan.standIds[0]) }));
+  await squares.openOn(planner);
+  await tapAt(planner, [50, 50]);
+  await planner.tap('Add note');
+  await page.getByRole('textbox', { name: 'Text' }).fill('Wasps');
+  await page.clock.runFor(2000);
+  await page.goto('/');
+  await planner.tap('Open Test plan');
+  await tapAt(planner, [50, 50]);
+  await tapTwice(button('Add note'), button('Start anew'));
+  await tapTwice(button('Continue'), button('Save'));
+  await expect(page.getByRole('textbox', { name: 'Text' })).toHaveValue('Wasps');
+  await planner.tap('Save');
+  await planner.tap('Show all details');
+  await planner.tap(/^Thinning/);
+  const heading = page.getByRole('heading', { name: 'Stand 1', exact: true });
+  await tapTwice(button('Delete'), heading);
 });
