@@ -13,13 +13,12 @@ import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
 import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { AppText } from '@/components/Text/AppText';
-import { mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
+import { growUntilWork, mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
 import { removesWood } from '@/domain/rules/treatment-steps';
 import { SPECIES } from '@/domain/schema/species';
-import type { Stand } from '@/domain/schema/stand';
 import { useTexts } from '@/hooks/useTexts';
 
-import { buildPastYearSpec, needsSpecies } from './work-form';
+import { buildPastYearSpec, needsSpecies, type Ground } from './work-form';
 
 function PlantedSpeciesField(): ReactElement {
   const { terms, work } = useTexts();
@@ -40,15 +39,14 @@ function PlantedSpeciesField(): ReactElement {
   );
 }
 
-interface Props {
-  readonly stand: Stand;
+interface Props extends Ground {
   readonly plannedYear?: number | null;
   /** For work that was never proposed, and whose ground is not drawn. */
   readonly asksShare: boolean;
 }
 
 /** When the work was done, and what it took or planted. */
-export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactElement {
+export function WorkFields({ stand, productiveHa, plannedYear, asksShare }: Props): ReactElement {
   const { work } = useTexts();
   const { setValue } = useFormContext();
   const values = useWatch();
@@ -57,6 +55,7 @@ export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactEleme
   const years = uniq([thisYear - 1, thisYear, Math.min(plannedYear ?? thisYear, thisYear)]);
   const isCut = removesWood(values.category);
   const inventoryYear = stand.inventoryYear ?? thisYear;
+  const isGrown = growUntilWork(stand, productiveHa, values as Work) !== stand;
   const isWoodOfOtherYear =
     isCut && (stand.inventoryYear ?? values.year) !== values.year && values.removedM3 !== null;
   return (
@@ -87,7 +86,11 @@ export function WorkFields({ stand, plannedYear, asksShare }: Props): ReactEleme
           <TableField name="removedM3" />
         </FieldGrid>
       )}
-      {isWoodOfOtherYear && <AppText variant="secondary">{work.oldWood(inventoryYear)}</AppText>}
+      {isWoodOfOtherYear && (
+        <AppText variant="secondary">
+          {(isGrown ? work.grownWood : work.oldWood)(inventoryYear)}
+        </AppText>
+      )}
       {needsSpecies(stand, values) && <PlantedSpeciesField />}
     </>
   );

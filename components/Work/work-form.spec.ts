@@ -4,9 +4,9 @@ import { buildWorkSchema, initialWorkValues, readWorkForm } from './work-form';
 
 const YEAR = new Date().getFullYear();
 const stand = { number: '1', volumeM3ha: 200, ageYears: 45, inventoryYear: YEAR };
-const ground = { stand, productiveHa: 2 };
 
-function save(fields, typed?) {
+function save(fields, typed?, old?) {
+  const ground = { stand: { ...stand, ...old }, productiveHa: 2 };
   const values = initialWorkValues(ground, treatment('s', fields), typed);
   const { data, error } = buildWorkSchema(ground).safeParse(values);
   return data ? readWorkForm(ground, data) : error.issues.map(({ path }) => path.join());
@@ -17,6 +17,15 @@ it('records 120 m³sk for a 30% thinning of 2 ha at 200, and leaves 140 per hect
     work: { category: 'thinning', year: YEAR, areaHa: 2, removedM3: 120, comment: null },
     figures: { volumeM3ha: 140 },
   });
+});
+
+it('takes a cut from old figures as they had grown by its year, if their growth is known', () => {
+  const old = { inventoryYear: YEAR - 10, growthM3ha: 5 };
+  expect(save({}, { year: YEAR - 2 }, old)).toMatchObject({
+    work: { removedM3: 144 },
+    figures: { volumeM3ha: 168, ageYears: 53, inventoryYear: YEAR - 2 },
+  });
+  expect(save({}, {}, { ...old, growthM3ha: null }).figures).toEqual({ volumeM3ha: 140 });
 });
 
 it('starts a stored thinning that has no removal at the usual one, on its share', () => {

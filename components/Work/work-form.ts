@@ -7,7 +7,12 @@ import { z } from 'zod';
 
 import type { CarriedOut } from '@/domain/commands/carry-out';
 import { changedFields } from '@/domain/commands/command';
-import { mayIncludeWork, suggestFigures, type Work } from '@/domain/rules/figures-after-work';
+import {
+  growUntilWork,
+  mayIncludeWork,
+  suggestFigures,
+  type Work,
+} from '@/domain/rules/figures-after-work';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import { measureSteps, removesWood, USUAL_REMOVAL_PCT } from '@/domain/rules/treatment-steps';
 import { completedTreatmentFieldsSchema } from '@/domain/schema/completed-treatment';
@@ -78,10 +83,11 @@ const workSchema = fieldsSchema.pick({
 /** The wood and the stand's figures that follow from the work, which may be half typed. */
 export function suggestValues({ stand, productiveHa }: Ground, values: FieldValues): FieldValues {
   const work = isCountedAlready(stand, values) ? undefined : workSchema.safeParse(values).data;
-  const figures = omitBy(work && suggestFigures(stand, work), (value) => value === undefined);
-  const wood = work && measureSteps({ ...work, season: 'any' }, stand, productiveHa)[0].removedM3;
+  const grown = work ? growUntilWork(stand, productiveHa, work) : stand;
+  const figures = omitBy(work && suggestFigures(grown, work), (value) => value === undefined);
+  const wood = work && measureSteps({ ...work, season: 'any' }, grown, productiveHa)[0].removedM3;
   return {
-    ...pick(formValuesOf({ ...stand, ...figures }), STAND_VALUES),
+    ...pick(formValuesOf({ ...grown, ...figures }), STAND_VALUES),
     removedM3: typeof wood === 'number' ? Math.round(wood) : null,
   };
 }

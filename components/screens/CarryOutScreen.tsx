@@ -121,7 +121,7 @@ function CarryOutForm(opened: OpenedWork): ReactElement {
           <Button tone="tinted" icon="cut-outline" label={work.onlyPart} onPress={drawPart} />
         )}
         <WorkFields
-          stand={ground.stand}
+          {...ground}
           plannedYear={treatment?.plannedYear}
           asksShare={!treatment && !part}
         />

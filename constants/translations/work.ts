@@ -23,6 +23,8 @@ export const work = bilingual(
     keepFigures: 'Yes, keep them',
     changeFigures: 'No, change them',
     oldWood: (year: number) => `Worked out from the volume in ${year}, with no regard to growth.`,
+    grownWood: (year: number) =>
+      `The figures from ${year} are first brought up to the work’s year.`,
     onlyTheRecord: 'Changing or deleting this record leaves the stand’s figures as they are.',
     markedByBoth: (who: string) =>
       `${who} has also marked this as carried out. It is recorded once, whichever you choose.`,
@@ -86,6 +88,7 @@ export const work = bilingual(
     keepFigures: 'Ja, behåll dem',
     changeFigures: 'Nej, ändra dem',
     oldWood: (year) => `Räknat på virkesförrådet ${year}, utan hänsyn till tillväxt.`,
+    grownWood: (year) => `Värdena från ${year} räknas först fram till åtgärdens år.`,
     onlyTheRecord: 'Avdelningens värden påverkas inte om du ändrar eller tar bort den här posten.',
     markedByBoth: (who) =>
       `${who} har också markerat åtgärden som utförd. Den registreras en gång, vad du än väljer.`,

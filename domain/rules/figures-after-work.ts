@@ -4,6 +4,7 @@ import type { Species } from '@/domain/schema/species';
 import type { SpeciesShare, Stand, StandFields } from '@/domain/schema/stand';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
 
+import { forecastFigures, hasOldFigures } from './figures-this-year';
 import { speciesMixOf } from './species-mix';
 import { removesWood } from './treatment-steps';
 
@@ -61,6 +62,13 @@ function plant(stand: Stand, work: Work): Figures {
     ...(isNewForest && { cuttingClass: 'K2' }),
     ...(isNewForest && !stand.ageYears && { inventoryYear: work.year }),
   };
+}
+
+/** A cut took its share of what stood there in its own year. The same stand, if that is unknown. */
+export function growUntilWork(stand: Stand, productiveHa: number, { category, year }: Work): Stand {
+  if (!removesWood(category) || !hasOldFigures(stand, year)) return stand;
+  const { figures, lacks } = forecastFigures(stand, productiveHa, year);
+  return lacks.length === 0 ? { ...stand, ...figures } : stand;
 }
 
 /** The figures that the work changes. Undefined leaves a figure as it is. */
