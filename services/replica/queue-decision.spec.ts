@@ -4,6 +4,8 @@ import { editStand } from '@/domain/commands/edit-stand';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { savePlot } from '@/domain/commands/save-plot';
 import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
+import { undo } from '@/domain/commands/undo';
+import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
 import { environment, plotAt, square, treatment } from '@/domain/testing/fixtures';
 import { FAULTS } from '@/services/testing/simulation/network';
 import { twoPlanners } from '@/services/testing/two-planners';
@@ -105,6 +107,23 @@ it('restores what was deleted with a stand, and not what was deleted before', as
   await me.runAndSync(savePlot({ values: plotAt(first) }));
   expect(await me.choose('keepMine')).toEqual([{ type: 'restore', entity: 'stand', id: first }]);
   expect(await shares()).toEqual([50]);
+});
+
+it('shows a restore that I undid as the deletion that it is', async () => {
+  await colleague.runAndSync(deleteStand(first));
+  await me.runAndSync(savePlot({ values: plotAt(first) }));
+  const decision = { card: (await me.cards())[0], choice: 'keepMine' };
+  const { question: agreed } = await queueDecision(me.replica, decision, environment);
+  const { added } = await queueDecision(me.replica, { ...decision, agreed }, environment);
+  await me.sync();
+  await colleague.sync();
+  await colleague.runAndSync(share(50));
+  await me.runAndSync(undo(added[0]));
+
+  const view = await me.view();
+  const base = withPendingOnly(view, me.replica.queue);
+  const { comparisons } = previewCard((await me.cards())[0], view, base, environment);
+  expect(comparisons).toContainEqual(expect.objectContaining({ id: first, mine: undefined }));
 });
 
 it("keeps an unassigned plan's work on one card, and sends it once the plan is back", async () => {

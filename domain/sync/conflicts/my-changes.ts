@@ -24,9 +24,10 @@ export function firstValues(changes: readonly QueuedChange[]): Payload {
 
 function sumOf(changes: readonly QueuedChange[], records: PlanRecords): Change {
   const { entity, entityId, op } = changes[changes.length - 1];
-  if (op === 'delete') return remove(entity, entityId);
-
   const latest: Payload = Object.assign({}, ...changes.map((change) => change.payload));
+  // Undoing a restore writes the mark back as a field, and is a delete like any other.
+  if (op === 'delete' || latest.deleted) return remove(entity, entityId);
+
   const created = changes.some((change) => !change.before);
   const first = firstValues(changes);
   // A value that was changed and changed back is not mine to write.

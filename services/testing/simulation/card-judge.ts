@@ -93,7 +93,12 @@ export function judgeKeepMine({ preview, question, before, after }) {
     const shown = comparisons.find((each) => each.id === id);
     const changed =
       was.has(id) && is.has(id) ? differing(was.get(id).record, is.get(id).record) : undefined;
-    const isShown = changed ? changed.every((field) => shown?.fields.includes(field)) : !!shown;
+    const isFieldShown = (field) =>
+      shown?.fields.includes(field) ||
+      // A record that the server lacks is shown whole, and "No action" is always the whole stand.
+      (shown?.mine && !shown.server && isEqual(shown.mine[field], is.get(id).record[field])) ||
+      (field === 'areaSharePct' && shown?.mine?.category === 'noAction');
+    const isShown = changed ? changed.every(isFieldShown) : !!shown;
     assert(isShown || isTold(entity, id), `11: a ${entity} changed unannounced (${changed})`);
   }
 

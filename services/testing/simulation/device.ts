@@ -56,7 +56,8 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       last = opened.queue;
       const wasHeld = changesOf(removed).some(({ refusal }) => refusal?.reason === 'forbidden');
       const isReissued = changesOf(added).every(({ id }) => firstIdOf(id) === id);
-      const isTakenApart = removed.some(isSweeping) && added.length > removed.length;
+      const isTakenApart =
+        removed.filter(isRefused).some(isSweeping) && added.length > removed.length;
       if (!(isTakenApart || (wasHeld && added.length === removed.length && isReissued))) return;
       added.forEach(({ id }) => reported.add(id));
       removed.forEach((action) => referee.withdrawn(action));
