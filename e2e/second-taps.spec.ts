@@ -1,6 +1,8 @@
+import { carryOut } from '@/domain/commands/carry-out';
 import { editStand } from '@/domain/commands/edit-stand';
+import { savePlot } from '@/domain/commands/save-plot';
 import { saveTreatment } from '@/domain/commands/save-treatment';
-import { at, treatment } from '@/domain/testing/fixtures';
+import { at, plotAt, treatment } from '@/domain/testing/fixtures';
 import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect } from './support/fixtures';
@@ -233,14 +235,18 @@ test('nor does it in signing in, work over time, plots, borders, lines and Histo
   });
 });
 
-test('nor in the question about a draft, or in deleting a treatment', async ({
+test('nor in the question about a draft, or in deleting a treatment, work or a plot', async ({
   planner,
   page,
   squares,
 }) => {
   const { tapTwice } = await gloveOn(planner);
   const button = (name) => page.getByRole('button', { name, exact: true }).last();
-  await squares.run(saveTreatment({ values: treatment(squares.plan.standIds[0]) }));
+  const [standId] = squares.plan.standIds;
+  const work = { category: 'planting', year: 2020, areaHa: 1 };
+  await squares.run(saveTreatment({ values: treatment(standId) }));
+  await squares.run(carryOut({ standId, work, figures: {} }));
+  await squares.run(savePlot({ values: plotAt(standId, 15, 15) }));
   await squares.openOn(planner);
   await tapAt(planner, [50, 50]);
   await planner.tap('Add note');
@@ -254,7 +260,12 @@ test('nor in the question about a draft, or in deleting a treatment', async ({
   await expect(page.getByRole('textbox', { name: 'Text' })).toHaveValue('Wasps');
   await planner.tap('Save');
   await planner.tap('Show all details');
-  await planner.tap(/^Thinning/);
   const heading = page.getByRole('heading', { name: 'Stand 1', exact: true });
-  await tapTwice(button('Delete'), heading);
+  for (const row of [/^Thinning/, /Planting/, /^Plot 1/]) {
+    await planner.tap(row);
+    await tapTwice(button('Delete'), heading);
+  }
+  await expect
+    .poll(squares.bundle)
+    .toMatchObject({ treatments: [], completedTreatments: [], samplePlots: [], notes: [{}] });
 });
