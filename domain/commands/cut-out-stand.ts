@@ -68,7 +68,8 @@ export function takePatch(
     ...copyStand(records, giver, [patch]),
     ...landUseOf(patch, records, pieces, newId),
   ];
-  const resized = resizeStands(applyChanges(records, created, now()), pieces, environment);
+  const withPatch = applyChanges(records, created, now());
+  const resized = resizeStands(withPatch, pieces, environment, withPatch.get('stand', patch.id));
   return withGroundFollowed(records, [...created, ...resized]);
 }
 

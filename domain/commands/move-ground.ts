@@ -11,6 +11,7 @@ import { upsert, type Environment } from './command';
 import { followGround } from './follow-ground';
 import { resizeRows } from './land-use-changes';
 import { divideStand } from './split-stand';
+import { moveWorkWithGround } from './work-on-moved-ground';
 
 export function outlinesById(stands: readonly Stand[]): OutlinesById {
   return Object.fromEntries(stands.map(({ id, geometry }) => [id, geometry]));
@@ -34,9 +35,11 @@ function piecesHa(pieces: readonly Polygon[]): number {
 export function resizeStands(
   records: PlanRecords,
   pieces: PiecesById,
-  { newId, now }: Environment,
+  environment: Environment,
+  patch?: Stand,
 ): Change[] {
-  const changes: Change[] = [];
+  const { newId, now } = environment;
+  const changes = moveWorkWithGround(records, pieces, environment, patch);
   for (const stand of Object.keys(pieces).flatMap((id) => records.get('stand', id) ?? [])) {
     const outlines = pieces[stand.id];
     const rows = records.children('landUseArea', stand.id);
