@@ -6,13 +6,12 @@ import type { z } from 'zod';
 
 import type { Command } from '@/domain/commands/command';
 import { isSaved } from '@/domain/sync/build-action';
-import type { CommitOutcome } from '@/store/commit';
 import { discardDraft, useDraftStore } from '@/store/DraftStore';
 import { showToast } from '@/store/ToastStore';
 
 import { openForm, useFormDraft, type DraftOptions } from './useFormDraft';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useSave } from './useSave';
+import { useSave, type SaveOutcome } from './useSave';
 import { useTexts } from './useTexts';
 
 interface Options<Values extends FieldValues> extends DraftOptions {
@@ -34,7 +33,7 @@ export interface DraftForm<Values extends FieldValues> {
     command: Command<Stop>,
     message?: string,
     onSaved?: () => void,
-  ): Promise<CommitOutcome | Stop>;
+  ): Promise<SaveOutcome | Stop>;
   /** For what stays on the device: stores it, and closes the form if that worked. */
   store(write: () => Promise<void>): Promise<void>;
 }

@@ -45,6 +45,7 @@ export function useSaveTool(): () => Promise<void> {
         // The editor tells it, beside its place and its cure.
         onRefused: () => undefined,
       });
+      if (outcome.type === 'cancelled') return undefined;
       if (outcome.type !== 'loneFigures') return outcome;
       const answer = await askLoneFigures(outcome.figures, texts, format);
       return answer && saveOrAsk(outcome.answerWith(answer));

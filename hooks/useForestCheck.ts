@@ -1,34 +1,42 @@
+import compact from 'lodash/compact';
 import isEmpty from 'lodash/isEmpty';
 
-import type { Figures } from '@/domain/rules/figures-after-work';
-import { clearForestFigures } from '@/domain/rules/forest-figures';
+import type { ForestLoss } from '@/domain/commands/edit-stand';
+import { clearForestFigures, hasForestWork, needsForest } from '@/domain/rules/forest-figures';
 import type { LandUseRow } from '@/domain/schema/land-use-form';
 import type { Stand } from '@/domain/schema/stand';
 import { choose } from '@/store/QuestionStore';
+import { nameSteps } from '@/utils/describe-treatment';
 
 import { useProductiveHa } from './useProductiveHa';
+import { useChildren } from './useRecords';
 import { useTexts } from './useTexts';
 
-type Check = (rows: readonly LandUseRow[]) => Promise<Figures | undefined>;
+type Check = (rows: readonly LandUseRow[]) => Promise<ForestLoss | undefined>;
 
 /**
- * A mire cut out of a forest starts with that forest's figures, and would be printed with them.
- * Answers what to save in the stand with its new land use, or undefined to keep editing.
+ * A stand that becomes mire or rock would be printed with its forest's figures and treatments.
+ * Answers what is to go with its new land use, or undefined to keep editing.
  */
 export function useForestCheck(stand: Stand): Check {
-  const { stands, forms } = useTexts();
+  const texts = useTexts();
   const wasForest = useProductiveHa(stand) > 0;
+  const treatments = useChildren('treatment', stand.id).filter(hasForestWork);
 
   return async (rows) => {
     const isForest =
       rows.length === 0 || rows.some((row) => row.class === 'productiveForest' && row.areaHa);
-    const cleared = clearForestFigures(stand);
-    if (!wasForest || isForest || isEmpty(cleared)) return {};
-    const { title, message, clear, keep } = stands.noForestLeft;
-    return choose<Figures | undefined>({ title, message }, [
-      { value: cleared, label: clear },
+    const figures = clearForestFigures(stand);
+    const items = compact([
+      !isEmpty(figures) && texts.stands.noForestLeft.figures,
+      ...nameSteps(treatments, needsForest, texts),
+    ]);
+    if (!wasForest || isForest || items.length === 0) return {};
+    const { title, message, clear, keep } = texts.stands.noForestLeft;
+    return choose<ForestLoss | undefined>({ title, message, items }, [
+      { value: { figures, treatments }, label: clear },
       { value: {}, label: keep, tone: 'grey' },
-      { value: undefined, label: forms.keepEditing, tone: 'grey' },
+      { value: undefined, label: texts.forms.keepEditing, tone: 'grey' },
     ]);
   };
 }

@@ -1,6 +1,12 @@
 import { useCallback } from 'react';
 
+import type { Texts } from '@/constants/translations/catalogue';
 import type { Command } from '@/domain/commands/command';
+import {
+  keepCutsOutOfNo,
+  type SetAsideAnswers,
+  type SetAsideQuestion,
+} from '@/domain/commands/set-aside';
 import { undo } from '@/domain/commands/undo';
 import type { QueuedAction } from '@/domain/sync/queued-action';
 import { commit, type CommitOptions, type CommitOutcome } from '@/store/commit';
@@ -8,6 +14,7 @@ import { usePlanStore } from '@/store/PlanStore';
 import { showToast } from '@/store/ToastStore';
 import { describeRefusal } from '@/utils/describe-refusal';
 
+import { askSetAside } from './ask-set-aside';
 import { useFormat, useTexts } from './useTexts';
 
 export interface SaveOptions extends CommitOptions {
@@ -17,10 +24,29 @@ export interface SaveOptions extends CommitOptions {
   readonly onRefused?: (reason: string) => void;
 }
 
+/** The planner may turn down a question on the way. */
+export type SaveOutcome = CommitOutcome | { readonly type: 'cancelled' };
+
 export type Save = <Stop extends { type: string } = never>(
   command: Command<Stop>,
   options?: SaveOptions,
-) => Promise<CommitOutcome | Stop>;
+) => Promise<SaveOutcome | Stop>;
+
+const isSetAsideQuestion = (outcome: { type: string }): outcome is SetAsideQuestion =>
+  outcome.type === 'cutInNo';
+
+async function commitOrAsk<Stop extends { type: string }>(
+  command: Command<Stop>,
+  options: CommitOptions,
+  texts: Texts,
+  answers: SetAsideAnswers = {},
+): Promise<SaveOutcome | Stop> {
+  const outcome = await commit(keepCutsOutOfNo(command, answers), options);
+  if (!isSetAsideQuestion(outcome)) return outcome;
+  const answer = await askSetAside(outcome, texts);
+  if (!answer) return { type: 'cancelled' };
+  return commitOrAsk(command, options, texts, { ...answers, [outcome.stand.id]: answer });
+}
 
 /** Commits a command, and tells the user that it was saved (with undo) or why it was not. */
 export function useSave(): Save {
@@ -29,7 +55,7 @@ export function useSave(): Save {
 
   return useCallback<Save>(
     async function save(command, { message = texts.common.saved, onRefused, ...options } = {}) {
-      const outcome = await commit(command, options);
+      const outcome = await commitOrAsk(command, options, texts);
       const reason = describeRefusal(outcome, texts, format);
       if (reason) (onRefused ?? ((text) => showToast({ text })))(reason);
       if (outcome.type === 'saved') {

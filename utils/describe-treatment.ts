@@ -26,6 +26,16 @@ export function nameChain(chain: Chain, texts: Texts): string {
     .join(' → ');
 }
 
+/** The treatments' steps of some categories, one line each. */
+export function nameSteps(
+  treatments: readonly Chain[],
+  isWanted: (category: Step['category']) => boolean,
+  texts: Texts,
+): string[] {
+  const steps = treatments.flatMap(listSteps).filter(({ category }) => isWanted(category));
+  return steps.map((step) => nameStep(step, texts));
+}
+
 export function describeWood(removedM3: number, { terms }: Texts, format: Format): string {
   return `${format.count(removedM3)}\u00a0${terms.units.m3}`;
 }

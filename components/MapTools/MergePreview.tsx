@@ -43,6 +43,11 @@ export function MergePreview({ kept, other, keepsFigures }: Props): ReactElement
           </AppText>
         ))}
       </View>
+      {other.goalClass && merged.goalClass && other.goalClass !== merged.goalClass && (
+        <AppText variant="strong" color={colors.warningText}>
+          {texts.map.lostGoalClass(other.number, other.goalClass, merged.goalClass)}
+        </AppText>
+      )}
       {lost.length > 0 && (
         <AppText variant="strong" color={colors.errorText}>
           {texts.map.lostTreatments(other.number, lost.join(', '))}

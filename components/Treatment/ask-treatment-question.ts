@@ -1,27 +1,13 @@
 import type { Texts } from '@/constants/translations/catalogue';
 import type { TreatmentInput, TreatmentQuestion } from '@/domain/commands/save-treatment';
-import type { SetAsideQuestion } from '@/domain/commands/set-aside';
-import { listSteps, removesWood } from '@/domain/rules/treatment-steps';
 import { GOAL_CLASSES } from '@/domain/schema/stand';
 import { ask, choose } from '@/store/QuestionStore';
-import { describeTreatment, nameChain, nameStep, nameTreatment } from '@/utils/describe-treatment';
+import { describeTreatment, nameChain, nameTreatment } from '@/utils/describe-treatment';
 
 const QUESTIONS = ['removeOthers', 'leaveNo', 'choosePlacement', 'lowerShares'];
 
 export function isTreatmentQuestion(outcome: { type: string }): outcome is TreatmentQuestion {
   return QUESTIONS.includes(outcome.type);
-}
-
-export function askRemoveCuts(question: SetAsideQuestion, texts: Texts): Promise<boolean> {
-  const { treatments } = texts;
-  const cuts = question.treatments.flatMap(listSteps).filter((step) => removesWood(step.category));
-  return ask({
-    title: treatments.removeCutsTitle,
-    message: treatments.removeCutsMessage,
-    items: cuts.map((step) => nameStep(step, texts)),
-    confirmLabel: treatments.removeAndSave,
-    destructive: true,
-  });
 }
 
 function askGoalClass({ treatments }: Texts): Promise<TreatmentInput['goalClass']> {

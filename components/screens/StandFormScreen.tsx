@@ -10,11 +10,9 @@ import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
 import { VolumeNotice } from '@/components/Stand/Form/VolumeNotice';
-import { askRemoveCuts } from '@/components/Treatment/ask-treatment-question';
 import { nameOf } from '@/constants/translations/bilingual';
 import { changedFields } from '@/domain/commands/command';
 import { saveStandForm } from '@/domain/commands/edit-stand';
-import { withCutsRemovedInNo } from '@/domain/commands/set-aside';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { FieldSpec } from '@/domain/schema/field-spec';
 import { STAND_FIELDS, STAND_FIGURES, type Stand, type StandFigure } from '@/domain/schema/stand';
@@ -51,8 +49,7 @@ const [CODES, FREE_TEXTS] = partition(
 );
 
 function StandForm({ stand, focus }: Props): ReactElement {
-  const texts = useTexts();
-  const { terms, stands, forms, common } = texts;
+  const { terms, stands, forms, common } = useTexts();
   const checkFigures = useFigureCheck();
   const checkInventory = useInventoryCheck(stand);
   const { form, title, initial, problem, submit, save } = useDraftForm({
@@ -80,12 +77,7 @@ function StandForm({ stand, focus }: Props): ReactElement {
     const values = (await checkFigures(changed)) && (await checkInventory(typed, changed));
     if (!values) return;
     if (needsScaling(values.percents) && !(await confirmScaling(values.percents))) return;
-    const edit = saveStandForm(stand.id, initial as StandFormValues, values);
-    let outcome = await save(withCutsRemovedInNo(edit));
-    while (outcome.type === 'removeCuts' && (await askRemoveCuts(outcome, texts))) {
-      const agreedIds = outcome.treatments.map(({ id }) => id);
-      outcome = await save(withCutsRemovedInNo(edit, agreedIds));
-    }
+    await save(saveStandForm(stand.id, initial as StandFormValues, values));
   });
 
   const showInput = (name: StandFigure): ReactElement => (

@@ -39,9 +39,8 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const rows: LandUseRow[] = useWatch({ control: form.control, name: 'rows' });
   const onSave = submit(async (values) => {
-    const figures = await checkForest(values.rows);
-    if (figures)
-      await save(saveLandUse(stand.id, initial.rows as LandUseRow[], values.rows, figures));
+    const loss = await checkForest(values.rows);
+    if (loss) await save(saveLandUse(stand.id, initial.rows as LandUseRow[], values.rows, loss));
   });
 
   const areas = [format.hectares(totalHaOf(rows)), format.hectares(stand.areaHa)] as const;

@@ -72,6 +72,8 @@ export const mapTools = bilingual(
     mergedFigures: 'Figures after the merge',
     lostTreatments: (number: string, names: string) =>
       `Stand ${number}’s treatments are deleted: ${names}`,
+    lostGoalClass: (number: string, from: string, to: string) =>
+      `Stand ${number} goes from goal class ${from} to ${to}.`,
     problemHere: 'The problem is here',
     refused: {
       tooFewPoints: 'The line needs at least 2 points.',
@@ -174,6 +176,8 @@ export const mapTools = bilingual(
     keepFigures: (number) => `Behåll värdena från avdelning ${number}`,
     mergedFigures: 'Värden efter sammanslagningen',
     lostTreatments: (number, names) => `Åtgärderna i avdelning ${number} tas bort: ${names}`,
+    lostGoalClass: (number, from, to) =>
+      `Avdelning ${number} går från målklass ${from} till ${to}.`,
     problemHere: 'Felet är här',
     refused: {
       tooFewPoints: 'Linjen behöver minst 2 punkter.',

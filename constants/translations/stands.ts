@@ -54,9 +54,10 @@ export const stands = bilingual(
     takeTheRest: (area: string) => `Give this row the rest, ${area}`,
     fixLandUse: 'Adjust to stand area',
     noForestLeft: {
-      title: 'Clear the forest’s figures?',
+      title: 'Clear what describes the forest?',
       message:
-        'No productive forest is left in the stand. Its figures, classes and species mix no longer count, but are still shown in lists and in the plan.',
+        'No productive forest is left in the stand. These no longer count, but would still be shown in lists and in the plan:',
+      figures: 'Figures, classes and species mix',
       clear: 'Clear and save',
       keep: 'Keep and save',
     },
@@ -132,7 +133,8 @@ export const stands = bilingual(
     noForestLeft: {
       title: 'Tömma skogsuppgifterna?',
       message:
-        'Avdelningen har ingen produktiv skogsmark kvar. Dess värden, klasser och trädslag räknas inte längre, men syns ändå i listor och i planen.',
+        'Avdelningen har ingen produktiv skogsmark kvar. Det här räknas inte längre, men skulle ändå synas i listor och i planen:',
+      figures: 'Värden, klasser och trädslag',
       clear: 'Töm och spara',
       keep: 'Behåll och spara',
     },

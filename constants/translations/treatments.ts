@@ -48,6 +48,10 @@ export const treatments = bilingual(
     leaveNoTitle: 'Change the goal class from NO?',
     leaveNoMessage: 'An NO stand is left untouched, so it cannot have a felling or thinning.',
     changeGoalTo: (goalClass: string) => `Change to ${goalClass}`,
+    meetsNoTitle: (number: string) => `Stand ${number} is NO`,
+    meetsNoMessage:
+      'NO is left untouched, but these would be proposed there. Choose a goal class that allows them, or keep NO for the whole stand.',
+    keepNo: 'Keep NO and remove them',
     removeCutsTitle: 'Remove the fellings and thinnings?',
     removeCutsMessage:
       'An NO stand is left untouched. Saving removes these, and the steps that follow them:',
@@ -94,6 +98,10 @@ export const treatments = bilingual(
     leaveNoTitle: 'Ändra målklass från NO?',
     leaveNoMessage: 'En NO-avdelning lämnas orörd och kan inte ha avverkning eller gallring.',
     changeGoalTo: (goalClass) => `Ändra till ${goalClass}`,
+    meetsNoTitle: (number) => `Avdelning ${number} är NO`,
+    meetsNoMessage:
+      'NO lämnas orört, men de här åtgärderna skulle gälla där. Välj en målklass som tillåter dem, eller behåll NO för hela avdelningen.',
+    keepNo: 'Behåll NO och ta bort dem',
     removeCutsTitle: 'Ta bort avverkningar och gallringar?',
     removeCutsMessage: 'En NO-avdelning lämnas orörd. Dessa tas bort, liksom stegen efter dem:',
   },

@@ -57,6 +57,8 @@ export type Command<Stop = never> = (
   environment: Environment,
 ) => Action | Stop;
 
+export const isAction = (outcome: { type: string }): outcome is Action => outcome.type === 'action';
+
 export function propose(kind: ActionKind, changes: readonly Change[]): Action {
   return { type: 'action', kind, changes };
 }

@@ -4,7 +4,7 @@ import { polygonOf, withoutRepeats } from '@/domain/geometry/ring';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
 import type { Polygon } from '@/domain/schema/polygon';
-import { propose, upsert, type Action, type Command } from './command';
+import { isAction, propose, upsert, type Command } from './command';
 import { followGround } from './follow-ground';
 
 /** A new stand with the next free number, all of it productive forest. */
@@ -30,8 +30,6 @@ export function drawStand(drawn: Polygon): Command {
     ]);
   };
 }
-
-const isAction = (outcome: { type: string }): outcome is Action => outcome.type === 'action';
 
 /** The command's action, with a new stand on each of the outlines as well. */
 export function withDrawnStands<Stop extends { type: string }>(

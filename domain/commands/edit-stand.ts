@@ -2,13 +2,16 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
+import { needsForest } from '@/domain/rules/forest-figures';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { LandUseFields } from '@/domain/schema/land-use';
 import type { LandUseRow } from '@/domain/schema/land-use-form';
 import type { StandFields, StandStatus } from '@/domain/schema/stand';
 import { sharesIn, type StandFormValues } from '@/domain/schema/stand-form';
+import type { Treatment } from '@/domain/schema/treatment';
 
 import { changedFields, propose, remove, upsert, type Command } from './command';
+import { removeSteps } from './remove-steps';
 
 export type StandValues = Omit<StandFields, 'planId' | 'geometry'>;
 
@@ -33,12 +36,18 @@ export function saveStandForm(
   return editStand(standId, changed);
 }
 
+/** What goes from a stand that has no forest left, once the planner has agreed. */
+export interface ForestLoss {
+  readonly figures?: Partial<StandValues>;
+  readonly treatments?: readonly Treatment[];
+}
+
 /** Adds, changes and removes rows as one action. A row that the form never showed is left alone. */
 export function saveLandUse(
   standId: string,
   shown: readonly LandUseRow[],
   rows: readonly LandUseRow[],
-  figures: Partial<StandValues> = {},
+  { figures = {}, treatments = [] }: ForestLoss = {},
 ): Command {
   return (_, { newId }) => {
     const removals = shown.flatMap(({ recordId }) =>
@@ -53,6 +62,7 @@ export function saveLandUse(
       return isEmpty(changed) ? [] : [upsert('landUseArea', recordId, changed)];
     });
     const ofStand = isEmpty(figures) ? [] : [upsert('stand', standId, figures)];
-    return propose('edit', [...removals, ...upserts, ...ofStand]);
+    const ofWork = treatments.map((treatment) => removeSteps(treatment, needsForest));
+    return propose('edit', [...removals, ...upserts, ...ofStand, ...ofWork]);
   };
 }

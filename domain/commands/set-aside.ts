@@ -1,36 +1,74 @@
-import takeWhile from 'lodash/takeWhile';
-
-import type { Change } from '@/domain/records/apply-changes';
-import { hasCut, removesWood, sortFollowUps } from '@/domain/rules/treatment-steps';
+import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import type { PlanRecords } from '@/domain/records/plan-records';
+import { listNewCutsInNo } from '@/domain/rules/cuts-in-no';
+import { hasCut, removesWood } from '@/domain/rules/treatment-steps';
+import type { Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
 
-import { remove, upsert, type Command } from './command';
+import { isAction, upsert, type Action, type Command } from './command';
+import { removeSteps } from './remove-steps';
 
-/** Answered by saving again with their ids in `mayRemove`. */
+/** A stand that would be NO, or take over NO ground, and have a felling or thinning. */
 export interface SetAsideQuestion {
-  readonly type: 'removeCuts';
+  readonly type: 'cutInNo';
+  readonly kind: Action['kind'];
+  readonly stand: Stand;
+  /** The stand that is NO. In a merge, it may be the one that is taken over. */
+  readonly setAside: Stand;
   readonly treatments: readonly Treatment[];
 }
 
-/** What comes after a cut depends on it, and goes with it. */
-function removeCuts(treatment: Treatment): Change {
-  if (removesWood(treatment.category)) return remove('treatment', treatment.id);
-  const followUps = takeWhile(sortFollowUps(treatment), ({ category }) => !removesWood(category));
-  return upsert('treatment', treatment.id, { followUps });
+/** The treatments whose cuts the planner agreed to remove, or the stand's new goal class. */
+export type SetAsideAnswer =
+  | { readonly mayRemove: readonly string[] }
+  | { readonly goalClass: Exclude<Stand['goalClass'], 'NO'> };
+
+/** By the id of the question's stand. */
+export type SetAsideAnswers = Readonly<Record<string, SetAsideAnswer>>;
+
+const mayClash = ({ entity, op, payload }: Change): boolean =>
+  entity === 'treatment' || (entity === 'stand' && (op === 'delete' || !!payload?.goalClass));
+
+function listClashes({ kind, changes }: Action, before: PlanRecords): SetAsideQuestion[] {
+  // Undo puts back exactly what was there.
+  if (kind === 'undo' || !changes.some(mayClash)) return [];
+  const after = applyChanges(before, changes, '');
+  const askAbout = (stand: Stand, setAside = stand): SetAsideQuestion[] => {
+    const treatments = after.children('treatment', stand.id).filter(hasCut);
+    return treatments.length > 0 ? [{ type: 'cutInNo', kind, stand, setAside, treatments }] : [];
+  };
+  const [kept, other] = changes
+    .filter(({ entity }) => kind === 'merge' && entity === 'stand')
+    .map(({ entityId }) => before.get('stand', entityId));
+  if (kept && other?.goalClass === 'NO') return askAbout(kept, other);
+  return listNewCutsInNo(before, after, changes).flatMap((stand) => askAbout(stand));
 }
 
-/** If `edit` gives a stand the goal class NO, its fellings and thinnings go, once agreed to. */
-export function withCutsRemovedInNo(
-  edit: Command,
-  mayRemove: readonly string[] = [],
-): Command<SetAsideQuestion> {
+function settle(
+  { stand, treatments }: SetAsideQuestion,
+  answer: SetAsideAnswer | undefined,
+): Change[] | undefined {
+  if (!answer) return undefined;
+  if ('goalClass' in answer) return [upsert('stand', stand.id, answer)];
+  if (treatments.some(({ id }) => !answer.mayRemove.includes(id))) return undefined;
+  const removals = treatments.map((treatment) => removeSteps(treatment, removesWood));
+  return [upsert('stand', stand.id, { goalClass: 'NO' }), ...removals];
+}
+
+/** Asks before any command brings NO and a cut together, and adds the answer to its action. */
+export function keepCutsOutOfNo<Stop extends { type: string }>(
+  command: Command<Stop>,
+  answers: SetAsideAnswers = {},
+): Command<Stop | SetAsideQuestion> {
   return (records, environment) => {
-    const action = edit(records, environment);
-    const treatments = action.changes
-      .filter(({ entity, payload }) => entity === 'stand' && payload?.goalClass === 'NO')
-      .flatMap(({ entityId }) => records.children('treatment', entityId).filter(hasCut));
-    if (treatments.some(({ id }) => !mayRemove.includes(id)))
-      return { type: 'removeCuts', treatments };
-    return { ...action, changes: [...action.changes, ...treatments.map(removeCuts)] };
+    const outcome = command(records, environment);
+    if (!isAction(outcome)) return outcome;
+    const changes = [...outcome.changes];
+    for (const clash of listClashes(outcome, records)) {
+      const settled = settle(clash, answers[clash.stand.id]);
+      if (!settled) return clash;
+      changes.push(...settled);
+    }
+    return { ...outcome, changes };
   };
 }

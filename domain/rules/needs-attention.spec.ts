@@ -42,6 +42,8 @@ it.each([
   ['land use 0.01 ha off', {}, { landUse: forest(0.99) }, []],
   ['land use 0.02 ha off', {}, { landUse: forest(0.98) }, ['landUseOff']],
   ['an empty mire', EMPTY, MIRE, []],
+  ['a mire to be restored', EMPTY, { ...MIRE, ...proposing({ category: 'conservation' }) }, []],
+  ['a mire to be thinned', EMPTY, { ...MIRE, ...proposing({}) }, ['workWithoutForest']],
   [
     'a mire with a repeated number',
     EMPTY,

@@ -4,6 +4,7 @@ import type { Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
 import { isBareLand } from '@/domain/summary/age-class';
 
+import { hasForestWork } from './forest-figures';
 import { landUseMismatch } from './land-use';
 import { measureProductiveHa } from './productive-area';
 import { hasCut, isOverdue } from './treatment-steps';
@@ -14,7 +15,7 @@ export type Concern =
   | { readonly type: 'missing'; readonly what: (typeof NEEDED_FIGURES)[number] | 'proposal' }
   | { readonly type: 'volumeFar'; readonly volumeM3ha: number; readonly estimate: number }
   | { readonly type: 'overdue'; readonly treatment: Treatment }
-  | { readonly type: 'cutInNO' | 'landUseOff' | 'numberRepeated' };
+  | { readonly type: 'cutInNO' | 'workWithoutForest' | 'landUseOff' | 'numberRepeated' };
 
 export interface CheckedStand {
   readonly stand: Stand;
@@ -54,9 +55,10 @@ function checkTreatments({ stand, treatments }: CheckedStand, thisYear: number):
 
 /** Why a stand is not ready to be handed over; empty if it is. None of it stops a save. */
 export function listConcerns(checked: CheckedStand, thisYear: number): Concern[] {
-  const { stand, landUse, hasRepeatedNumber } = checked;
+  const { stand, landUse, treatments, hasRepeatedNumber } = checked;
   const isForest = measureProductiveHa(stand, landUse) > 0;
   const concerns = isForest ? [...checkFigures(stand), ...checkTreatments(checked, thisYear)] : [];
+  if (!isForest && treatments.some(hasForestWork)) concerns.push({ type: 'workWithoutForest' });
   if (landUseMismatch(stand, landUse) !== undefined) concerns.push({ type: 'landUseOff' });
   if (hasRepeatedNumber) concerns.push({ type: 'numberRepeated' });
   return concerns;

@@ -2,12 +2,13 @@ import isEqual from 'lodash/isEqual';
 import uniqWith from 'lodash/uniqWith';
 
 import { propose, type Environment } from '@/domain/commands/command';
+import { listNewCutsInNo } from '@/domain/rules/cuts-in-no';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
 
 import { buildAction } from './build-action';
 import type { Consequence } from './consequence';
-import { adjustToOutlines, listPlaced, renumberNewStands } from './crossed-work';
+import { adjustToOutlines, listPlaced, markForReview, renumberNewStands } from './crossed-work';
 import { LocalView, type CopyEntry } from './local-view';
 import { changesOf, isRefused, type QueuedAction } from './queued-action';
 
@@ -79,6 +80,7 @@ export async function reconcilePull(pull: Pull): Promise<Reconciled | undefined>
     ...adjustToOutlines(records, listPlaced(mine), seenByMe),
     ...adjustToOutlines(records, madeByThem, new Map(firstOutlines(mine, 'before'))),
     ...renumberNewStands(records, mine, rivals),
+    ...listNewCutsInNo(view.records, records, changesOf(mine)).flatMap(markForReview),
   ];
   const changes = adjustments.map(({ change }) => change);
   const built = buildAction(after, propose('reconcile', changes), { seq, environment });

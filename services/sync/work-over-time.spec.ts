@@ -4,7 +4,7 @@ import { propose, upsert } from '@/domain/commands/command';
 import { editStand } from '@/domain/commands/edit-stand';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { saveTreatment } from '@/domain/commands/save-treatment';
-import { withCutsRemovedInNo } from '@/domain/commands/set-aside';
+import { keepCutsOutOfNo } from '@/domain/commands/set-aside';
 import { splitStand } from '@/domain/commands/split-stand';
 import { undo } from '@/domain/commands/undo';
 import { USUAL_CHAIN } from '@/domain/rules/treatment-steps';
@@ -219,8 +219,8 @@ it('asks before NO and a cut meet, whichever comes first', async () => {
     followUps: [later],
   });
   const setAside = editStand(standId, { goalClass: 'NO' });
-  expect(await me.run(withCutsRemovedInNo(setAside))).toMatchObject({ treatments: [{ id }] });
-  await me.runAndSync(withCutsRemovedInNo(setAside, [id]));
+  expect(await me.run(keepCutsOutOfNo(setAside))).toMatchObject({ treatments: [{ id }] });
+  await me.runAndSync(keepCutsOutOfNo(setAside, { [standId]: { mayRemove: [id] } }));
   expect(await live('treatments')).toMatchObject([{ category: 'cleaning', followUps: [] }]);
 
   const input = { id, values: { followUps: [later] } };

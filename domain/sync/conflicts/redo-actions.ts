@@ -1,10 +1,13 @@
 import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 
-import { type Environment } from '@/domain/commands/command';
+import { upsert, type Environment } from '@/domain/commands/command';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { hasCut } from '@/domain/rules/treatment-steps';
 import type { Payload } from '@/domain/schema/entities';
+import type { Stand } from '@/domain/schema/stand';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
 import { redoGround } from './redo-ground';
 import { redoBringForward, redoWorkInPart } from './redo-work';
@@ -27,6 +30,18 @@ export function findMerged({ kind, changes }: QueuedAction): [string, string] | 
   return kept && other && [kept.entityId, other.entityId];
 }
 
+/** Where a stand with a cut took over NO, the goal class was my answer, and not worked out. */
+function listChosenGoal(action: QueuedAction, records: PlanRecords): Change[] {
+  const [keptId = '', otherId = ''] = findMerged(action) ?? [];
+  const { payload } = action.changes.find(({ entityId }) => entityId === keptId) ?? {};
+  const wasAsked =
+    records.get('stand', otherId)?.goalClass === 'NO' &&
+    records.children('treatment', keptId).some(hasCut);
+  return wasAsked && payload?.goalClass
+    ? [upsert('stand', keptId, pick(payload as Stand, 'goalClass'))]
+    : [];
+}
+
 const redoMerge: Redo = (action, records, environment) => {
   const merged = findMerged(action);
   const answer = action.answer as Parameters<typeof mergeStands>[2];
@@ -38,6 +53,7 @@ const redoMerge: Redo = (action, records, environment) => {
   const isWorkedOut = ({ entity }: Change): boolean => ['stand', 'landUseArea'].includes(entity);
   return [
     ...redone.changes.filter(isWorkedOut),
+    ...listChosenGoal(action, records),
     ...action.changes.filter((each) => !isWorkedOut(each)),
   ];
 };

@@ -1,6 +1,6 @@
 import { deleteCompletedWork, editCompletedWork } from '@/domain/commands/carry-out';
 import { editStand } from '@/domain/commands/edit-stand';
-import { withCutsRemovedInNo } from '@/domain/commands/set-aside';
+import { keepCutsOutOfNo } from '@/domain/commands/set-aside';
 import { USUAL_CHAIN } from '@/domain/rules/treatment-steps';
 import { treatment } from '@/domain/testing/fixtures';
 import { bringForwardNow, eastOf, markDone, saveAgreeing } from '@/domain/testing/work-commands';
@@ -30,7 +30,7 @@ export function listWorkEdits(records, { between, pick }) {
   const date = ({ id }) =>
     editStand(id, { inventoryYear: 2017, growthM3ha: pick([null, 5, 8]), volumeM3ha: 200 });
   const setAside = ({ id }) =>
-    withCutsRemovedInNo(editStand(id, { goalClass: 'NO' }), ids('treatment'));
+    keepCutsOutOfNo(editStand(id, { goalClass: 'NO' }), { [id]: { mayRemove: ids('treatment') } });
 
   return [
     ...[fell, fell, date, date, setAside].map((command) => ['stand', command]),
