@@ -1,21 +1,25 @@
-import difference from 'lodash/difference';
 import pick from 'lodash/pick';
 
+import { withEarlierFigures } from '@/domain/rules/earlier-figures';
 import {
+  DATED_FIGURES,
+  FORECAST_FIGURES,
   forecastFigures,
-  GROWING_FIGURES,
   hasFigures,
   hasOldFigures,
 } from '@/domain/rules/figures-this-year';
-import type { Stand } from '@/domain/schema/stand';
+import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
 import type { StandFormValues } from '@/domain/schema/stand-form';
 import { choose } from '@/store/QuestionStore';
-import { describeFigure, nameField } from '@/utils/describe-field';
+import { describeFigure, describeValue, nameField } from '@/utils/describe-field';
 
 import { useProductiveHa } from './useProductiveHa';
 import { useFormat, useTexts } from './useTexts';
 
-type Check = (values: StandFormValues, changed: object) => Promise<StandFormValues | undefined>;
+type Check = (
+  values: StandFormValues,
+  changed: Partial<StandFormValues>,
+) => Promise<StandFormValues | undefined>;
 
 /**
  * A fresh measurement under an old inventory year would later get those years' growth on top. So
@@ -30,20 +34,26 @@ export function useInventoryCheck(stand: Stand): Check {
 
   return async (values, changed) => {
     const thisYear = new Date().getFullYear();
-    const typed = GROWING_FIGURES.filter((name) => name in changed && values[name] !== null);
+    const typed = DATED_FIGURES.filter((name) => name in changed && values[name] !== null);
     if (typed.length === 0 || 'inventoryYear' in changed) return values;
     if (!hasFigures(stand)) return { ...values, inventoryYear: values.inventoryYear ?? thisYear };
     const oldYear = hasOldFigures(stand, thisYear) && stand.inventoryYear;
     if (!oldYear) return values;
 
-    const others = difference(GROWING_FIGURES, typed).filter((name) => values[name] !== null);
     const old = { ...stand, growthM3ha: values.growthM3ha };
-    const { figures } = forecastFigures(old, productiveHa, thisYear);
+    const { figures } = forecastFigures(old, productiveHa, thisYear, pick(changed, 'meanHeightM'));
+    const others = FORECAST_FIGURES.filter(
+      (name) => !(name in changed) && values[name] !== null && figures[name] !== values[name],
+    );
     const lacking = others.filter((name) => figures[name] === undefined);
     const describe = (name: (typeof others)[number]): string =>
-      `${nameField(name, texts)} ${format.number(stand[name])} → ${describeFigure(name, figures[name], texts, format)}`;
+      `${nameField(name, texts)} ${describeValue(STAND_FIELDS[name], stand[name], texts, format)} → ${describeFigure(name, figures[name], texts, format)}`;
     const ofThisYear = {
-      value: { ...values, ...pick(figures, others), inventoryYear: thisYear },
+      value: {
+        ...values,
+        ...withEarlierFigures(stand, pick(figures, others)),
+        inventoryYear: thisYear,
+      },
       label: work.fromThisYear,
       detail: others.map(describe).join(' · ') || undefined,
     };

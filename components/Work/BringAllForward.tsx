@@ -31,12 +31,13 @@ export function BringAllForward({ listed }: Props): ReactElement | null {
 
   async function confirmAndSave(): Promise<void> {
     const old = listOldStands(currentRecords(), oldIds, thisYear);
-    const [ready, skipped] = partition(old, ({ lacks }) => lacks.length === 0);
-    const [noGrowth, noCurve] = partition(skipped, ({ lacks }) => lacks[0] === 'growthM3ha');
+    const [noGrowth, ready] = partition(old, 'lacksGrowth');
+    const noCurve = ready.filter(({ stand, figures }) => stand.meanHeightM && !figures.meanHeightM);
     const undated = stands.filter((stand) => !stand.inventoryYear && !!stand.volumeM3ha);
     const items = [
+      ready.some(({ figures }) => figures.earlierFigures) && work.movedToEarlier,
+      noCurve.length > 0 && work.withoutCurve(noCurve.length),
       noGrowth.length > 0 && work.skippedForGrowth(noGrowth.length),
-      noCurve.length > 0 && work.skippedForHeight(noCurve.length),
       undated.length > 0 && work.skippedForYear(undated.length),
     ].filter((item) => item !== false);
     if (ready.length === 0) {

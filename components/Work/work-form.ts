@@ -32,7 +32,7 @@ export interface Ground {
 export const FIGURES_AFTER = [
   'volumeM3ha', 'basalAreaM2', 'stemsPerHa', 'ageYears', 'meanHeightM', 'meanDiameterCm', 'growthM3ha', 'inventoryYear',
 ] as const;
-const STAND_VALUES = [...FIGURES_AFTER, 'cuttingClass', 'percents'] as const;
+const STAND_VALUES = [...FIGURES_AFTER, 'cuttingClass', 'earlierFigures', 'percents'] as const;
 
 /** Work cannot have been done in a year that has not come. */
 export const buildPastYearSpec = (): NumberSpec & { schema: z.ZodNumber } =>

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import isNil from 'lodash/isNil';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,27 +13,28 @@ import { AppText } from '@/components/Text/AppText';
 import { FigureChange } from '@/components/Work/FigureChange';
 import { bringForward, listOldStands, type OldStand } from '@/domain/commands/bring-forward';
 import { changedFields } from '@/domain/commands/command';
-import { forecastFigures, GROWING_FIGURES, type Lack } from '@/domain/rules/figures-this-year';
+import { FORECAST_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
 import { STAND_FIELDS } from '@/domain/schema/stand';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { currentRecords } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { describeValue } from '@/utils/describe-field';
 
 import { GoneScreen } from './GoneScreen';
 
-function BringForwardForm({ stand, productiveHa, lacks }: OldStand): ReactElement {
-  const { terms, work } = useTexts();
+function BringForwardForm({ stand, productiveHa, lacksGrowth }: OldStand): ReactElement {
+  const texts = useTexts();
+  const { terms, work } = texts;
   const format = useFormat();
   const checkFigures = useFigureCheck();
   const thisYear = new Date().getFullYear();
   const withoutGrowth = forecastFigures({ ...stand, growthM3ha: null }, productiveHa, thisYear);
-  const isAsked = (name: Lack): boolean => withoutGrowth.lacks.includes(name);
-  const schemaOf = (name: Lack): z.ZodType<number | null | undefined> =>
-    STAND_FIELDS[name].schema.refine((value) => !isAsked(name) || typeof value === 'number');
+  const needsGrowth = withoutGrowth.lacksGrowth;
+  const lacksCurve = !isNil(stand.meanHeightM) && withoutGrowth.figures.meanHeightM === null;
   const schema = z.object({
-    growthM3ha: schemaOf('growthM3ha'),
-    meanHeightM: schemaOf('meanHeightM'),
+    growthM3ha: STAND_FIELDS.growthM3ha.schema.refine((value) => !needsGrowth || !isNil(value)),
+    meanHeightM: STAND_FIELDS.meanHeightM.schema,
   });
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/bring-forward?id=${stand.id}`,
@@ -48,6 +50,8 @@ function BringForwardForm({ stand, productiveHa, lacks }: OldStand): ReactElemen
     meanHeightM,
   });
 
+  const shown = FORECAST_FIGURES.filter((name) => !isNil(stand[name]));
+
   const onSave = submit(async (given) => {
     if (await checkFigures(changedFields(initial, given)))
       await save(bringForward([stand.id], given), work.broughtUp(1));
@@ -55,23 +59,19 @@ function BringForwardForm({ stand, productiveHa, lacks }: OldStand): ReactElemen
 
   return (
     <FormScreen title={title} form={form} problem={problem} onSave={onSave}>
-      {isAsked('growthM3ha') && (
+      {needsGrowth && (
         <Card>
-          {lacks.includes('growthM3ha') && <Notice tone="info" text={work.askGrowth} />}
-          <TableField
-            name="growthM3ha"
-            autoFocus={lacks.includes('growthM3ha')}
-            onSubmit={onSave}
-          />
+          {lacksGrowth && <Notice tone="info" text={work.askGrowth} />}
+          <TableField name="growthM3ha" autoFocus={lacksGrowth} onSubmit={onSave} />
         </Card>
       )}
       <Card>
         <AppText variant="card" role="heading">
           {work.beforeAndAfter}
         </AppText>
-        {(['inventoryYear', ...GROWING_FIGURES] as const).map((name) => (
+        {(['inventoryYear', ...shown] as const).map((name) => (
           <FigureChange key={name} stand={stand} name={name}>
-            {name === 'meanHeightM' && isAsked(name) ? (
+            {name === 'meanHeightM' && lacksCurve ? (
               <NumberField
                 hideLabel
                 name={name}
@@ -80,12 +80,17 @@ function BringForwardForm({ stand, productiveHa, lacks }: OldStand): ReactElemen
                 onSubmit={onSave}
               />
             ) : (
-              <AppText variant="figure">{format.number(figures[name])}</AppText>
+              <AppText variant="figure">
+                {describeValue(STAND_FIELDS[name], figures[name], texts, format)}
+              </AppText>
             )}
           </FigureChange>
         ))}
-        {isAsked('meanHeightM') && <Notice tone="info" text={work.askHeight} />}
+        {lacksCurve && <Notice tone="info" text={work.askHeight} />}
         <AppText variant="secondary">{work.estimated}</AppText>
+        {figures.earlierFigures && (
+          <AppText variant="secondary">{work.keptAsEarlier(figures.earlierFigures)}</AppText>
+        )}
       </Card>
     </FormScreen>
   );

@@ -50,8 +50,13 @@ export const work = bilingual(
     changedMeanwhile: (numbers: string) =>
       `These stands were changed on the server meanwhile: ${numbers}. “Keep mine” brings up the figures that they have now.`,
     askGrowth: 'The growth is not recorded. Enter it, so that the volume can follow.',
-    askHeight: 'No height curve holds for this species and age. Enter this year’s height.',
-    estimated: 'These are estimates. Diameter, stems and status stay as they are.',
+    askHeight:
+      'No height curve holds for this species and age. Enter this year’s height, or leave it empty.',
+    estimated: 'These are estimates. The status stays as it is.',
+    keptAsEarlier: (figures: string) =>
+      `What cannot be worked out is emptied, and kept under Earlier figures: ${figures}`,
+    movedToEarlier:
+      'Diameter, stems and other figures that cannot be worked out move to Earlier figures',
     whichYearTitle: 'Which year is the new figure from?',
     othersFollow: (year: number) =>
       `The stand’s figures are from ${year}. If it is from this year, the others are brought up with it.`,
@@ -69,7 +74,8 @@ export const work = bilingual(
     noneReady: 'None can be brought up from here',
     oneByOne: 'Open each stand, and it asks for what is missing.',
     skippedForGrowth: (count: number) => `Skipped, with no growth: ${stands(count)}`,
-    skippedForHeight: (count: number) => `Skipped, with no height curve: ${stands(count)}`,
+    withoutCurve: (count: number) =>
+      `With no height curve, height and basal area move there too: ${stands(count)}`,
     skippedForYear: (count: number) => `Skipped, with no inventory year: ${stands(count)}`,
   },
   {
@@ -115,8 +121,13 @@ export const work = bilingual(
     changedMeanwhile: (numbers) =>
       `De här avdelningarna har ändrats på servern under tiden: ${numbers}. ”Behåll min” räknar fram de värden som de har nu.`,
     askGrowth: 'Tillväxten saknas. Ange den, så att virkesförrådet kan räknas fram.',
-    askHeight: 'Ingen höjdkurva gäller för trädslaget och åldern. Ange årets höjd.',
-    estimated: 'Värdena är skattade. Diameter, stamantal och status ändras inte.',
+    askHeight:
+      'Ingen höjdkurva gäller för trädslaget och åldern. Ange årets höjd, eller lämna tomt.',
+    estimated: 'Värdena är skattade. Status ändras inte.',
+    keptAsEarlier: (figures) =>
+      `Det som inte går att räkna fram töms, och sparas under Äldre värden: ${figures}`,
+    movedToEarlier:
+      'Diameter, stamantal och annat som inte går att räkna fram flyttas till Äldre värden',
     whichYearTitle: 'Vilket år gäller det nya värdet?',
     othersFollow: (year) =>
       `Avdelningens värden är från ${year}. Gäller det i år räknas de andra fram.`,
@@ -134,7 +145,8 @@ export const work = bilingual(
     noneReady: 'Ingen kan räknas fram härifrån',
     oneByOne: 'Öppna varje avdelning, så får du ange det som saknas.',
     skippedForGrowth: (count) => `Hoppas över, tillväxt saknas: ${avdelningar(count)}`,
-    skippedForHeight: (count) => `Hoppas över, höjdkurva saknas: ${avdelningar(count)}`,
+    withoutCurve: (count) =>
+      `Höjdkurva saknas, så även höjd och grundyta flyttas dit: ${avdelningar(count)}`,
     skippedForYear: (count) => `Hoppas över, inventeringsår saknas: ${avdelningar(count)}`,
   },
 );

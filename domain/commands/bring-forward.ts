@@ -30,13 +30,13 @@ export function listOldStands(
   });
 }
 
-/** Skips the stands that lack something. Nobody has visited them for this, so each status stays. */
+/** Skips the stands whose growth is unknown. Nobody has visited them for this, so each status stays. */
 export function bringForward(standIds: readonly string[], given?: Given): Command {
   return (records, { now }) => {
     const old = listOldStands(records, standIds, new Date(now()).getFullYear(), given);
     const growth = typeof given?.growthM3ha === 'number' && { growthM3ha: given.growthM3ha };
     const changes = old
-      .filter(({ lacks }) => lacks.length === 0)
+      .filter(({ lacksGrowth }) => !lacksGrowth)
       .map(({ stand: { id, status }, figures }) =>
         upsert('stand', id, { ...figures, ...growth, status }),
       );

@@ -1,16 +1,18 @@
 import isEmpty from 'lodash/isEmpty';
+import isNil from 'lodash/isNil';
 import omit from 'lodash/omit';
 
-import { forecastFigures, GROWING_FIGURES } from '@/domain/rules/figures-this-year';
+import { withEarlierFigures } from '@/domain/rules/earlier-figures';
+import { FORECAST_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
 import type { Stand, StandFields } from '@/domain/schema/stand';
 
 import { yearOf } from './choose-plots';
 import { combinePlots, PLOT_GIVEN, type Combined } from './combine-plots';
 import type { Plot } from './read-plot';
 
-export const APPLIED_FIELDS = [...PLOT_GIVEN, 'inventoryYear'] as const;
+export const APPLIED_FIELDS = [...PLOT_GIVEN, 'cuttingClass', 'inventoryYear'] as const;
 export type AppliedField = (typeof APPLIED_FIELDS)[number];
-export type AppliedFigures = Pick<StandFields, AppliedField>;
+export type AppliedFigures = Pick<StandFields, AppliedField | 'earlierFigures'>;
 
 export interface FigureOffer extends Omit<Combined, 'figures'> {
   /** Every line that is offered. */
@@ -27,8 +29,8 @@ function carryTo(year: number, stand: Stand): AppliedFigures {
   if (years === 0) return {};
   const grown = years > 0 ? forecastFigures(stand, stand.areaHa, year).figures : stand;
   const figures = { ...grown, ageYears: Math.max(0, (stand.ageYears ?? 0) + years) };
-  const moved = GROWING_FIGURES.filter(
-    (name) => typeof stand[name] === 'number' && figures[name] !== stand[name],
+  const moved = FORECAST_FIGURES.filter(
+    (name) => !isNil(stand[name]) && figures[name] !== stand[name],
   );
   return Object.fromEntries(moved.map((name) => [name, figures[name] ?? null]));
 }
@@ -47,5 +49,5 @@ export function proposeFigures(
 
   const offered = { ...own, ...figures, inventoryYear };
   const carried = APPLIED_FIELDS.filter((name) => name in own && !(name in figures));
-  return { ...rest, offered, chosen: omit(offered, left), carried };
+  return { ...rest, offered, chosen: withEarlierFigures(stand, omit(offered, left)), carried };
 }

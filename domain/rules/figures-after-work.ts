@@ -29,6 +29,7 @@ const BARE_GROUND: Figures = {
   meanDiameterCm: null,
   stemsPerHa: null,
   growthM3ha: null,
+  earlierFigures: null,
   speciesMix: [],
 };
 
@@ -67,8 +68,8 @@ function plant(stand: Stand, work: Work): Figures {
 /** A cut took its share of what stood there in its own year. The same stand, if that is unknown. */
 export function growUntilWork(stand: Stand, productiveHa: number, { category, year }: Work): Stand {
   if (!removesWood(category) || !hasOldFigures(stand, year)) return stand;
-  const { figures, lacks } = forecastFigures(stand, productiveHa, year);
-  return lacks.length === 0 ? { ...stand, ...figures } : stand;
+  const { figures, lacksGrowth } = forecastFigures(stand, productiveHa, year);
+  return lacksGrowth ? stand : { ...stand, ...figures };
 }
 
 /** The figures that the work changes. Undefined leaves a figure as it is. */

@@ -6,12 +6,22 @@ import { estimateHeightAt, HEIGHT_CURVES } from '@/domain/estimates/height-curve
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
 
-export const GROWING_FIGURES = ['ageYears', 'meanHeightM', 'volumeM3ha', 'basalAreaM2'] as const;
-export type GrownFigures = Pick<Stand, (typeof GROWING_FIGURES)[number] | 'inventoryYear'>;
+import { withEarlierFigures } from './earlier-figures';
 
-/** What only the planner can give. `meanHeightM` is this year's. */
+export const GROWING_FIGURES = ['ageYears', 'meanHeightM', 'volumeM3ha', 'basalAreaM2'] as const;
+/** All that the inventory year dates. No function tells how diameter and stems change. */
+export const DATED_FIGURES = [...GROWING_FIGURES, 'meanDiameterCm', 'stemsPerHa'] as const;
+export const FORECAST_FIGURES = [...DATED_FIGURES, 'cuttingClass'] as const;
+export type GrownFigures = Pick<
+  Stand,
+  (typeof FORECAST_FIGURES)[number] | 'inventoryYear' | 'earlierFigures'
+>;
+
+/** What only the planner can give. `meanHeightM` is this year's, and serves where no curve holds. */
 export type Given = Pick<Stand, 'growthM3ha' | 'meanHeightM'>;
-export type Lack = keyof Given;
+
+/** Planted ground and seedlings have left their classes after so long, for one that is unknown. */
+const SEEDLING_YEARS = 5;
 
 /** Where the curves end, a tree of this age has all but stopped growing in height. */
 const FULL_GROWN_YEARS = 120;
@@ -37,11 +47,10 @@ function findLeadingSpecies({ speciesMix, siteIndex }: Stand): Species | undefin
   );
 }
 
-/** Undefined if no curve holds. Seedlings of no height have an unknown one by now. */
-function growHeight(stand: Stand, years: number): number | null | undefined {
+/** Undefined if no curve holds. */
+function growHeight(stand: Stand, years: number): number | undefined {
   const { meanHeightM: heightM, ageYears } = stand;
-  if (!heightM) return null;
-  if (!isKnown(ageYears)) return undefined;
+  if (!heightM || !isKnown(ageYears)) return undefined;
   const species = findLeadingSpecies(stand);
   const lastAge = (species && HEIGHT_CURVES[species]?.ages.max) ?? FULL_GROWN_YEARS;
   const isLevelAfter = lastAge >= FULL_GROWN_YEARS;
@@ -54,17 +63,17 @@ function growHeight(stand: Stand, years: number): number | null | undefined {
 /** Left behind, it would contradict the new volume, and an estimate from it would undo the growth. */
 function growBasalArea(stand: Stand, grown: GrownFigures): number | null {
   const { basalAreaM2, meanHeightM, volumeM3ha } = stand;
-  if (!basalAreaM2 || !meanHeightM || !grown.meanHeightM) return basalAreaM2 ?? null;
-  if (!isKnown(volumeM3ha) || !isKnown(grown.volumeM3ha)) return basalAreaM2;
+  if (!basalAreaM2 || !meanHeightM || !grown.meanHeightM) return null;
+  if (!isKnown(volumeM3ha) || !isKnown(grown.volumeM3ha)) return null;
   const added = (grown.volumeM3ha - volumeM3ha) / FORM_FACTOR;
   const carrying = (basalAreaM2 * meanHeightM + added) / grown.meanHeightM;
   return round(clamp(carrying, basalAreaM2, STAND_FIELDS.basalAreaM2.max), 1);
 }
 
 export interface Forecast {
-  /** A figure that something is lacking for is undefined. */
+  /** Null for a figure that cannot be worked out. The volume is undefined while it lacks growth. */
   readonly figures: GrownFigures;
-  readonly lacks: readonly Lack[];
+  readonly lacksGrowth: boolean;
 }
 
 /** The stand's figures this year. Nothing grows on bare ground, or outside productive forest. */
@@ -74,32 +83,30 @@ export function forecastFigures(
   thisYear: number,
   given: Given = {},
 ): Forecast {
-  const { ageYears = null, meanHeightM = null, volumeM3ha = null, basalAreaM2 = null } = stand;
+  const { ageYears, volumeM3ha, cuttingClass } = stand;
   const years = thisYear - (stand.inventoryYear ?? thisYear);
   const figures: GrownFigures = {
-    ageYears,
-    meanHeightM,
-    volumeM3ha,
-    basalAreaM2,
+    ...Object.fromEntries(FORECAST_FIGURES.map((name) => [name, stand[name] ?? null])),
     inventoryYear: thisYear,
   };
-  if (stand.cuttingClass === 'K1' && !volumeM3ha) return { figures, lacks: [] };
-  if (ageYears !== null) figures.ageYears = Math.min(ageYears + years, STAND_FIELDS.ageYears.max);
-  if (productiveHa === 0) {
-    if (!ageYears) figures.ageYears = ageYears;
-    return { figures, lacks: [] };
-  }
+  if (cuttingClass === 'K1' && !volumeM3ha) return { figures, lacksGrowth: false };
+  if (isKnown(ageYears) && (ageYears > 0 || productiveHa > 0))
+    figures.ageYears = Math.min(ageYears + years, STAND_FIELDS.ageYears.max);
+  if (productiveHa === 0) return { figures, lacksGrowth: false };
 
   const growth = given.growthM3ha ?? stand.growthM3ha;
-  figures.meanHeightM = given.meanHeightM ?? growHeight(stand, years);
-  if (volumeM3ha !== null) {
+  figures.meanHeightM = growHeight(stand, years) ?? given.meanHeightM ?? null;
+  if (isKnown(volumeM3ha)) {
     figures.volumeM3ha = isKnown(growth)
       ? Math.min(Math.round(volumeM3ha + growth * years), STAND_FIELDS.volumeM3ha.max)
       : undefined;
   }
   figures.basalAreaM2 = growBasalArea(stand, figures);
-  const lacks: Lack[] = [];
-  if (figures.volumeM3ha === undefined) lacks.push('growthM3ha');
-  if (figures.meanHeightM === undefined) lacks.push('meanHeightM');
-  return { figures, lacks };
+  figures.meanDiameterCm = figures.stemsPerHa = null;
+  if ((cuttingClass === 'K2' || cuttingClass === 'R1') && years >= SEEDLING_YEARS)
+    figures.cuttingClass = null;
+  return {
+    figures: withEarlierFigures(stand, figures),
+    lacksGrowth: figures.volumeM3ha === undefined,
+  };
 }

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { z } from 'zod';
 
-import { labelSchema, type RecordMeta } from './common';
+import { labelSchema, textSchema, type RecordMeta } from './common';
 import { buildSchema, field, type FieldSpec, type Values } from './field-spec';
 import { polygonSchema } from './polygon';
 import { SPECIES_FIELD } from './species';
@@ -149,6 +149,13 @@ export const STAND_FIELDS = {
     shown: 'detail',
     onMerge: 'first',
     importNames: ['TERRÄNG', 'GYL'],
+  },
+  /** Figures that could not be brought forward, with their year; see `earlier-figures.ts`. */
+  earlierFigures: {
+    ...field.optional(field.text(textSchema)),
+    shown: 'detail',
+    onMerge: 'unchanged',
+    importNames: [],
   },
   speciesMix: { ...field.optional(speciesMix), shown: 'own', onMerge: 'mix', importNames: [] },
   status: {

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import without from 'lodash/without';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { byLatestWork } from '@/domain/rules/completed-work';
@@ -67,7 +68,7 @@ const listTreatments = (stand: Stand, records: PlanRecords): Treatment[] =>
   sortBy(records.children('treatment', stand.id), 'priority', 'plannedYear');
 
 // New columns go last, so that a spreadsheet finds the older ones in their places.
-const [LAST_FIGURES, FIRST_FIGURES] = partition(STAND_FIGURES, (name) =>
+const [LAST_FIGURES, FIRST_FIGURES] = partition(without(STAND_FIGURES, 'earlierFigures'), (name) =>
   ['growthM3ha', 'inventoryYear', 'parcel', 'terrain'].includes(name),
 ).map((names) => names.map((name): Column => [name, (stand) => stand[name]]));
 
@@ -127,6 +128,7 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
     ({ id }, records) =>
       byLatestWork(records.children('completedTreatment', id)).map(describeWork).join(' | '),
   ],
+  ['earlierFigures', (stand) => stand.earlierFigures],
 ];
 
 /** The stand table as Swedish Excel opens it: a byte-order mark, semicolons and decimal commas. */

@@ -99,6 +99,6 @@ it('exports a table for Swedish Excel in which no text starts a formula', () => 
   expect(headings).toMatch(/^\uFEFFnumber;areaHa;status;siteIndex;ageYears;meanHeightM;/);
   expect(rows).toContainEqual(expect.stringMatching(/^'=1\+1;1,00;/));
   expect(rows).toContain(
-    `1;1,00;inProgress;;45;12,5;330;;;;;;0;0;0;100;0;0;0;0;0,80;0,00;0,20;0,00;0,00;thinning, 2030, frozenGround, priority 2, 100%;"'@blöt; ""svacka""\n=2+2";0,80;264;6,1;2017;2;2 1 1;thinning, 2030, frozenGround, 0,80 ha, removal 25%, 66 m³sk | finalFelling, 2045, any, 0,80 ha, removal 100%;thinning, 2019, 0,80 ha, 60 m³sk`,
+    `1;1,00;inProgress;;45;12,5;330;;;;;;0;0;0;100;0;0;0;0;0,80;0,00;0,20;0,00;0,00;thinning, 2030, frozenGround, priority 2, 100%;"'@blöt; ""svacka""\n=2+2";0,80;264;6,1;2017;2;2 1 1;thinning, 2030, frozenGround, 0,80 ha, removal 25%, 66 m³sk | finalFelling, 2045, any, 0,80 ha, removal 100%;thinning, 2019, 0,80 ha, 60 m³sk;`,
   );
 });

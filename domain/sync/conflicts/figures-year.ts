@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 
-import { forecastFigures, GROWING_FIGURES } from '@/domain/rules/figures-this-year';
+import { DATED_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
 import type { Payload } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
@@ -20,7 +20,7 @@ export function fitFiguresToYear(draft: ResolutionDraft, actions: readonly Queue
     const stand = entity === 'stand' && result.get(entity, entityId);
     const changes = changesById[entityId] ?? [];
     const typed: Payload = Object.assign({}, ...changes.map((change) => change.payload));
-    const names = GROWING_FIGURES.filter(
+    const names = DATED_FIGURES.filter(
       (name) => typeof typed[name] === 'number' && typed[name] === payload?.[name],
     );
     if (!stand || names.length === 0) continue;
@@ -31,7 +31,7 @@ export function fitFiguresToYear(draft: ResolutionDraft, actions: readonly Queue
 
     const productiveHa = measureProductiveHa(stand, result.children('landUseArea', entityId));
     const { figures } = forecastFigures(seen, productiveHa, year, pick(stand, 'growthM3ha'));
-    if (myYear < year && names.every((name) => figures[name] !== undefined))
+    if (myYear < year && names.every((name) => typeof figures[name] === 'number'))
       draft.set(entity, stand, pick(figures, names));
     else draft.adjust(markForReview(stand));
   }

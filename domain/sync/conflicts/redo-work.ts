@@ -44,11 +44,9 @@ export function redoBringForward(
   environment: Environment,
 ): readonly Change[] {
   return changes.flatMap(({ entityId, payload }) => {
-    const redo = (...names: (keyof Given)[]): readonly Change[] =>
-      bringForward([entityId], pick(payload, names) as Given)(records, environment).changes;
-    const byCurve = redo('growthM3ha');
-    const redone = byCurve.length > 0 ? byCurve : redo('growthM3ha', 'meanHeightM');
-    const { growthM3ha } = (payload ?? {}) as Given;
+    const given = pick(payload, 'growthM3ha', 'meanHeightM') as Given;
+    const redone = bringForward([entityId], given)(records, environment).changes;
+    const { growthM3ha } = given;
     const status = records.get('stand', entityId)?.status;
     // The growth was typed, and stays mine even with nothing left to bring forward.
     const isGrowthLeft = redone.length === 0 && growthM3ha !== undefined && status;
