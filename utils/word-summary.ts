@@ -57,6 +57,10 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
   const { fields, units } = terms;
   const ha = (areaHa: number): string => format.number(areaHa, 2);
   const whole = (value: number | null): string => (value === null ? UNKNOWN : format.count(value));
+  /** A total that leaves out what is unknown must not read as the whole. */
+  const atLeast = (total: number | null, lacking: readonly string[]): string =>
+    (total !== null && lacking.length > 0 ? '≥\u00a0' : '') + whole(total);
+  const wordTotal = ({ total, lacking }: Stock): string => atLeast(total, lacking);
   const lacks = (figure: string, standIds: readonly string[] = []): SummaryNote[] =>
     about(standIds, (count) => summary.lacks(figure, count));
   const unrecorded = <Key>(rows: readonly Share<Key>[]): readonly string[] | undefined =>
@@ -85,7 +89,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
     rows: readonly ClassRow<Key>[],
     name: (key: Key, texts: Texts) => string,
   ): SummaryTable {
-    const volumeCells = ({ total, perHa }: Stock): string[] => [whole(total), whole(perHa)];
+    const volumeCells = (stock: Stock): string[] => [wordTotal(stock), whole(stock.perHa)];
     return {
       id,
       title,
@@ -112,7 +116,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
     );
 
   const wordWork = (work: Work): Pick<SummaryRow, 'cells' | 'size' | 'standIds'> => ({
-    cells: [ha(work.areaHa), whole(work.removedM3)],
+    cells: [ha(work.areaHa), atLeast(work.removedM3, work.lacking)],
     size: work.areaHa,
     standIds: work.standIds,
   });
@@ -145,9 +149,9 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
         value: format.number(hasGoalClasses ? plan.setAside.pct : null, 1),
         unit: units.percent,
       },
-      { label: stands.totalVolume, value: whole(plan.volume.total), unit: units.m3 },
+      { label: stands.totalVolume, value: wordTotal(plan.volume), unit: units.m3 },
       { label: summary.meanVolume, value: whole(plan.volume.perHa), unit: units.m3PerHa },
-      { label: summary.growth, value: whole(plan.growth.total), unit: summary.perYear },
+      { label: summary.growth, value: wordTotal(plan.growth), unit: summary.perYear },
       {
         label: summary.meanGrowth,
         value: format.number(plan.growth.perHa, 1),
@@ -177,7 +181,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
         title: summary.volumeBySpecies,
         columns: [units.m3, units.percent],
         rows: plan.species.map((row) => wordShare(row, (key) => nameOf(terms.species, key), whole)),
-        totals: [whole(plan.volume.total), totalPct(plan.species)],
+        totals: [wordTotal(plan.volume), totalPct(plan.species)],
         notes: [
           ...lacks(fields.speciesMix, unrecorded(plan.species)),
           ...lacks(fields.volumeM3ha, plan.volume.lacking),

@@ -52,7 +52,8 @@ export const summary = bilingual(
     withoutLandUse: (count: number) =>
       `Land use is not recorded for ${stands(count)}, counted as productive forest.`,
     landUseOff: (count: number) => `Land use does not add up in ${stands(count)}.`,
-    removalUnknown: (count: number) => `Removal cannot be worked out for ${stands(count)}.`,
+    removalUnknown: (count: number) =>
+      `Removal cannot be worked out for ${stands(count)}, so totals marked ≥ are too low. It needs a volume and a removal, and is not given after a final felling or more than ten years after the first step.`,
     withoutProposal: (count: number) =>
       `Neither a treatment nor “No action” is proposed for ${stands(count)}.`,
   },
@@ -103,7 +104,8 @@ export const summary = bilingual(
     withoutLandUse: (count) =>
       `Ägoslag saknas för ${avdelningar(count)}, som räknas som produktiv skogsmark.`,
     landUseOff: (count) => `Ägoslagen stämmer inte med arealen i ${avdelningar(count)}.`,
-    removalUnknown: (count) => `Uttaget går inte att beräkna för ${avdelningar(count)}.`,
+    removalUnknown: (count) =>
+      `Uttaget går inte att beräkna för ${avdelningar(count)}, så summor med ≥ är för låga. Det kräver virkesförråd och uttag i procent, och anges inte efter föryngringsavverkning eller mer än tio år efter första steget.`,
     withoutProposal: (count) =>
       `Varken åtgärd eller ”Ingen åtgärd” är föreslagen för ${avdelningar(count)}.`,
   },
