@@ -4,13 +4,20 @@ import { join } from 'node:path';
 
 import type { FeatureCollection } from 'geojson';
 
+import { reduceEditor } from '@/domain/editor/reduce';
+import { commandOf, newTool } from '@/domain/editor/tool';
 import { areaM2 } from '@/domain/geometry/area';
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
 import { polygonOf } from '@/domain/geometry/ring';
+import { applyChanges } from '@/domain/records/apply-changes';
+import { findViolation } from '@/domain/rules/find-violation';
 import type { Polygon } from '@/domain/schema/polygon';
-import { walkRound } from '@/domain/testing/simulate-walk';
+import { environment, SUCCEEDED } from '@/domain/testing/judge-edit';
+import { recordFixes, simulateFixes, walkRound } from '@/domain/testing/simulate-walk';
 import { turfCrossesItself } from '@/domain/testing/turf-oracle';
 import { seededRandom } from '@/server/demo/seeded-random';
+
+import { runTrials, type Trial } from './estate-trials';
 
 const WALKS = 1000;
 const FILES = ['estate/estate.geojson', 'polygons/swedish-outlines.geojson'];
@@ -21,6 +28,21 @@ function readOuterBorders(path: string): Polygon[] {
     .map(({ geometry }) => polygonOf([geometry.coordinates[0]]))
     .filter((outline) => !findOutlineFault(outline) && areaM2(outline) >= 10_000);
 }
+
+/** A third of the way round the stand, with the repair if it is offered. */
+const walkStretch: Trial = (records, stand, spin) => {
+  const fixes = simulateFixes(stand.geometry, seededRandom(Math.round(spin * 1e6)).between);
+  const tool = newTool({ kind: 'redraw', standId: stand.id }, records);
+  const walking = recordFixes(fixes.slice(0, Math.floor(fixes.length / 3)), tool);
+  const walked = reduceEditor(walking, { type: 'walk', status: 'finished' }, records);
+  const repaired = reduceEditor(walked, { type: 'remedy', remedy: 'repair' }, records);
+  const action = [walked, repaired]
+    .map((editor) => commandOf(editor.tool)?.(records, environment))
+    .find((outcome) => outcome?.type === 'action');
+  if (!action) return 'refused';
+  const after = applyChanges(records, action.changes, environment.now());
+  return findViolation(records, after)?.rule ?? SUCCEEDED;
+};
 
 /** Half of the walks go round the estate's stands, and half round felling outlines. */
 export function checkWalks(folder: string): void {
@@ -42,4 +64,5 @@ export function checkWalks(folder: string): void {
       `median, ${high}% at the 95th percentile and ${worst}% at worst`,
   );
   assert.ok(errors.length >= 0.99 * WALKS && Number(median) <= 4, 'Walks fall short');
+  runTrials(folder, [{ name: 'Walked stretch', trial: walkStretch, minShare: 0.99 }]);
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button/Button';
 import { Touchable } from '@/components/Button/Touchable';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
@@ -15,6 +16,7 @@ import { innerPoint } from '@/domain/geometry/inner-point';
 import { splitPolygon } from '@/domain/geometry/split-polygon';
 import { useRecord } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { dispatch } from '@/store/EditorStore';
 
 import { resultColor } from './editor-scene';
 import { Swatch } from './Swatch';
@@ -33,7 +35,13 @@ export function WorkPartOptions({ editor: { tool }, sketch }: Props): ReactEleme
   if (parts.length === 0) {
     const cut = stand && tool.line.length > 1 && splitPolygon(stand.geometry, tool.line);
     if (!cut || cut.type !== 'notSplit') return null;
-    return <AppText variant="secondary">{map.refused[cut.reason]}</AppText>;
+    const repair = (): void => dispatch({ type: 'remedy', remedy: 'repair' });
+    return (
+      <>
+        <AppText variant="secondary">{map.refused[cut.reason]}</AppText>
+        {cut.reason === 'crossesItself' && <Button label={map.remedies.repair} onPress={repair} />}
+      </>
+    );
   }
 
   const directions = listDirections(parts);

@@ -19,6 +19,7 @@ import { BORDER_TOLERANCE_M, rulerAt, type Ruler } from './ruler';
 import { pointBetween } from './segment';
 import { shareOut, type Across } from './share-out';
 import type { OutlinesById } from './shared-border';
+import { withoutLoops } from './untangle';
 import { weld } from './weld';
 
 type Line = readonly Position[];
@@ -116,9 +117,12 @@ export function redrawStretch(
   if ('looseEnd' in anchored)
     return { type: 'notRedrawn', reason: 'looseEnd', at: anchored.looseEnd };
   const crossing = findSelfCrossing(edgesOf(withoutRepeats(anchored.line)));
-  if (crossing) return { type: 'notRedrawn', reason: 'crossesItself', at: crossing.at };
+  if (crossing && findSelfCrossing(edgesOf(points)))
+    return { type: 'notRedrawn', reason: 'crossesItself', at: crossing.at };
+  // The way from a walk's end to the border may cross the walk, which is no fault of the planner's.
+  const stretch = crossing ? withoutLoops(anchored.line) : anchored.line;
 
-  const reach = ruler.boxNear([...own.coordinates[0], ...anchored.line], BORDER_TOLERANCE_M);
+  const reach = ruler.boxNear([...own.coordinates[0], ...stretch], BORDER_TOLERANCE_M);
   const near = Object.entries(stands).filter(
     ([id, outline]) => id !== standId && boxesMeet(reach, boxOf(outline)),
   );
@@ -126,7 +130,7 @@ export function redrawStretch(
     rings.map(edgesOf),
   );
   const strokes = edgesOf(
-    withoutRepeats(anchored.line.map((point) => ontoBorder(point, edges[0][anchored.ring], ruler))),
+    withoutRepeats(stretch.map((point) => ontoBorder(point, edges[0][anchored.ring], ruler))),
   );
   if (strokes.length === 0) return { type: 'notRedrawn', reason: 'sameBorder' };
   joinLine(strokes, edges.flat(2), ruler);
@@ -166,6 +170,6 @@ export function redrawStretch(
   return {
     type: 'redrawn',
     pieces: { [standId]: settled.taker, ...settled.pieces },
-    line: anchored.line,
+    line: stretch,
   };
 }

@@ -7,7 +7,8 @@ import { edgesOf } from './edges';
 import { findSelfCrossing } from './line-on-border';
 import { findOutlineFault } from './outline-fault';
 import { largestFirst, totalM2 } from './pieces';
-import { cornersOf, polygonOf, ringThrough } from './ring';
+import { cornersOf, polygonOf, ringThrough, withoutRepeats } from './ring';
+import { crossingOf } from './segment';
 
 /** Loops that hold less than this share of the ground are slips, not part of the stand. */
 const SLIP_SHARE = 0.1;
@@ -35,10 +36,24 @@ export function untangle({ coordinates: [shell, ...holes] }: Polygon): Polygon |
     [shell, [...shell].reverse()].flatMap((ring) => clip(ClipType.Union, [ring], [])),
   );
   if (lobes.length === 0) return undefined;
-  const [withoutLoops] = lobes[0].coordinates;
+  const [largestLobe] = lobes[0].coordinates;
   const reordered = ringThrough(uncrossed(cornersOf(shell)));
   const hasSlipsOnly = flatAreaM2(lobes[0]) >= (1 - SLIP_SHARE) * totalM2(lobes);
-  return (hasSlipsOnly ? [withoutLoops] : [reordered, withoutLoops])
+  return (hasSlipsOnly ? [largestLobe] : [reordered, largestLobe])
     .map((ring) => polygonOf([ring, ...holes]))
     .find((outline) => !findOutlineFault(outline));
+}
+
+/** An open line that goes straight on wherever it crosses itself. */
+export function withoutLoops(line: readonly Position[]): Position[] {
+  const path: Position[] = [];
+  for (const next of withoutRepeats(line)) {
+    const last = path[path.length - 1];
+    for (let index = 0; index < path.length - 2; index++) {
+      const crossing = crossingOf(path[index], path[index + 1], last, next);
+      if (crossing) path.splice(index + 1, Infinity, crossing);
+    }
+    path.push(next);
+  }
+  return path;
 }

@@ -66,10 +66,12 @@ export function simulateFixes({ coordinates: [shell] }: Polygon, between: Betwee
   return fixes;
 }
 
-/** The Draw tool after recording these fixes, still recording. */
-export function recordFixes(fixes: readonly Fix[]): Editor {
+/** The tool after recording these fixes, still recording. */
+export function recordFixes(
+  fixes: readonly Fix[],
+  tool = newTool({ kind: 'draw' }, new PlanRecords('')),
+): Editor {
   const detector = new StepDetector();
-  const tool = newTool({ kind: 'draw' }, new PlanRecords(''));
   let editor = reduceWalk(newEditor(tool), { type: 'walk', status: 'recording' });
   for (const fix of fixes) {
     const step = detector.read(fix);

@@ -1,8 +1,9 @@
 import { redrawBorder } from '@/domain/commands/redraw-border';
 import { outlinesById } from '@/domain/commands/move-ground';
-import { freeCorners, reduceCorners } from '@/domain/editor/corners';
+import { freeCorners } from '@/domain/editor/corners';
 import type { Editor } from '@/domain/editor/editor';
 import type { Path } from '@/domain/editor/paths';
+import { listLineRemedies, reduceBorderLine } from '@/domain/editor/repair-line';
 import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
 import type { ToolModule } from '@/domain/editor/tool-module';
 import { redrawStretch } from '@/domain/geometry/redraw';
@@ -30,7 +31,8 @@ export const redraw = {
     stand && { kind: 'redraw', standId: stand.id, line: [] },
   hasWork: ({ line }) => line.length > 0,
   standIds: ({ standId }) => [standId],
-  reduce: (editor, event, records): Editor => reduceCorners(corners, editor, event, records),
+  remedies: listLineRemedies,
+  reduce: (editor, event, records): Editor => reduceBorderLine(corners, editor, event, records),
   sketch({ standId, line }, stands): Sketch {
     const outlines = outlinesById(stands);
     const redrawn = outlines[standId] && redrawStretch(standId, line, outlines);

@@ -1,7 +1,8 @@
 import { splitStand } from '@/domain/commands/split-stand';
-import { freeCorners, reduceCorners } from '@/domain/editor/corners';
+import { freeCorners } from '@/domain/editor/corners';
 import type { Editor } from '@/domain/editor/editor';
 import type { Path } from '@/domain/editor/paths';
+import { listLineRemedies, reduceBorderLine } from '@/domain/editor/repair-line';
 import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
 import type { ToolModule } from '@/domain/editor/tool-module';
 import { splitPolygon } from '@/domain/geometry/split-polygon';
@@ -26,7 +27,8 @@ export const split = {
   start: (stand): SplitTool | undefined => stand && { kind: 'split', standId: stand.id, line: [] },
   hasWork: ({ line }) => line.length > 0,
   standIds: ({ standId }) => [standId],
-  reduce: (editor, event, records): Editor => reduceCorners(corners, editor, event, records),
+  remedies: listLineRemedies,
+  reduce: (editor, event, records): Editor => reduceBorderLine(corners, editor, event, records),
   sketch({ standId, line }, stands): Sketch {
     const stand = stands.find(({ id }) => id === standId);
     const cut = stand && splitPolygon(stand.geometry, line);

@@ -1,6 +1,7 @@
-import { freeCorners, reduceCorners } from '@/domain/editor/corners';
+import { freeCorners } from '@/domain/editor/corners';
 import type { Editor } from '@/domain/editor/editor';
 import type { Path } from '@/domain/editor/paths';
+import { reduceBorderLine } from '@/domain/editor/repair-line';
 import type { Tool } from '@/domain/editor/tool';
 import type { ToolModule } from '@/domain/editor/tool-module';
 
@@ -36,6 +37,6 @@ export const workPart = {
     stand && { kind: 'workPart', standId: stand.id, line: [] },
   hasWork: ({ line }) => line.length > 0,
   standIds: ({ standId }) => [standId],
-  reduce: (editor, event, records): Editor => reduceCorners(corners, editor, event, records),
+  reduce: (editor, event, records): Editor => reduceBorderLine(corners, editor, event, records),
   sketch: (tool, stands) => split.sketch({ ...tool, kind: 'split' }, stands),
 } as const satisfies ToolModule<WorkPartTool>;
