@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import round from 'lodash/round';
 
 import type { Language } from '@/constants/translations/catalogue';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 
 export const UNKNOWN = '–';
 const NO_BREAK_SPACE = '\u00a0';
@@ -29,10 +29,10 @@ export function createFormat(language: Language, unitsHa: boolean): Format {
     number(value, decimals) {
       if (value === null || value === undefined) return UNKNOWN;
       const text =
-        decimals === undefined ? String(value) : round(value, decimals).toFixed(decimals);
+        decimals === undefined ? String(value) : roundCleanly(value, decimals).toFixed(decimals);
       return language === 'sv' ? text.replace('.', ',') : text;
     },
-    count: (value) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
+    count: (value) => String(roundCleanly(value, 0)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
     area: (squareMetres, hectareDecimals = 2) =>
       unitsHa
         ? `${format.number(squareMetres / 10_000, hectareDecimals)} ha`

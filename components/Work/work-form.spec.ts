@@ -19,6 +19,15 @@ it('records 120 m³sk for a 30% thinning of 2 ha at 200, and leaves 140 per hect
   });
 });
 
+it('records half a cubic metre or half an are as the proposal showed it', () => {
+  const read = (productiveHa, fields) => {
+    const ground = { stand: { ...stand, volumeM3ha: 250 }, productiveHa };
+    return readWorkForm(ground, initialWorkValues(ground, treatment('s', fields))).work;
+  };
+  expect(read(2.01, { removalPct: 20 }).removedM3).toBe(101);
+  expect(read(2.01, { areaSharePct: 50 }).areaHa).toBe(1.01);
+});
+
 it('takes a cut from old figures as they had grown by its year, if their growth is known', () => {
   const old = { inventoryYear: YEAR - 10, growthM3ha: 5 };
   expect(save({}, { year: YEAR - 2 }, old)).toMatchObject({

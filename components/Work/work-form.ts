@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
-import round from 'lodash/round';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,6 +12,7 @@ import {
   suggestFigures,
   type Work,
 } from '@/domain/rules/figures-after-work';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import { measureSteps, removesWood, USUAL_REMOVAL_PCT } from '@/domain/rules/treatment-steps';
 import { completedTreatmentFieldsSchema } from '@/domain/schema/completed-treatment';
@@ -88,7 +88,7 @@ export function suggestValues({ stand, productiveHa }: Ground, values: FieldValu
   const wood = work && measureSteps({ ...work, season: 'any' }, grown, productiveHa)[0].removedM3;
   return {
     ...pick(formValuesOf({ ...grown, ...figures }), STAND_VALUES),
-    removedM3: typeof wood === 'number' ? Math.round(wood) : null,
+    removedM3: typeof wood === 'number' ? roundCleanly(wood, 0) : null,
   };
 }
 
@@ -127,7 +127,7 @@ export function readWorkForm(
   return {
     work: {
       ...pick(values, 'category', 'year', 'removedM3', 'comment'),
-      areaHa: round((productiveHa * values.areaSharePct) / 100, 2),
+      areaHa: roundCleanly((productiveHa * values.areaSharePct) / 100, 2),
     },
     figures: {
       ...changedFields(shown, figures),

@@ -1,10 +1,9 @@
-import round from 'lodash/round';
-
 import type { Species } from '@/domain/schema/species';
 import type { SpeciesShare, Stand, StandFields } from '@/domain/schema/stand';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
 
 import { forecastFigures, hasOldFigures } from './figures-this-year';
+import { roundCleanly } from './round-cleanly';
 import { speciesMixOf } from './species-mix';
 import { removesWood } from './treatment-steps';
 
@@ -36,7 +35,7 @@ const BARE_GROUND: Figures = {
 function thin(stand: Stand, { removalPct, areaSharePct }: Work): Figures {
   const leftParts = 10_000 - (removalPct ?? 0) * areaSharePct;
   const lower = (value: number | null | undefined, decimals: number): number | undefined =>
-    typeof value === 'number' ? round((value * leftParts) / 10_000, decimals) : undefined;
+    typeof value === 'number' ? roundCleanly((value * leftParts) / 10_000, decimals) : undefined;
   if (!removalPct) return {};
   return {
     volumeM3ha: lower(stand.volumeM3ha, 0),

@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
-import round from 'lodash/round';
 
 import { estimateHeightAt, HEIGHT_CURVES } from '@/domain/estimates/height-curve';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
 
 import { withEarlierFigures } from './earlier-figures';
+import { roundCleanly } from './round-cleanly';
 
 export const GROWING_FIGURES = ['ageYears', 'meanHeightM', 'volumeM3ha', 'basalAreaM2'] as const;
 /** All that the inventory year dates. No function tells how diameter and stems change. */
@@ -57,7 +57,7 @@ function growHeight(stand: Stand, years: number): number | undefined {
   if (isLevelAfter && ageYears >= lastAge) return heightM;
   const atAge = isLevelAfter ? Math.min(ageYears + years, lastAge) : ageYears + years;
   const grown = species && estimateHeightAt(species, { heightM, ageYears }, atAge);
-  return grown && round(Math.min(grown, STAND_FIELDS.meanHeightM.max), 1);
+  return grown && roundCleanly(Math.min(grown, STAND_FIELDS.meanHeightM.max), 1);
 }
 
 /** Left behind, it would contradict the new volume, and an estimate from it would undo the growth. */
@@ -67,7 +67,7 @@ function growBasalArea(stand: Stand, grown: GrownFigures): number | null {
   if (!isKnown(volumeM3ha) || !isKnown(grown.volumeM3ha)) return null;
   const added = (grown.volumeM3ha - volumeM3ha) / FORM_FACTOR;
   const carrying = (basalAreaM2 * meanHeightM + added) / grown.meanHeightM;
-  return round(clamp(carrying, basalAreaM2, STAND_FIELDS.basalAreaM2.max), 1);
+  return roundCleanly(clamp(carrying, basalAreaM2, STAND_FIELDS.basalAreaM2.max), 1);
 }
 
 export interface Forecast {
@@ -98,7 +98,7 @@ export function forecastFigures(
   figures.meanHeightM = growHeight(stand, years) ?? given.meanHeightM ?? null;
   if (isKnown(volumeM3ha)) {
     figures.volumeM3ha = isKnown(growth)
-      ? Math.min(Math.round(volumeM3ha + growth * years), STAND_FIELDS.volumeM3ha.max)
+      ? Math.min(roundCleanly(volumeM3ha + growth * years, 0), STAND_FIELDS.volumeM3ha.max)
       : undefined;
   }
   figures.basalAreaM2 = growBasalArea(stand, figures);

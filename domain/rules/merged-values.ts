@@ -1,6 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
 import { areaM2 } from '@/domain/geometry/area';
@@ -18,6 +17,7 @@ import {
 } from '@/domain/schema/stand';
 
 import { measureProductiveHa } from './productive-area';
+import { roundCleanly } from './round-cleanly';
 import { speciesMixOf } from './species-mix';
 
 type Name = keyof StandFields;
@@ -71,7 +71,7 @@ function weighMean({ name, voices }: Merge): unknown {
   const spec: StandFieldSpec = STAND_FIELDS[name];
   const total = sumBy(voices, ({ stand, weight }) => (stand[name] as number) * weight);
   const decimals = (spec.kind === 'number' ? spec.decimals : undefined) ?? 1;
-  return round(total / sumBy(voices, 'weight'), decimals);
+  return roundCleanly(total / sumBy(voices, 'weight'), decimals);
 }
 
 function weighMix({ name, voices }: Merge): unknown {

@@ -122,7 +122,7 @@ function totalSetAside(forest: readonly ListedStand[]): PlanSummary['setAside'] 
   return {
     standIds: idsOf(own),
     amount,
-    pct: amount && round((100 * amount) / productiveHaOf(forest), 1),
+    pct: amount && roundCleanly((100 * amount) / productiveHaOf(forest), 1),
   };
 }
 

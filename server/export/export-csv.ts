@@ -8,6 +8,7 @@ import without from 'lodash/without';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { byLatestWork } from '@/domain/rules/completed-work';
 import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { measureSteps, type MeasuredStep } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
@@ -45,7 +46,7 @@ function describeTreatment({
 }
 
 const describeWood = (removedM3: number | null | undefined): string | false =>
-  typeof removedM3 === 'number' && `${Math.round(removedM3)} m³sk`;
+  typeof removedM3 === 'number' && `${roundCleanly(removedM3, 0)} m³sk`;
 
 function describeStep(step: MeasuredStep): string {
   const { category, year, yearsAfter, season, areaHa, removalPct, removedM3 } = step;

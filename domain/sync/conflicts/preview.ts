@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { changedFields, type Environment } from '@/domain/commands/command';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, isRefused, type QueuedAction } from '@/domain/sync/queued-action';
 import { standIdOf, type ConflictCard } from './cards';
@@ -32,7 +33,7 @@ export function measurePlanVolumeM3(records: PlanRecords): number {
     const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
     return measureVolumeM3(stand, productiveHa) ?? 0;
   });
-  return Math.round(volumeM3);
+  return roundCleanly(volumeM3, 0);
 }
 
 export function compareVolumes(server: PlanRecords, mine: PlanRecords): Volumes | undefined {

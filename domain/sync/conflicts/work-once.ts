@@ -1,11 +1,11 @@
 import pick from 'lodash/pick';
-import round from 'lodash/round';
 
 import { areaM2 } from '@/domain/geometry/area';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { readProposalKey } from '@/domain/rules/completed-work';
 import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { removesWood } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { markForReview } from '@/domain/sync/crossed-work';
@@ -107,10 +107,10 @@ export function fitWorkToGround(draft: ResolutionDraft): void {
     if (!stand) continue;
     const sharePct = treatment?.standId === stand.id ? treatment.areaSharePct : 100;
     const productiveHa = measureProductiveHa(stand, result.children('landUseArea', stand.id));
-    const areaHa = round((productiveHa * sharePct) / 100, 2);
+    const areaHa = roundCleanly((productiveHa * sharePct) / 100, 2);
     // A single are is rounding.
     if (work.areaHa - areaHa < 0.015) continue;
-    const removedM3 = work.removedM3 && Math.round((work.removedM3 * areaHa) / work.areaHa);
+    const removedM3 = work.removedM3 && roundCleanly((work.removedM3 * areaHa) / work.areaHa, 0);
     draft.set('completedTreatment', work, { areaHa, removedM3 });
   }
 }
