@@ -1,13 +1,4 @@
-import pick from 'lodash/pick';
-
-import { withEarlierFigures } from '@/domain/rules/earlier-figures';
-import {
-  DATED_FIGURES,
-  FORECAST_FIGURES,
-  forecastFigures,
-  hasFigures,
-  hasOldFigures,
-} from '@/domain/rules/figures-this-year';
+import { dateTypedFigures, type ForecastFigure } from '@/domain/rules/typed-figures';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
 import type { StandFormValues } from '@/domain/schema/stand-form';
 import { choose } from '@/store/QuestionStore';
@@ -21,11 +12,7 @@ type Check = (
   changed: Partial<StandFormValues>,
 ) => Promise<StandFormValues | undefined>;
 
-/**
- * A fresh measurement under an old inventory year would later get those years' growth on top. So
- * the planner is asked which year it is from. A stand's first figures are from this year, or
- * they could never be brought forward. Answers the values to save, if any.
- */
+/** Asks which year a figure that is typed among old ones is from. Answers the values to save, if any. */
 export function useInventoryCheck(stand: Stand): Check {
   const texts = useTexts();
   const { work, forms } = texts;
@@ -33,29 +20,19 @@ export function useInventoryCheck(stand: Stand): Check {
   const productiveHa = useProductiveHa(stand);
 
   return async (values, changed) => {
-    const thisYear = new Date().getFullYear();
-    const typed = DATED_FIGURES.filter((name) => name in changed && values[name] !== null);
-    if (typed.length === 0 || 'inventoryYear' in changed) return values;
-    if (!hasFigures(stand)) return { ...values, inventoryYear: values.inventoryYear ?? thisYear };
-    const oldYear = hasOldFigures(stand, thisYear) && stand.inventoryYear;
-    if (!oldYear) return values;
+    const dating = dateTypedFigures(stand, productiveHa, new Date().getFullYear(), {
+      values,
+      changed,
+    });
+    if (dating.type === 'dated') return dating.values;
 
-    const old = { ...stand, growthM3ha: values.growthM3ha };
-    const { figures } = forecastFigures(old, productiveHa, thisYear, pick(changed, 'meanHeightM'));
-    const others = FORECAST_FIGURES.filter(
-      (name) => !(name in changed) && values[name] !== null && figures[name] !== values[name],
-    );
-    const lacking = others.filter((name) => figures[name] === undefined);
-    const describe = (name: (typeof others)[number]): string =>
-      `${nameField(name, texts)} ${describeValue(STAND_FIELDS[name], stand[name], texts, format)} → ${describeFigure(name, figures[name], texts, format)}`;
+    const { oldYear, following, lacking } = dating;
+    const describe = (name: ForecastFigure): string =>
+      `${nameField(name, texts)} ${describeValue(STAND_FIELDS[name], stand[name], texts, format)} → ${describeFigure(name, dating.ofThisYear[name], texts, format)}`;
     const ofThisYear = {
-      value: {
-        ...values,
-        ...withEarlierFigures(stand, pick(figures, others)),
-        inventoryYear: thisYear,
-      },
+      value: dating.ofThisYear,
       label: work.fromThisYear,
-      detail: others.map(describe).join(' · ') || undefined,
+      detail: following.map(describe).join(' · ') || undefined,
     };
     const lackingNames = lacking.map((name) => nameField(name, texts).toLowerCase()).join(', ');
     return choose<StandFormValues | undefined>(

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import isNil from 'lodash/isNil';
 import omit from 'lodash/omit';
 
+import pick from 'lodash/pick';
 import { withEarlierFigures } from '@/domain/rules/earlier-figures';
 import { FORECAST_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
 import type { Stand, StandFields } from '@/domain/schema/stand';
@@ -24,10 +25,12 @@ export interface FigureOffer extends Omit<Combined, 'figures'> {
 }
 
 /** An old figure under a new inventory year would pass for that year's, and never be brought forward. */
-function carryTo(year: number, stand: Stand): AppliedFigures {
+function carryTo(year: number, stand: Stand, plots: readonly Plot[]): AppliedFigures {
   const years = year - (stand.inventoryYear ?? year);
   if (years === 0) return {};
-  const grown = years > 0 ? forecastFigures(stand, stand.areaHa, year).figures : stand;
+  const measured = pick(combinePlots(plots).figures, 'meanHeightM');
+  const grown =
+    years > 0 ? forecastFigures(stand, stand.areaHa, year, { measured }).figures : stand;
   const figures = { ...grown, ageYears: Math.max(0, (stand.ageYears ?? 0) + years) };
   const moved = FORECAST_FIGURES.filter(
     (name) => !isNil(stand[name]) && figures[name] !== stand[name],
@@ -43,7 +46,9 @@ export function proposeFigures(
 ): FigureOffer {
   const inventoryYear = Math.max(...plots.map(yearOf));
   const own =
-    plots.length === 0 || left.includes('inventoryYear') ? {} : carryTo(inventoryYear, stand);
+    plots.length === 0 || left.includes('inventoryYear')
+      ? {}
+      : carryTo(inventoryYear, stand, plots);
   const { figures, ...rest } = combinePlots(plots, { ...stand, ...own }.meanHeightM);
   if (isEmpty(figures)) return { ...rest, offered: {}, chosen: {}, carried: [] };
 

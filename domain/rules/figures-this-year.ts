@@ -1,6 +1,8 @@
 import clamp from 'lodash/clamp';
+import isNil from 'lodash/isNil';
 import maxBy from 'lodash/maxBy';
 
+import omitBy from 'lodash/omitBy';
 import { estimateHeightAt, HEIGHT_CURVES } from '@/domain/estimates/height-curve';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
@@ -19,6 +21,9 @@ export type GrownFigures = Pick<
 
 /** What only the planner can give. `meanHeightM` is this year's, and serves where no curve holds. */
 export type Given = Pick<Stand, 'growthM3ha' | 'meanHeightM'>;
+
+/** This year's measurements, which the basal area follows in place of their estimates. */
+export type Measured = Pick<Stand, 'meanHeightM' | 'volumeM3ha'>;
 
 /** Planted ground and seedlings have left their classes after so long, for one that is unknown. */
 const SEEDLING_YEARS = 5;
@@ -65,6 +70,8 @@ function growBasalArea(stand: Stand, grown: GrownFigures): number | null {
   const { basalAreaM2, meanHeightM, volumeM3ha } = stand;
   if (!basalAreaM2 || !meanHeightM || !grown.meanHeightM) return null;
   if (!isKnown(volumeM3ha) || !isKnown(grown.volumeM3ha)) return null;
+  // After a cut that nobody recorded, the old basal area says nothing.
+  if (grown.volumeM3ha < volumeM3ha) return null;
   const added = (grown.volumeM3ha - volumeM3ha) / FORM_FACTOR;
   const carrying = (basalAreaM2 * meanHeightM + added) / grown.meanHeightM;
   return roundCleanly(clamp(carrying, basalAreaM2, STAND_FIELDS.basalAreaM2.max), 1);
@@ -81,7 +88,7 @@ export function forecastFigures(
   stand: Stand,
   productiveHa: number,
   thisYear: number,
-  given: Given = {},
+  given: Given & { readonly measured?: Measured } = {},
 ): Forecast {
   const { ageYears, volumeM3ha, cuttingClass } = stand;
   const years = thisYear - (stand.inventoryYear ?? thisYear);
@@ -101,7 +108,7 @@ export function forecastFigures(
       ? Math.min(roundCleanly(volumeM3ha + growth * years, 0), STAND_FIELDS.volumeM3ha.max)
       : undefined;
   }
-  figures.basalAreaM2 = growBasalArea(stand, figures);
+  figures.basalAreaM2 = growBasalArea(stand, { ...figures, ...omitBy(given.measured, isNil) });
   figures.meanDiameterCm = figures.stemsPerHa = null;
   if ((cuttingClass === 'K2' || cuttingClass === 'R1') && years >= SEEDLING_YEARS)
     figures.cuttingClass = null;
