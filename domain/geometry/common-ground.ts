@@ -10,6 +10,8 @@ interface Slope {
   /** 1 with its polygon to the north, -1 with it to the south. */
   readonly side: number;
   readonly polygon: number;
+  /** The edge that carries on eastwards from it. A run of such edges is known by its first. */
+  next: Slope | undefined;
 }
 
 /** Told how many steps were just taken. It may throw, to end work that has grown too long. */
@@ -36,30 +38,50 @@ function turnsOf(outline: Polygon): number[] {
   return found;
 }
 
-/** The edges of two sound polygons that reach between two meridians, from west to east. */
-export function slopesBetween(pair: readonly Polygon[], west: number, east: number): Slope[] {
-  const slopes: Slope[] = [];
+/**
+ * The edges of two sound polygons that reach between two meridians, as runs from west to east.
+ * A border has far fewer runs than edges to sort and to pair up.
+ */
+export function runsBetween(pair: readonly Polygon[], west: number, east: number): Slope[] {
+  const runs: Slope[] = [];
   pair.forEach((outline, polygon) =>
     turnsOf(outline).forEach((turn, at) => {
       const ring = outline.coordinates[at];
-      const end = turn > 0 ? ring.length : -1;
-      let index = turn > 0 ? 0 : ring.length - 1;
-      let lon = ring[index][0];
-      while ((index += turn) !== end) {
+      let before: Slope | undefined;
+      let lon = ring[0][0];
+      for (let index = 1; index < ring.length; index++) {
         const lonBefore = lon;
         lon = ring[index][0];
         // Most edges of a neighbour end here.
         if (lon <= west ? lonBefore <= west : lon >= east && lonBefore >= east) continue;
         if (lon === lonBefore) continue;
-        const side = lon > lonBefore ? 1 : -1;
-        const from = ring[side > 0 ? index - turn : index];
-        const to = ring[side > 0 ? index : index - turn];
+        const isEastward = lon > lonBefore;
+        const from = ring[isEastward ? index - 1 : index];
+        const to = ring[isEastward ? index : index - 1];
         const rise = (to[1] - from[1]) / (to[0] - from[0]);
-        slopes.push({ west: from[0], east: to[0], westLat: from[1], rise, side, polygon });
+        const side = isEastward ? turn : -turn;
+        const slope: Slope = {
+          west: from[0],
+          east: to[0],
+          westLat: from[1],
+          rise,
+          side,
+          polygon,
+          next: undefined,
+        };
+        if (before?.side !== side || (isEastward ? before.east : before.west) !== lonBefore) {
+          runs.push(slope);
+        } else if (isEastward) {
+          before.next = slope;
+        } else {
+          slope.next = before;
+          runs[runs.length - 1] = slope;
+        }
+        before = slope;
       }
     }),
   );
-  return slopes.sort((a, b) => a.west - b.west);
+  return runs.sort((a, b) => a.west - b.west);
 }
 
 /**
@@ -68,7 +90,7 @@ export function slopesBetween(pair: readonly Polygon[], west: number, east: numb
  * Unlike clipping, this never compares a polygon's edges with each other.
  */
 export function commonArea(
-  slopes: readonly Slope[],
+  runs: readonly Slope[],
   west: number,
   east: number,
   spend: Spend,
@@ -76,41 +98,80 @@ export function commonArea(
   const open: Slope[][] = [[], []];
   let fourfold = 0;
   let steps = 0;
-  // Hardly any calls in these loops: with no JIT they would be most of the time.
-  for (let next = 0; next < slopes.length; next++) {
-    const slope = slopes[next];
-    const { rise, side } = slope;
-    const from = slope.west > west ? slope.west : west;
-    const until = slope.east < east ? slope.east : east;
-    const lat = slope.westLat + rise * (from - slope.west);
-    const others = open[1 - slope.polygon];
-    if ((steps += others.length + 1) > STEPS_PER_REPORT) {
-      spend(steps);
-      steps = 0;
-    }
+  // Hardly any calls in these loops, and each figure read once: with no JIT both cost dearly.
+  for (let next = 0; next < runs.length; next++) {
+    const run = runs[next];
+    const { side, rise: startRise } = run;
+    const start = run.west > west ? run.west : west;
+    const startEast = run.east < east ? run.east : east;
+    const startLat = run.westLat + startRise * (start - run.west);
+    const others = open[1 - run.polygon];
     let stillOpen = 0;
-    for (let index = 0; index < others.length; index++) {
-      const other = others[index];
-      if (other.east <= from) continue;
+    for (let index = 0, count = others.length; index < count; index++) {
+      let other = others[index];
+      let otherEast = other.east;
+      if (otherEast <= start) {
+        while (otherEast <= start && other.next) otherEast = (other = other.next).east;
+        if (otherEast <= start) continue;
+      }
       others[stillOpen++] = other;
-      const width = (other.east < until ? other.east : until) - from;
-      const first = lat - (other.westLat + other.rise * (from - other.west));
-      const last = first + (rise - other.rise) * width;
-      // A trapezoid, or two triangles where the edges cross.
-      const gaps =
-        first * last >= 0 ? first + last : (first * first + last * last) / (first - last);
-      fourfold -= side * other.side * width * (gaps < 0 ? -gaps : gaps);
+      let own = run;
+      let ownEast = startEast;
+      let rise = startRise;
+      let from = start;
+      let lat = startLat;
+      // Along both runs, from corner to corner, until one of them ends.
+      for (;;) {
+        const isOwnShorter = ownEast <= otherEast;
+        const width = (isOwnShorter ? ownEast : otherEast) - from;
+        const otherRise = other.rise;
+        const first = lat - (other.westLat + otherRise * (from - other.west));
+        const last = first + (rise - otherRise) * width;
+        // A trapezoid, or two triangles where the edges cross.
+        const gaps =
+          first < 0 === last < 0 ? first + last : (first * first + last * last) / (first - last);
+        if (gaps < 0 === (side === other.side)) fourfold += gaps * width;
+        else fourfold -= gaps * width;
+        const onward = isOwnShorter ? own.next : other.next;
+        if (!onward || (from = isOwnShorter ? ownEast : otherEast) === east) break;
+        if (++steps > STEPS_PER_REPORT) {
+          spend(steps);
+          steps = 0;
+        }
+        if (isOwnShorter) {
+          own = onward;
+          ownEast = own.east < east ? own.east : east;
+          rise = own.rise;
+          lat = own.westLat;
+        } else {
+          other = onward;
+          otherEast = other.east;
+          lat = own.westLat + rise * (from - own.west);
+        }
+      }
     }
+    spend(steps + stillOpen + 1);
+    steps = 0;
     if (stillOpen < others.length) others.length = stillOpen;
-    open[slope.polygon].push(slope);
+    open[run.polygon].push(run);
   }
-  spend(steps);
   return fourfold / 4;
 }
 
-function middleOfLongestStretch(slopes: readonly Slope[], lon: number): Position {
-  const crossings = slopes
-    .filter(({ west, east }) => west <= lon && lon < east)
+/** What is left of the runs east of a meridian. */
+function runsEastOf(runs: readonly Slope[], lon: number): Slope[] {
+  const rest: Slope[] = [];
+  for (const run of runs) {
+    let slope: Slope | undefined = run;
+    while (slope && slope.east <= lon) slope = slope.next;
+    if (slope) rest.push(slope);
+  }
+  return rest;
+}
+
+function middleOfLongestStretch(runs: readonly Slope[], lon: number): Position {
+  const crossings = runsEastOf(runs, lon)
+    .filter(({ west }) => west <= lon)
     .map((slope) => ({ lat: latAt(slope, lon), side: slope.side }))
     .sort((a, b) => a.lat - b.lat);
   let longest = { length: -1, lat: 0 };
@@ -125,20 +186,19 @@ function middleOfLongestStretch(slopes: readonly Slope[], lon: number): Position
 
 /** A point of the common ground, on the meridian that has about half of it on each side. */
 export function commonPoint(
-  slopes: readonly Slope[],
+  runs: readonly Slope[],
   west: number,
   east: number,
   spend: Spend,
 ): Position {
-  let wanted = commonArea(slopes, west, east, spend) * MIDDLE;
-  let near = slopes;
+  let wanted = commonArea(runs, west, east, spend) * MIDDLE;
+  let near = runs;
   for (let step = 0; step < HALVINGS; step++) {
     const middle = (west + east) / 2;
-    const western = near.filter((slope) => slope.west < middle);
+    const western = near.filter((run) => run.west < middle);
     const area = commonArea(western, west, middle, spend);
     if (area >= wanted) [near, east] = [western, middle];
-    else
-      [near, west, wanted] = [near.filter((slope) => slope.east > middle), middle, wanted - area];
+    else [near, west, wanted] = [runsEastOf(near, middle), middle, wanted - area];
   }
   return middleOfLongestStretch(near, (west + east) / 2);
 }

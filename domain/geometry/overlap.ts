@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import { boxesMeet, boxOf, centreOf, commonBox } from './box';
-import { commonArea, commonPoint, slopesBetween, type Spend } from './common-ground';
+import { commonArea, commonPoint, runsBetween, type Spend } from './common-ground';
 import { localPlaneAt } from './local-plane';
 
 /** Less than this is rounding along a shared border. */
@@ -13,7 +13,7 @@ export function overlapM2(a: Polygon, b: Polygon, spend: Spend = noop): number {
   const box = commonBox(boxOf(a), boxOf(b));
   const [west, , east] = box;
   const { metresPerLon, metresPerLat } = localPlaneAt(centreOf(box));
-  const area = commonArea(slopesBetween([a, b], west, east), west, east, spend);
+  const area = commonArea(runsBetween([a, b], west, east), west, east, spend);
   const areaM2 = area * metresPerLon * metresPerLat;
   return areaM2 < NOISE_M2 ? 0 : areaM2;
 }
@@ -21,5 +21,5 @@ export function overlapM2(a: Polygon, b: Polygon, spend: Spend = noop): number {
 /** A point inside what two overlapping outlines share. */
 export function placeOfOverlap(a: Polygon, b: Polygon, spend: Spend = noop): Position {
   const [west, , east] = commonBox(boxOf(a), boxOf(b));
-  return commonPoint(slopesBetween([a, b], west, east), west, east, spend);
+  return commonPoint(runsBetween([a, b], west, east), west, east, spend);
 }

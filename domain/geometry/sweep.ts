@@ -1,5 +1,3 @@
-import { SplayTreeSet } from 'splaytree-ts';
-
 import type { Position, Ring } from '@/domain/schema/polygon';
 import { comparePositions, RingTouches, type Passage } from './ring-touches';
 import { crossingOf, samePosition, sideOf } from './segment';
@@ -15,55 +13,29 @@ interface Span extends Passage {
   readonly eastward: boolean;
 }
 
-interface Corner {
+/** A corner, with the ones before and after it. */
+interface Corner extends Passage {
   readonly at: Position;
-  readonly ring: number;
-  readonly spans: readonly [Span, Span];
 }
 
-/** The side of `span` on which `later`, which starts no further west, sets out. */
-function sideOfLater(span: Span, later: Span): number {
-  return sideOf(span.from, span.to, later.from) || sideOf(span.from, span.to, later.to);
-}
-
-function southToNorth(a: Span, b: Span): number {
-  if (a === b) return 0;
-  return comparePositions(a.from, b.from) > 0 ? sideOfLater(b, a) : -sideOfLater(a, b);
-}
-
-/** The rings' corners from west to east, those at one position together. */
-function stopsOf(rings: readonly Ring[]): Corner[][] {
-  const corners = rings.flatMap((positions, ring) => {
-    const spans = positions.slice(1).map((next, index): Span => {
-      const at = positions[index];
-      return comparePositions(at, next) < 0
-        ? { ring, from: at, to: next, eastward: true }
-        : { ring, from: next, to: at, eastward: false };
-    });
-    return spans.map((span, index): Corner => ({
-      at: positions[index],
-      ring,
-      spans: [spans[(index || spans.length) - 1], span],
-    }));
+/** From west to east. */
+function listCorners(rings: readonly Ring[]): Corner[] {
+  const corners: Corner[] = [];
+  rings.forEach((positions, ring) => {
+    for (let index = 0, count = positions.length - 1; index < count; index++) {
+      const from = positions[(index || count) - 1];
+      corners.push({ ring, from, to: positions[index + 1], at: positions[index] });
+    }
   });
-  corners.sort((a, b) => comparePositions(a.at, b.at));
-  const stops: Corner[][] = [];
-  corners.forEach((corner, index) => {
-    if (index > 0 && samePosition(corner.at, corners[index - 1].at)) {
-      stops[stops.length - 1].push(corner);
-    } else stops.push([corner]);
-  });
-  return stops;
+  return corners.sort((a, b) => comparePositions(a.at, b.at));
 }
 
-function passageOf({ at, ring, spans }: Corner): Passage {
-  const [from, to] = spans.map((span) => (samePosition(span.from, at) ? span.to : span.from));
-  return { ring, from, to };
+function crossing(a: Span | undefined, b: Span | undefined): Position | undefined {
+  return a && b && crossingOf(a.from, a.to, b.from, b.to);
 }
 
-function crossing(a: Span | null, b: Span | null): Position | undefined {
-  return a && b ? crossingOf(a.from, a.to, b.from, b.to) : undefined;
-}
+/** For spans that leave one point. */
+const southToNorth = (a: Span, b: Span): number => sideOf(b.from, b.to, a.to);
 
 /**
  * A meridian that moves east over the rings (the Shamos–Hoey sweep). Edges can only cross after
@@ -71,63 +43,83 @@ function crossing(a: Span | null, b: Span | null): Position | undefined {
  */
 class Sweep {
   strayHole?: Position;
-  private readonly open = new SplayTreeSet<Span>(southToNorth);
+  /** The spans on the meridian, from south to north. */
+  private readonly open: Span[] = [];
   private readonly touches = new RingTouches();
-  private readonly anticlockwise = new Map<number, boolean>();
+  private readonly anticlockwise: boolean[] = [];
 
-  /** Moves past one position, and returns the place of a crossing if that reveals one. */
+  /** Moves past the corners of one position, and returns the place of any crossing that shows. */
   pass(corners: readonly Corner[]): Position | undefined {
+    const { open } = this;
     const { at } = corners[0];
-    const starting: Span[] = [];
-    for (const corner of corners) {
-      for (const span of corner.spans) {
-        if (samePosition(span.from, at)) starting.push(span);
-        else {
-          this.open.delete(span);
-          const found = crossing(this.open.lastBefore(span), this.open.firstAfter(span));
-          if (found) return found;
-        }
-      }
+    const start = this.countSouthOf(at);
+    const onward: Span[] = [];
+    let end = start;
+    for (; end < open.length && sideOf(open[end].from, open[end].to, at) === 0; end++) {
+      if (!samePosition(open[end].to, at)) onward.push(open[end]);
     }
+    const south = start > 0 ? open[start - 1] : undefined;
+    const north = end < open.length ? open[end] : undefined;
+    const ahead = end > start ? crossing(south, north) : undefined;
+    if (ahead) return ahead;
+    const isMeeting = corners.length + onward.length > 1;
+    if (isMeeting && !this.touches.admit(at, [...corners, ...onward])) return at;
 
-    const through = this.open.lookup({ ring: -1, from: at, to: at, eastward: true });
-    if (through || corners.length > 1) {
-      const passages = corners.map(passageOf);
-      if (!this.touches.admit(at, through ? [...passages, through] : passages)) return at;
+    for (const { ring, from, to } of corners) {
+      if (comparePositions(at, from) < 0)
+        onward.push({ ring, from: at, to: from, eastward: false });
+      if (comparePositions(at, to) < 0) onward.push({ ring, from: at, to, eastward: true });
     }
-
-    for (const span of starting.sort(southToNorth)) {
-      // Two edges that leave along one line compare as equal, and the second is not added.
-      if (this.open.addAndReturn(span) !== span) return at;
-      const south = this.open.lastBefore(span);
-      const found = crossing(span, south) ?? crossing(span, this.open.firstAfter(span));
+    if (onward.length > 1) onward.sort(southToNorth);
+    let below = south;
+    for (const span of onward) {
+      // Two edges that leave along one line.
+      if (below !== south && southToNorth(span, below!) === 0) return at;
+      const found = crossing(span, below) ?? crossing(span, north);
       if (found) return found;
-      if (!this.anticlockwise.has(span.ring)) this.enterRing(span, south);
+      if (this.anticlockwise[span.ring] === undefined) this.enterRing(span, below);
+      below = span;
     }
+    // Most corners only hand one edge over to the next.
+    if (onward.length === 1 && end === start + 1) open[start] = onward[0];
+    else open.splice(start, end - start, ...onward);
     return undefined;
   }
 
+  private countSouthOf(position: Position): number {
+    let low = 0;
+    for (let high = this.open.length; low < high;) {
+      const middle = (low + high) >> 1;
+      const { from, to } = this.open[middle];
+      if (sideOf(from, to, position) > 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
   /** A ring's first edge tells which way it turns, and the edge south of it what it lies in. */
-  private enterRing(first: Span, south: Span | null): void {
-    this.anticlockwise.set(first.ring, first.eastward);
+  private enterRing(first: Span, south: Span | undefined): void {
+    this.anticlockwise[first.ring] = first.eastward;
     if (first.ring > 0 && !(south && this.hasInsideToTheNorth(south))) {
       this.strayHole ??= first.from;
     }
   }
 
   private hasInsideToTheNorth({ ring, eastward }: Span): boolean {
-    return (eastward === this.anticlockwise.get(ring)) === (ring === 0);
+    return (eastward === this.anticlockwise[ring]) === (ring === 0);
   }
 }
 
 /**
  * Whether closed rings without repeated points make a valid polygon in the sense of OGC Simple
- * Features. Exact, and O(n log n) for any shape.
+ * Features. Exact, with O(n log n) comparisons for any shape.
  */
 export function findRingFault(rings: readonly Ring[]): RingFault | undefined {
   const sweep = new Sweep();
-  for (const corners of stopsOf(rings)) {
-    const at = sweep.pass(corners);
+  const corners = listCorners(rings);
+  for (let first = 0, next = 1; first < corners.length; first = next++) {
+    while (next < corners.length && samePosition(corners[next].at, corners[first].at)) next++;
+    const at = sweep.pass(corners.slice(first, next));
     if (at) return { fault: 'selfIntersection', at };
   }
   return sweep.strayHole && { fault: 'holeOutside', at: sweep.strayHole };
