@@ -20,7 +20,7 @@ test('an outline is walked in at most 5 taps from a selected stand, past its sta
   await planner.startTool('Draw stand');
   await planner.tap('Walk');
   await walk(page, [0, 120], [100, 120], [100, 220], [0, 220], [0, 120], [30, 121]);
-  await expect(page.getByText(/^Recording, 4[12]\d m$/)).toBeVisible();
+  await expect(page.getByText(/^Recording, 4[12]\d\sm$/)).toBeVisible();
   await planner.tap('Save');
   expect(planner.taps).toBeLessThanOrEqual(5);
   await planner.goOnline();
@@ -38,10 +38,10 @@ test('a walk takes a marker on the way, survives a kill, and shows the gap after
   await planner.tap('Marker');
   await walk(page, [100, 120], [100, 220]);
   await planner.tap('Save');
-  await expect(page.getByText(/^Recording, 19\d m$/)).toBeVisible();
+  await expect(page.getByText(/^Recording, 19\d\sm$/)).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText(/^Paused, 19\d m$/)).toBeVisible();
+  await expect(page.getByText(/^Paused, 19\d\sm$/)).toBeVisible();
   await page.evaluate(installLegs);
   await planner.tap('Resume');
   await walk(page, [50, 220], [0, 220], [0, 125]);

@@ -2,10 +2,8 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { ask } from '@/store/QuestionStore';
+import { askToDiscard } from '@/store/QuestionStore';
 import { useSessionStore } from '@/store/SessionStore';
-
-import { useTexts } from './useTexts';
 
 /** A page that was opened by its address has nothing to go back to. */
 export function goBack(): void {
@@ -15,24 +13,13 @@ export function goBack(): void {
 
 /** Asks before a screen with unsaved work is left. Answers with a way to leave without asking. */
 export function useLeaveGuard(unsaved: boolean, onDiscard: () => void): () => void {
-  const texts = useTexts();
   const navigation = useNavigation();
   const signedIn = useSessionStore((session) => session.phase === 'signedIn');
   const finished = useRef(false);
 
   usePreventRemove(unsaved && signedIn, async ({ data }) => {
     if (!finished.current) {
-      const { leaveTitle: title, leaveMessage: message, keepEditing: cancelLabel } = texts.forms;
-      if (
-        !(await ask({
-          title,
-          message,
-          cancelLabel,
-          confirmLabel: texts.common.discard,
-          destructive: true,
-        }))
-      )
-        return;
+      if (!(await askToDiscard())) return;
       onDiscard();
     }
     navigation.dispatch(data.action);

@@ -5,8 +5,6 @@ import { FRESH_FOR_MS, isFresh, type Fix } from '@/domain/rules/gps-fix';
 import { holdLocation, useLocationStore } from '@/store/LocationStore';
 import type { LocationState } from '@/types/location.types';
 
-export { isFresh };
-
 /** Renders on every fix. The sensor runs only while the calling screen is in front. */
 export function useLocation(): LocationState {
   useFocusEffect(holdLocation);

@@ -5,8 +5,6 @@ import { stateOf, type Download } from '@/domain/tiles/stored-map';
 import { useMapStore } from '@/store/MapStore';
 import { usePlanStore } from '@/store/PlanStore';
 
-export { useMapStore as useMapStatus };
-
 export interface MapProgress {
   readonly state: MapPackageState;
   readonly progressPct: number;

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { RecordOf } from '@/domain/schema/entities';
 import type { Position } from '@/domain/schema/polygon';
 
-import { useRecords } from './useRecords';
+import { useRecordEvenIfDeleted } from './useRecords';
 
 export interface PointRoute<Point> {
   /** The address's query, which tells one form's draft from another's. */
@@ -20,7 +20,7 @@ export function usePointRoute<E extends 'marker' | 'planSymbol'>(
 ): PointRoute<RecordOf<E>> | undefined {
   const { id, lon, lat, accuracy } =
     useLocalSearchParams<Partial<Record<'id' | 'lon' | 'lat' | 'accuracy', string>>>();
-  const existing = useRecords((records) => (id ? records.getEvenIfDeleted(entity, id) : undefined));
+  const existing = useRecordEvenIfDeleted(entity, id);
   if (existing) return { query: `id=${id}`, position: [existing.lon, existing.lat], existing };
   const position: Position = [Number(lon), Number(lat)];
   if (!position.every(Number.isFinite)) return undefined;

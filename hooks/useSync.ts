@@ -1,5 +1,3 @@
-import uniq from 'lodash/uniq';
-
 import { isUnreachable } from '@/services/api/api-error';
 import { syncStateOf, type SyncState } from '@/services/sync/sync-state';
 import { isRefused } from '@/domain/sync/queued-action';
@@ -32,13 +30,12 @@ export function useSyncSummary(): SyncSummary {
   const syncedAt = useOpenPlan()?.lastSyncedAt ?? finishedAt;
 
   const state = syncStateOf({ queued, refused, connected, failure, syncedAt });
-  const moment = syncedAt ? uniq([format.moment(syncedAt), format.time(syncedAt)]).join(' ') : '';
   const text = {
     attention: texts.needAttention(refused),
     offline: texts.offline(queued),
     failing: texts.notSynced(queued),
     pending: queued > 0 ? texts.pending(queued) : texts.syncing,
-    synced: texts.synced(moment),
+    synced: texts.synced(syncedAt ? format.lately(syncedAt) : ''),
   }[state];
   return { state, text };
 }

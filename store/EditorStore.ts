@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { create } from 'zustand';
 
-import { CATALOGUE, inEveryLanguage, type Texts } from '@/constants/translations/catalogue';
+import { inEveryLanguage } from '@/constants/translations/catalogue';
 import type { Editor } from '@/domain/editor/editor';
 import { reduceEditor, withoutDeletedStands, type EditorEvent } from '@/domain/editor/reduce';
 import { hasWork, kindOf, lineIdOf, standIdsOf } from '@/domain/editor/tool';
@@ -10,7 +10,7 @@ import type { Seen } from '@/domain/sync/local-view';
 import type { Draft } from '@/types/draft.types';
 
 import { discardDraft, keepDraft, useDraftStore } from './DraftStore';
-import { useLanguageStore } from './LanguageStore';
+import { currentTexts } from './LanguageStore';
 import { usePlanStore } from './PlanStore';
 import { useSelectionStore } from './SelectionStore';
 import { showToast } from './ToastStore';
@@ -35,8 +35,6 @@ export const useEditorStore = create<EditorState>(() => ({
 }));
 
 export const editorDraftKey = (planId: string): string => `/map?plan=${planId}`;
-
-export const currentTexts = (): Texts => CATALOGUE[useLanguageStore.getState().language];
 
 function draftOf(planId: string, editor: Editor, seen: Seen): Draft<Editor> {
   // The planner may be anywhere when a draft is opened again, so its walk is paused.

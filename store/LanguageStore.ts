@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
-import type { Language } from '@/constants/translations/catalogue';
+import { CATALOGUE, type Language, type Texts } from '@/constants/translations/catalogue';
 import { readFlag, writeFlag } from '@/services/flags';
 
 const languageOf = (code: string | null | undefined): Language => (code === 'sv' ? 'sv' : 'en');
@@ -9,6 +9,9 @@ const languageOf = (code: string | null | undefined): Language => (code === 'sv'
 export const useLanguageStore = create<{ readonly language: Language }>(() => ({
   language: languageOf(getLocales()[0]?.languageCode),
 }));
+
+/** For code outside components. */
+export const currentTexts = (): Texts => CATALOGUE[useLanguageStore.getState().language];
 
 export async function loadLanguage(): Promise<void> {
   const chosen = await readFlag('language');

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Answer, Prompt, Question } from '@/types/question.types';
+import { currentTexts } from './LanguageStore';
 
 interface QuestionState {
   readonly open: {
@@ -36,4 +37,16 @@ export async function ask(question: Question): Promise<boolean> {
     { value: true, label: confirmLabel, tone: destructive ? 'danger' : 'primary' },
   ]);
   return isConfirmed ?? false;
+}
+
+/** Answers whether unsaved work may be thrown away. */
+export function askToDiscard(): Promise<boolean> {
+  const { forms, common } = currentTexts();
+  return ask({
+    title: forms.leaveTitle,
+    message: forms.leaveMessage,
+    cancelLabel: forms.keepEditing,
+    confirmLabel: common.discard,
+    destructive: true,
+  });
 }

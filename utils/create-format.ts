@@ -20,9 +20,14 @@ export interface Format {
   bytes(count: number): string;
   time(timestamp: string): string;
   date(timestamp: string): string;
+  dateAndTime(timestamp: string): string;
+  /** The time, after the date if that was not today. */
+  lately(timestamp: string): string;
   /** The time today, and the date on other days. */
   moment(timestamp: string | null): string;
 }
+
+const isToday = (timestamp: string): boolean => dayjs(timestamp).isSame(dayjs(), 'day');
 
 export function createFormat(language: Language, unitsHa: boolean): Format {
   const format: Format = {
@@ -43,12 +48,10 @@ export function createFormat(language: Language, unitsHa: boolean): Format {
       count < 1e6 ? `${format.count(count / 1e3)} kB` : `${format.number(count / 1e6, 1)} MB`,
     time: (timestamp) => dayjs(timestamp).format('HH:mm'),
     date: (timestamp) => dayjs(timestamp).format('YYYY-MM-DD'),
-    moment(timestamp) {
-      if (!timestamp) return UNKNOWN;
-      return dayjs(timestamp).isSame(dayjs(), 'day')
-        ? format.time(timestamp)
-        : format.date(timestamp);
-    },
+    dateAndTime: (timestamp) => `${format.date(timestamp)} ${format.time(timestamp)}`,
+    lately: (timestamp) => (isToday(timestamp) ? format.time : format.dateAndTime)(timestamp),
+    moment: (timestamp) =>
+      timestamp ? (isToday(timestamp) ? format.time : format.date)(timestamp) : UNKNOWN,
   };
   return format;
 }

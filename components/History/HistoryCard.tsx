@@ -67,7 +67,7 @@ export function HistoryCard({ action, standId, onTakeBack }: Props): ReactElemen
       <View style={styles.foot}>
         <View style={styles.about}>
           <AppText variant="secondary">
-            {format.date(at)} {format.time(at)}
+            {format.dateAndTime(at)}
             {'\n'}
             {by ?? history.you}
           </AppText>

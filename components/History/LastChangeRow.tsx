@@ -14,7 +14,7 @@ export function LastChangeRow({ standId }: { readonly standId: string }): ReactE
   const format = useFormat();
   const myEmail = useSessionStore((state) => state.email);
   const last = usePlanStore(useShallow(({ view }) => lastChangeOf(standId, view)));
-  const when = last && `${format.date(last.at)} ${format.time(last.at)}`;
+  const when = last && format.dateAndTime(last.at);
   const colleague = last?.by === myEmail ? null : last?.by;
   const detail = !when
     ? history.unchanged

@@ -1,4 +1,4 @@
-import { currentTexts } from '@/store/EditorStore';
+import { currentTexts } from '@/store/LanguageStore';
 import { choose } from '@/store/QuestionStore';
 
 /** A page cannot open the browser's settings, so it tells the way there. */

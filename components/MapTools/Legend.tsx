@@ -12,8 +12,8 @@ import { colors, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useConflictedStandIds } from '@/hooks/useConflicts';
 import { useRecords } from '@/hooks/useRecords';
-import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
 import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from '@/utils/stand-look';
 
 import { LayerChips } from './LayerChips';
@@ -25,7 +25,7 @@ import { Swatch } from './Swatch';
 export function Legend({ onClose }: { readonly onClose: () => void }): ReactElement {
   const texts = useTexts();
   const { map, terms, common } = texts;
-  const colorBy = useSettings((settings) => settings.colorStandsBy);
+  const colorBy = useSettingsStore((settings) => settings.colorStandsBy);
   const counts = useRecords((records) =>
     countBy(records.all('stand'), (stand) => colorKeyOf(stand, colorBy, records)),
   );

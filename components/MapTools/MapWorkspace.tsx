@@ -5,11 +5,10 @@ import { NO_SKETCH } from '@/domain/editor/sketch';
 import { hasCrosshair, sketchOf, standIdsOf } from '@/domain/editor/tool';
 import { useEditor } from '@/hooks/useEditor';
 import { useLocationPermission } from '@/hooks/useLocation';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useRecords, useSelectedStand } from '@/hooks/useRecords';
 import { useTabBarRoom } from '@/hooks/useTabBarRoom';
 import { useWideScreen } from '@/hooks/useWideScreen';
 import { attachEditor } from '@/store/EditorStore';
-import { useSelectionStore } from '@/store/SelectionStore';
 import { attachWalkRecorder } from '@/store/walk-recorder';
 
 import { CurrentStand } from './CurrentStand';
@@ -46,9 +45,8 @@ export function MapWorkspace({ planId, scene, readOnly }: Props): ReactElement {
   useEffect(() => attachEditor(), []);
   useEffect(() => attachWalkRecorder(), []);
   const editor = useEditor(planId);
-  const selectedId = useSelectionStore((selection) => selection.standId);
   const tool = editor?.tool;
-  const selected = useRecord('stand', selectedId);
+  const selected = useSelectedStand();
   const planBox = useMemo(() => boxOfPlan(scene), [scene]);
   const view = useMapCamera(planBox ?? SWEDEN);
   useCameraFocus(view, editor);

@@ -22,8 +22,7 @@ export function WalkGuide({
   const texts = useTexts().walk;
   const format = useFormat();
   const fix = useFreshFix();
-  const metres = (lengthM: number): string => `${format.count(lengthM)} m`;
-  const length = metres(measurePathM(pathsOf(editor.tool)[0]));
+  const length = format.length(measurePathM(pathsOf(editor.tool)[0]));
   const gaps = listGaps(editor);
   const states = {
     recording: texts.recording(length),
@@ -33,7 +32,7 @@ export function WalkGuide({
   const isBlind = isRecording(editor) && !(fix && isAccurate(fix.accuracyM));
   const lines = [
     isBlind ? texts.noPosition : states[editor.walk?.status ?? 'finished'],
-    ...(gaps.length > 0 ? [texts.gaps(gaps.length, metres(sumBy(gaps, measurePathM)))] : []),
+    ...(gaps.length > 0 ? [texts.gaps(gaps.length, format.length(sumBy(gaps, measurePathM)))] : []),
   ];
   return <GuidePill text={lines.join('\n')} />;
 }

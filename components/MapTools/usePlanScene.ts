@@ -9,8 +9,8 @@ import type { Position } from '@/domain/schema/polygon';
 import type { SamplePlot } from '@/domain/schema/sample-plot';
 import { useConflictedStandIds } from '@/hooks/useConflicts';
 import { useRecords } from '@/hooks/useRecords';
-import { useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { useSettingsStore } from '@/store/SettingsStore';
 import type { SceneLine, ScenePoint, SceneShape, SceneStand } from '@/types/map-scene.types';
 import { colorKeyOf, colorOf } from '@/utils/stand-look';
 
@@ -33,7 +33,7 @@ function disc(entity: PointEntity, { id, lon, lat }: Marker | PlanSymbol | Sampl
 }
 
 function useStands(): SceneStand[] {
-  const colorBy = useSettings((settings) => settings.colorStandsBy);
+  const colorBy = useSettingsStore((settings) => settings.colorStandsBy);
   const conflicted = useConflictedStandIds();
   const stands = useRecords((records) => records.all('stand'));
   const colorKeys = useRecords((records) =>

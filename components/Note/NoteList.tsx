@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
-import { colors } from '@/constants/theme';
 import type { NoteFields } from '@/domain/schema/note';
 import { useChildren } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
@@ -31,13 +31,7 @@ export function NoteList(target: Props): ReactElement {
           onPress={() => router.push(`/note?id=${note.id}`)}
         />
       ))}
-      <Row
-        icon="add-circle-outline"
-        label={texts.add}
-        color={colors.accentText}
-        trailing={null}
-        onPress={() => router.push(newNoteHref(target))}
-      />
+      <ActionRow label={texts.add} onPress={() => router.push(newNoteHref(target))} />
     </Group>
   );
 }

@@ -10,12 +10,12 @@ import {
   useBelongsOnMap,
   useCompleteMaps,
   useMapProgress,
-  useMapStatus,
   useOfferedMaps,
 } from '@/hooks/useOfflineMaps';
 import { useTexts } from '@/hooks/useTexts';
 import { downloadMap } from '@/store/map-actions';
 
+import { useMapStore } from '@/store/MapStore';
 import { describeProgress } from './describe-progress';
 
 const openOfflineMaps = (): void => router.push('/offline-maps');
@@ -23,7 +23,7 @@ const openOfflineMaps = (): void => router.push('/offline-maps');
 /** Shows only where no stored package covers the view. */
 export function MissingMapPrompt({ view }: { readonly view: View }): ReactElement | null {
   const texts = useTexts().offlineMaps;
-  const loaded = useMapStatus((status) => status.loaded);
+  const loaded = useMapStore((status) => status.loaded);
   const complete = useCompleteMaps();
   const candidates = useOfferedMaps().filter(useBelongsOnMap());
   const offered = packageToOffer(candidates, complete, view.centre);

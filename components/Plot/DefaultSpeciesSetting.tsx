@@ -7,11 +7,11 @@ import { Labelled } from '@/components/Input/Labelled';
 import { AppText } from '@/components/Text/AppText';
 import { speciesColors } from '@/constants/theme';
 import { SPECIES, type Species } from '@/domain/schema/species';
-import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
 
 function toggle(species: Species): Promise<void> {
-  const chosen = xor(useSettings.getState().defaultSpecies, [species]);
+  const chosen = xor(useSettingsStore.getState().defaultSpecies, [species]);
   return changeSetting(
     'defaultSpecies',
     SPECIES.filter((each) => chosen.includes(each)),
@@ -20,7 +20,7 @@ function toggle(species: Species): Promise<void> {
 
 export function DefaultSpeciesSetting(): ReactElement {
   const { terms, plots } = useTexts();
-  const chosen = useSettings((settings) => settings.defaultSpecies);
+  const chosen = useSettingsStore((settings) => settings.defaultSpecies);
   return (
     <Card>
       <Labelled label={plots.defaultSpecies}>

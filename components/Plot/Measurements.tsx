@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/Card/Row';
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Notice } from '@/components/Feedback/Notice';
+import { FieldGrid } from '@/components/Form/FieldGrid';
 import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
-import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { AppText } from '@/components/Text/AppText';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { HEIGHT_CURVES } from '@/domain/estimates/height-curve';
 import { writeSiteIndex } from '@/domain/estimates/site-index';
 import { estimateVolume, USUAL_DIAMETER_PER_HEIGHT } from '@/domain/estimates/volume';
@@ -127,13 +127,7 @@ export function Measurements({ plot, hasVolume, startsOpen }: Props): ReactEleme
       {isOpen ? (
         <SiteIndexFields plot={plot} />
       ) : (
-        <Row
-          icon="chevron-down"
-          color={colors.accentText}
-          label={estimates.more}
-          trailing={null}
-          onPress={() => setOpen(true)}
-        />
+        <ActionRow icon="chevron-down" label={estimates.more} onPress={() => setOpen(true)} />
       )}
     </>
   );

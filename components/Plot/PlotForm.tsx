@@ -17,8 +17,8 @@ import { isApplicable } from '@/domain/plots/read-plot';
 import type { SamplePlot, SamplePlotFields } from '@/domain/schema/sample-plot';
 import { isSaved } from '@/domain/sync/build-action';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
 import { showToast } from '@/store/ToastStore';
 
 import { ApplyDialog } from './ApplyDialog';
@@ -71,7 +71,7 @@ interface Props {
 export function PlotForm({ href, plot, standId, carried, onNext }: Props): ReactElement {
   const texts = useTexts();
   const { plots, common } = texts;
-  const settings = useSettings();
+  const settings = useSettingsStore();
   const [applying, setApplying] = useState<{ plotIds?: readonly string[] }>();
   const { form, initial, problem, submit, save } = useDraftForm({
     href,

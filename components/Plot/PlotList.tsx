@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import { useState, type ReactElement } from 'react';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
-import { colors } from '@/constants/theme';
 import { editStand } from '@/domain/commands/edit-stand';
 import { chooseUsualPlots } from '@/domain/plots/choose-plots';
 import { combinePlots } from '@/domain/plots/combine-plots';
@@ -69,21 +69,13 @@ export function PlotList({ standId }: { readonly standId: string }): ReactElemen
           />
         )}
         {all.some(isMeasured) && (
-          <Row
+          <ActionRow
             icon="arrow-up-circle-outline"
-            color={colors.accentText}
             label={plots.apply}
-            trailing={null}
             onPress={() => setApplying(true)}
           />
         )}
-        <Row
-          icon="add-circle-outline"
-          color={colors.accentText}
-          label={plots.add}
-          trailing={null}
-          onPress={() => router.navigate(`/plot?standId=${standId}`)}
-        />
+        <ActionRow label={plots.add} onPress={() => router.navigate(`/plot?standId=${standId}`)} />
       </Group>
       {isApplying && stand && (
         <ApplyDialog stand={stand} onApply={apply} onClose={() => setApplying(false)} />

@@ -3,10 +3,11 @@ import { standAt } from '@/domain/geometry/stand-at';
 import type { Stand } from '@/domain/schema/stand';
 import { currentRecords } from '@/hooks/useRecords';
 
+import { nameInStand } from '@/utils/describe-draft';
 import type { PlotFormValues } from './plot-form';
 
-export function namePlot(stand: Stand | undefined, { terms }: Texts): string {
-  return terms.entities.samplePlot + (stand ? ` · ${terms.standNamed(stand.number)}` : '');
+export function namePlot(stand: Stand | undefined, texts: Texts): string {
+  return nameInStand(texts.terms.entities.samplePlot, stand, texts);
 }
 
 /** The stand that a plot form's values would be saved in. */

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useSettings } from '@/hooks/useSettings';
-
+import { useSettingsStore } from '@/store/SettingsStore';
 import { isUsed, METHODS, type Method, type PlotFormValues } from './plot-form';
 
 export interface Methods {
@@ -24,7 +23,7 @@ export function useMethods(
   }: Pick<UseFormReturn<FieldValues>, 'getValues' | 'setValue' | 'formState'>,
   carried: readonly Method[] = ['counts'],
 ): Methods {
-  const settings = useSettings();
+  const settings = useSettingsStore();
   // These are a draft's values until "Start anew", which must bring back the first card too.
   const opened = formState.defaultValues as PlotFormValues;
   const first = listUsed(opened).length > 0 ? listUsed(opened) : carried;

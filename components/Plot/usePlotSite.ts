@@ -5,7 +5,7 @@ import { contains } from '@/domain/geometry/contains';
 import { standAt } from '@/domain/geometry/stand-at';
 import type { Stand } from '@/domain/schema/stand';
 import { useFirstFix, useFreshFix } from '@/hooks/useLocation';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordEvenIfDeleted, useRecords } from '@/hooks/useRecords';
 
 import { placeOf, type Place, type PlotFormValues } from './plot-form';
 
@@ -36,9 +36,7 @@ export function usePlotSite(
     if (begun && place && !chosen) setValue('place', place);
   }, [begun, place, chosen, setValue]);
 
-  const named = useRecords((records) =>
-    standId ? records.getEvenIfDeleted('stand', standId) : undefined,
-  );
+  const named = useRecordEvenIfDeleted('stand', standId);
   const standHere = useRecords((records) => {
     if (!place) return undefined;
     // On a shared border, both stands hold the position.

@@ -4,9 +4,9 @@ import { Group } from '@/components/Card/Group';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { spacing } from '@/constants/theme';
-import { changeSetting, useSettings } from '@/hooks/useSettings';
 import { useLanguage, useTexts } from '@/hooks/useTexts';
 import { chooseLanguage } from '@/store/LanguageStore';
+import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
 
 const LANGUAGES = [
   { value: 'sv', label: 'Svenska' },
@@ -16,7 +16,7 @@ const LANGUAGES = [
 export function DisplaySettings(): ReactElement {
   const texts = useTexts().settings;
   const language = useLanguage();
-  const unitsHa = useSettings((settings) => settings.unitsHa);
+  const unitsHa = useSettingsStore((settings) => settings.unitsHa);
   const units = [
     { value: true, label: texts.hectares },
     { value: false, label: texts.squareMetres },

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
-import { colors } from '@/constants/theme';
-import { useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { useSettingsStore } from '@/store/SettingsStore';
 
 export function TemplateList(): ReactElement {
   const texts = useTexts().notes;
-  const templates = useSettings((settings) => settings.noteTemplates);
+  const templates = useSettingsStore((settings) => settings.noteTemplates);
   return (
     <Group heading={texts.templates}>
       {templates.map(({ id, title, body }) => (
@@ -21,13 +21,7 @@ export function TemplateList(): ReactElement {
           onPress={() => router.push(`/template?id=${id}`)}
         />
       ))}
-      <Row
-        icon="add-circle-outline"
-        label={texts.addTemplate}
-        color={colors.accentText}
-        trailing={null}
-        onPress={() => router.push('/template')}
-      />
+      <ActionRow label={texts.addTemplate} onPress={() => router.push('/template')} />
     </Group>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
-import { colors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { byLandUseClass } from '@/domain/schema/land-use';
 import type { Stand } from '@/domain/schema/stand';
@@ -23,11 +23,9 @@ export function LandUseGroup({ stand }: { readonly stand: Stand }): ReactElement
           value={format.hectares(row.areaHa)}
         />
       ))}
-      <Row
+      <ActionRow
         icon="create-outline"
-        color={colors.accentText}
         label={stands.editLandUse}
-        trailing={null}
         onPress={() => router.navigate(`/stand-land-use?id=${stand.id}`)}
       />
     </Group>

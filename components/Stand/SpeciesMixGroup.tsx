@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { SpeciesBar } from '@/components/Plot/SpeciesBar';
@@ -21,11 +22,9 @@ export function SpeciesMixGroup({ stand }: { readonly stand: Stand }): ReactElem
       ) : (
         <Row label={stands.notRecorded} color={colors.mutedText} />
       )}
-      <Row
+      <ActionRow
         icon="create-outline"
-        color={colors.accentText}
         label={stands.editMix}
-        trailing={null}
         onPress={() => openStandForm(stand.id, 'speciesMix')}
       />
     </Group>

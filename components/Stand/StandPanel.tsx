@@ -3,9 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
-import { useRecord } from '@/hooks/useRecords';
+import { useSelectedStand } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
-import { useSelectionStore } from '@/store/SelectionStore';
 
 import { COLUMN_WIDTH, DetailColumn } from './DetailColumn';
 import { StandList } from './List/StandList';
@@ -17,8 +16,7 @@ const TWO_COLUMNS_FROM = 1360;
 export function StandPanel(): ReactElement {
   const { stands } = useTexts();
   const { width } = useWindowDimensions();
-  const selectedId = useSelectionStore((selection) => selection.standId);
-  const selected = useRecord('stand', selectedId);
+  const selected = useSelectedStand();
   return (
     <SafeAreaView edges={['top', 'left']} style={styles.panel}>
       <View

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Pill } from '@/components/Card/Pill';
 import { Row } from '@/components/Card/Row';
@@ -88,11 +89,8 @@ export function TreatmentList({ standId }: { readonly standId: string }): ReactE
       {treatments.map((treatment) => (
         <TreatmentRow key={treatment.id} stand={stand} treatment={treatment} />
       ))}
-      <Row
-        icon="add-circle-outline"
-        color={colors.accentText}
+      <ActionRow
         label={texts.treatments.add}
-        trailing={null}
         onPress={() => router.navigate(`/treatment?standId=${standId}`)}
       />
     </Group>

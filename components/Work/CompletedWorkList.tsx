@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/Card/ActionRow';
 import { Group } from '@/components/Card/Group';
 import { Row } from '@/components/Card/Row';
 import { RefusalPill } from '@/components/Sync/RefusalPill';
-import { colors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { byLatestWork } from '@/domain/rules/completed-work';
 import { useChildren } from '@/hooks/useRecords';
@@ -31,13 +31,7 @@ export function CompletedWorkList({ standId }: { readonly standId: string }): Re
           onPress={() => router.navigate(`/completed-work?id=${each.id}`)}
         />
       ))}
-      <Row
-        icon="add-circle-outline"
-        color={colors.accentText}
-        label={work.add}
-        trailing={null}
-        onPress={() => router.navigate(buildWorkHref(standId))}
-      />
+      <ActionRow label={work.add} onPress={() => router.navigate(buildWorkHref(standId))} />
     </Group>
   );
 }

@@ -6,12 +6,12 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceField } from '@/components/Form/ChoiceField';
+import { FieldGrid } from '@/components/Form/FieldGrid';
 import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
-import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { AppText } from '@/components/Text/AppText';
 import { growUntilWork, mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
 import { removesWood } from '@/domain/rules/treatment-steps';

@@ -19,6 +19,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { currentRecords } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { nameInStand } from '@/utils/describe-draft';
 import { describeValue } from '@/utils/describe-field';
 
 import { GoneScreen } from './GoneScreen';
@@ -38,7 +39,7 @@ function BringForwardForm({ stand, productiveHa, lacksGrowth }: OldStand): React
   });
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/bring-forward?id=${stand.id}`,
-    title: (each) => `${each.work.bringUpTitle} · ${each.terms.standNamed(stand.number)}`,
+    title: (each) => nameInStand(each.work.bringUpTitle, stand, each),
     schema,
     initial: { growthM3ha: stand.growthM3ha ?? null, meanHeightM: null },
     recordIds: [stand.id],

@@ -22,15 +22,14 @@ import {
 import { WorkFields } from '@/components/Work/WorkFields';
 import { nameOf } from '@/constants/translations/bilingual';
 import { carryOut, proposeNextStep } from '@/domain/commands/carry-out';
-import { newEditor } from '@/domain/editor/editor';
 import { WORK_CATEGORIES } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
-import { closeTool } from '@/hooks/useMapTool';
+import { closeTool, openTool } from '@/hooks/useMapTool';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { restoreEditor, setEditor } from '@/store/EditorStore';
 import { selectTappedStand } from '@/store/SelectionStore';
-import { showToast } from '@/store/ToastStore';
+import { nameInStand } from '@/utils/describe-draft';
 import { nameChain } from '@/utils/describe-treatment';
 
 import { GoneScreen } from './GoneScreen';
@@ -72,7 +71,7 @@ function CarryOutForm(opened: OpenedWork): ReactElement {
   const [schema] = useState(() => buildWorkSchema(ground));
   const { form, title, problem, submit, save, store } = useDraftForm<WorkFormValues>({
     href,
-    title: (each) => `${each.work.title} · ${each.terms.standNamed(stand.number)}`,
+    title: (each) => nameInStand(each.work.title, stand, each),
     schema,
     initial: initialWorkValues(ground, treatment, typed),
     recordIds: treatment ? [stand.id, treatment.id] : [stand.id],
@@ -97,15 +96,10 @@ function CarryOutForm(opened: OpenedWork): ReactElement {
   });
 
   async function drawPart(): Promise<void> {
-    restoreEditor();
     if (!(await closeTool())) return;
     const values = pickForPart(form.getValues());
-    await store(async () => {
-      showToast(null);
-      setEditor(
-        newEditor({ kind: 'workPart', standId: stand.id, line: [], form: { href, values } }),
-      );
-    });
+    const tool = { kind: 'workPart', standId: stand.id, line: [], form: { href, values } } as const;
+    await store(async () => openTool(tool, stand.id));
   }
 
   return (

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Feedback/Notice';
+import { FieldGrid } from '@/components/Form/FieldGrid';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { TextField } from '@/components/Form/TextField';
-import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { CategoryField } from '@/components/Treatment/CategoryField';
 import { buildPastYearSpec } from '@/components/Work/work-form';
 import { deleteCompletedWork, editCompletedWork } from '@/domain/commands/carry-out';
@@ -21,9 +21,10 @@ import type { Payload } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import { WORK_CATEGORIES } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 
+import { nameInStand } from '@/utils/describe-draft';
 import { GoneScreen } from './GoneScreen';
 
 interface Props {
@@ -39,7 +40,7 @@ function CompletedWorkForm({ stand, record }: Props): ReactElement {
     .extend({ year: yearSpec.schema });
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/completed-work?id=${record.id}`,
-    title: (each) => `${each.work.title} · ${each.terms.standNamed(stand.number)}`,
+    title: (each) => nameInStand(each.work.title, stand, each),
     schema,
     initial: mapValues(schema.shape, (_, name) => (record as Payload)[name] ?? null) as object,
     recordIds: [record.id],
@@ -72,9 +73,8 @@ function CompletedWorkForm({ stand, record }: Props): ReactElement {
 
 export function CompletedWorkScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // Deleted too: a colleague's deletion must not take a half-filled form away.
-  const record = useRecords((records) => records.getEvenIfDeleted('completedTreatment', id));
-  const stand = useRecords((records) => records.getEvenIfDeleted('stand', record?.standId ?? ''));
+  const record = useRecordEvenIfDeleted('completedTreatment', id);
+  const stand = useRecordEvenIfDeleted('stand', record?.standId);
   if (!record || !stand) return <GoneScreen />;
   return <CompletedWorkForm key={id} stand={stand} record={record} />;
 }

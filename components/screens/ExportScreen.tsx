@@ -11,11 +11,9 @@ import type { Language } from '@/constants/translations/catalogue';
 import { EXPORT_FORMATS } from '@/domain/schema/export';
 import type { Plan } from '@/domain/schema/plan';
 import { useExport } from '@/hooks/useExport';
-import { useOpenPlan } from '@/hooks/usePlans';
+import { useOpenPlan, useQueueLength } from '@/hooks/usePlans';
 import { useIsOffline } from '@/hooks/useSync';
-import { useTexts } from '@/hooks/useTexts';
-import { useLanguageStore } from '@/store/LanguageStore';
-import { usePlanStore } from '@/store/PlanStore';
+import { useLanguage, useTexts } from '@/hooks/useTexts';
 
 import { GoneScreen } from './GoneScreen';
 
@@ -24,10 +22,8 @@ const LANGUAGES: readonly Language[] = ['sv', 'en'];
 function ExportChoices({ plan }: { readonly plan: Plan }): ReactElement {
   const texts = useTexts().handover;
   const isOffline = useIsOffline();
-  const unsynced = usePlanStore(
-    ({ queue }) => queue.filter(({ planId }) => planId === plan.id).length,
-  );
-  const [lang, setLang] = useState(useLanguageStore.getState().language);
+  const unsynced = useQueueLength(plan.id);
+  const [lang, setLang] = useState(useLanguage());
   const { making, savedName, problem, start } = useExport(plan);
   return (
     <>

@@ -10,7 +10,7 @@ import { Screen, screenContent } from '@/components/Layout/Screen';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { useHistory } from '@/hooks/useHistory';
 import { useOpenPlan } from '@/hooks/usePlans';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useShieldOnChange } from '@/hooks/useShieldOnChange';
 import { useTakeBack } from '@/hooks/useTakeBack';
 import { useTexts } from '@/hooks/useTexts';
@@ -70,7 +70,7 @@ export function HistoryScreen(): ReactElement {
   const { history, terms } = useTexts();
   const { standId } = useLocalSearchParams<{ standId?: string }>();
   const local = useOpenPlan();
-  const stand = useRecords((records) => standId && records.getEvenIfDeleted('stand', standId));
+  const stand = useRecordEvenIfDeleted('stand', standId);
   if (!local || (standId && !stand)) return <GoneScreen />;
   const subject = stand ? terms.standNamed(stand.number) : local.plan.name;
   return (

@@ -13,7 +13,6 @@ import { AppText } from '@/components/Text/AppText';
 import { nameOf } from '@/constants/translations/bilingual';
 import { changedFields } from '@/domain/commands/command';
 import { deleteLine, editLine } from '@/domain/commands/edit-line';
-import { newEditor } from '@/domain/editor/editor';
 import { openLine } from '@/domain/editor/tools/line';
 import { areaM2 } from '@/domain/geometry/area';
 import { lengthM } from '@/domain/geometry/line';
@@ -22,12 +21,9 @@ import { findEnclosed } from '@/domain/geometry/property';
 import { planLineFieldsSchema, type PlanLine } from '@/domain/schema/plan-line';
 import { isSaved } from '@/domain/sync/build-action';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { closeTool } from '@/hooks/useMapTool';
-import { currentRecords, useRecords } from '@/hooks/useRecords';
+import { closeTool, openTool } from '@/hooks/useMapTool';
+import { currentRecords, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
-import { restoreEditor, setEditor } from '@/store/EditorStore';
-import { selectTappedStand } from '@/store/SelectionStore';
-import { showToast } from '@/store/ToastStore';
 
 import { GoneScreen } from './GoneScreen';
 
@@ -62,14 +58,10 @@ function LineForm({ line }: { readonly line: PlanLine }): ReactElement {
   });
   const onSave = submit((values) => save(editLine(line.id, changedFields(initial, values))));
   const onChangeCorners = submit(async (values) => {
-    restoreEditor();
     if (!(await closeTool())) return;
     const outcome = await save(editLine(line.id, changedFields(initial, values)));
     const saved = isSaved(outcome) && currentRecords().getEvenIfDeleted('planLine', line.id);
-    if (!saved) return;
-    showToast(null);
-    selectTappedStand(null);
-    setEditor(newEditor(openLine(saved)));
+    if (saved) openTool(openLine(saved), null);
   });
 
   return (
@@ -99,7 +91,7 @@ function LineForm({ line }: { readonly line: PlanLine }): ReactElement {
 
 export function LineFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const line = useRecords((records) => (id ? records.getEvenIfDeleted('planLine', id) : undefined));
+  const line = useRecordEvenIfDeleted('planLine', id);
   return line ? <LineForm key={line.id} line={line} /> : <GoneScreen />;
 }
 

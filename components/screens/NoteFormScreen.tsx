@@ -17,10 +17,10 @@ import {
   type NoteTemplate,
 } from '@/domain/schema/note';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useRecord, useRecords } from '@/hooks/useRecords';
-import { useSettings } from '@/hooks/useSettings';
+import { useRecord, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 
+import { useSettingsStore } from '@/store/SettingsStore';
 import { GoneScreen } from './GoneScreen';
 
 const schema = noteFieldsSchema.pick({ text: true, templateId: true });
@@ -34,7 +34,7 @@ interface Props {
 
 function NoteForm({ href, target, existing }: Props): ReactElement {
   const { terms, notes, common } = useTexts();
-  const templates = useSettings((settings) => settings.noteTemplates);
+  const templates = useSettingsStore((settings) => settings.noteTemplates);
   const stand = useRecord('stand', target.targetId);
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href,
@@ -97,7 +97,7 @@ function NoteForm({ href, target, existing }: Props): ReactElement {
 
 export function NoteFormScreen(): ReactElement {
   const { id, ...params } = useLocalSearchParams<{ id?: string }>();
-  const existing = useRecords((records) => (id ? records.getEvenIfDeleted('note', id) : undefined));
+  const existing = useRecordEvenIfDeleted('note', id);
   const target = targetSchema.safeParse(existing ?? params).data;
   if (!target) return <GoneScreen />;
   const href = existing ? `/note?id=${existing.id}` : newNoteHref(target);

@@ -8,15 +8,16 @@ import { SearchField } from '@/components/Input/SearchField';
 import { Screen } from '@/components/Layout/Screen';
 import { MapPackageRow } from '@/components/OfflineMaps/MapPackageRow';
 import type { MapPackage } from '@/domain/schema/map-package';
-import { useMapStatus, useOfferedMaps } from '@/hooks/useOfflineMaps';
+import { useOfferedMaps } from '@/hooks/useOfflineMaps';
 import { useTexts } from '@/hooks/useTexts';
 import { refreshMaps } from '@/store/map-actions';
+import { useMapStore } from '@/store/MapStore';
 import { matchesSearch } from '@/utils/matches-search';
 
 export function OfflineMapsScreen(): ReactElement {
   const texts = useTexts().offlineMaps;
   const offered = useOfferedMaps();
-  const problem = useMapStatus((status) => status.problem);
+  const problem = useMapStore((status) => status.problem);
   const [search, setSearch] = useState('');
   useEffect(refreshMaps, []);
 

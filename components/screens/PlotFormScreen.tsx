@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Carried } from '@/components/Plot/plot-form';
 import { PlotForm } from '@/components/Plot/PlotForm';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordEvenIfDeleted, useRecords } from '@/hooks/useRecords';
 
 import { GoneScreen } from './GoneScreen';
 
@@ -18,13 +18,8 @@ export function PlotFormScreen(): ReactElement {
   const [series, setSeries] = useState<Series>();
   const { id, standId } = { ...params, ...series };
   const planId = useRecords((records) => records.planId);
-  // Deleted too: a colleague's deletion must not take a half-counted plot away.
-  const plot = useRecords((records) =>
-    id ? records.getEvenIfDeleted('samplePlot', id) : undefined,
-  );
-  const stand = useRecords((records) =>
-    standId ? records.getEvenIfDeleted('stand', standId) : undefined,
-  );
+  const plot = useRecordEvenIfDeleted('samplePlot', id);
+  const stand = useRecordEvenIfDeleted('stand', standId);
   if (!planId || (id && !plot) || (standId && !stand)) return <GoneScreen />;
 
   function startNext(sameStandId: string, carried: Carried): void {

@@ -4,8 +4,8 @@ import { Card } from '@/components/Card/Card';
 import { Screen } from '@/components/Layout/Screen';
 import { AppText } from '@/components/Text/AppText';
 import { colors } from '@/constants/theme';
-import { API_URL } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
+import { API_URL } from '@/store/about-app';
 
 export function PrivacyScreen(): ReactElement {
   const { title, sections, server } = useTexts().privacy;

@@ -3,10 +3,10 @@ import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card/Card';
+import { FieldGrid } from '@/components/Form/FieldGrid';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { TableField } from '@/components/Form/TableField';
 import { TextField } from '@/components/Form/TextField';
-import { FieldGrid } from '@/components/Stand/Form/FieldGrid';
 import { RepeatedNumberNotice } from '@/components/Stand/Form/RepeatedNumberNotice';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
 import { VolumeNotice } from '@/components/Stand/Form/VolumeNotice';
@@ -28,7 +28,7 @@ import {
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { useInventoryCheck } from '@/hooks/useInventoryCheck';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
 
@@ -116,7 +116,6 @@ function StandForm({ stand, focus }: Props): ReactElement {
 
 export function StandFormScreen(): ReactElement {
   const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
-  // Deleted too: a colleague's deletion must not take a half-filled form away.
-  const stand = useRecords((records) => records.getEvenIfDeleted('stand', id));
+  const stand = useRecordEvenIfDeleted('stand', id);
   return stand ? <StandForm key={id} stand={stand} focus={focus} /> : <GoneScreen />;
 }

@@ -19,7 +19,7 @@ import {
 import type { Stand } from '@/domain/schema/stand';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useForestCheck } from '@/hooks/useForestCheck';
-import { useChildren, useRecords } from '@/hooks/useRecords';
+import { useChildren, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 
 import { GoneScreen } from './GoneScreen';
@@ -78,6 +78,6 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
 
 export function StandLandUseScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const stand = useRecords((records) => records.getEvenIfDeleted('stand', id));
+  const stand = useRecordEvenIfDeleted('stand', id);
   return stand ? <LandUseForm key={id} stand={stand} /> : <GoneScreen />;
 }

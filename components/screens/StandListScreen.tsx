@@ -10,17 +10,15 @@ import { COLUMN_WIDTH, DetailColumn } from '@/components/Stand/DetailColumn';
 import { StandList } from '@/components/Stand/List/StandList';
 import { StandTable } from '@/components/Stand/List/StandTable';
 import { sizes, spacing } from '@/constants/theme';
-import { useRecord } from '@/hooks/useRecords';
+import { useSelectedStand } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { useWideScreen } from '@/hooks/useWideScreen';
-import { useSelectionStore } from '@/store/SelectionStore';
 
 const showMap = (): void => router.dismissTo('/map');
 
 function TableWithDetail({ width }: { readonly width: number }): ReactElement {
   const { review } = useTexts();
-  const selectedId = useSelectionStore((selection) => selection.standId);
-  const selected = useRecord('stand', selectedId);
+  const selected = useSelectedStand();
   return (
     <View style={styles.sideBySide}>
       <StandTable width={selected ? width - COLUMN_WIDTH : width} />

@@ -6,16 +6,17 @@ import { FormScreen } from '@/components/Form/FormScreen';
 import { TextField } from '@/components/Form/TextField';
 import { noteTemplateSchema } from '@/domain/schema/note';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { deleteTemplate, saveTemplate, useSettings } from '@/hooks/useSettings';
 import { useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
+import { useSettingsStore } from '@/store/SettingsStore';
+import { deleteTemplate, saveTemplate } from '@/store/template-actions';
 
 const schema = noteTemplateSchema.omit({ id: true });
 
 export function TemplateFormScreen(): ReactElement {
   const { notes, common } = useTexts();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const existing = useSettings((settings) =>
+  const existing = useSettingsStore((settings) =>
     settings.noteTemplates.find((template) => template.id === id),
   );
   const { form, problem, submit, store } = useDraftForm({

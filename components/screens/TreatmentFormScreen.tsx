@@ -33,9 +33,10 @@ import type { Stand } from '@/domain/schema/stand';
 import { PRIORITIES, SEASONS, type Treatment } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useIsRemovedByMe } from '@/hooks/useIsRemovedByMe';
-import { useChildren, useRecords } from '@/hooks/useRecords';
+import { useChildren, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 
+import { nameInStand } from '@/utils/describe-draft';
 import { GoneScreen } from './GoneScreen';
 
 interface Props {
@@ -51,7 +52,7 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
   const others = byUrgency(onStand.filter((other) => other.id !== treatment?.id));
   const { form, title, initial, problem, submit, save } = useDraftForm<TreatmentFormValues>({
     href: treatment ? `/treatment?id=${treatment.id}` : `/treatment?standId=${stand.id}`,
-    title: (each) => `${each.terms.entities.treatment} · ${each.terms.standNamed(stand.number)}`,
+    title: (each) => nameInStand(each.terms.entities.treatment, stand, each),
     schema: treatmentFormSchema,
     initial: initialTreatmentValues(treatment, others),
     recordIds: onStand.map((each) => each.id),
@@ -124,13 +125,8 @@ function TreatmentForm({ stand, treatment }: Props): ReactElement {
 
 export function TreatmentFormScreen(): ReactElement {
   const { id, standId } = useLocalSearchParams<{ id?: string; standId?: string }>();
-  // Deleted too: a colleague's deletion must not take a half-filled form away.
-  const treatment = useRecords((records) =>
-    id ? records.getEvenIfDeleted('treatment', id) : undefined,
-  );
-  const stand = useRecords((records) =>
-    records.getEvenIfDeleted('stand', treatment?.standId ?? standId ?? ''),
-  );
+  const treatment = useRecordEvenIfDeleted('treatment', id);
+  const stand = useRecordEvenIfDeleted('stand', treatment?.standId ?? standId);
   if (!stand) return <GoneScreen />;
   return <TreatmentForm key={id ?? standId} stand={stand} treatment={treatment} />;
 }

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Feedback/Notice';
+import { FieldGrid } from '@/components/Form/FieldGrid';
 import { NumberField } from '@/components/Form/NumberField';
 import { AppText } from '@/components/Text/AppText';
 import { nameOf } from '@/constants/translations/bilingual';
@@ -17,8 +18,6 @@ import {
   type Percents,
 } from '@/domain/schema/stand-form';
 import { useTexts } from '@/hooks/useTexts';
-
-import { FieldGrid } from './FieldGrid';
 
 interface Props {
   readonly autoFocus: boolean;

@@ -10,9 +10,9 @@ import { colors, radii, spacing, statusColors } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { pickChange, type ReviewFlag } from '@/domain/stand-list/review-stands';
 import { shownAreaM2 } from '@/domain/stand-list/stand-totals';
-import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useSessionStore } from '@/store/SessionStore';
+import { useSettingsStore } from '@/store/SettingsStore';
 import { describeFigure } from '@/utils/describe-field';
 import { nameAuthor } from '@/utils/describe-listed';
 
@@ -37,7 +37,7 @@ export const StandListRow = memo(function StandListRow({
   const texts = useTexts();
   const { terms } = texts;
   const format = useFormat();
-  const unitsHa = useSettings((settings) => settings.unitsHa);
+  const unitsHa = useSettingsStore((settings) => settings.unitsHa);
   const figure = (field: 'ageYears' | 'volumeM3ha'): string | false =>
     typeof stand[field] === 'number' && describeFigure(field, stand[field], texts, format);
   const facts = [

@@ -12,8 +12,8 @@ import { radii } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { choosesTreatments, type ListedStand } from '@/domain/stand-list/filter-stands';
 import { doneCountOf, totalsOf } from '@/domain/stand-list/stand-totals';
-import { useSettings } from '@/hooks/useSettings';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { useSettingsStore } from '@/store/SettingsStore';
 import { useStandFilterStore } from '@/store/StandFilterStore';
 
 import { criteriaOf } from './criteria';
@@ -28,7 +28,7 @@ export function StandListTotals({ all, found }: Props): ReactElement {
   const texts = useTexts();
   const { terms, stands } = texts;
   const format = useFormat();
-  const unitsHa = useSettings((settings) => settings.unitsHa);
+  const unitsHa = useSettingsStore((settings) => settings.unitsHa);
   const filter = useStandFilterStore();
   const totals = useMemo(() => totalsOf(found, unitsHa), [found, unitsHa]);
   const doneCount = doneCountOf(all);

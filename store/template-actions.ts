@@ -1,10 +1,7 @@
 import type { NoteTemplate } from '@/domain/schema/note';
 import { environment } from '@/services/environment';
-import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
 
-export { APP_VERSION } from '@/services/app-version';
-export { API_URL } from '@/services/api/api-url';
-export { changeSetting, useSettingsStore as useSettings };
+import { changeSetting, useSettingsStore } from './SettingsStore';
 
 const templatesExcept = (id: string): NoteTemplate[] =>
   useSettingsStore.getState().noteTemplates.filter((template) => template.id !== id);
