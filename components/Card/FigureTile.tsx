@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '28%',
+    maxWidth: '100%',
     backgroundColor: colors.page,
     borderRadius: radii.input,
     paddingHorizontal: spacing.gap,

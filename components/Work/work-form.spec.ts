@@ -37,6 +37,15 @@ it('takes a cut from old figures as they had grown by its year, if their growth 
   expect(save({}, {}, { ...old, growthM3ha: null }).figures).toEqual({ volumeM3ha: 140 });
 });
 
+it('gives the same wood and volume when the figures were brought forward first', () => {
+  // Two years ago 240 m³sk/ha stood there. 72 were taken, and 10 have grown since.
+  const brought = { volumeM3ha: 250, basalAreaM2: 25, stemsPerHa: 1000, growthM3ha: 5 };
+  expect(save({}, { year: YEAR - 2, isMeasuredAfter: false }, brought)).toMatchObject({
+    work: { removedM3: 144 },
+    figures: { volumeM3ha: 178, basalAreaM2: 17.8, stemsPerHa: 700 },
+  });
+});
+
 it('starts a stored thinning that has no removal at the usual one, on its share', () => {
   expect(save({ areaSharePct: 50 })).toMatchObject({
     work: { areaHa: 1, removedM3: 60 },

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { CarriedOut } from '@/domain/commands/carry-out';
 import { changedFields } from '@/domain/commands/command';
 import {
+  findVolumeBefore,
   growUntilWork,
   mayIncludeWork,
   suggestFigures,
@@ -85,7 +86,8 @@ export function suggestValues({ stand, productiveHa }: Ground, values: FieldValu
   const work = isCountedAlready(stand, values) ? undefined : workSchema.safeParse(values).data;
   const grown = work ? growUntilWork(stand, productiveHa, work) : stand;
   const figures = omitBy(work && suggestFigures(grown, work), (value) => value === undefined);
-  const wood = work && measureSteps({ ...work, season: 'any' }, grown, productiveHa)[0].removedM3;
+  const cut = { volumeM3ha: (work && findVolumeBefore(grown, work)) ?? grown.volumeM3ha };
+  const wood = work && measureSteps({ ...work, season: 'any' }, cut, productiveHa)[0].removedM3;
   return {
     ...pick(formValuesOf({ ...grown, ...figures }), STAND_VALUES),
     removedM3: typeof wood === 'number' ? roundCleanly(wood, 0) : null,

@@ -26,7 +26,7 @@ export const conflicts = bilingual(
     consequences: {
       restore: (name: string) => `${name}: is restored, with what was deleted with it`,
       remove: (name: string) => `${name}: is removed`,
-      review: (name: string) => `${name}: is marked for review, since its border has changed`,
+      review: (name: string) => `${name}: is marked for review, since other changes affect it`,
       move: (name: string, stand: string) => `${name}: moves to ${stand}`,
       staysIn: (name: string, stand: string) => `${name}: its ground stays in ${stand}`,
       renumber: (from: string, to: string) =>
@@ -72,7 +72,7 @@ export const conflicts = bilingual(
     consequences: {
       restore: (name) => `${name}: återställs med det som togs bort samtidigt`,
       remove: (name) => `${name}: tas bort`,
-      review: (name) => `${name}: markeras för granskning, eftersom gränsen har ändrats`,
+      review: (name) => `${name}: markeras för granskning, eftersom andra ändringar påverkar den`,
       move: (name, stand) => `${name}: flyttas till ${stand}`,
       staysIn: (name, stand) => `${name}: marken hör även fortsatt till ${stand}`,
       renumber: (from, to) =>

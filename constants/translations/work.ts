@@ -25,6 +25,7 @@ export const work = bilingual(
     oldWood: (year: number) => `Worked out from the volume in ${year}, with no regard to growth.`,
     grownWood: (year: number) =>
       `The figures from ${year} are first brought up to the work’s year.`,
+    backWood: 'Worked out from the volume in the work’s year, without the growth since.',
     onlyTheRecord: 'Changing or deleting this record leaves the stand’s figures as they are.',
     markedByBoth: (who: string) =>
       `${who} has also marked this as carried out. It is recorded once, whichever you choose.`,
@@ -95,6 +96,7 @@ export const work = bilingual(
     changeFigures: 'Nej, ändra dem',
     oldWood: (year) => `Räknat på virkesförrådet ${year}, utan hänsyn till tillväxt.`,
     grownWood: (year) => `Värdena från ${year} räknas först fram till åtgärdens år.`,
+    backWood: 'Räknat på virkesförrådet det år åtgärden utfördes, utan tillväxten därefter.',
     onlyTheRecord: 'Avdelningens värden påverkas inte om du ändrar eller tar bort den här posten.',
     markedByBoth: (who) =>
       `${who} har också markerat åtgärden som utförd. Den registreras en gång, vad du än väljer.`,

@@ -32,15 +32,29 @@ const BARE_GROUND: Figures = {
   speciesMix: [],
 };
 
-function thin(stand: Stand, { removalPct, areaSharePct }: Work): Figures {
-  const leftParts = 10_000 - (removalPct ?? 0) * areaSharePct;
-  const lower = (value: number | null | undefined, decimals: number): number | undefined =>
-    typeof value === 'number' ? roundCleanly((value * leftParts) / 10_000, decimals) : undefined;
-  if (!removalPct) return {};
+/**
+ * The volume that a cut took its share of, if that was before the stand's inventory year and the
+ * growth since is known. It gives the same result whether the work or the years were entered first.
+ */
+export function findVolumeBefore(stand: Stand, { year }: Pick<Work, 'year'>): number | undefined {
+  const { volumeM3ha, growthM3ha, inventoryYear } = stand;
+  if (!volumeM3ha || !growthM3ha || !inventoryYear || inventoryYear <= year) return undefined;
+  return Math.max(volumeM3ha - growthM3ha * (inventoryYear - year), 0);
+}
+
+function thin(stand: Stand, work: Work): Figures {
+  if (!work.removalPct) return {};
+  const takenParts = work.removalPct * work.areaSharePct;
+  const volumeBefore = findVolumeBefore(stand, work);
+  const stoodThen = volumeBefore === undefined ? 1 : volumeBefore / (stand.volumeM3ha as number);
+  const lower = (value: unknown, parts: number, decimals: number): number | undefined =>
+    typeof value === 'number'
+      ? roundCleanly((value * (10_000 - parts)) / 10_000, decimals)
+      : undefined;
   return {
-    volumeM3ha: lower(stand.volumeM3ha, 0),
-    basalAreaM2: lower(stand.basalAreaM2, 1),
-    stemsPerHa: lower(stand.stemsPerHa, 0),
+    volumeM3ha: lower(stand.volumeM3ha, takenParts * stoodThen, 0),
+    basalAreaM2: lower(stand.basalAreaM2, takenParts * stoodThen, 1),
+    stemsPerHa: lower(stand.stemsPerHa, takenParts, 0),
   };
 }
 

@@ -39,6 +39,10 @@ const isKnown = (value: unknown): value is number => typeof value === 'number';
 export const hasFigures = (stand: Stand): boolean =>
   GROWING_FIGURES.some((name) => isKnown(stand[name]));
 
+/** Nothing grows there until it is planted. */
+export const isClearCut = (stand: Stand): boolean =>
+  stand.cuttingClass === 'K1' && !stand.volumeM3ha;
+
 export function hasOldFigures(stand: Stand, thisYear: number): boolean {
   const isOld = (stand.inventoryYear ?? thisYear) < thisYear;
   return isOld && hasFigures(stand);
@@ -96,7 +100,7 @@ export function forecastFigures(
     ...Object.fromEntries(FORECAST_FIGURES.map((name) => [name, stand[name] ?? null])),
     inventoryYear: thisYear,
   };
-  if (cuttingClass === 'K1' && !volumeM3ha) return { figures, lacksGrowth: false };
+  if (isClearCut(stand)) return { figures, lacksGrowth: false };
   if (isKnown(ageYears) && (ageYears > 0 || productiveHa > 0))
     figures.ageYears = Math.min(ageYears + years, STAND_FIELDS.ageYears.max);
   if (productiveHa === 0) return { figures, lacksGrowth: false };

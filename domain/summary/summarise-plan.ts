@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { isClearCut } from '@/domain/rules/figures-this-year';
 import { landUseMismatch, totalHa } from '@/domain/rules/land-use';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { LAND_USE_CLASSES, type LandUseArea } from '@/domain/schema/land-use';
@@ -68,7 +69,12 @@ const exactTotalOf = (forest: readonly ListedStand[], field: PerHaField): number
   sumBy(forest, ({ stand, productiveHa }) => (stand[field] ?? 0) * productiveHa);
 
 function measureStock(forest: readonly ListedStand[], field: PerHaField): Stock {
-  const [known, lacking] = partition(forest, ({ stand }) => typeof stand[field] === 'number');
+  // A final felling clears the growth, which is then 0 rather than unknown.
+  const [known, lacking] = partition(
+    forest,
+    ({ stand }) =>
+      typeof stand[field] === 'number' || (field === 'growthM3ha' && isClearCut(stand)),
+  );
   const knownHa = productiveHaOf(known);
   const exact = exactTotalOf(known, field);
   const figures =

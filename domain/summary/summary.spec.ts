@@ -92,3 +92,12 @@ it('makes every table add up to its total, and its shares to 100', () => {
   });
   fc.assert(property, { seed: 19, numRuns: 500 });
 });
+
+it('counts a clear-cut as growing nothing, not as lacking its growth', () => {
+  const stands = [
+    { id: 'a', number: '1', areaHa: 3, volumeM3ha: 100, growthM3ha: 8 },
+    { id: 'b', number: '2', areaHa: 1, volumeM3ha: 0, cuttingClass: 'K1' },
+  ];
+  const { growth } = summarisePlan(listStands(stands, [], []));
+  expect(growth).toMatchObject({ total: 24, perHa: 6, lacking: [] });
+});
