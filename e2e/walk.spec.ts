@@ -46,7 +46,7 @@ test('a walk takes a marker on the way, survives a kill, and shows the gap after
   await planner.tap('Resume');
   await walk(page, [50, 220], [0, 220], [0, 125]);
   await planner.tap('Finish');
-  await expect(page.getByText(/1 gap of 5\d m/)).toBeVisible();
+  await expect(page.getByText(/1 gap of 5\d\sm/)).toBeVisible();
   await planner.tap('Save');
   await planner.goOnline();
   await squares.expectHectares({ 1: 1, 2: 1, 3: 1, 4: 1 });

@@ -34,7 +34,7 @@ function offerUndo(choice: CardChoice, made: MadeChoice, { texts, format }: Word
 }
 
 /** Carries a decision out, asking first about what else it would change. Answers why it could not. */
-async function carryOut(decision: Decision, wording: Wording): Promise<string | undefined> {
+async function commitOrAsk(decision: Decision, wording: Wording): Promise<string | undefined> {
   const { texts, format } = wording;
   const outcome = await commitDecision(decision);
   if (outcome.type === 'changed') return texts.sync.cardChanged;
@@ -46,7 +46,7 @@ async function carryOut(decision: Decision, wording: Wording): Promise<string | 
     items: wordQuestion(outcome.question, wording),
     confirmLabel: decision.choice === 'fitMine' ? texts.sync.fitMine : texts.sync.keepMine,
   });
-  return confirmed ? carryOut({ ...decision, agreed: outcome.question }, wording) : undefined;
+  return confirmed ? commitOrAsk({ ...decision, agreed: outcome.question }, wording) : undefined;
 }
 
 export interface Decider {
@@ -59,7 +59,7 @@ export function useDecide(card: ConflictCard, wording: Wording): Decider {
   async function decide(choice: CardChoice): Promise<void> {
     setProblem(undefined);
     if (choice !== 'drop' || (await mayDrop(card, wording)))
-      setProblem(await carryOut({ card, choice }, wording));
+      setProblem(await commitOrAsk({ card, choice }, wording));
   }
   return { decide, problem };
 }

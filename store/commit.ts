@@ -1,4 +1,4 @@
-import type { Command } from '@/domain/commands/command';
+import type { Command, WriteFailed } from '@/domain/commands/command';
 import { isSaved, type BuiltAction } from '@/domain/sync/build-action';
 import type { Decision } from '@/domain/sync/conflicts/resolve';
 import type { MadeChoice } from '@/domain/sync/conflicts/undo-choice';
@@ -15,10 +15,6 @@ import { usePlanStore } from './PlanStore';
 import { workspace, type Workspace } from './workspace';
 
 export type CommitOptions = Partial<Pick<QueueOptions, 'planId' | 'seen' | 'draftKey'>>;
-interface WriteFailed {
-  readonly type: 'writeFailed';
-  readonly problem: string;
-}
 export type CommitOutcome = BuiltAction | WriteFailed;
 
 /** Runs one write to the queue, and starts a sync if it changed anything. */

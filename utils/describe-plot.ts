@@ -33,7 +33,7 @@ export function describeCounts(plots: readonly Plot[], texts: Texts, format: For
     .join(' · ');
 }
 
-export function describeError(
+export function describeStandardError(
   { standardErrorPct }: Pick<Combined, 'standardErrorPct'>,
   { plots, common }: Texts,
 ): string | undefined {

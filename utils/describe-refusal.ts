@@ -1,6 +1,6 @@
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
-import type { RuleRefusal } from '@/domain/commands/command';
+import type { RuleRefusal, WriteFailed } from '@/domain/commands/command';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import { sumOverlapHa, type Violation } from '@/domain/rules/violation';
 import { byStandNumber } from '@/domain/stand-list/stand-number';
@@ -8,7 +8,7 @@ import { byStandNumber } from '@/domain/stand-list/stand-number';
 import type { Format } from './create-format';
 import { wordProblem } from './word-problem';
 
-export type SaveRefusal = RuleRefusal | { readonly type: 'writeFailed'; readonly problem: string };
+export type SaveRefusal = RuleRefusal | WriteFailed;
 
 const MOST_NAMED = 12;
 

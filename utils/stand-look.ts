@@ -13,7 +13,7 @@ import { noTreatmentColor, statusColors, treatmentColors } from '@/constants/the
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { Settings } from '@/domain/schema/settings';
 import type { Stand } from '@/domain/schema/stand';
@@ -54,8 +54,7 @@ export function colorKeyOf(stand: Stand, colorBy: ColorBy, records: PlanRecords)
   if (colorBy === 'status') return stand.status;
   if (colorBy === 'treatment')
     return byUrgency(records.children('treatment', stand.id))[0]?.category ?? NO_TREATMENT;
-  if (measureProductiveHa(stand, records.children('landUseArea', stand.id)) === 0)
-    return NOT_FOREST;
+  if (readProductiveHa(records, stand) === 0) return NOT_FOREST;
   return (colorBy === 'ageYears' ? ageKeyOf(stand) : stand[colorBy]) ?? NOT_RECORDED;
 }
 

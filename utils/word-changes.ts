@@ -5,7 +5,7 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import type { PastAction, PastChange } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import { listSteps, measureSteps } from '@/domain/rules/treatment-steps';
 import { ENTITIES, type Entity, type Entry, type Payload } from '@/domain/schema/entities';
 import { findFieldSpec } from '@/domain/schema/field-tables';
@@ -32,7 +32,7 @@ function wordFollowUps(treatment: Treatment, { texts, format, records }: Wording
       .map((step) => nameStep(step, texts));
     return names.join('; ') || UNKNOWN;
   }
-  const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+  const productiveHa = readProductiveHa(records, stand);
   const [, ...later] = measureSteps(treatment, stand, productiveHa);
   return later.map((step) => describeStep(step, texts, format)).join('; ') || UNKNOWN;
 }

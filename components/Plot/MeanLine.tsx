@@ -5,7 +5,7 @@ import { AppText } from '@/components/Text/AppText';
 import { combinePlots } from '@/domain/plots/combine-plots';
 import type { Plot } from '@/domain/plots/read-plot';
 import { useFormat, useTexts } from '@/hooks/useTexts';
-import { describeCounts, describeError } from '@/utils/describe-plot';
+import { describeCounts, describeStandardError } from '@/utils/describe-plot';
 
 /** Tells the planner whether another plot is needed. */
 export function MeanLine({ plots }: { readonly plots: readonly Plot[] }): ReactElement | null {
@@ -15,7 +15,7 @@ export function MeanLine({ plots }: { readonly plots: readonly Plot[] }): ReactE
   const title = texts.plots.meanOf(plots.length);
   const told = compact([
     describeCounts(plots, texts, format),
-    describeError(combinePlots(plots), texts),
+    describeStandardError(combinePlots(plots), texts),
   ]);
   return (
     <AppText variant="secondary">

@@ -15,7 +15,7 @@ import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { useRecord } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';
-import { describeCounts, describeError } from '@/utils/describe-plot';
+import { describeCounts, describeStandardError } from '@/utils/describe-plot';
 import { describeMix } from '@/utils/describe-species';
 
 import { ApplyDialog } from './ApplyDialog';
@@ -63,7 +63,7 @@ export function PlotList({ standId }: { readonly standId: string }): ReactElemen
             label={plots.meanOf(usual.length)}
             detail={describe(
               usual,
-              describeError(combinePlots(usual), texts),
+              describeStandardError(combinePlots(usual), texts),
               leftCount > 0 && plots.leftOut(leftCount),
             )}
           />

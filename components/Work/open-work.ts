@@ -4,7 +4,7 @@ import { splitOffPart, type SeenTreatment, type WorkedPart } from '@/domain/comm
 import type { Editor } from '@/domain/editor/editor';
 import { findLineFor } from '@/domain/editor/tools/work-part';
 import { buildProposalKey } from '@/domain/rules/completed-work';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import type { Position } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
@@ -55,7 +55,7 @@ export function openWork({
   const proposal = treatment && { treatment, key: buildProposalKey(records, treatment) };
   const measure = (each: Stand, plan = records): Ground => ({
     stand: each,
-    productiveHa: measureProductiveHa(each, plan.children('landUseArea', each.id)),
+    productiveHa: readProductiveHa(plan, each),
   });
   if (!point) return { href, stand, proposal, ground: measure(stand) };
 

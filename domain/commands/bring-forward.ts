@@ -5,7 +5,7 @@ import {
   type Forecast,
   type Given,
 } from '@/domain/rules/figures-this-year';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import type { Stand } from '@/domain/schema/stand';
 
 import { propose, upsert, type Command } from './command';
@@ -25,7 +25,7 @@ export function listOldStands(
   return standIds.flatMap((id) => {
     const stand = records.get('stand', id);
     if (!stand || !hasOldFigures(stand, thisYear)) return [];
-    const productiveHa = measureProductiveHa(stand, records.children('landUseArea', id));
+    const productiveHa = readProductiveHa(records, stand);
     return { stand, productiveHa, ...forecastFigures(stand, productiveHa, thisYear, given) };
   });
 }

@@ -51,6 +51,12 @@ export type RuleRefusal =
   | { readonly type: 'removed' }
   | { readonly type: 'readOnly' };
 
+/** The device could not store an action that no rule refused. */
+export interface WriteFailed {
+  readonly type: 'writeFailed';
+  readonly problem: string;
+}
+
 /** Reads the plan and proposes one action, or stops with its own question or refusal. */
 export type Command<Stop = never> = (
   records: PlanRecords,

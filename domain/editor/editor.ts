@@ -1,4 +1,4 @@
-import type { RuleRefusal } from '@/domain/commands/command';
+import type { RuleRefusal, WriteFailed } from '@/domain/commands/command';
 import type { MergeRefusal } from '@/domain/commands/merge-stand';
 import type { RedrawRefusal } from '@/domain/geometry/redraw';
 import type { Removal } from '@/domain/geometry/shared-border';
@@ -18,7 +18,7 @@ export type ToolRefusal =
   | Extract<Removal, { type: 'notRemoved' }>
   | { readonly type: 'notTrimmed'; readonly reason: 'nothingLeft' }
   | { readonly type: 'notRepaired'; readonly reason: 'tooTangled' }
-  | { readonly type: 'writeFailed'; readonly problem: string };
+  | WriteFailed;
 
 export interface Editor<T extends Tool = Tool> {
   readonly tool: T;

@@ -12,7 +12,7 @@ import type { Tool } from './tool';
 /** A way out of a refusal, offered as a button beside it. */
 export type Remedy = 'trim' | 'cutOut' | 'repair';
 /** No rule refuses a stand that crosses the property boundary, so the panel offers that trim. */
-export type Fix = Remedy | 'trimToProperty';
+export type AnyRemedy = Remedy | 'trimToProperty';
 
 /** Saves a tool's work, or stops with a refusal or a question. */
 export type ToolCommand = Command<ToolRefusal | MergeQuestion>;
@@ -26,7 +26,7 @@ export type ToolEvent =
   | { readonly type: 'dropHandle'; readonly hold: Hold; readonly aim: Aim }
   | { readonly type: 'pickStand'; readonly standId: string }
   | { readonly type: 'removeCorner' }
-  | { readonly type: 'remedy'; readonly remedy: Fix };
+  | { readonly type: 'remedy'; readonly remedy: AnyRemedy };
 
 /** The toolbar's buttons. A group of one starts its tool at once, and a larger one opens a menu. */
 export const TOOL_GROUPS = ['stands', 'borders', 'marks'] as const;

@@ -1,13 +1,11 @@
 import omit from 'lodash/omit';
-import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 
 import { withDrawnStands } from '@/domain/commands/draw-stand';
 import type { Command } from '@/domain/commands/command';
 import { flatAreaM2 } from '@/domain/geometry/area';
 import { boxOf } from '@/domain/geometry/box';
 import { findOutlineFault } from '@/domain/geometry/outline-fault';
-import { isCrumb } from '@/domain/geometry/pieces';
+import { isCrumb, largestFirst, totalM2 } from '@/domain/geometry/pieces';
 import { clipToProperty, findEnclosed } from '@/domain/geometry/property';
 import type { OutlinesById } from '@/domain/geometry/shared-border';
 import { findFreePieces } from '@/domain/geometry/trim';
@@ -20,7 +18,7 @@ import { FEWEST_RING_CORNERS, polygonThrough, type Path } from './paths';
 import type { Sketch } from './sketch';
 import { outlinesIn } from './snap';
 import type { Tool } from './tool';
-import type { Fix } from './tool-module';
+import type { AnyRemedy } from './tool-module';
 
 export interface Trimmable {
   /** Free ground that a trim left apart from the largest piece. */
@@ -47,13 +45,13 @@ export function measureOutsideM2(paths: readonly Path[], lines: readonly PlanLin
   if (paths[0].length < FEWEST_RING_CORNERS || !lines.some(findEnclosed)) return 0;
   const outline = polygonThrough(paths);
   const inside = findOutlineFault(outline) ? [] : clipToProperty(outline, lines);
-  return inside.length > 0 ? flatAreaM2(outline) - sumBy(inside, flatAreaM2) : 0;
+  return inside.length > 0 ? flatAreaM2(outline) - totalM2(inside) : 0;
 }
 
 /** The step that takes from an outline what other stands cover, and what is off the property. */
 export function trimOutline<T extends Tool & Trimmable>(
   editor: Editor<T>,
-  remedy: Fix,
+  remedy: AnyRemedy,
   { outline, standId, unsaved, cutsOut, withOutline }: Trimming<T>,
   records: PlanRecords,
 ): Editor {
@@ -65,7 +63,7 @@ export function trimOutline<T extends Tool & Trimmable>(
   const free = inside.flatMap((piece) => findFreePieces(piece, neighbours));
   // A patch at the property's edge is still to be cut out of the stands that cover it.
   const pieces = isToProperty && free.length === 0 ? inside : free;
-  const [largest, ...rest] = sortBy(pieces, (piece) => -flatAreaM2(piece));
+  const [largest, ...rest] = largestFirst(pieces);
   if (!largest) return { ...editor, refusal: { type: 'notTrimmed', reason: 'nothingLeft' } };
   const offcuts = [...kept, ...rest.filter((piece) => !isCrumb(piece))];
   return withStep(editor, { ...withOutline(largest), offcuts });

@@ -1,3 +1,5 @@
+import type { BBox } from 'rbush';
+
 import { LIMITS } from '@/domain/schema/limits';
 import type { LineString } from '@/domain/schema/plan-line';
 import type { Polygon, Position } from '@/domain/schema/polygon';
@@ -36,6 +38,11 @@ export function boxAroundBoxes(all: readonly Box[]): Box {
       [box[2], box[3]],
     ]),
   );
+}
+
+/** As RBush takes a box. */
+export function boundsOf([minX, minY, maxX, maxY]: Box): BBox {
+  return { minX, minY, maxX, maxY };
 }
 
 export function boxesMeet(a: Box, b: Box): boolean {

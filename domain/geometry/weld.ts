@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import RBush, { type BBox } from 'rbush';
 
 import type { Polygon, Position, Ring } from '@/domain/schema/polygon';
-import type { Box } from './box';
+import { boundsOf } from './box';
 import { edgesOf, nearestEdge, pathAlong, type Edge } from './edges';
 import { insideOnTheLeft } from './ring';
 import { BORDER_TOLERANCE_M, rulerAt, type Ruler } from './ruler';
@@ -11,18 +11,16 @@ import { keyOf } from './segment';
 
 type IndexedEdge = Edge & BBox & { readonly owner: number };
 
-const bounds = (box: Box): BBox => ({ minX: box[0], minY: box[1], maxX: box[2], maxY: box[3] });
-
 function indexedEdges(ring: Ring, owner: number, ruler: Ruler): IndexedEdge[] {
   return edgesOf(ring).map((edge) => ({
     ...edge,
-    ...bounds(ruler.boxNear([edge.from, edge.to], BORDER_TOLERANCE_M)),
+    ...boundsOf(ruler.boxNear([edge.from, edge.to], BORDER_TOLERANCE_M)),
     owner,
   }));
 }
 
 function edgesNear(index: RBush<IndexedEdge>, [lon, lat]: Position): IndexedEdge[] {
-  return index.search(bounds([lon, lat, lon, lat]));
+  return index.search(boundsOf([lon, lat, lon, lat]));
 }
 
 /** Moves corners onto the indexed corners that they nearly coincide with. */

@@ -25,9 +25,9 @@ export function buildProposalKey(records: PlanRecords, treatment: Treatment): st
   }
 }
 
-/** Empty for work that was never proposed. */
-export function readProposalKey({ proposalKey }: CompletedTreatment): { treatmentId: string } {
-  return { treatmentId: proposalKey?.split(' ')[0] ?? '' };
+/** The id of the treatment that proposed the work; empty if none did. */
+export function readProposalId({ proposalKey }: CompletedTreatment): string {
+  return proposalKey?.split(' ')[0] ?? '';
 }
 
 /** A new record of work that its stand holds already, because a colleague marked it first. */

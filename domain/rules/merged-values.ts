@@ -16,7 +16,7 @@ import {
   type StandFieldSpec,
 } from '@/domain/schema/stand';
 
-import { measureProductiveHa } from './productive-area';
+import { readProductiveHa } from './productive-area';
 import { roundCleanly } from './round-cleanly';
 import { speciesMixOf } from './species-mix';
 
@@ -49,9 +49,7 @@ function listVoices(records: PlanRecords, stands: readonly Stand[]): Voice[] {
   const forests = stands
     .map((stand) => ({
       stand,
-      weight: Math.round(
-        measureProductiveHa(stand, records.children('landUseArea', stand.id)) * 10_000,
-      ),
+      weight: Math.round(readProductiveHa(records, stand) * 10_000),
     }))
     .filter(({ weight }) => weight > 0);
   if (forests.length > 0) return forests;
@@ -98,9 +96,7 @@ const RULES: Record<MergeRule, (merge: Merge) => unknown> = {
 /** The weighted figures that a merge would have to guess for a part of the forest. */
 export function findLoneFigures(records: PlanRecords, kept: Stand, other: Stand): LoneFigure[] {
   const stands = [kept, other];
-  const isForest = (stand: Stand): boolean =>
-    measureProductiveHa(stand, records.children('landUseArea', stand.id)) > 0;
-  if (!stands.every(isForest)) return [];
+  if (stands.some((stand) => readProductiveHa(records, stand) === 0)) return [];
   return STAND_FIELD_NAMES.flatMap((name) => {
     const knowing = stands.filter((stand) => isKnown(stand[name]));
     return isWeighted(name) && knowing.length === 1 ? [{ name, stand: knowing[0] }] : [];

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import RBush, { type BBox } from 'rbush';
 
-import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
+import { boundsOf, boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Stand } from '@/domain/schema/stand';
 import { OverlapMeter, TooIntricate } from './overlap-meter';
@@ -27,17 +27,12 @@ interface Check extends Reshaping {
   readonly neighboursOf: (stand: Stand) => Stand[];
 }
 
-function boundsOf({ geometry }: Stand): BBox {
-  const [minX, minY, maxX, maxY] = boxOf(geometry);
-  return { minX, minY, maxX, maxY };
-}
-
 function indexNeighbours({ reshaped, after }: Reshaping): Check['neighboursOf'] {
   const near = after.standsIn(boxAroundBoxes(reshaped.map(({ geometry }) => boxOf(geometry))));
   const index = new RBush<BBox & { place: number }>();
-  index.load(near.map((stand, place) => ({ ...boundsOf(stand), place })));
+  index.load(near.map((stand, place) => ({ ...boundsOf(boxOf(stand.geometry)), place })));
   return (stand) =>
-    sortBy(index.search(boundsOf(stand)), 'place')
+    sortBy(index.search(boundsOf(boxOf(stand.geometry))), 'place')
       .map(({ place }) => near[place])
       .filter(({ id }) => id !== stand.id);
 }

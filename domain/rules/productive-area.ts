@@ -1,5 +1,6 @@
 import round from 'lodash/round';
 
+import type { PlanRecords } from '@/domain/records/plan-records';
 import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand } from '@/domain/schema/stand';
 
@@ -12,6 +13,10 @@ import { totalHa } from './land-use';
 export function measureProductiveHa(stand: Stand, rows: readonly LandUseArea[]): number {
   if (rows.length === 0) return stand.areaHa;
   return totalHa(rows.filter((row) => row.class === 'productiveForest'));
+}
+
+export function readProductiveHa(records: PlanRecords, stand: Stand): number {
+  return measureProductiveHa(stand, records.children('landUseArea', stand.id));
 }
 
 /** The standing volume in m³sk; undefined for forest whose volume is not recorded. */

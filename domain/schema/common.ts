@@ -8,12 +8,11 @@ export const labelSchema = z.string().trim().max(LIMITS.labelLength);
 export const textSchema = z.string().max(LIMITS.textLength);
 
 /** What the server sets on every synced record. */
-export const recordMetaSchema = z.object({
-  id: idSchema,
-  version: z.number().int().min(0),
-  deleted: z.boolean(),
-  updatedAt: timestampSchema,
+export type RecordMeta = {
+  id: string;
+  version: number;
+  deleted: boolean;
+  updatedAt: string;
   /** The e-mail address of the planner who made this version. Absent on an imported record. */
-  updatedBy: z.string().optional(),
-});
-export type RecordMeta = z.infer<typeof recordMetaSchema>;
+  updatedBy?: string;
+};

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, labelSchema, textSchema, timestampSchema, type RecordMeta } from './common';
 import { buildSchema, field, type FieldTable } from './field-spec';
 
-export const NOTE_TARGETS = ['plan', 'stand', 'marker'] as const;
+const NOTE_TARGETS = ['plan', 'stand', 'marker'] as const;
 
 export const NOTE_FIELDS = {
   targetType: field.plain('hidden', z.enum(NOTE_TARGETS)),

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { textSchema, type RecordMeta } from './common';
-import { buildSchema, field, type FieldTable } from './field-spec';
+import { buildSchema, field, type FieldTable, type Values } from './field-spec';
 import { SPECIES_FIELD } from './species';
 import { STAND_FIELDS } from './stand';
 
@@ -10,8 +10,7 @@ export const BASAL_AREA_FIELDS = {
   basalAreaM2: field.number({ min: 0, max: 80, decimals: 1, unit: 'm2PerHa' }),
 } satisfies FieldTable;
 
-export const basalAreaSchema = buildSchema(BASAL_AREA_FIELDS);
-export type BasalArea = z.infer<typeof basalAreaSchema>;
+export type BasalArea = Values<typeof BASAL_AREA_FIELDS>;
 
 export const STEM_COUNT_FIELDS = {
   species: SPECIES_FIELD,

@@ -38,8 +38,7 @@ const serverRecordSchema = z.looseObject({
   deleted: z.boolean(),
 });
 
-export const REFUSAL_REASONS = ['stale', 'rule', 'blocked', 'invalid', 'forbidden'] as const;
-export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+export type RefusalReason = 'stale' | 'rule' | 'blocked' | 'invalid' | 'forbidden';
 
 export interface Refusal {
   readonly reason: RefusalReason;

@@ -41,7 +41,7 @@ function confirmedReason(violation: Violation, after: PlanRecords): string {
 }
 
 /**
- * Tries a proposal against the rules, and has Turf confirm the outcome: either that the reason
+ * Tries an action against the rules, and has Turf confirm the outcome: either that the reason
  * for refusing it is true, or that it kept the area and made no gap or overlap.
  */
 export function judgeEdit(before: PlanRecords, { changes }: Action): string {

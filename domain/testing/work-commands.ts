@@ -8,7 +8,7 @@ import { innerPoint } from '@/domain/geometry/inner-point';
 import { splitPolygon } from '@/domain/geometry/split-polygon';
 import { buildProposalKey } from '@/domain/rules/completed-work';
 import { suggestFigures } from '@/domain/rules/figures-after-work';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 
 import { NOW } from './fixtures';
 
@@ -50,7 +50,7 @@ export function markDone(records, id, { part = undefined, ...typed } = {}) {
   const stand = records.get('stand', treatment?.standId ?? id);
   const work = { areaSharePct: 100, ...treatment, year: 2027, species: ['spruce'], ...typed };
   if (part) work.areaSharePct = 100;
-  const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+  const productiveHa = readProductiveHa(records, stand);
   const areaHa = Math.round(productiveHa * (part?.share ?? 1) * work.areaSharePct) / 100;
   const wood = (stand.volumeM3ha * areaHa * work.removalPct) / 100;
   return carryOut({

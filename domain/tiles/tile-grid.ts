@@ -22,13 +22,13 @@ export function toGrid([lon, lat]: Position, z: number): Position {
   return [((lon + 180) / 360) * 2 ** z, ((1 - northing) / 2) * 2 ** z];
 }
 
-function fromGrid(x: number, y: number, z: number): Position {
+export function fromGrid([x, y]: readonly [number, number], z: number): Position {
   const radians = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** z)));
   return [(x / 2 ** z) * 360 - 180, (radians * 180) / Math.PI];
 }
 
 export function boxOfTile({ z, x, y }: Tile): Box {
-  return [...fromGrid(x, y + 1, z), ...fromGrid(x + 1, y, z)];
+  return [...fromGrid([x, y + 1], z), ...fromGrid([x + 1, y], z)];
 }
 
 /** The first and last column and row of the tiles that a box reaches. */

@@ -7,7 +7,7 @@ import without from 'lodash/without';
 
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { byLatestWork } from '@/domain/rules/completed-work';
-import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
+import { measureVolumeM3, readProductiveHa } from '@/domain/rules/productive-area';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { measureSteps, type MeasuredStep } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
@@ -23,9 +23,6 @@ type Cell = string | number | null | undefined;
 type Column = readonly [heading: string, cellOf: (stand: Stand, records: PlanRecords) => Cell];
 
 const hectares = (area: number): string => area.toFixed(2).replace('.', ',');
-
-const measureForest = (stand: Stand, records: PlanRecords): number =>
-  measureProductiveHa(stand, records.children('landUseArea', stand.id));
 
 function describeTreatment({
   category,
@@ -109,10 +106,10 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
         .map((note) => note.text)
         .join(' | '),
   ],
-  ['productiveHa', (stand, records) => hectares(measureForest(stand, records))],
+  ['productiveHa', (stand, records) => hectares(readProductiveHa(records, stand))],
   [
     'volumeM3',
-    (stand, records) => measureVolumeM3(stand, measureForest(stand, records))?.toFixed(0),
+    (stand, records) => measureVolumeM3(stand, readProductiveHa(records, stand))?.toFixed(0),
   ],
   ...LAST_FIGURES,
   [
@@ -120,7 +117,7 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
     (stand, records) =>
       listTreatments(stand, records)
         .filter(({ category }) => category !== 'noAction')
-        .flatMap((treatment) => measureSteps(treatment, stand, measureForest(stand, records)))
+        .flatMap((treatment) => measureSteps(treatment, stand, readProductiveHa(records, stand)))
         .map(describeStep)
         .join(' | '),
   ],

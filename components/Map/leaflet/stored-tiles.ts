@@ -1,7 +1,8 @@
 import L from 'leaflet';
 
 import { levelOf } from '@/components/Map/scene/tile-layers';
-import { MAX_ZOOM, TILE_SIZE } from '@/components/Map/scene/viewport';
+import { MAX_ZOOM } from '@/components/Map/scene/viewport';
+import { TILE_PIXELS } from '@/domain/tiles/tile-grid';
 import type { ReadTile, TileLayer } from '@/types/map-scene.types';
 
 export class StoredTiles extends L.GridLayer {
@@ -25,7 +26,7 @@ export class StoredTiles extends L.GridLayer {
     // Leaflet's own blending adds overlapping edges up to white seams.
     image.style.mixBlendMode = 'normal';
     // Between whole zooms, edges that only meet let a pale line through, which a photo shows up.
-    image.style.minWidth = image.style.minHeight = `${TILE_SIZE + 0.5}px`;
+    image.style.minWidth = image.style.minHeight = `${TILE_PIXELS + 0.5}px`;
     // A tile that is missing or damaged stays hidden, and the layers below it show.
     const hide = (): void => done(new Error(`No tile at ${z}/${x}/${y}`), image);
     this.readTile(this.layer.id, z, x, y).then((url) => {

@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { UrlTile } from 'react-native-maps';
 
 import { levelOf } from '@/components/Map/scene/tile-layers';
-import { MAX_ZOOM, TILE_SIZE } from '@/components/Map/scene/viewport';
+import { MAX_ZOOM } from '@/components/Map/scene/viewport';
+import { TILE_PIXELS } from '@/domain/tiles/tile-grid';
 import type { TileLayer } from '@/types/map-scene.types';
 
 /** The library enlarges by cutting out whole pixels, and has none left after eight halvings. */
-const MAX_ENLARGEMENT = Math.log2(TILE_SIZE);
+const MAX_ENLARGEMENT = Math.log2(TILE_PIXELS);
 
 /** Only `UrlTile` enlarges stored tiles. It demands an address, which offline mode never fetches. */
 const OFFLINE = {
   urlTemplate: 'file:///{z}/{x}/{y}',
   offlineMode: true,
-  tileSize: TILE_SIZE,
+  tileSize: TILE_PIXELS,
   // At zero, iOS rewrites each file's date whenever it reads it.
   tileCacheMaxAge: 1,
 } as const;

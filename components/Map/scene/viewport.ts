@@ -2,10 +2,9 @@ import clamp from 'lodash/clamp';
 
 import type { Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
-import { EQUATOR_M } from '@/domain/tiles/tile-grid';
+import { EQUATOR_M, fromGrid, TILE_PIXELS, toGrid } from '@/domain/tiles/tile-grid';
 import type { Camera, CameraTarget } from '@/types/map-scene.types';
 
-export const TILE_SIZE = 256;
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 21;
 /** A box around one point or a tiny stand still shows its surroundings. */
@@ -26,17 +25,13 @@ export interface Viewport extends Size {
 }
 
 /** The world as a unit square, from its north-west corner. */
-function toWorld([lon, lat]: Position): Pixel {
-  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)];
-}
-
-function fromWorld([x, y]: Pixel): Position {
-  return [(x - 0.5) * 360, Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS];
-}
+const toWorld = (position: Position): Pixel => toGrid(position, 0);
+const fromWorld = (place: Pixel): Position => fromGrid(place, 0);
 
 const worldWidthOf = ({ box, width }: Viewport): number => (width * 360) / (box[2] - box[0]);
 
-export const zoomOf = (viewport: Viewport): number => Math.log2(worldWidthOf(viewport) / TILE_SIZE);
+export const zoomOf = (viewport: Viewport): number =>
+  Math.log2(worldWidthOf(viewport) / TILE_PIXELS);
 
 export interface Projection {
   toPixel(position: Position): Pixel;
@@ -74,7 +69,7 @@ function aimAt(target: CameraTarget, free: Size, zoom: number): { middle: Pixel;
     const worldM = EQUATOR_M * Math.cos(centre[1] * RADIANS);
     return {
       middle: toWorld(centre),
-      zoom: metresPerPixel ? Math.log2(worldM / metresPerPixel / TILE_SIZE) : zoom,
+      zoom: metresPerPixel ? Math.log2(worldM / metresPerPixel / TILE_PIXELS) : zoom,
     };
   }
   const [left, top] = toWorld([target.box[0], target.box[3]]);
@@ -82,7 +77,7 @@ function aimAt(target: CameraTarget, free: Size, zoom: number): { middle: Pixel;
   const scale = Math.min(free.width / (right - left), free.height / (bottom - top));
   return {
     middle: [(left + right) / 2, (top + bottom) / 2],
-    zoom: Math.min(MAX_FIT_ZOOM, Math.log2(scale / TILE_SIZE)),
+    zoom: Math.min(MAX_FIT_ZOOM, Math.log2(scale / TILE_PIXELS)),
   };
 }
 
@@ -96,7 +91,7 @@ export function viewportFor(target: CameraTarget, size: Size, present?: Viewport
     { width: across.length, height: down.length },
     present ? zoomOf(present) : DEFAULT_ZOOM,
   );
-  const scale = TILE_SIZE * 2 ** clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+  const scale = TILE_PIXELS * 2 ** clamp(zoom, MIN_ZOOM, MAX_ZOOM);
   const [left, top] = [middle[0] - across.middle / scale, middle[1] - down.middle / scale];
   const [west, north] = fromWorld([left, top]);
   const [east, south] = fromWorld([left + width / scale, top + height / scale]);

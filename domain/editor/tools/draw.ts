@@ -10,7 +10,7 @@ import {
   type Path,
 } from '@/domain/editor/paths';
 import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
-import type { Fix, Remedy, ToolModule } from '@/domain/editor/tool-module';
+import type { AnyRemedy, Remedy, ToolModule } from '@/domain/editor/tool-module';
 import {
   saveWithOffcuts,
   sketchWithOffcuts,
@@ -58,7 +58,7 @@ function remedies({ tool, refusal }: Editor<DrawTool>): Remedy[] {
   return isCovered ? ['cutOut'] : ['trim', 'cutOut'];
 }
 
-function applyRemedy(editor: Editor<DrawTool>, remedy: Fix, records: PlanRecords): Editor {
+function applyRemedy(editor: Editor<DrawTool>, remedy: AnyRemedy, records: PlanRecords): Editor {
   const { tool } = editor;
   const outline = polygonThrough(tool.paths);
   const withOutline = (next: Polygon): DrawTool => ({

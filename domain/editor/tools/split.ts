@@ -1,8 +1,6 @@
 import { splitStand } from '@/domain/commands/split-stand';
-import { freeCorners } from '@/domain/editor/corners';
-import type { Editor } from '@/domain/editor/editor';
+import { drawsBorderLine } from '@/domain/editor/border-line';
 import type { Path } from '@/domain/editor/paths';
-import { listLineRemedies, reduceBorderLine } from '@/domain/editor/repair-line';
 import { sketchPieces, type Sketch } from '@/domain/editor/sketch';
 import type { ToolModule } from '@/domain/editor/tool-module';
 import { splitPolygon } from '@/domain/geometry/split-polygon';
@@ -13,22 +11,11 @@ export interface SplitTool {
   readonly line: Path;
 }
 
-const corners = freeCorners<SplitTool>({
-  closes: () => false,
-  paths: (tool) => [tool.line],
-  withPaths: (tool, [line]) => ({ ...tool, line }),
-  isGrowing: () => true,
-});
-
 export const split = {
+  ...drawsBorderLine<SplitTool>(),
   icon: 'cut-outline',
   group: 'borders',
-  corners,
   start: (stand): SplitTool | undefined => stand && { kind: 'split', standId: stand.id, line: [] },
-  hasWork: ({ line }) => line.length > 0,
-  standIds: ({ standId }) => [standId],
-  remedies: listLineRemedies,
-  reduce: (editor, event, records): Editor => reduceBorderLine(corners, editor, event, records),
   sketch({ standId, line }, stands): Sketch {
     const stand = stands.find(({ id }) => id === standId);
     const cut = stand && splitPolygon(stand.geometry, line);

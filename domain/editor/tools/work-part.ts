@@ -1,7 +1,5 @@
-import { freeCorners } from '@/domain/editor/corners';
-import type { Editor } from '@/domain/editor/editor';
+import { drawsBorderLine } from '@/domain/editor/border-line';
 import type { Path } from '@/domain/editor/paths';
-import { reduceBorderLine } from '@/domain/editor/repair-line';
 import type { Tool } from '@/domain/editor/tool';
 import type { ToolModule } from '@/domain/editor/tool-module';
 
@@ -21,22 +19,12 @@ export function findLineFor(href: string, tool: Tool | undefined): WorkPartTool 
   return tool?.kind === 'workPart' && tool.form?.href === href ? tool : undefined;
 }
 
-const corners = freeCorners<WorkPartTool>({
-  closes: () => false,
-  paths: (tool) => [tool.line],
-  withPaths: (tool, [line]) => ({ ...tool, line }),
-  isGrowing: () => true,
-});
-
 export const workPart = {
+  ...drawsBorderLine<WorkPartTool>(),
   icon: split.icon,
   group: split.group,
   isOpenedByForm: true,
-  corners,
   start: (stand): WorkPartTool | undefined =>
     stand && { kind: 'workPart', standId: stand.id, line: [] },
-  hasWork: ({ line }) => line.length > 0,
-  standIds: ({ standId }) => [standId],
-  reduce: (editor, event, records): Editor => reduceBorderLine(corners, editor, event, records),
   sketch: (tool, stands) => split.sketch({ ...tool, kind: 'split' }, stands),
 } as const satisfies ToolModule<WorkPartTool>;

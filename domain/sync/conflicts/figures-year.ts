@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 
 import { DATED_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import type { Payload } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import { markForReview } from '@/domain/sync/crossed-work';
@@ -29,7 +29,7 @@ export function fitFiguresToYear(draft: ResolutionDraft, actions: readonly Queue
     const [myYear, year] = [seen.inventoryYear, stand.inventoryYear];
     if (!myYear || !year || myYear === year) continue;
 
-    const productiveHa = measureProductiveHa(stand, result.children('landUseArea', entityId));
+    const productiveHa = readProductiveHa(result, stand);
     const { figures } = forecastFigures(seen, productiveHa, year, pick(stand, 'growthM3ha'));
     if (myYear < year && names.every((name) => typeof figures[name] === 'number'))
       draft.set(entity, stand, pick(figures, names));

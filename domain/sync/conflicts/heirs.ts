@@ -8,7 +8,7 @@ import { boxOf } from '@/domain/geometry/box';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import { deletedWith } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { measureProductiveHa, readProductiveHa } from '@/domain/rules/productive-area';
 import type { Payload } from '@/domain/schema/entities';
 import type { LandUseArea } from '@/domain/schema/land-use';
 import { STAND_FIELDS, type Stand, type StandFieldSpec } from '@/domain/schema/stand';
@@ -29,7 +29,7 @@ function measureShare(records: PlanRecords, gone: Stand, heir: Stand, commonM2: 
     .filter(({ entity, record }) => entity === 'landUseArea' && deletedWith(record) === gone.id)
     .map(({ record }) => record as LandUseArea);
   const goneHa = (measureProductiveHa(gone, goneRows) * commonM2) / areaM2(gone.geometry);
-  const heirHa = measureProductiveHa(heir, records.children('landUseArea', heir.id));
+  const heirHa = readProductiveHa(records, heir);
   return heirHa > 0 ? Math.min(goneHa / heirHa, 1) : 0;
 }
 

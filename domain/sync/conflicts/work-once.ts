@@ -3,8 +3,8 @@ import pick from 'lodash/pick';
 import { areaM2 } from '@/domain/geometry/area';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { readProposalKey } from '@/domain/rules/completed-work';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProposalId } from '@/domain/rules/completed-work';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { removesWood } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
@@ -61,12 +61,12 @@ function isOnSameGround(result: PlanRecords, ...both: CompletedTreatment[]): boo
 
 /** A colleague who has also done the step that I would propose has the later word on the chain. */
 function leaveChainIfBehind(draft: ResolutionDraft, twin: CompletedTreatment): void {
-  const { treatmentId } = readProposalKey(twin);
+  const treatmentId = readProposalId(twin);
   const result = draft.result();
   const mine = result.get('treatment', treatmentId);
   const isDone = result.children('completedTreatment', twin.standId).some((work) => {
     const isNext = work.category === mine?.category && work.year >= twin.year;
-    return isNext && !draft.isMine(work.id) && readProposalKey(work).treatmentId === treatmentId;
+    return isNext && !draft.isMine(work.id) && readProposalId(work) === treatmentId;
   });
   if (!mine || !isDone) return;
   const theirs = draft.base.get('treatment', treatmentId);
@@ -103,10 +103,10 @@ export function fitWorkToGround(draft: ResolutionDraft): void {
   const result = draft.result();
   for (const work of listMyWork(draft, result)) {
     const stand = result.get('stand', work.standId);
-    const treatment = result.getEvenIfDeleted('treatment', readProposalKey(work).treatmentId);
+    const treatment = result.getEvenIfDeleted('treatment', readProposalId(work));
     if (!stand) continue;
     const sharePct = treatment?.standId === stand.id ? treatment.areaSharePct : 100;
-    const productiveHa = measureProductiveHa(stand, result.children('landUseArea', stand.id));
+    const productiveHa = readProductiveHa(result, stand);
     const areaHa = roundCleanly((productiveHa * sharePct) / 100, 2);
     // A single are is rounding.
     if (work.areaHa - areaHa < 0.015) continue;
