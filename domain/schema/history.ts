@@ -7,12 +7,14 @@ const appliedSchema = z.object({
   at: z.string().max(40),
   epoch: z.string().max(100),
 });
-export type Applied = z.infer<typeof appliedSchema>;
+type Applied = z.infer<typeof appliedSchema>;
 
 /** Where an action that is sent again belongs in the history that a restore cut short. */
 export const originSchema = appliedSchema.extend({
   /** If so, `at` is when. If not, it is the time of the last action that its planner had got. */
   wasApplied: z.boolean(),
+  /** Earlier times in that history, such as when the records that it built on were written. */
+  follows: z.array(z.string().max(40)).optional(),
 });
 export type Origin = z.infer<typeof originSchema>;
 

@@ -21,7 +21,7 @@ import type { StandStatus } from '@/domain/schema/stand';
 import { keepUnknownKeys } from '@/domain/schema/unknown-values';
 import type { Refusal } from '@/domain/schema/wire';
 import type { LocalView, Seen } from './local-view';
-import { BLOCKED, withRefusal, type QueuedAction, type QueuedChange } from './queued-action';
+import { BLOCKED, NO_VERSION, withRefusal, type QueuedAction, type QueuedChange } from './queued-action';
 
 export type BuiltAction =
   | { readonly type: 'saved'; readonly action: QueuedAction }
@@ -122,7 +122,7 @@ function chained(
     ...change,
     id: options.environment.newId(),
     baseVersion: overtaken
-      ? seenVersion
+      ? NO_VERSION
       : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
     after: buildsOn.length > 0 ? uniq(buildsOn.map((change) => change.id)) : undefined,
     before: shown ? valuesBefore(change, shown) : null,

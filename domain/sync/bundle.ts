@@ -1,5 +1,5 @@
 import { deletedWith } from '@/domain/records/apply-changes';
-import { ENTITIES, ENTITY_NAMES, parentOf, type Entry } from '@/domain/schema/entities';
+import { ENTITIES, ENTITY_NAMES, parentOf, type AnyRecord, type Entry } from '@/domain/schema/entities';
 import type { Cursor, Plan } from '@/domain/schema/plan';
 import type { Bundle } from '@/domain/schema/wire';
 import type { CopyEntry, LocalView } from './local-view';
@@ -38,15 +38,15 @@ export function copyEntriesOf(bundle: Bundle, view: LocalView): CopyEntry[] {
     return {
       entity,
       record,
-      foreignVersion: known ? view.foreignVersionOf(record.id) : record.version,
+      foreignVersion: known ? view.foreignVersionOf(record.id) : view.foreignVersionWith(record),
     };
   });
 }
 
 /** A record that the server has lost is kept, so that queued work can be shown and sent whole. */
-export function lostEntry({ entity, record }: Entry, parentId?: string): CopyEntry {
+export function asLost(record: AnyRecord, parentId?: string): AnyRecord {
   const lost = { ...record, version: 0, deleted: true, deletedWith: parentId };
-  return { entity, record: lost, foreignVersion: 0 };
+  return lost;
 }
 
 /** What the copy holds and a whole bundle lacks, as after a restore of the server. */
@@ -55,9 +55,10 @@ export function entriesLostFrom(incoming: readonly Entry[], view: LocalView): Co
   return view.copy
     .everyEntry()
     .filter(({ record }) => !present.has(record.id))
-    .map((entry) => {
-      if (entry.record.deleted) return lostEntry(entry, deletedWith(entry.record));
-      const parentId = parentOf(entry.entity, entry.record)?.id ?? view.planId;
-      return lostEntry(entry, present.has(parentId) ? undefined : parentId);
+    .map(({ entity, record }) => {
+      const parentId = parentOf(entity, record)?.id ?? view.planId;
+      const lostParentId = present.has(parentId) ? undefined : parentId;
+      const lost = asLost(record, record.deleted ? deletedWith(record) : lostParentId);
+      return { entity, record: lost, foreignVersion: view.foreignVersionWith(lost) };
     });
 }

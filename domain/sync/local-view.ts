@@ -1,11 +1,14 @@
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
-import type { Entity, Entry } from '@/domain/schema/entities';
+import type { AnyRecord, Entity, Entry } from '@/domain/schema/entities';
 import { isRefused, type QueuedAction, type QueuedChange } from './queued-action';
 
 /** The last server copy of a record. One that the server has lost is kept as deleted, at version 0. */
 export interface CopyEntry extends Entry {
-  /** The latest version that was not made by this device. */
+  /**
+   * The latest version that was not made by this device. Where a restore has taken versions back,
+   * it counts on from the highest, so that it never comes back to one that a form has seen.
+   */
   readonly foreignVersion: number;
 }
 
@@ -84,9 +87,14 @@ export class LocalView {
     return this.foreignVersions.get(recordId) ?? 0;
   }
 
+  /** What that becomes when this state of the record arrives from elsewhere. */
+  foreignVersionWith({ id, version }: AnyRecord): number {
+    return Math.max(version, this.foreignVersionOf(id) + 1);
+  }
+
   isDeletedByColleague(entity: Entity, id: string): boolean {
     const record = this.copy.getEvenIfDeleted(entity, id);
-    return !!record?.deleted && this.foreignVersionOf(id) === record.version;
+    return !!record?.deleted && this.foreignVersionOf(id) >= record.version;
   }
 
   isRemovedByMe(entity: Entity, id: string): boolean {

@@ -1,6 +1,7 @@
 import type { ActionKind } from '@/domain/commands/command';
+import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
-import type { Applied, Origin } from '@/domain/schema/history';
+import type { Origin } from '@/domain/schema/history';
 import { pointOf, type Point } from '@/domain/schema/standing';
 import type { StandStatus } from '@/domain/schema/stand';
 import type { WireChange, Refusal } from '@/domain/schema/wire';
@@ -36,10 +37,13 @@ export interface QueuedAction {
 
 /** An action that the server has acknowledged. */
 export interface SentAction extends QueuedAction {
-  readonly applied: Applied;
+  readonly applied: Omit<Origin, 'wasApplied'>;
   /** A point in the plan's history that includes it. */
   readonly reached: Point;
 }
+
+/** The base of a change that is known to clash. No record has it, so "Try again" cannot pass. */
+export const NO_VERSION = Number.MAX_SAFE_INTEGER;
 
 export const BLOCKED: Refusal = {
   reason: 'blocked',
@@ -55,12 +59,19 @@ export function isRefused(action: QueuedAction): boolean {
   return action.state !== 'pending';
 }
 
-export function asSent(action: QueuedAction, applied: Applied, reached: Point): SentAction {
+export function asSent(
+ action: QueuedAction, applied: SentAction['applied'], reached: Point): SentAction {
   return { ...action, origin: undefined, applied, reached: pointOf(reached) };
 }
 
 export function changesOf(actions: readonly QueuedAction[]): QueuedChange[] {
   return actions.flatMap((action) => action.changes);
+}
+
+/** When the server wrote the records that the action changes, as they are in `copy`. */
+export function listBaseTimes({ changes }: QueuedAction, copy: PlanRecords): string[] {
+  const bases = changes.map(({ entity, entityId }) => copy.getEvenIfDeleted(entity, entityId));
+  return [...new Set(bases.flatMap((record) => (record?.version ? record.updatedAt : [])))];
 }
 
 export function wireChangesOf(action: QueuedAction): WireChange[] {

@@ -6,7 +6,7 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import type { AnyRecord, Payload } from '@/domain/schema/entities';
 import { writableFields } from '@/domain/schema/payload';
 import type { ChangeResult, Refusal } from '@/domain/schema/wire';
-import { lostEntry } from './bundle';
+import { asLost } from './bundle';
 import { isRepairable } from './conflicts/repairs';
 import type { CopyEntry, LocalView } from './local-view';
 import {
@@ -14,6 +14,7 @@ import {
   BLOCKED,
   changesOf,
   isRefused,
+  listBaseTimes,
   withRefusal,
   type QueuedAction,
   type QueuedChange,
@@ -70,7 +71,10 @@ export function settle(
    */
   function apply(action: QueuedAction): void {
     const at = results.get(action.changes[0].id)?.at;
-    if (at && answered) kept.push(asSent(action, { at, epoch: answered.epoch }, answered));
+    if (at && answered) {
+      const follows = listBaseTimes(action, copy).filter((time) => time < at);
+      kept.push(asSent(action, { at, epoch: answered.epoch, follows }, answered));
+    }
     copy.putAll(applyChanges(copy, action.changes, at ?? action.createdAt).ownEntries());
     for (const { id, entity, entityId } of action.changes) {
       const { serverVersion: version, serverRecord } = results.get(id) as ChangeResult;
@@ -90,10 +94,10 @@ export function settle(
     const held = copy.getEvenIfDeleted(entity, entityId);
     // A large answer may leave out a record that the server has; the pull then brings it.
     const isAbsent = refusal.reason === 'stale' && !result?.serverVersion;
-    const lost = held && isAbsent && lostEntry({ entity, record: held }).record;
+    const lost = held && isAbsent && asLost(held);
     const current = result?.serverRecord ?? lost;
     if (current && current.version !== held?.version) {
-      foreignVersions.set(entityId, current.version);
+      foreignVersions.set(entityId, view.foreignVersionWith(current));
       copy.put(entity, current);
     }
     return { ...change, refusal, serverBefore: earlierValues(change, held, result?.serverRecord) };

@@ -13,7 +13,7 @@ import {
 } from '@/domain/sync/queued-action';
 import { nextIdOf } from '@/domain/sync/restore/attempt-ids';
 import { readHistoryFor } from '@/domain/sync/restore/read-history';
-import { recover } from '@/domain/sync/restore/recover';
+import { originsOf, recover } from '@/domain/sync/restore/recover';
 import { hasOwnFault } from '@/domain/sync/restore/send-again';
 import type { PlanWork, WorkFile } from '@/domain/sync/work-file';
 import { accountIdOf } from '@/server/accounts/accounts';
@@ -42,7 +42,7 @@ async function recovered(db: Database, work: PlanWork): Promise<readonly QueuedA
   const view = new LocalView(planId);
   view.rebase(copy, queue);
   const held = { view, queue, sent, cursor: local.cursor };
-  const entries = await readHistoryFor(held, bundle.plan, async (query) =>
+  const entries = await readHistoryFor(originsOf(held), bundle.plan, async (query) =>
     JSON.parse(await readHistoryJson(db, planId, query)),
   );
   return recover(held, bundle, entries).actions;

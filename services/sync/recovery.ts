@@ -1,9 +1,10 @@
 import { reachedOf, type LocalPlan, type Plan } from '@/domain/schema/plan';
 import { isSamePoint, pointOf, type Reached, type Standing } from '@/domain/schema/standing';
 import { cursorAt } from '@/domain/sync/bundle';
+import type { LocalView } from '@/domain/sync/local-view';
 import { isRefused } from '@/domain/sync/queued-action';
 import { readHistoryFor } from '@/domain/sync/restore/read-history';
-import { recover, weighAgain, type Held } from '@/domain/sync/restore/recover';
+import { originsOf, recover, weighAgain, type Held } from '@/domain/sync/restore/recover';
 import { ApiError } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
 import type { Replica } from '@/services/replica/replica';
@@ -57,18 +58,13 @@ export class Recovery {
     const queue = replica.queueOf(plan.id).filter(({ origin }) => origin);
     const isDue = weighedAtVersion !== plan.version && isUpToDate(local);
     if (!isDue || queue.length === 0 || !queue.every(isRefused)) return false;
-    const entries = await readHistoryFor({ queue, cursor: null, sent: [] }, plan, (query) =>
-      api.fetchHistory(plan.id, query),
-    );
+    const origins = queue.flatMap(({ origin }) => origin ?? []);
+    const entries = await readHistoryFor(origins, plan, (query) => api.fetchHistory(plan.id, query));
     return replica.exclusively(async (access) => {
       const current = replica.plan(plan.id);
       if (isStopped() || !current?.cursor) return false;
-      const held = await this.heldOf(current);
-      const { actions, replaced, sent } = weighAgain(
-        { ...held, view: await access.view(plan.id) },
-        plan,
-        entries,
-      );
+      const held = await this.heldOf(current, await access.view(plan.id));
+      const { actions, replaced, sent } = weighAgain(held, plan, entries);
       const plans = [{ ...current, weighedAtVersion: plan.version }];
       await access.write({ actions, removedActions: replaced, sent, plans });
       return actions.some(({ state }) => state === 'pending');
@@ -88,16 +84,17 @@ export class Recovery {
     const planId = local.plan.id;
     const bundle = await api.fetchBundle(planId, { since: 0 });
     const { plan } = bundle;
-    const entries = await readHistoryFor(await this.heldOf(local), plan, (query) =>
+    const origins = originsOf(await this.heldOf(local, await replica.view(planId)));
+    const entries = await readHistoryFor(origins, plan, (query) =>
       api.fetchHistory(planId, query),
     );
     await replica.exclusively(async (access) => {
       const current = replica.plan(planId);
       if (isStopped() || !current) return;
-      const held = { ...(await this.heldOf(current)), view: await access.view(planId) };
-      const { lost, replaced, actions, sent, ...copy } = recover(held, bundle, entries);
-      const notice = { type: 'restored', at: now(), lostCount: lost.length } as const;
-      const isNews = lost.length > 0 || !!current.cursor;
+      const held = await this.heldOf(current, await access.view(planId));
+      const { forgotten, lostCount, replaced, actions, sent, ...copy } = recover(held, bundle, entries);
+      const notice = { type: 'restored', at: now(), lostCount } as const;
+      const isNews = lostCount > 0 || !!current.cursor;
       const recovered: LocalPlan = {
         ...current,
         plan,
@@ -113,16 +110,16 @@ export class Recovery {
         copies: [{ planId, entries: copy.entries, whole: true }],
         removedActions: replaced,
         actions,
-        forgottenSent: lost,
+        forgottenSent: forgotten,
         sent,
         plans: [recovered],
       });
     });
   }
 
-  private async heldOf({ plan, cursor }: LocalPlan): Promise<Omit<Held, 'view'>> {
+  private async heldOf({ plan, cursor }: LocalPlan, view: LocalView): Promise<Held> {
     const { replica } = this.dependencies;
-    return { cursor, sent: await replica.readSent(plan.id), queue: replica.queueOf(plan.id) };
+    return { view, cursor, sent: await replica.readSent(plan.id), queue: replica.queueOf(plan.id) };
   }
 
   private async standingOf(reached: Reached): Promise<Standing> {

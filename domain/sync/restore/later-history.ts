@@ -1,4 +1,3 @@
-import findLastIndex from 'lodash/findLastIndex';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
@@ -6,18 +5,36 @@ import type { HistoryChange, HistoryEntry, Origin } from '@/domain/schema/histor
 import { changesOf, type QueuedAction, type SentAction } from '@/domain/sync/queued-action';
 import { firstIdOf } from './attempt-ids';
 
+// Each restore starts another history, and neither the epoch nor the order of two times tells
+// whether they lie in the same one. A time itself cannot recur, so the proof is that one action
+// names the other's time as what it followed. Whatever lacks that proof is weighed by its values.
+
 /** The fields of one record that others have written, beyond what an action could build on. */
 export interface OthersWrites {
   /** Written by planners who had the action in front of them, and replaced its values. */
   readonly replacing: ReadonlySet<string>;
-  /** Written by planners who knew nothing of it. */
+  /** Written by planners who are not known to have seen it. */
   readonly rival: ReadonlySet<string>;
+  /** Those of both that were first written after it, and have been sent again. */
+  readonly later: ReadonlySet<string>;
 }
 
 export const originOf = ({ applied }: SentAction): Origin => ({ ...applied, wasApplied: true });
 
-const isBehind = (entry: HistoryEntry, origin: Origin): boolean =>
-  entry.epoch === origin.epoch && entry.at <= origin.at;
+export const timesNamedBy = ({ at, follows = [] }: Origin): Set<string> =>
+  new Set([at, ...follows]);
+
+/** The index from which the entries, newest first, lie behind `at` in the history of `times`. */
+export function findShared(
+  entries: readonly HistoryEntry[],
+  times: ReadonlySet<string>,
+  at: string,
+): number {
+  const proven = entries.findIndex((entry) => times.has(entry.at));
+  const shared =
+    proven < 0 ? -1 : entries.findIndex((entry, index) => index >= proven && entry.at <= at);
+  return shared < 0 ? entries.length : shared;
+}
 
 function fieldsWrittenBy({ op, before, after, derived = [] }: HistoryChange): string[] {
   if (op === 'delete') return ['deleted'];
@@ -25,38 +42,15 @@ function fieldsWrittenBy({ op, before, after, derived = [] }: HistoryChange): st
   return before ? fields : [...fields, 'deleted'];
 }
 
-/** The place in `sent` of the newest action that the entries hold; -1 if they hold none. */
-export function findNewestKept(
-  sent: readonly SentAction[],
-  entries: readonly HistoryEntry[],
-): number {
-  const ids = new Set(entries.flatMap(({ changes }) => changes.map(({ id }) => id)));
-  return findLastIndex(sent, ({ changes }) => ids.has(changes[0].id));
-}
-
-/** Whether the entries reach back past everything that a restore can have taken from a device. */
-export function reachesBack(
-  entries: readonly HistoryEntry[],
-  sent: readonly SentAction[],
-  origins: readonly Origin[],
-): boolean {
-  const passes = (origin: Origin): boolean =>
-    entries.some((entry) => isBehind(entry, origin) && entry.at !== origin.at);
-  return (
-    origins.every(passes) &&
-    (sent.length === 0 || passes(originOf(sent[0])) || findNewestKept(sent, entries) >= 0)
-  );
-}
-
 /** The end of a restored server's history, as it bears on one device's actions. */
 export class LaterHistory {
   private readonly entriesByChangeId = new Map<string, HistoryEntry>();
   private readonly othersChanges: Record<string, { index: number; change: HistoryChange }[]>;
+  private readonly originsByTime: Record<string, Origin[]>;
 
-  /** `entries` are newest first, and `epoch` is the server's present one. */
+  /** `entries` are newest first. */
   constructor(
     private readonly entries: readonly HistoryEntry[],
-    private readonly epoch: string,
     mine: readonly QueuedAction[],
   ) {
     const myIds = new Set(changesOf(mine).map(({ id }) => firstIdOf(id)));
@@ -68,6 +62,8 @@ export class LaterHistory {
         : entry.changes.map((change) => ({ index, change }));
     });
     this.othersChanges = groupBy(others, 'change.entityId');
+    const applied = [...mine, ...entries].flatMap(({ origin }) => (origin?.wasApplied ? origin : []));
+    this.originsByTime = groupBy(applied, 'at');
   }
 
   /** The entry that applied the action, in this attempt or another. */
@@ -76,28 +72,34 @@ export class LaterHistory {
   }
 
   othersWritesTo(recordId: string, origin: Origin): OthersWrites {
-    const [replacing, rival] = [new Set<string>(), new Set<string>()];
+    const [replacing, rival, later] = [new Set<string>(), new Set<string>(), new Set<string>()];
     for (const { index, change } of this.othersChanges[recordId] ?? []) {
       if (index >= this.sharedFrom(origin)) break;
       const theirs = this.entries[index].origin;
-      const isSameHistory = theirs?.epoch === origin.epoch;
-      if (isSameHistory && theirs.wasApplied && theirs.at <= origin.at) continue;
-      const replaces = isSameHistory && origin.wasApplied && theirs.at >= origin.at;
-      fieldsWrittenBy(change).forEach((field) => (replaces ? replacing : rival).add(field));
+      if (theirs && this.comesAfter(origin, theirs)) continue;
+      const fields = fieldsWrittenBy(change);
+      const writes = theirs && this.comesAfter(theirs, origin) ? replacing : rival;
+      fields.forEach((field) => writes.add(field));
+      if (theirs && origin.wasApplied && theirs.at >= origin.at)
+        fields.forEach((field) => later.add(field));
     }
-    return { replacing, rival };
+    return { replacing, rival, later };
   }
 
-  /** The index from which the entries were also in the history that the origin lies in. */
-  private readonly sharedFrom = memoize(
-    (origin: Origin): number => {
-      const { entries } = this;
-      const behind = entries.findIndex((entry) => isBehind(entry, origin));
-      if (behind >= 0) return behind;
-      const first = findLastIndex(entries, ({ epoch }) => epoch === origin.epoch);
-      // Of an epoch that the server has no trace of, nothing is known to be shared.
-      return first >= 0 || this.epoch === origin.epoch ? first + 1 : entries.length;
-    },
-    ({ epoch, at }) => `${epoch} ${at}`,
+  private comesAfter(origin: Origin, earlier: Origin): boolean {
+    return earlier.wasApplied && earlier.at <= origin.at && this.timesBehind(origin).has(earlier.at);
+  }
+
+  /** What the origin followed, what that followed, and so on. */
+  private readonly timesBehind = memoize((origin: Origin): ReadonlySet<string> => {
+    const times = timesNamedBy(origin);
+    for (const time of times)
+      for (const { follows } of this.originsByTime[time] ?? [])
+        follows?.forEach((each) => times.add(each));
+    return times;
+  });
+
+  private readonly sharedFrom = memoize((origin: Origin): number =>
+    findShared(this.entries, this.timesBehind(origin), origin.at),
   );
 }

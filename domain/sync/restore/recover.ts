@@ -13,10 +13,11 @@ import {
   asSent,
   changesOf,
   isRefused,
+  listBaseTimes,
   type QueuedAction,
   type SentAction,
 } from '@/domain/sync/queued-action';
-import { findNewestKept, LaterHistory, originOf } from './later-history';
+import { LaterHistory, originOf, timesNamedBy } from './later-history';
 import { hasOwnFault, markOvertaken, sendAgain } from './send-again';
 
 /** What a device holds of one plan. */
@@ -31,25 +32,33 @@ export interface Requeued {
   /** They take the place of `replaced` in the queue. */
   readonly actions: readonly QueuedAction[];
   readonly replaced: readonly QueuedAction[];
-  /** Those of `replaced` that the server turned out to have. */
+  /** The actions that the server turned out to have. */
   readonly sent: readonly SentAction[];
 }
 
 export interface Recovery extends Requeued {
   /** The whole new copy. */
   readonly entries: readonly CopyEntry[];
-  /** The acknowledged actions that the server had lost. */
-  readonly lost: readonly SentAction[];
+  /** The acknowledged actions from after the backup, which are now in `actions` or `sent`. */
+  readonly forgotten: readonly SentAction[];
+  /** How many of those the server lacked. */
+  readonly lostCount: number;
 }
 
-/** Unsent work builds on what the last bundle brought. */
-function originAt(cursor: Cursor | null): Origin {
-  return { epoch: cursor?.epoch ?? '', at: cursor?.changedAt ?? '', wasApplied: false };
+/** Where the device's last bundle lay, with every time that it knows of in that history. */
+function positionOf({ view, cursor, sent }: Held): Origin {
+  const written = view.copy.everyEntry().filter(({ record }) => record.version > 0);
+  const follows = [
+    ...written.map(({ record }) => record.updatedAt),
+    ...sent.flatMap((action) => [...timesNamedBy(originOf(action))]),
+  ];
+  const at = (cursor ? cursor.changedAt : sent.at(-1)?.applied.at) ?? '';
+  return { epoch: cursor?.epoch ?? '', at, wasApplied: false, follows };
 }
 
-/** How far back the history must be read for the queue's sake. */
-export function originsOf({ queue, cursor }: Pick<Held, 'queue' | 'cursor'>): Origin[] {
-  return [...(cursor ? [originAt(cursor)] : []), ...queue.flatMap(({ origin }) => origin ?? [])];
+/** How far back the history must be read to recover. */
+export function originsOf(held: Held): Origin[] {
+  return [positionOf(held), ...held.queue.flatMap(({ origin }) => origin ?? [])];
 }
 
 function requeue(
@@ -66,15 +75,27 @@ function requeue(
   return { sent, actions: sendAgain(sortBy(unapplied, 'seq'), base, history) };
 }
 
-function copyFrom(bundle: Bundle, view: LocalView, actions: readonly QueuedAction[]): CopyEntry[] {
+/** A form stays valid if all that its record has lost is work that this device sends again. */
+function copyFrom(
+  bundle: Bundle,
+  view: LocalView,
+  actions: readonly QueuedAction[],
+  hasOthersWrites: (recordId: string) => boolean,
+): CopyEntry[] {
   const incoming = entriesOf(bundle).map(({ entity, record }) => {
     const old = view.copy.getEvenIfDeleted(entity, record.id);
-    const foreignVersion = view.foreignVersionOf(record.id);
-    const isSame = isEqual(omit(old, 'status'), omit(record, 'status'));
-    return { entity, record, foreignVersion: isSame ? foreignVersion : record.version };
+    const isKnown =
+      isEqual(omit(old, 'status'), omit(record, 'status')) ||
+      (!!old?.version && !hasOthersWrites(record.id));
+    const foreignVersion = isKnown
+      ? view.foreignVersionOf(record.id)
+      : view.foreignVersionWith(record);
+    return { entity, record, foreignVersion };
   });
   const created = new Set(changesOf(actions).flatMap((each) => (each.before ? [] : each.entityId)));
-  const lost = entriesLostFrom(incoming, view).filter(({ record }) => !created.has(record.id));
+  const lost = entriesLostFrom(incoming, view).filter(
+    ({ record: { id } }) => !created.has(id) || view.foreignVersionOf(id) > 0,
+  );
   return [...incoming, ...lost];
 }
 
@@ -83,27 +104,38 @@ function copyFrom(bundle: Bundle, view: LocalView, actions: readonly QueuedActio
  * actions followed by the unsent ones. `entries` end at the bundle's version.
  */
 export function recover(held: Held, bundle: Bundle, entries: readonly HistoryEntry[]): Recovery {
-  const { view, cursor, queue, sent } = held;
-  const history = new LaterHistory(entries, bundle.plan.epoch, [...sent, ...queue]);
-  const lost = sent
-    .slice(findNewestKept(sent, entries) + 1)
-    .filter((action) => !history.entryOf(action));
+  const { view, queue, sent } = held;
+  const position = positionOf(held);
+  const times = timesNamedBy(position);
+  const sharedAt = entries.find(({ at }) => times.has(at))?.at ?? '';
+  const follow = (origin: Origin, follows = origin.follows ?? []): Origin => ({
+    ...origin,
+    follows: sharedAt ? [...follows, sharedAt] : follows,
+  });
+  const [kept, forgotten] = partition(sent, ({ applied }) => applied.at <= sharedAt);
+  const resent = forgotten.map((action) => ({
+    ...omit(action, 'applied', 'reached'),
+    origin: follow(originOf(action)),
+  }));
   const unsent = queue
-    .map((action) => markOvertaken(action, (id) => view.foreignVersionOf(id)))
+    .map((action) => markOvertaken(action, view))
     .map((action) =>
       action.origin || action.changes.some(hasOwnFault)
         ? action
-        : { ...action, origin: originAt(cursor) },
+        : { ...action, origin: follow(position, listBaseTimes(action, view.copy)) },
     );
-  const actions = [
-    ...lost.map((action) => ({ ...omit(action, 'applied', 'reached'), origin: originOf(action) })),
-    ...unsent,
-  ];
+  const actions = [...resent, ...unsent];
+  const history = new LaterHistory(entries, [...kept, ...actions]);
 
-  const copy = copyFrom(bundle, view, actions);
+  const copy = copyFrom(bundle, view, actions, (id) => {
+    const { replacing, rival } = history.othersWritesTo(id, position);
+    return replacing.size + rival.size > 0;
+  });
   const base = new LocalView(view.planId);
   base.rebase(copy, []);
-  return { ...requeue(actions, base, history, bundle.plan), replaced: queue, entries: copy, lost };
+  const lostCount = resent.filter((action) => !history.entryOf(action)).length;
+  const requeued = requeue(actions, base, history, bundle.plan);
+  return { ...requeued, replaced: queue, entries: copy, forgotten, lostCount };
 }
 
 /** Lost work that clashed, with all that waits behind it. A colleague's may since have come back. */
@@ -118,10 +150,10 @@ function findClashing({ view, queue }: Pick<Held, 'view' | 'queue'>): QueuedActi
 export function weighAgain(held: Held, plan: Plan, entries: readonly HistoryEntry[]): Requeued {
   const { view, queue, sent } = held;
   const clashing = new Set(findClashing(held));
-  const history = new LaterHistory(entries, plan.epoch, [...sent, ...queue]);
+  const history = new LaterHistory(entries, [...sent, ...queue]);
   const base = view.withQueue(queue.filter((action) => !clashing.has(action)));
   const replaced = [...clashing];
-  const marked = replaced.map((action) => markOvertaken(action, (id) => view.foreignVersionOf(id)));
+  const marked = replaced.map((action) => markOvertaken(action, view));
   const again = requeue(marked, base, history, plan);
   // A card that the planner may be reading is left alone unless something on it can go up.
   const isSame = again.actions.length === replaced.length && again.actions.every(isRefused);

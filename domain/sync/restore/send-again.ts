@@ -9,6 +9,7 @@ import { isCopiedStand } from '@/domain/sync/conflicts/read-ground';
 import type { LocalView } from '@/domain/sync/local-view';
 import {
   BLOCKED,
+  NO_VERSION,
   withRefusal,
   type QueuedAction,
   type QueuedChange,
@@ -31,10 +32,10 @@ function keepingStatuses(
     .ownEntries()
     .reduce((all, { entity, record: { id: entityId } }) => {
       const status = entity === 'stand' && view.records.get(entity, entityId)?.status;
-      if (status !== 'done' || !history.othersWritesTo(entityId, origin).replacing.has('status'))
+      if (status !== 'done' || !history.othersWritesTo(entityId, origin).later.has('status'))
         return all;
       const own = all.find(({ change }) => change.entityId === entityId);
-      if (own?.change.op === 'delete') return all;
+      if (own?.change.op === 'delete' || own?.change.payload?.status) return all;
       const id = changes[0].id.replace(
         firstIdOf(changes[0].id),
         (first) => `${first.slice(0, 36)}/${entityId}`,
@@ -87,10 +88,8 @@ function rechained(
   return {
     ...change,
     id: nextIdOf(change.id),
-    // No record has a version this high, so "Try again" cannot get a clash through.
-    baseVersion: clashes
-      ? Number.MAX_SAFE_INTEGER
-      : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
+    payload: held?.deleted && !change.before ? { ...payload, deleted: false } : payload,
+    baseVersion: clashes ? NO_VERSION : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
     after: buildsOn.length > 0 ? uniq(buildsOn.map(({ id }) => id)) : undefined,
     refusal: clashes ? fault : blocked,
     serverBefore: undefined,
@@ -123,15 +122,13 @@ export function sendAgain(
 }
 
 /** Marks the changes that a colleague's edit overtook before they were sent. */
-export function markOvertaken(
-  action: QueuedAction,
-  foreignVersionOf: (recordId: string) => number,
-): QueuedAction {
+export function markOvertaken(action: QueuedAction, view: LocalView): QueuedAction {
   if (action.origin) return action;
+  const isOvertaken = ({ entity, entityId, baseVersion }: QueuedChange): boolean =>
+    view.foreignVersionOf(entityId) > baseVersion &&
+    (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0) > baseVersion;
   const changes = action.changes.map((change) =>
-    !hasOwnFault(change) && foreignVersionOf(change.entityId) > change.baseVersion
-      ? { ...change, refusal: CLASH }
-      : change,
+    !hasOwnFault(change) && isOvertaken(change) ? { ...change, refusal: CLASH } : change,
   );
   return { ...action, changes };
 }

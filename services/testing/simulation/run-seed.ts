@@ -41,7 +41,7 @@ export async function runSeed(seed, clockShiftMs = 0) {
   const operatorActs = chance(0.4);
   const [devices, disks, late, forms] = [[], [], [], new Map()];
   const backups = [];
-  let [faultRate, mayRestore, broken] = [0, true];
+  let [faultRate, broken] = [0];
 
   async function edit(device) {
     const chosen = randomEdit((await device.view()).records, random);
@@ -121,11 +121,9 @@ export async function runSeed(seed, clockShiftMs = 0) {
     await server.assign(userId, !unassigned.has(userId));
   }
   async function backUpOrRestore() {
-    if (!mayRestore) return;
     if (backups.length === 0 || chance(0.2))
       return void backups.push([await server.backUp(), referee.backUp()]);
-    // After a restore that starts no epoch, a second one cannot tell the two histories apart.
-    const isAnnounced = (mayRestore = chance(0.5));
+    const isAnnounced = chance(0.5);
     late.length = 0;
     trace.push(isAnnounced ? 'announced restore' : 'unannounced restore');
     for (const step of pick(backups)) await step({ isAnnounced });
