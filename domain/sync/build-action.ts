@@ -21,7 +21,13 @@ import type { StandStatus } from '@/domain/schema/stand';
 import { keepUnknownKeys } from '@/domain/schema/unknown-values';
 import type { Refusal } from '@/domain/schema/wire';
 import type { LocalView, Seen } from './local-view';
-import { BLOCKED, NO_VERSION, withRefusal, type QueuedAction, type QueuedChange } from './queued-action';
+import {
+  BLOCKED,
+  NO_VERSION,
+  withRefusal,
+  type QueuedAction,
+  type QueuedChange,
+} from './queued-action';
 
 export type BuiltAction =
   | { readonly type: 'saved'; readonly action: QueuedAction }

@@ -1,5 +1,11 @@
 import { deletedWith } from '@/domain/records/apply-changes';
-import { ENTITIES, ENTITY_NAMES, parentOf, type AnyRecord, type Entry } from '@/domain/schema/entities';
+import {
+  ENTITIES,
+  ENTITY_NAMES,
+  parentOf,
+  type AnyRecord,
+  type Entry,
+} from '@/domain/schema/entities';
 import type { Cursor, Plan } from '@/domain/schema/plan';
 import type { Bundle } from '@/domain/schema/wire';
 import type { CopyEntry, LocalView } from './local-view';

@@ -26,6 +26,8 @@ export interface QueuedAction {
   readonly planId: string;
   readonly kind: ActionKind;
   readonly answer?: string;
+  /** On "Keep mine": the actions that it was worked out from, in case it is refused in turn. */
+  readonly kept?: readonly QueuedAction[];
   readonly createdAt: string;
   readonly state: ActionState;
   readonly changes: readonly QueuedChange[];
@@ -60,7 +62,10 @@ export function isRefused(action: QueuedAction): boolean {
 }
 
 export function asSent(
- action: QueuedAction, applied: SentAction['applied'], reached: Point): SentAction {
+  action: QueuedAction,
+  applied: SentAction['applied'],
+  reached: Point,
+): SentAction {
   return { ...action, origin: undefined, applied, reached: pointOf(reached) };
 }
 

@@ -59,7 +59,9 @@ export class Recovery {
     const isDue = weighedAtVersion !== plan.version && isUpToDate(local);
     if (!isDue || queue.length === 0 || !queue.every(isRefused)) return false;
     const origins = queue.flatMap(({ origin }) => origin ?? []);
-    const entries = await readHistoryFor(origins, plan, (query) => api.fetchHistory(plan.id, query));
+    const entries = await readHistoryFor(origins, plan, (query) =>
+      api.fetchHistory(plan.id, query),
+    );
     return replica.exclusively(async (access) => {
       const current = replica.plan(plan.id);
       if (isStopped() || !current?.cursor) return false;
@@ -85,14 +87,16 @@ export class Recovery {
     const bundle = await api.fetchBundle(planId, { since: 0 });
     const { plan } = bundle;
     const origins = originsOf(await this.heldOf(local, await replica.view(planId)));
-    const entries = await readHistoryFor(origins, plan, (query) =>
-      api.fetchHistory(planId, query),
-    );
+    const entries = await readHistoryFor(origins, plan, (query) => api.fetchHistory(planId, query));
     await replica.exclusively(async (access) => {
       const current = replica.plan(planId);
       if (isStopped() || !current) return;
       const held = await this.heldOf(current, await access.view(planId));
-      const { forgotten, lostCount, replaced, actions, sent, ...copy } = recover(held, bundle, entries);
+      const { forgotten, lostCount, replaced, actions, sent, ...copy } = recover(
+        held,
+        bundle,
+        entries,
+      );
       const notice = { type: 'restored', at: now(), lostCount } as const;
       const isNews = lostCount > 0 || !!current.cursor;
       const recovered: LocalPlan = {

@@ -35,13 +35,18 @@ export async function twoPlanners() {
           expect(await device.run(command)).toMatchObject({ type: 'saved' });
         await device.sync();
       },
-      /** Makes a choice on a card, says yes if it asks, syncs, and answers what it asked about. */
-      async choose(choice, index = 0) {
+      /** Makes a choice on a card, says yes if it asks, and answers what it asked about. */
+      async decide(choice, index = 0) {
         const decision = { card: (await cards())[index], choice };
         const { question: agreed } = await queueDecision(device.replica, decision, environment);
         if (agreed) await queueDecision(device.replica, { ...decision, agreed }, environment);
-        await device.sync();
         return agreed?.consequences ?? [];
+      },
+      /** The same, and then a sync. */
+      async choose(choice, index) {
+        const consequences = await device.decide(choice, index);
+        await device.sync();
+        return consequences;
       },
     });
   }

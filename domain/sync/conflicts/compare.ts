@@ -15,7 +15,7 @@ import {
   type Payload,
 } from '@/domain/schema/entities';
 import type { LocalView } from '@/domain/sync/local-view';
-import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
+import { changesOf, type QueuedChange } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
 import { firstValues, sumActions, type Mine } from './my-changes';
 
@@ -44,8 +44,7 @@ function listSeenValues(changes: readonly QueuedChange[]): Payload {
 
 /** The records in which the actions differ from the server, or in which it has moved. */
 export function compare(
-  actions: readonly QueuedAction[],
-  { changes, records, mergedIds }: Mine,
+  { actions, changes, records, mergedIds }: Mine,
   view: LocalView,
 ): Comparison[] {
   const queued = groupBy(changesOf(actions), 'entityId');

@@ -16,7 +16,7 @@ import type { ConflictCard } from './cards';
 import { compare, type Comparison } from './compare';
 import { fitFiguresToYear } from './figures-year';
 import { reviveDeleted } from './inherit';
-import { sumActions } from './my-changes';
+import { sumActions, type Mine } from './my-changes';
 import { findMerged } from './redo-actions';
 import { partiesTo, repair, type RepairContext } from './repairs';
 import { ResolutionDraft } from './resolution-draft';
@@ -30,12 +30,15 @@ export interface KeepMineOptions {
   /** The copy under the pending actions only. */
   readonly base: LocalView;
   readonly otherCards: readonly ConflictCard[];
-  readonly yielding: RepairContext['yielding'];
+  /** Whether the choice is "Adjust mine to fit". */
+  readonly isFitting?: boolean;
   readonly environment: Environment;
 }
 
 export interface KeepMinePlan {
   readonly replaced: readonly QueuedAction[];
+  readonly mine: Mine;
+  readonly yielding: RepairContext['yielding'];
   readonly changes: readonly Change[];
   readonly consequences: readonly Consequence[];
   /** The plan after those changes. */
@@ -76,16 +79,36 @@ function tellLosses(draft: ResolutionDraft, comparisons: readonly Comparison[]):
   }
 }
 
+/** Completed work is shared out with its ground, also a colleague's record that I never saw. */
+function tellSharedWork(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
+  const ownIds = new Set(changesOf(actions).map(({ entityId }) => entityId));
+  for (const { entity, entityId, payload } of draft.changes) {
+    const work = entity === 'completedTreatment' && draft.base.get(entity, entityId);
+    if (work && !ownIds.has(entityId) && !payload?.recordedAt)
+      draft.set(entity, work, pick(payload, 'areaHa', 'removedM3'));
+  }
+}
+
+/** A card that breaks no rule does not ask whose side gives way, so an earlier answer stands. */
+function wasFitted(actions: readonly QueuedAction[]): boolean {
+  return (
+    actions.some(({ kept, answer }) => kept && answer === 'mine') &&
+    !changesOf(actions).some(({ refusal }) => refusal?.violation)
+  );
+}
+
 /**
  * One action that carries the actions' changes onto the server's present records, repaired to fit
  * the rules. A repair that involves another card's record takes that card along.
  */
 export function planKeepMine(
-  actions: readonly QueuedAction[],
+  replaced: readonly QueuedAction[],
   options: KeepMineOptions,
 ): KeepMinePlan {
-  const { view, base, otherCards, yielding, environment } = options;
-  const mine = sumActions(actions, base.records);
+  const { view, base, otherCards, isFitting, environment } = options;
+  const yielding = isFitting || wasFitted(replaced) ? 'mine' : 'theirs';
+  const mine = sumActions(replaced, base.records);
+  const { actions } = mine;
   const draft = new ResolutionDraft(base.records, mine.changes, environment.now());
   const created = changesOf(actions).filter(({ before }) => !before);
   reviveDeleted(draft, new Set(created.map(({ entityId }) => entityId)));
@@ -97,7 +120,8 @@ export function planKeepMine(
   markRivalCuts(draft);
   fitFiguresToYear(draft, actions);
   adjustToColleagues(draft, actions);
-  tellLosses(draft, compare(actions, mine, view));
+  tellSharedWork(draft, actions);
+  tellLosses(draft, compare(mine, view));
 
   const { changes, consequences } = draft;
   const involved = new Set([...parties, ...changes.map(({ entityId }) => entityId)]);
@@ -105,13 +129,13 @@ export function planKeepMine(
     (card) =>
       !card.waiting && changesOf(card.actions).some(({ entityId }) => involved.has(entityId)),
   );
-  if (!joined) return { replaced: actions, changes, consequences, result: draft.result() };
+  if (!joined) return { replaced, mine, yielding, changes, consequences, result: draft.result() };
 
-  const plan = planKeepMine(sortBy([...actions, ...joined.actions], 'seq'), {
+  const plan = planKeepMine(sortBy([...replaced, ...joined.actions], 'seq'), {
     ...options,
     otherCards: otherCards.filter((card) => card !== joined),
   });
-  const joins = compare(joined.actions, sumActions(joined.actions, base.records), view).map(
+  const joins = compare(sumActions(joined.actions, base.records), view).map(
     (comparison): Consequence => ({
       type: 'join',
       ...pick(comparison, 'entity', 'id'),

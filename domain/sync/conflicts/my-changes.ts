@@ -8,11 +8,14 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Payload } from '@/domain/schema/entities';
 import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
 import { redoActions, type Redone } from './redo-actions';
+import { reopenChoices } from './reopen-choices';
 import { dropUndone } from './undone-actions';
 import { adoptSameWork } from './work-once';
 
 /** What the planner wants, before it is made to fit the rules. */
 export interface Mine extends Omit<Redone, 'changes'> {
+  /** Their own actions, with no earlier choice in between. */
+  readonly actions: readonly QueuedAction[];
   /** One for each record, with only the fields that they changed. */
   readonly changes: readonly Change[];
 }
@@ -39,8 +42,9 @@ function sumOf(changes: readonly QueuedChange[], records: PlanRecords): Change {
 }
 
 /** What the actions add up to, on the plan as it is in `base`. */
-export function sumActions(actions: readonly QueuedAction[], base: PlanRecords): Mine {
+export function sumActions(queued: readonly QueuedAction[], base: PlanRecords): Mine {
+  const actions = reopenChoices(queued, base);
   const redone = redoActions(adoptSameWork(dropUndone(actions, base), base), base);
   const byRecord = Object.values(groupBy(redone.changes, 'entityId'));
-  return { ...redone, changes: byRecord.map((same) => sumOf(same, redone.records)) };
+  return { ...redone, actions, changes: byRecord.map((same) => sumOf(same, redone.records)) };
 }

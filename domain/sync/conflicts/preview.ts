@@ -11,7 +11,6 @@ import { standIdOf, type ConflictCard } from './cards';
 import { compare, type Comparison } from './compare';
 import { findHeir, type Heir } from './heirs';
 import { planKeepMine } from './keep-mine';
-import { sumActions } from './my-changes';
 
 /** The plan's standing volume in whole m³sk after each choice. */
 export interface Volumes {
@@ -52,9 +51,9 @@ export function previewCard(
   base: LocalView,
   environment: Environment,
 ): CardPreview {
-  const options = { view, base, otherCards: [], yielding: 'theirs', environment } as const;
-  const { result } = planKeepMine(actions, options);
-  const comparisons = compare(actions, sumActions(actions, base.records), view).map((each) => {
+  const options = { view, base, otherCards: [], environment };
+  const { mine, result } = planKeepMine(actions, options);
+  const comparisons = compare(mine, view).map((each) => {
     // A repair may write over a colleague's value too, and then says so itself.
     const after = result.get(each.entity, each.id);
     if (each.theirs !== 'kept' || isEmpty(each.serverBefore)) return each;

@@ -4,11 +4,13 @@ import { outlinesById } from '@/domain/commands/move-ground';
 import { areaM2 } from '@/domain/geometry/area';
 import { cutOut } from '@/domain/geometry/cut-out';
 import type { PiecesById } from '@/domain/geometry/give-way';
+import { moveAgain } from '@/domain/geometry/move-again';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
+import { findHeir } from './heirs';
 
 /** The outlines that an action drew. */
 export interface Ground {
@@ -28,16 +30,13 @@ export function isCopiedStand({ entity, before, payload }: QueuedChange): boolea
 }
 
 /** A part follows the stand that it came from, and a patch comes before them all. */
-export function readGround({ changes }: QueuedAction, records: PlanRecords): Ground | undefined {
+export function readGround({ changes }: QueuedAction): Ground | undefined {
   const pieces: Record<string, Polygon[]> = {};
   const patches: Polygon[] = [];
   let outlines = patches;
   for (const change of changes.filter(({ entity }) => entity === 'stand')) {
     if (!outlineOf(change)) return undefined;
-    if (change.before) {
-      if (!records.get('stand', change.entityId)) return undefined;
-      outlines = pieces[change.entityId] = [];
-    }
+    if (change.before) outlines = pieces[change.entityId] = [];
     if (change.before || isCopiedStand(change)) outlines.push(outlineOf(change));
   }
   return outlines === patches ? undefined : { pieces, patch: patches[0] };
@@ -45,11 +44,13 @@ export function readGround({ changes }: QueuedAction, records: PlanRecords): Gro
 
 function cutPartsAgain({ pieces }: Ground, records: PlanRecords): Ground | undefined {
   const [[id, [, ...drawn]]] = Object.entries(pieces);
-  let kept = records.get('stand', id)?.geometry as Polygon;
+  let kept = records.get('stand', id)?.geometry;
+  if (!kept) return undefined;
   const parts: Polygon[] = [];
   for (const part of drawn) {
-    const cut = overlapM2(part, kept) > INSIDE_SHARE * areaM2(part) && cutOut(part, { [id]: kept });
-    if (!cut || cut.type !== 'cut') return undefined;
+    if (overlapM2(part, kept) <= INSIDE_SHARE * areaM2(part)) return undefined;
+    const cut = cutOut(part, { [id]: kept });
+    if (cut?.type !== 'cut') return undefined;
     const [largest, ...others] = cut.pieces[id];
     parts.push(cut.patch, ...others);
     kept = largest;
@@ -58,22 +59,28 @@ function cutPartsAgain({ pieces }: Ground, records: PlanRecords): Ground | undef
 }
 
 /**
- * If a colleague has changed a stand's outline, my patch or parts are cut out of the ground as it
- * is now. The outline that I was left with would undo their merge, or swallow their new stand.
+ * If a colleague has changed a stand's outline, my patch, parts or border are taken from the ground
+ * as it is now. The outline that I was left with would undo their merge, or swallow their new stand.
  */
 export function cutAgain(
   { kind, changes }: QueuedAction,
   ground: Ground,
   records: PlanRecords,
 ): Ground | undefined {
-  const hasMoved = changes.some(
-    ({ entity, entityId, before }) =>
-      entity === 'stand' &&
-      before &&
-      !isEqual(before.geometry, records.get(entity, entityId)?.geometry),
+  const seen = changes.flatMap(({ entity, entityId: id, before }) =>
+    entity === 'stand' && before ? { id, old: before.geometry as Polygon } : [],
   );
-  if (!hasMoved || kind === 'reshape') return undefined;
+  const hasMoved = seen.some(({ id, old }) => !isEqual(old, records.get('stand', id)?.geometry));
+  // A stand whose ground is free comes back instead.
+  const isHeld = seen.every(({ id }) => records.get('stand', id) ?? findHeir(records, id));
+  if (!hasMoved || !isHeld) return undefined;
+  const stands = outlinesById(records.all('stand'));
+  if (kind === 'reshape') {
+    const moves = seen.map(({ id, old }) => ({ old, pieces: ground.pieces[id] }));
+    const pieces = moveAgain(moves, stands);
+    return pieces && { pieces };
+  }
   if (!ground.patch) return cutPartsAgain(ground, records);
-  const cut = cutOut(ground.patch, outlinesById(records.all('stand')));
+  const cut = cutOut(ground.patch, stands);
   return cut?.type === 'cut' ? cut : undefined;
 }

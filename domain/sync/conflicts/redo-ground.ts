@@ -82,9 +82,11 @@ export function redoGround(
   records: PlanRecords,
   environment: Environment,
 ): Change[] | undefined {
-  const ground = readGround(action, records);
+  const ground = readGround(action);
   const redo = (each: Ground | undefined): Change[] | undefined =>
-    each && keepIdentities(remake(action, each, records, environment), action, records);
+    each && Object.keys(each.pieces).every((id) => records.get('stand', id))
+      ? keepIdentities(remake(action, each, records, environment), action, records)
+      : undefined;
   const redone = ground && (redo(cutAgain(action, ground, records)) ?? redo(ground));
   return redone && [...redone, ...listDrawn(action)];
 }

@@ -93,11 +93,11 @@ export function resolve(
   if (local.awaitsPull) return { type: 'waiting' };
 
   const base = withPendingOnly(view, queue);
-  const { replaced, changes, consequences, result } = planKeepMine(card.actions, {
+  const { replaced, mine, yielding, changes, consequences, result } = planKeepMine(card.actions, {
     view,
     base,
     otherCards: cards.filter((other) => other !== card),
-    yielding: choice === 'fitMine' ? 'mine' : 'theirs',
+    isFitting: choice === 'fitMine',
     environment,
   });
   const built = buildAction(base, propose('keepMine', changes), { seq: nextSeq, environment });
@@ -109,6 +109,7 @@ export function resolve(
   return {
     type: 'resolved',
     removed: replaced,
-    added: built.type === 'saved' ? [built.action] : [],
+    added:
+      built.type === 'saved' ? [{ ...built.action, kept: mine.actions, answer: yielding }] : [],
   };
 }

@@ -62,7 +62,9 @@ export class LaterHistory {
         : entry.changes.map((change) => ({ index, change }));
     });
     this.othersChanges = groupBy(others, 'change.entityId');
-    const applied = [...mine, ...entries].flatMap(({ origin }) => (origin?.wasApplied ? origin : []));
+    const applied = [...mine, ...entries].flatMap(({ origin }) =>
+      origin?.wasApplied ? origin : [],
+    );
     this.originsByTime = groupBy(applied, 'at');
   }
 
@@ -87,7 +89,9 @@ export class LaterHistory {
   }
 
   private comesAfter(origin: Origin, earlier: Origin): boolean {
-    return earlier.wasApplied && earlier.at <= origin.at && this.timesBehind(origin).has(earlier.at);
+    return (
+      earlier.wasApplied && earlier.at <= origin.at && this.timesBehind(origin).has(earlier.at)
+    );
   }
 
   /** What the origin followed, what that followed, and so on. */

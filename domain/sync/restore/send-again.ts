@@ -50,13 +50,14 @@ function keepingStatuses(
 }
 
 function weighAction(action: QueuedAction, view: LocalView, history: LaterHistory): Weighed[] {
-  const { origin, kind, changes } = action;
+  const { origin, changes, kept = [] } = action;
   // What was in conflict before the restore stays so, and what only waited behind it is free.
   if (!origin) {
     return changes.map((change) => ({ change, clashes: hasOwnFault(change) }));
   }
   // A merged stand, a part and a patch have their figures from all the values of other stands.
-  const isDerived = kind === 'merge' || changes.some(isCopiedStand);
+  const isDerived =
+    [action, ...kept].some(({ kind }) => kind === 'merge') || changes.some(isCopiedStand);
   const weighed = changes.flatMap((change) => {
     const writes = history.othersWritesTo(change.entityId, origin);
     const outcome = weighChange(change, writes, view);
@@ -89,7 +90,9 @@ function rechained(
     ...change,
     id: nextIdOf(change.id),
     payload: held?.deleted && !change.before ? { ...payload, deleted: false } : payload,
-    baseVersion: clashes ? NO_VERSION : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
+    baseVersion: clashes
+      ? NO_VERSION
+      : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
     after: buildsOn.length > 0 ? uniq(buildsOn.map(({ id }) => id)) : undefined,
     refusal: clashes ? fault : blocked,
     serverBefore: undefined,

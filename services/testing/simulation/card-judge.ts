@@ -115,7 +115,8 @@ export function judgeUseServer({ namedIds, before, after, copy }) {
 }
 
 /** Of the user's own records, only the fields that they changed are written unasked. */
-export function judgeOnlyMyFields({ removed, added }, question) {
+export function judgeOnlyMyFields({ removed: chosen, added }, question) {
+  const removed = chosen.flatMap((action) => [action, ...(action.kept ?? [])]);
   if (
     removed.some(({ kind }) =>
       ['merge', 'split', 'splitOffWork', 'bringForward', 'reshape'].includes(kind),
