@@ -102,9 +102,10 @@ export class PlanRecords {
 
   /** What was put in this layer itself, deleted records included. */
   ownEntries(): Entry[] {
-    return [...this.tables].flatMap(([entity, { byId }]) =>
-      [...byId.values()].map((record) => ({ entity, record })),
-    );
+    const entries: Entry[] = [];
+    for (const [entity, { byId }] of this.tables)
+      for (const record of byId.values()) entries.push({ entity, record });
+    return entries;
   }
 
   private merged(entity: Entity): ReadonlyMap<string, AnyRecord> {

@@ -1,5 +1,4 @@
 import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
 import size from 'lodash/size';
 import { z } from 'zod';
 
@@ -29,11 +28,12 @@ const PAYLOAD_SCHEMAS = mapValues(ENTITIES, ({ fields }) => {
 
 export const SET_BY_SERVER = new Set(['id', 'version', 'updatedAt', 'updatedBy', 'deletedWith']);
 
+const isWritable = (entity: Entity, name: string): boolean =>
+  !SET_BY_SERVER.has(name) && !(entity === 'stand' && name === 'areaHa');
+
 /** Drops what only the server may set. */
 export function writableFields(entity: Entity, fields: object): Payload {
-  const isWritable = ([name]: [string, unknown]): boolean =>
-    !SET_BY_SERVER.has(name) && !(entity === 'stand' && name === 'areaHa');
-  return Object.fromEntries(Object.entries(fields).filter(isWritable));
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => isWritable(entity, name)));
 }
 
 export function describeIssues(error: z.ZodError): string {
@@ -82,7 +82,9 @@ function findOversized(entity: Entity, payload: Payload, existing?: object): str
 
 /** The fields of a record that this version does not know. */
 export function pickUnknownFields(entity: Entity, fields: object): Payload {
-  return pickUnknownKeys(FIELD_TABLES[entity], omit(writableFields(entity, fields), 'deleted'));
+  const isUnknown = ([name]: [string, unknown]): boolean =>
+    !Object.hasOwn(FIELD_TABLES[entity], name) && name !== 'deleted' && isWritable(entity, name);
+  return Object.fromEntries(Object.entries(fields).filter(isUnknown));
 }
 
 /** An unknown value of a choice is more likely a slip than news, unless it is held already. */

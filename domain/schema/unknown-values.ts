@@ -1,4 +1,5 @@
 import isPlainObject from 'lodash/isPlainObject';
+import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 
@@ -18,11 +19,9 @@ export function pickUnknownKeys(table: FieldTable, fields: object): Fields {
   return pickBy(fields as Fields, (_, name) => !Object.hasOwn(table, name));
 }
 
-export function listRowFields(table: FieldTable): [name: string, spec: RowsSpec][] {
-  return Object.entries(table).flatMap(([name, spec]) =>
-    spec.kind === 'rows' ? [[name, spec]] : [],
-  );
-}
+export const listRowFields = memoize((table: FieldTable): readonly [string, RowsSpec][] =>
+  Object.entries(table).flatMap(([name, spec]) => (spec.kind === 'rows' ? [[name, spec]] : [])),
+);
 
 export function listRows(value: unknown): Fields[] {
   return Array.isArray(value) ? value.filter(isPlainObject) : [];

@@ -10,7 +10,7 @@ import { applySync, type SyncRequest } from './apply-sync';
 import { boundAnswer } from './bound-answer';
 
 /** A turn loads the records of this many changes, unless one action has more. */
-const CHANGES_PER_TURN = 250;
+const CHANGES_PER_TURN = 1000;
 const TURN_MS = 200;
 
 interface Request extends SyncRequest {

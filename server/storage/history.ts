@@ -1,6 +1,7 @@
 import type { Point } from '@/domain/schema/standing';
 import { HISTORY_PAGE, type HistoryQuery } from '@/domain/schema/history';
 import type { HistoryWrite } from '@/domain/sync/server/sync-storage';
+import { withRows } from '@/utils/with-rows';
 
 import { inChunks } from './in-chunks';
 import type { Database } from './tables';
@@ -17,11 +18,11 @@ export async function writeHistory(
     at,
     json: JSON.stringify(action),
   }));
-  await inChunks(rows, (part) => trx.insertInto('history').values(part).execute());
+  await inChunks(rows, (part) => withRows(trx.insertInto('history'), part).execute());
   const links = writes.flatMap(({ planId, version, standIds }) =>
     standIds.map((stand_id) => ({ stand_id, plan_id: planId, version })),
   );
-  await inChunks(links, (part) => trx.insertInto('stand_history').values(part).execute());
+  await inChunks(links, (part) => withRows(trx.insertInto('stand_history'), part).execute());
 }
 
 /** One page, newest first, joined from the stored JSON without parsing it. */

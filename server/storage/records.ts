@@ -7,6 +7,7 @@ import { geometryOf, jsonWithoutGeometry } from '@/domain/records/geometry-apart
 import { parentOf, type Entry } from '@/domain/schema/entities';
 import type { Position, Ring } from '@/domain/schema/polygon';
 import type { StampedEntry, StoredEntry } from '@/domain/sync/server/sync-storage';
+import { withRows } from '@/utils/with-rows';
 
 import { inChunks } from './in-chunks';
 import type { Database, Tables } from './tables';
@@ -91,9 +92,7 @@ async function upsertRows<Table extends 'record' | 'geometry'>(
   const rewritten = Object.keys(rows[0]).filter(
     (column) => !['id', 'plan_id', 'entity'].includes(column),
   ) as (keyof RecordRow)[];
-  await db
-    .insertInto(table as 'record')
-    .values(rows as unknown as RecordRow[])
+  await withRows(db.insertInto(table as 'record'), rows as unknown as RecordRow[])
     .onConflict((conflict) =>
       conflict
         .columns(['id', 'plan_id'])

@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize';
 
 import type { SyncStorage } from '@/domain/sync/server/sync-storage';
 import { holdAccount } from '@/server/accounts/accounts';
+import { withRows } from '@/utils/with-rows';
 
 import { writeHistory } from './history';
 import { inChunks } from './in-chunks';
@@ -116,7 +117,7 @@ export async function sqlSyncStorage(trx: Database, accountId: string): Promise<
         at: receipt.at ?? null,
         refusal: receipt.refusal ? JSON.stringify(receipt.refusal) : null,
       }));
-      await inChunks(receiptRows, (part) => trx.insertInto('receipt').values(part).execute());
+      await inChunks(receiptRows, (part) => withRows(trx.insertInto('receipt'), part).execute());
       await writeHistory(trx, history, { account_id: accountId, epoch: server.epoch });
       for (const { planId, version, at } of Object.values(keyBy(history, 'planId'))) {
         await trx

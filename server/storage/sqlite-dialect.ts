@@ -17,6 +17,9 @@ import memoize from 'lodash/memoize';
 /** Longer ones list many values, and come in too many lengths to keep. */
 const LONGEST_KEPT_STATEMENT = 1000;
 
+/** 16 MB. */
+const BUSY_PAGES = 4000;
+
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
 /** SQLite makes a file that all can read, and gives its companions the same mode. */
@@ -36,6 +39,8 @@ function openFile(path: string): SqliteDatabase {
   const database = new DatabaseSync(path, { timeout: 30_000 });
   // FULL makes a commit durable before `ok` is sent.
   database.exec('pragma journal_mode = wal; pragma synchronous = full');
+  // A large sync dirties more pages than the defaults hold, and would write each several times.
+  database.exec(`pragma cache_size = ${BUSY_PAGES}; pragma wal_autocheckpoint = ${BUSY_PAGES}`);
   function prepare(text: string): Statement {
     const statement = database.prepare(text);
     return {

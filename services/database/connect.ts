@@ -19,6 +19,9 @@ export interface SqliteFile {
   closeAsync(): Promise<void>;
 }
 
+/** With 16 MB of cache, a download's pages stay in memory until its commit and are written once. */
+const PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -16384';
+
 /** One connection; Kysely's SQLite adapter lends it to one caller at a time. */
 function driverOver(file: SqliteFile): Driver {
   const connection: DatabaseConnection = {
@@ -30,7 +33,7 @@ function driverOver(file: SqliteFile): Driver {
     },
   };
   return {
-    init: () => file.execAsync('pragma journal_mode = wal; pragma synchronous = full'),
+    init: () => file.execAsync(PRAGMAS),
     acquireConnection: async () => connection,
     releaseConnection: async () => undefined,
     beginTransaction: () => file.execAsync('begin immediate'),

@@ -8,6 +8,7 @@ import type { CopyEntry } from '@/domain/sync/local-view';
 import type { QueuedAction, SentAction } from '@/domain/sync/queued-action';
 import { ROWS_PER_STATEMENT, type Database } from '@/services/database/tables';
 import { userItems } from '@/services/database/user-items';
+import { withRows } from '@/utils/with-rows';
 
 import { forgetSentActions, keepSentActions, readSentActions } from './sent-actions';
 
@@ -123,7 +124,7 @@ export class ReplicaStorage {
           seq: action.seq,
           json: JSON.stringify(action),
         }));
-        await trx.replaceInto('action').values(rows).execute();
+        await withRows(trx.replaceInto('action'), rows).execute();
       }
       await forgetSentActions(trx, user_id, write.forgottenSent ?? []);
       await keepSentActions(trx, user_id, write.sent ?? []);
@@ -133,7 +134,7 @@ export class ReplicaStorage {
           id: local.plan.id,
           json: JSON.stringify(local),
         }));
-        await trx.replaceInto('plan').values(rows).execute();
+        await withRows(trx.replaceInto('plan'), rows).execute();
       }
       for (const id of write.removedPlanIds ?? []) {
         await trx
@@ -167,7 +168,17 @@ export class ReplicaStorage {
         foreign_version: entry.foreignVersion,
         json: jsonWithoutGeometry(entry),
       }));
-      await trx.replaceInto('record').values(rows).execute();
+      // A replacement would move the row, and so write its index too.
+      await withRows(trx.insertInto('record'), rows)
+        .onConflict((conflict) =>
+          conflict.doUpdateSet((eb) => ({
+            entity: eb.ref('excluded.entity'),
+            version: eb.ref('excluded.version'),
+            foreign_version: eb.ref('excluded.foreign_version'),
+            json: eb.ref('excluded.json'),
+          })),
+        )
+        .execute();
     }
     const reshaped = entries.filter(
       (entry) => geometryOf(entry) && (whole || !holdsGeometry(planId, entry)),
@@ -178,7 +189,7 @@ export class ReplicaStorage {
         id: entry.record.id,
         json: JSON.stringify(geometryOf(entry)),
       }));
-      await trx.replaceInto('geometry').values(rows).execute();
+      await withRows(trx.replaceInto('geometry'), rows).execute();
     }
   }
 }

@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy';
 
 import type { SentAction } from '@/domain/sync/queued-action';
 import { ROWS_PER_STATEMENT, type Database } from '@/services/database/tables';
+import { withRows } from '@/utils/with-rows';
 
 const KEPT_MS = 90 * 24 * 60 * 60 * 1000;
 
@@ -39,7 +40,7 @@ export async function keepSentActions(
       seq: action.seq,
       json: JSON.stringify(action),
     }));
-    await trx.replaceInto('sent_action').values(rows).execute();
+    await withRows(trx.replaceInto('sent_action'), rows).execute();
   }
   await trx
     .deleteFrom('sent_action')

@@ -8,6 +8,8 @@ const FIRST_BYTES = 16 * 1024;
 /** Below the 1 MB that reverse proxies allow by default. */
 const MOST_BYTES = 512 * 1024;
 const QUICK_MS = 3_000;
+/** On a fast link, a batch grows at once to what takes this long. */
+const AIMED_MS = 1_000;
 /** 16 kbit/s, the slowest link on which an action that goes alone must still get through. */
 const SLOWEST_BYTES_PER_MS = 2;
 
@@ -46,7 +48,8 @@ export class Batcher {
   }
 
   answered({ bytes }: Batch, elapsedMs: number): void {
-    if (elapsedMs < QUICK_MS && bytes > this.budget / 2) this.resize(this.budget * 2);
+    if (elapsedMs >= QUICK_MS || bytes <= this.budget / 2) return;
+    this.resize(Math.max(this.budget * 2, (bytes * AIMED_MS) / elapsedMs));
   }
 
   failed({ actions, bytes }: Batch, elapsedMs: number, error: unknown): void {

@@ -1,7 +1,5 @@
-import isNull from 'lodash/isNull';
 import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
-import omitBy from 'lodash/omitBy';
 
 import type { Payload } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
@@ -27,7 +25,8 @@ const ID_FIELDS = ['planId', 'standId', 'targetId'];
 /** Reads a change as other languages write it: null for an absent field, and UUIDs in either case. */
 function normalised(raw: unknown): unknown {
   if (!isPlainObject(raw)) return raw;
-  const change: Payload = omitBy(raw as Payload, isNull);
+  const change = { ...(raw as Payload) };
+  for (const field in change) change[field] ??= undefined;
   if (typeof change.entityId === 'string') change.entityId = change.entityId.toLowerCase();
   if (isPlainObject(change.payload)) {
     change.payload = mapValues(change.payload as Payload, (value, field) =>
