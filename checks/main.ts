@@ -6,6 +6,7 @@ import { checkEstateAreas } from './estate-areas';
 import { checkEstateBorders } from './estate-borders';
 import { checkEstateEdits } from './estate-edits';
 import { checkEstateFormats } from './estate-formats';
+import { checkEstateJob } from './estate-job';
 import { checkEstateVolumes } from './estate-volumes';
 import { checkSwedishOutlines } from './swedish-outlines';
 import { checkWalks } from './walks';
@@ -19,6 +20,7 @@ const CHECKS: readonly ((folder: string) => void | Promise<void>)[] = [
   checkEstateEdits,
   checkEstateBorders,
   checkWalks,
+  checkEstateJob,
 ];
 
 runCommand(async () => {

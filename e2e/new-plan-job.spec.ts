@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { DatabaseSync } from 'node:sqlite';
 
 import { lineThrough } from '@/domain/geometry/line';
 import { at } from '@/domain/testing/fixtures';
 import { boundaryEntries } from '@/server/import/read-boundary';
 
+import {
+  enter,
+  expectSummary,
+  handOver,
+  openFromMenu,
+  saveForm,
+  selectStand,
+  TABLET,
+} from './jobs/steps';
 import { expect, test } from './support/fixtures';
 import { installLegs, walk } from './support/legs';
 import { gpsAt } from './support/plots';
@@ -33,28 +40,6 @@ const SUMMARY = [
   'Röjning 1,00 – Gallring 7,51 360 Föryngringsavverkning 1,00 330 Markberedning 1,00 – Plantering 1,00 – Summa 11,51 690',
 ];
 const VOLUME = 'Virkesförråd (m³sk/ha)';
-
-async function enter(planner, fields, ...choices) {
-  for (const [label, value] of Object.entries(fields))
-    await planner.page.getByLabel(label, { exact: true }).fill(value);
-  for (const choice of choices) await planner.tap(choice, 'radio');
-}
-
-async function saveForm(planner, opener, fields, ...choices) {
-  await planner.tap(opener);
-  await enter(planner, fields, ...choices);
-  await planner.tap('Spara');
-}
-
-async function openFromMenu(planner, item) {
-  await planner.tap('Planmeny');
-  await planner.tap(item, 'menuitem');
-}
-
-async function selectStand(planner, number) {
-  await planner.tap('Avdelningslista');
-  await planner.tap(new RegExp(`^Avdelning ${number} `));
-}
 
 async function splitAt(planner, y) {
   await planner.startTool('Dela avdelning');
@@ -110,18 +95,6 @@ async function walkMire(planner) {
   await planner.tap('Töm och spara');
 }
 
-async function expectSummary(planner) {
-  await openFromMenu(planner, 'Sammanställning');
-  for (const text of SUMMARY)
-    await expect(planner.page.locator('body')).toContainText(text, { useInnerText: true });
-  await planner.tap('Tillbaka');
-}
-
-async function exportFile({ page, tap }, format) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(format)]);
-  return download.path();
-}
-
 test.use({ locale: 'sv-SE', permissions: ['geolocation'], geolocation: gpsAt(100, 475) });
 
 test('a new plan is made offline from its boundary, then reviewed and handed over', async ({
@@ -150,7 +123,7 @@ test('a new plan is made offline from its boundary, then reviewed and handed ove
   await planner.goOnline();
   await planner.expectBanner(/^Synkad/);
 
-  const office = await newPlanner({ locale: 'sv-SE', viewport: { width: 1024, height: 768 } });
+  const office = await newPlanner(TABLET);
   await office.start('Åsen', 'office@example.com');
   await expect(office.page.getByRole('button', { name: /^Avdelning 8 / })).toContainText('Myr');
   await openFromMenu(office, 'Historik');
@@ -163,16 +136,11 @@ test('a new plan is made offline from its boundary, then reviewed and handed ove
   await saveForm(office, 'Lägg till åtgärd', {}, 'Ingen åtgärd');
   await office.tap('Stäng');
   await expect(office.page.getByRole('checkbox', { name: 'Att se över 0' })).toBeVisible();
-  await expectSummary(office);
+  await expectSummary(office, SUMMARY);
 
-  await openFromMenu(office, 'Exportera');
-  expect(await readFile(await exportFile(office, /^PDF/), 'latin1')).toMatch(/^%PDF-/);
-  const geoPackage = new DatabaseSync(await exportFile(office, /^GeoPackage/));
-  const columns = 'number, areaHa, volumeM3ha, siteIndex, inventoryYear';
-  const rows = geoPackage.prepare(`select ${columns} from stands order by number`).all();
-  geoPackage.close();
+  const rows = await handOver(office, 'number, areaHa, volumeM3ha, siteIndex, inventoryYear');
   const year = new Date().getFullYear();
-  expect(rows.map(Object.values)).toEqual([
+  expect(rows).toEqual([
     ['1', 3.51, 160, 'T24', year],
     ['2', 1, 347, 'G28', year],
     ['3', 1, 300, 'G24', year],
@@ -183,5 +151,5 @@ test('a new plan is made offline from its boundary, then reviewed and handed ove
   await planner.tap(/^Synk/, 'tab');
   await planner.tap('Synka nu');
   await planner.tap('Karta', 'tab');
-  await expectSummary(planner);
+  await expectSummary(planner, SUMMARY);
 });

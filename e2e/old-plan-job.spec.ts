@@ -1,151 +1,233 @@
 import { writeFileSync } from 'node:fs';
 
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
+
 import { editStand } from '@/domain/commands/edit-stand';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { splitStand } from '@/domain/commands/split-stand';
-import { at, square } from '@/domain/testing/fixtures';
+import { contains } from '@/domain/geometry/contains';
 import { markDone } from '@/domain/testing/work-commands';
 import { importPlan } from '@/server/import/import-plan';
 import { readSource } from '@/server/import/read-source';
 import { testDevice } from '@/services/testing/test-device';
 
+import { chooseGround } from './jobs/grounds';
+import { makeOldPlan, YEAR } from './jobs/old-plan';
+import {
+  enter,
+  expectSummary,
+  findRow,
+  handOver,
+  openFromMenu,
+  saveForm,
+  selectStand,
+  TABLET,
+} from './jobs/steps';
 import { expect, test } from './support/fixtures';
-import { tapAt } from './support/square-plan';
 
-const YEAR = new Date().getFullYear();
-const OLD = { INVÅR: YEAR - 10, ÅLDER: 40, VOLYM: 100, TILLVÄXT: '5,0' };
-const PROPOSED = [
-  { VOLYM: 350, ÅTGÄRD: 'Föryngringsavverkning', NÄR: '1', UTTAG: 95, ÅTGÄRD2: 'Markberedning' },
-  { VOLYM: 150, ÅTGÄRD: 'gallring', NÄR: `${YEAR - 5}`, UTTAG: '30 %' },
-];
-/** Two rows of four one-hectare stands. */
-const features = Array.from({ length: 8 }, (_, index) => ({
-  type: 'Feature',
-  properties: { AVDNR: `${index + 1}`, ...OLD, ...PROPOSED[index] },
-  geometry: square((index % 4) * 100, Math.floor(index / 4) * 100),
-}));
+const ground = chooseGround();
+const { numbers, toPosition } = ground;
+const oldPlan = makeOldPlan(ground.features);
+const oldRows = keyBy(
+  oldPlan.features.map(({ properties }) => properties),
+  'number',
+);
+
+/** In m³sk/ha, so many years after the old plan. */
+function grow(number, years = 10, volumeM3ha = oldRows[number].volumeM3ha) {
+  return volumeM3ha + years * Number(oldRows[number].TILLVÄXT.replace(',', '.'));
+}
+
+const inSwedish = (value, decimals = 0) =>
+  value.toLocaleString('sv', { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+
+/** Summed in whole ares, so that an exact half stays one. */
+const totalWood = (rows) =>
+  inSwedish(sumBy(rows, ([areaHa, m3ha]) => Math.round(areaHa * 100) * m3ha) / 100);
+
+async function tapOut(planner, places) {
+  for (const place of places) await planner.tapMap(toPosition(place));
+}
+
+async function recordWork(planner, imported) {
+  await planner.tap('Avdelningslista');
+  await planner.tap('Räkna fram alla till i år');
+  const [before, after] = [0, 10].map((years) =>
+    totalWood(imported.map(({ number, areaHa }) => [areaHa, grow(number, years)])),
+  );
+  await expect(planner.page.getByRole('alertdialog')).toContainText(`från ${before} till ${after}`);
+  await planner.tap('Räkna fram');
+  await planner.tap('Tillbaka');
+
+  await selectStand(planner, numbers.markedTwice);
+  await saveForm(planner, /Utförd\?$/, {});
+  await selectStand(planner, numbers.felled);
+  await planner.tap(/Utförd\?$/);
+  await planner.tap('Bara en del');
+  await tapOut(planner, ground.fellingLine);
+  await saveForm(planner, /^Östra delen/, {});
+
+  await selectStand(planner, numbers.measured);
+  await planner.tap('Lägg till provyta');
+  await planner.tap(/^Diameter, övre höjd/);
+  await enter(planner, { 'Tall (m²/ha)': '12', 'Gran (m²/ha)': '6', 'Björk (m²/ha)': '2' });
+  await enter(planner, { 'Medelhöjd (m)': '20', 'Medeldiameter (cm)': '25' });
+  await planner.page.getByTestId('plot-map').click();
+  await planner.tap('För över till avdelning');
+  await planner.tap('För över provytan');
+
+  await selectStand(planner, numbers.thinned);
+  await saveForm(planner, /Utförd\?$/, {}, `${YEAR - 5}`, 'Nej, ändra dem');
+}
+
+async function moveGround(planner) {
+  await planner.startTool('Rita om gräns');
+  await tapOut(planner, ground.border);
+  await planner.tap('Spara');
+  await planner.startTool('Rita avdelning');
+  await tapOut(planner, ground.patch);
+  await planner.tap('Spara');
+  await saveForm(planner, /^Skär ut/, {});
+  await planner.startTool('Rita linje');
+  await planner.tap(/^Typ: /);
+  await planner.tap('Dike');
+  await tapOut(planner, ground.ditch);
+  await planner.tap('Spara');
+}
+
+/** Disputes five stands, on two cards. */
+async function crossMyWork(colleague, old) {
+  const records = await colleague.records();
+  await colleague.run(markDone(records, records.children('treatment', old.markedTwice.id)[0].id));
+  await colleague.run(mergeStands(old.kept.id, old.merged.id));
+  await colleague.run(splitStand(old.split.id, ground.splitLine.map(toPosition)));
+  await colleague.run(editStand(old.edited.id, { volumeM3ha: 120 }));
+  await colleague.sync();
+}
+
+async function review(office, patch) {
+  await openFromMenu(office, 'Historik');
+  await office.page.getByRole('group', { name: /dike/i }).getByRole('button').click();
+  await office.tap('Tillbaka');
+  // The colleague's new part is still ten years old.
+  await office.tap('Räkna fram alla till i år');
+  await office.tap('Räkna fram');
+  await (await findRow(office, patch.number)).click();
+  await saveForm(office, 'Ändra avdelning', {}, 'NO');
+  await saveForm(office, 'Lägg till åtgärd', {}, 'Ingen åtgärd');
+  await office.tap('Stäng');
+}
+
+/** Each stand's m³sk/ha at the end, from the old plan's rows alone. */
+function workOutVolume(stand, old) {
+  const holds = (place) => contains(stand.geometry, toPosition(place));
+  const merged = [old.kept, old.merged];
+  const mergedM3ha =
+    sumBy(merged, (each) => each.areaHa * each.volumeM3ha) / sumBy(merged, 'areaHa');
+  const thinned = grow(numbers.thinned) - 0.3 * grow(numbers.thinned, 5);
+  const changed = {
+    [numbers.markedTwice]: 0.7 * grow(numbers.markedTwice),
+    [numbers.thinned]: thinned,
+    [numbers.measured]: ground.plotM3ha,
+    [numbers.kept]: grow(numbers.kept, 10, mergedM3ha),
+    [numbers.edited]: grow(numbers.edited, 10, 120),
+  };
+  if (holds(ground.inFelled)) return 0;
+  if (holds(ground.inPatch)) return Math.round(thinned);
+  return Math.round(
+    changed[stand.number] ?? grow(oldRows[stand.number] ? stand.number : numbers.split),
+  );
+}
 
 test.use({ locale: 'sv-SE' });
 
-test('a ten-year-old plan is brought up to date offline, across a colleague’s edits', async ({
+test('a ten-year-old plan is brought up to date offline, then reviewed and handed over', async ({
   planner,
+  newPlanner,
   page,
   server,
 }) => {
   test.slow();
   const file = `${server.dataDir}/old-plan.geojson`;
-  writeFileSync(file, JSON.stringify({ type: 'FeatureCollection', features }));
+  writeFileSync(file, JSON.stringify(oldPlan));
   const planId = await server.addPlan({ ...(await importPlan(await readSource(file))), name: 'X' });
   const { api } = await server.addPlanner('me@example.com', [planId]);
   const account = await server.addPlanner('colleague@example.com', [planId]);
-  const colleague = await testDevice({ ...account, planId });
   const live = async (key) => (await api.fetchBundle(planId))[key].filter((each) => !each.deleted);
-  const ids = Object.fromEntries((await live('stands')).map(({ number, id }) => [number, id]));
-  const openStand = async (number) => {
-    await planner.tap('Avdelningslista');
-    await planner.tap(new RegExp(`^Avdelning ${number} `));
-  };
+  const findAt = async (place) =>
+    (await live('stands')).find(({ geometry }) => contains(geometry, toPosition(place)));
+  const imported = await live('stands');
+  const old = mapValues(numbers, (number) => imported.find((each) => each.number === `${number}`));
+
   await planner.start('X', 'me@example.com');
   await planner.goOffline();
+  await recordWork(planner, imported);
+  await moveGround(planner);
+  await planner.expectBanner('Offline – 8 ändringar väntar');
 
-  await test.step('bringing forward, a thinning and a partial felling', async () => {
-    await planner.tap('Avdelningslista');
-    await planner.tap('Räkna fram alla till i år');
-    await expect(page.getByRole('alertdialog')).toContainText(/från 1\s100 till 1\s500\sm³sk/);
-    await planner.tap('Räkna fram');
-    await planner.tap(/^Avdelning 2 /);
-    await planner.tap(/Utförd\?$/);
-    await planner.tap('Spara');
-    await openStand(1);
-    await planner.tap(/Utförd\?$/);
-    await planner.tap('Bara en del');
-    await tapAt(planner, [60, 3], [60, 97]);
-    await planner.tap(/^Östra delen/);
-    await planner.tap('Spara');
-  });
+  await crossMyWork(await testDevice({ ...account, planId }), old);
+  await planner.goOnline();
+  await planner.tap(/^Synk/, 'tab');
+  await expect.poll(() => live('lines')).toMatchObject([{ kind: 'ditch' }]);
+  const keepMine = page.getByRole('button', { name: 'Behåll min' });
+  for (const count of [2, 1]) {
+    await expect(keepMine).toHaveCount(count);
+    await keepMine.first().click();
+  }
+  await planner.tap(/^Karta/, 'tab');
+  await planner.expectBanner(/^Synkad/);
 
-  await test.step('a plot, a border, a patch and a ditch', async () => {
-    await openStand(3);
-    await planner.tap('Lägg till provyta');
-    await planner.tap(/^Diameter, övre höjd/);
-    const typed = { Tall: 12, Gran: 6, Björk: 2, Medelhöjd: 20, Medeldiameter: 25 };
-    for (const [name, value] of Object.entries(typed))
-      await page.getByRole('textbox', { name }).fill(`${value}`);
-    await page.getByTestId('plot-map').click();
-    await planner.tap('För över till avdelning');
-    await planner.tap('För över provytan');
-    await planner.startTool('Rita om gräns');
-    await tapAt(planner, [303, 25], [260, 25], [260, 75], [303, 75]);
-    await planner.tap('Spara');
-    await planner.startTool('Rita avdelning');
-    await tapAt(planner, [215, 25], [245, 25], [245, 75], [215, 75]);
-    await planner.tap('Spara');
-    await planner.tap(/^Skär ut/);
-    await planner.tap('Spara');
-    await planner.startTool('Rita linje');
-    await planner.tap(/^Typ: /);
-    await planner.tap('Dike');
-    await tapAt(planner, [225, 40], [235, 60]);
-    await planner.tap('Spara');
-    await planner.expectBanner('Offline – 7 ändringar väntar');
-  });
-
-  await test.step('a colleague’s work, which disputes five stands on two cards', async () => {
-    const records = await colleague.records();
-    await colleague.run(markDone(records, records.children('treatment', ids[2])[0].id));
-    await colleague.run(mergeStands(ids[5], ids[6]));
-    await colleague.run(splitStand(ids[7], [at(280, 90), at(280, 210)]));
-    await colleague.run(editStand(ids[8], { volumeM3ha: 120 }));
-    await colleague.sync();
-    await planner.goOnline();
-    await planner.tap(/^Synk/, 'tab');
-    await expect.poll(() => live('lines')).toMatchObject([{ kind: 'ditch' }]);
-    const keepMine = page.getByRole('button', { name: 'Behåll min' });
-    for (const count of [2, 1]) {
-      await expect(keepMine).toHaveCount(count);
-      await keepMine.first().click();
-    }
-    await expect(keepMine).toHaveCount(0);
-  });
-
-  await planner.tap('Historik: X');
-  await page.getByRole('group', { name: /dike/i }).getByRole('button').click();
-  await expect.poll(() => live('lines')).toEqual([]);
+  const office = await newPlanner(TABLET);
+  await office.start('X', 'colleague@example.com');
+  await review(office, await findAt(ground.inPatch));
+  await office.expectBanner(/^Synkad/);
+  expect(await live('lines')).toEqual([]);
 
   const stands = await live('stands');
-  const near = (value) => expect.closeTo(value, 1);
-  const figures = stands.map((each) => [each.volumeM3ha, each.inventoryYear, each.areaHa]);
-  expect(figures).toHaveLength(10);
-  expect(figures).toEqual(
-    expect.arrayContaining([
-      [400, YEAR, near(0.6)],
-      [0, YEAR, near(0.4)],
-      [140, YEAR, 1],
-      [187, YEAR, near(0.65)],
-      [187, YEAR, near(0.15)],
-      [150, YEAR, near(1.2)],
-      [150, YEAR, 2],
-      [150, YEAR, 0.8],
-      [170, YEAR, 1],
-      // The colleague's new part is still to be brought forward.
-      [100, YEAR - 10, 0.2],
-    ]),
+  const [felled, patch] = [await findAt(ground.inFelled), await findAt(ground.inPatch)];
+  const thinned = stands.find(({ id }) => id === old.thinned.id);
+  expect(mapValues({ felled, thinned, patch }, 'areaHa')).toEqual(
+    mapValues(ground.hectares, (hectares) => expect.closeTo(hectares, 1)),
   );
-  expect(new Set(stands.map(({ number }) => number)).size).toBe(10);
-  const work = await live('completedTreatments');
-  const felledHa = stands.find(({ volumeM3ha }) => volumeM3ha === 0).areaHa;
-  expect(work.map((each) => [each.category, each.removedM3]).sort()).toEqual([
-    ['finalFelling', Math.round(felledHa * 400 * 0.95)],
-    ['thinning', 60],
-  ]);
+  expect(sumBy(stands, 'areaHa')).toBeCloseTo(sumBy(imported, 'areaHa'), 1);
+  expect(new Set(stands.map(({ number }) => number)).size).toBe(stands.length);
 
-  await colleague.sync();
-  expect(new Set((await colleague.records()).all('stand'))).toEqual(new Set(stands));
-  await planner.tap('Tillbaka');
-  await planner.tap(/^Karta/, 'tab');
+  const work = await live('completedTreatments');
+  const workIn = ({ id }) => work.filter(({ standId }) => standId === id);
+  const wood = (areaHa, m3ha, share) => Math.round(areaHa * m3ha * share);
+  expect(workIn(felled)).toMatchObject([
+    { removedM3: wood(felled.areaHa, grow(numbers.felled), 0.95) },
+  ]);
+  expect(workIn(old.markedTwice)).toMatchObject([
+    { removedM3: wood(old.markedTwice.areaHa, grow(numbers.markedTwice), 0.3) },
+  ]);
+  const shared = [thinned, patch].flatMap(workIn);
+  expect(shared).toMatchObject(
+    [thinned, patch].map(({ areaHa }) => ({ areaHa: expect.closeTo(areaHa, 1) })),
+  );
+  expect(sumBy(shared, 'removedM3')).toBe(wood(old.thinned.areaHa, grow(numbers.thinned, 5), 0.3));
+  expect(work).toHaveLength(4);
+
+  const expected = stands.map((each) => [each.number, each.areaHa, workOutVolume(each, old), YEAR]);
+  const exported = await handOver(office, 'number, areaHa, volumeM3ha, inventoryYear');
+  expect(keyBy(exported, 0)).toEqual(keyBy(expected, 0));
+
+  await planner.tap(/^Synk/, 'tab');
+  await planner.tap('Synka nu');
+  await planner.tap('Karta', 'tab');
+  const summary = [
+    `Total areal ${inSwedish(sumBy(stands, 'areaHa'), 2)} ha`,
+    `Totalt virkesförråd ${totalWood(expected.map((row) => row.slice(1)))} m³sk`,
+  ];
+  for (const device of [planner, office]) await expectSummary(device, summary);
   await planner.tap('Avdelningslista');
-  for (const { number, areaHa, volumeM3ha } of stands) {
-    const name = RegExp(`^Avdelning ${number} .* ${areaHa.toFixed(2)}\\sha .* ${volumeM3ha}\\sm³`);
-    await expect(page.getByRole('button', { name })).toBeAttached();
+  const worked = stands.filter(({ status }) => status !== 'unvisited');
+  for (const device of [planner, office]) {
+    for (const { number, areaHa, volumeM3ha } of worked) {
+      const figures = RegExp(`${inSwedish(areaHa, 2)}\\sha.* ${volumeM3ha}\\sm³sk`);
+      await expect(await findRow(device, number)).toContainText(figures);
+    }
   }
 });

@@ -13,7 +13,12 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
-import { growUntilWork, mayIncludeWork, type Work } from '@/domain/rules/figures-after-work';
+import {
+  findVolumeBefore,
+  growUntilWork,
+  mayIncludeWork,
+  type Work,
+} from '@/domain/rules/figures-after-work';
 import { removesWood } from '@/domain/rules/treatment-steps';
 import { SPECIES } from '@/domain/schema/species';
 import { useTexts } from '@/hooks/useTexts';
@@ -56,6 +61,7 @@ export function WorkFields({ stand, productiveHa, plannedYear, asksShare }: Prop
   const isCut = removesWood(values.category);
   const inventoryYear = stand.inventoryYear ?? thisYear;
   const isGrown = growUntilWork(stand, productiveHa, values as Work) !== stand;
+  const isGrownSince = findVolumeBefore(stand, values as Work) !== undefined;
   const isWoodOfOtherYear =
     isCut && (stand.inventoryYear ?? values.year) !== values.year && values.removedM3 !== null;
   return (
@@ -88,7 +94,7 @@ export function WorkFields({ stand, productiveHa, plannedYear, asksShare }: Prop
       )}
       {isWoodOfOtherYear && (
         <AppText variant="secondary">
-          {(isGrown ? work.grownWood : work.oldWood)(inventoryYear)}
+          {isGrownSince ? work.backWood : (isGrown ? work.grownWood : work.oldWood)(inventoryYear)}
         </AppText>
       )}
       {needsSpecies(stand, values) && <PlantedSpeciesField />}

@@ -51,7 +51,9 @@ function BringForwardForm({ stand, productiveHa, lacksGrowth }: OldStand): React
     meanHeightM,
   });
 
-  const shown = FORECAST_FIGURES.filter((name) => !isNil(stand[name]));
+  const shown = FORECAST_FIGURES.filter(
+    (name) => !isNil(stand[name]) && !(name === 'cuttingClass' && figures[name]),
+  );
 
   const onSave = submit(async (given) => {
     if (await checkFigures(changedFields(initial, given)))
