@@ -43,39 +43,52 @@ export function areaM2(polygon: Polygon): number {
   return area;
 }
 
+/** The correction for curvature is right to a hundredth of its terms. This leaves a margin. */
+const SHARE_UNCORRECTED = 0.1;
+
 /**
- * The most by which a ring's flat area can differ from its geodesic one. Meridians converge by
- * tan(latitude) / radius a metre, which both shrinks the ground northwards and bows each edge.
+ * A ring's flat area, corrected for curvature, and the most by which that can differ from the
+ * geodesic one. Meridians converge by tan(latitude) / radius a metre, which both shrinks the
+ * ground northwards and bows each edge.
  */
-function flatErrorM2(ring: Ring): number {
+function estimateRing(ring: Ring): { areaM2: number; errorM2: number } {
   const [, south, , north] = boxAround(ring);
   const lat = (south + north) / 2;
   const { metresPerLon, metresPerLat } = localPlaneAt([0, lat]);
-  let sum = 0;
+  let [doubled, curved, terms] = [0, 0, 0];
   for (let index = 0; index < ring.length; index++) {
     const from = ring[(index || ring.length) - 1];
     const to = ring[index];
     const east = (to[0] - from[0]) * metresPerLon;
     const first = (from[1] - lat) * metresPerLat;
     const last = (to[1] - lat) * metresPerLat;
-    const squares = first * first + last * last + east * east + (last - first) * (last - first);
-    sum += (east < 0 ? -east : east) * squares;
+    const shrunk = (first * first + first * last + last * last) / 6;
+    const bowed = (east * east + 2 * (last - first) * (last - first)) / 12;
+    doubled -= east * (first + last);
+    curved += east * (shrunk - bowed);
+    terms += (east < 0 ? -east : east) * (shrunk + bowed);
   }
-  const convergence = (1 + Math.tan((Math.max(north, -south) * Math.PI) / 180)) / Geodesic.WGS84.a;
-  return ROUNDING_M2 + (sum * Math.abs(convergence)) / 4;
+  const [tangent, radius] = [Math.tan((lat * Math.PI) / 180), Geodesic.WGS84.a];
+  return {
+    areaM2: Math.abs(doubled / 2 + (curved * tangent) / radius),
+    errorM2: ROUNDING_M2 + (SHARE_UNCORRECTED * terms * (1 + Math.abs(tangent))) / radius,
+  };
 }
 
-const hectaresOf = (area: number): number => round(area / 10_000, 2);
+/** A hundredth of a hectare. */
+const STEP_M2 = 100;
 
-/** `areaM2`, rounded. The flat area is many times as quick, and decides unless the call is close. */
+/** `areaM2`, rounded. An estimate is many times as quick, and decides unless the call is close. */
 export function areaHa(polygon: Polygon): number {
-  const flat = flatAreaM2(polygon);
-  const error = sumBy(polygon.coordinates, flatErrorM2);
+  const rings = polygon.coordinates.map(estimateRing);
+  const area = lessHoles(rings.map((ring) => ring.areaM2));
+  const error = sumBy(rings, 'errorM2');
+  const steps = Math.round((area - error) / STEP_M2);
   const isClear =
     cornerCount(polygon) <= LIMITS.cornersPerStand &&
-    flat > error &&
-    hectaresOf(flat - error) === hectaresOf(flat + error);
-  return hectaresOf(isClear ? flat : areaM2(polygon));
+    area > error &&
+    steps === Math.round((area + error) / STEP_M2);
+  return isClear ? steps / 100 : round(areaM2(polygon) / 10_000, 2);
 }
 
 /** Within about 0.01% of `areaM2` for a stand, and cheap enough for every frame of a drag. */

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import truncate from 'lodash/truncate';
 
 import { upsert } from '@/domain/commands/command';
@@ -65,13 +63,13 @@ export const DOUBTS = {
 export function reviewNote(
   target: { targetType: 'stand' | 'plan'; targetId: string },
   doubts: readonly Doubt[],
-  { planId, now }: ReadContext,
+  { planId, now, newId }: ReadContext,
 ): Entry[] {
   const textIn = (language: keyof Doubt): string =>
     truncate(doubts.map((doubt) => `${doubt[language]}.`).join(' '), {
       length: LIMITS.textLength / 3,
     });
   const text = `Granska efter import: ${textIn('sv')}\n\nReview after import: ${textIn('en')}`;
-  const note = upsert('note', randomUUID(), { ...target, text });
+  const note = upsert('note', newId(), { ...target, text });
   return applyChanges(new PlanRecords(planId), [note], now).ownEntries();
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
 
 import { isEmptyCell } from './cells';
@@ -78,7 +76,7 @@ export function exportReader(
         names,
         keepsUnknown: isWhole,
       });
-      return [feature, { entity, id: randomUUID(), ...restored }];
+      return [feature, { entity, id: context.newId(), ...restored }];
     }),
   );
   const stands = [...records.values()].filter(({ entity }) => entity === 'stand');

@@ -6,6 +6,7 @@ import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
+import { deriveIds } from '@/domain/records/derive-ids';
 import type { Entry } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import { UserError } from '@/server/user-error';
@@ -96,7 +97,9 @@ export async function importPlan(
   { features, plan }: Source,
   { columnChoices = [], onStage = () => noop }: ImportOptions = {},
 ): Promise<ImportedPlan> {
-  const context = { planId: randomUUID(), now: new Date().toISOString() };
+  // Ids in rising order fill the database's indexes page by page, and random ones rewrite them all.
+  const newId = deriveIds(randomUUID());
+  const context = { planId: randomUUID(), now: new Date().toISOString(), newId };
   const [exported, rows] = partition(features, exportedEntityOf);
   const ofExport = exportReader(exported, Boolean(plan), context);
   const numbersInUse = exported.flatMap((feature) => numberOf(feature, ofExport) ?? []);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import omit from 'lodash/omit';
 import { z } from 'zod';
 
@@ -44,7 +42,11 @@ export function exportedEntityOf({ properties }: SourceFeature): Entity | undefi
   return PLACED.find((entity) => entity === (properties.entity ?? properties.ENTITY));
 }
 
-function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | string {
+function nestedDrafts(
+  properties: Properties,
+  parent: ParentRef,
+  { newId }: ReadContext,
+): Draft[] | string {
   const drafts: Draft[] = [];
   for (const entity of NESTED) {
     const { bundleKey } = ENTITIES[entity];
@@ -55,7 +57,7 @@ function nestedDrafts(properties: Properties, parent: ParentRef): Draft[] | stri
     }
     const [link, { updatedAt }] = [linkTo(entity, parent), properties];
     for (const fields of list.data ?? []) {
-      drafts.push({ entity, id: randomUUID(), fields: { updatedAt, ...fields, ...link } });
+      drafts.push({ entity, id: newId(), fields: { updatedAt, ...fields, ...link } });
     }
   }
   return drafts;
@@ -106,12 +108,12 @@ export function readExportedFeature(
     fields.standId = context.standIds.get(properties.standId);
     if (!fields.standId) return { problems: ['Its stand is not in the file'] };
   }
-  const nested = nestedDrafts(properties, { entity, id } as ParentRef);
+  const nested = nestedDrafts(properties, { entity, id } as ParentRef, context);
   if (typeof nested === 'string') return { problems: [nested] };
   return readDrafts([{ entity, id, fields }, ...nested], context);
 }
 
 export function readPlanNotes(plan: Properties, context: ReadContext): Reading {
-  const notes = nestedDrafts(plan, { entity: 'plan', id: context.planId });
+  const notes = nestedDrafts(plan, { entity: 'plan', id: context.planId }, context);
   return typeof notes === 'string' ? { problems: [notes] } : readDrafts(notes, context);
 }

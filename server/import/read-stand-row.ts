@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import inRange from 'lodash/inRange';
 import sumBy from 'lodash/sumBy';
 
@@ -34,7 +32,7 @@ function doubtsAboutVolume({ values }: Row, outlines: Ground['outlines']): Doubt
 /** The stands of one row in a GIS table, one per part, each with its land use, proposal and note. */
 export function readStandRow(row: Row, { outlines }: Ground, context: RowContext): Reading {
   if (row.problems.length > 0) return { problems: row.problems };
-  const { planId, now, speciesScale, takeFreeNumber } = context;
+  const { planId, now, newId, speciesScale, takeFreeNumber } = context;
   const { landUse = 'productiveForest', number = takeFreeNumber(), ...fields } = row.values;
   const { mix, doubts } = readMix(row, speciesScale);
   const { treatment, doubts: proposalDoubts } = readProposal(row);
@@ -42,7 +40,7 @@ export function readStandRow(row: Row, { outlines }: Ground, context: RowContext
   const changes = outlines.flatMap((part) => {
     // GeoJSON prefers its rings this way round, and a Shapefile the other.
     const geometry = polygonOf(insideOnTheLeft(part));
-    const standId = randomUUID();
+    const standId = newId();
     return [
       upsert('stand', standId, {
         status: 'unvisited',
@@ -52,11 +50,9 @@ export function readStandRow(row: Row, { outlines }: Ground, context: RowContext
         geometry,
         speciesMix: mix,
       }),
-      upsert('landUseArea', randomUUID(), { standId, class: landUse, areaHa: areaHa(geometry) }),
-      ...(treatment ? [upsert('treatment', randomUUID(), { standId, ...treatment })] : []),
-      ...(text
-        ? [upsert('note', randomUUID(), { targetType: 'stand', targetId: standId, text })]
-        : []),
+      upsert('landUseArea', newId(), { standId, class: landUse, areaHa: areaHa(geometry) }),
+      ...(treatment ? [upsert('treatment', newId(), { standId, ...treatment })] : []),
+      ...(text ? [upsert('note', newId(), { targetType: 'stand', targetId: standId, text })] : []),
     ];
   });
   return {

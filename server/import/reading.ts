@@ -5,6 +5,7 @@ import type { Doubt } from './doubts';
 export interface ReadContext {
   readonly planId: string;
   readonly now: string;
+  readonly newId: () => string;
 }
 
 /** What one feature gave. */

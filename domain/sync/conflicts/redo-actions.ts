@@ -4,6 +4,7 @@ import pick from 'lodash/pick';
 import { upsert, type Environment } from '@/domain/commands/command';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import { deriveIds } from '@/domain/records/derive-ids';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { hasCut } from '@/domain/rules/treatment-steps';
 import type { Payload } from '@/domain/schema/entities';
@@ -72,12 +73,6 @@ const REDOS: Partial<Record<QueuedAction['kind'], Redo>> = {
   draw: redoGround,
 };
 
-/** The same ids each time, so that what the planner agrees to is about the records that are made. */
-function deriveIds(actionId: string): () => string {
-  let count = 0;
-  return () => actionId.slice(0, 30) + (count++).toString(16).padStart(6, '0');
-}
-
 /** Later work on a row or copy that the action wrote was meant for it as it was written. */
 function isBuiltOn(action: QueuedAction, later: readonly QueuedAction[]): boolean {
   const ids = new Set(
@@ -107,6 +102,7 @@ export function redoActions(actions: readonly QueuedAction[], base: PlanRecords)
   const records = base.layer();
   const mergedIds: string[] = [];
   const changes = actions.flatMap((action, index) => {
+    // The same ids each time, so that what the planner agrees to is about the records that are made.
     const environment = { newId: deriveIds(action.id), now: () => action.createdAt };
     let redone = REDOS[action.kind]?.(action, records, environment)?.map((change) =>
       asQueued(change, records),
