@@ -1,10 +1,11 @@
 import type { Unit } from '@/domain/schema/field-spec';
-import type { LabelledField, ValueNames } from '@/domain/schema/field-tables';
+import type { LabelledField } from '@/domain/schema/field-tables';
 
 import { bilingual } from './bilingual';
+import { valueNames } from './value-names';
 
 /** What the field tables need a name for. */
-interface NeededTerms extends ValueNames {
+interface NeededTerms {
   readonly [other: string]: unknown;
   readonly fields: Record<LabelledField | 'position', string>;
   readonly units: Record<Unit, string>;
@@ -87,64 +88,7 @@ export const terms = bilingual(
       percent: '%',
       degrees: '°',
     },
-    statuses: {
-      unvisited: 'Unvisited',
-      inProgress: 'In progress',
-      done: 'Done',
-      needsReview: 'Needs review',
-    },
-    landUse: {
-      productiveForest: 'Productive forest',
-      lowProductive: 'Low-productive',
-      mire: 'Mire',
-      rock: 'Rock',
-      other: 'Other',
-    },
-    species: {
-      pine: 'Pine',
-      spruce: 'Spruce',
-      birch: 'Birch',
-      oak: 'Oak',
-      beech: 'Beech',
-      otherDeciduous: 'Other deciduous',
-      contorta: 'Contorta',
-      larch: 'Larch',
-    },
-    categories: {
-      noAction: 'No action',
-      preCommercialThinning: 'Pre-commercial thinning',
-      thinning: 'Thinning',
-      finalFelling: 'Final felling',
-      regenerationCut: 'Regeneration cut',
-      soilScarification: 'Soil scarification',
-      planting: 'Planting',
-      cleaning: 'Cleaning',
-      conservation: 'Conservation',
-      other: 'Other',
-    },
-    seasons: {
-      any: 'Any season',
-      spring: 'Spring',
-      summer: 'Summer',
-      autumn: 'Autumn',
-      winter: 'Winter',
-      frozenGround: 'Frozen ground',
-    },
-    lineKinds: {
-      road: 'Road',
-      track: 'Track',
-      ditch: 'Ditch',
-      stream: 'Stream',
-      powerLine: 'Power line',
-      propertyBoundary: 'Property boundary',
-    },
-    markerTypes: {
-      point: 'Point',
-      hazard: 'Hazard',
-      culturalSite: 'Cultural site',
-      road: 'Road',
-      other: 'Other',
-    },
+    ...valueNames.en,
   } satisfies NeededTerms,
   {
     standNamed: (number) => `Avdelning ${number}`,
@@ -221,63 +165,6 @@ export const terms = bilingual(
       percent: '%',
       degrees: '°',
     },
-    statuses: {
-      unvisited: 'Ej besökt',
-      inProgress: 'Påbörjad',
-      done: 'Inventerad',
-      needsReview: 'Behöver granskas',
-    },
-    landUse: {
-      productiveForest: 'Produktiv skogsmark',
-      lowProductive: 'Övrigt impediment',
-      mire: 'Myr',
-      rock: 'Berg',
-      other: 'Annat',
-    },
-    species: {
-      pine: 'Tall',
-      spruce: 'Gran',
-      birch: 'Björk',
-      oak: 'Ek',
-      beech: 'Bok',
-      otherDeciduous: 'Övrigt löv',
-      contorta: 'Contorta',
-      larch: 'Lärk',
-    },
-    categories: {
-      noAction: 'Ingen åtgärd',
-      preCommercialThinning: 'Röjning',
-      thinning: 'Gallring',
-      finalFelling: 'Föryngringsavverkning',
-      regenerationCut: 'Fröträds-/skärmhuggning',
-      soilScarification: 'Markberedning',
-      planting: 'Plantering',
-      cleaning: 'Underväxtröjning',
-      conservation: 'Naturvårdande skötsel',
-      other: 'Annan åtgärd',
-    },
-    seasons: {
-      any: 'Valfri årstid',
-      spring: 'Vår',
-      summer: 'Sommar',
-      autumn: 'Höst',
-      winter: 'Vinter',
-      frozenGround: 'Tjälad mark',
-    },
-    lineKinds: {
-      road: 'Bilväg',
-      track: 'Traktorväg',
-      ditch: 'Dike',
-      stream: 'Bäck',
-      powerLine: 'Kraftledning',
-      propertyBoundary: 'Fastighetsgräns',
-    },
-    markerTypes: {
-      point: 'Punkt',
-      hazard: 'Fara',
-      culturalSite: 'Kulturlämning',
-      road: 'Väg',
-      other: 'Övrigt',
-    },
+    ...valueNames.sv,
   },
 );
