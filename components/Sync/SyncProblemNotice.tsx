@@ -5,6 +5,9 @@ import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useSyncStore } from '@/store/SyncStore';
 import { wordProblem } from '@/utils/word-problem';
 
+/** The server's message for these only says the same in English. */
+const SELF_EXPLAINING = ['unauthorized', 'rateLimited', 'restored'];
+
 export function SyncProblemNotice(): ReactElement | null {
   const texts = useTexts();
   const { failures, lastError } = texts.sync;
@@ -15,7 +18,7 @@ export function SyncProblemNotice(): ReactElement | null {
   // No coverage is the normal state in the forest, not an error.
   if (failure === 'network') return <Notice tone="info" text={failures.network} />;
   if (failure === 'appTooOld') return <Notice text={failures.appTooOld} />;
-  const reason =
-    detail === failure ? failures[failure] : `${failures[failure]} ${wordProblem(detail, texts)}`;
+  const isTold = detail === failure || SELF_EXPLAINING.includes(failure);
+  const reason = isTold ? failures[failure] : `${failures[failure]} ${wordProblem(detail, texts)}`;
   return <Notice text={lastError(format.moment(at), reason)} />;
 }

@@ -38,6 +38,14 @@ export const refusals = bilingual(
     invalid: (why: string) => `This cannot be saved. ${why}`,
     badValues: (fields: string) => `The value of ${fields} is not allowed.`,
     quoted: (message: string) => `Technical message: “${message}”.`,
+    status: (code: string) => `Error code ${code}.`,
+    kinds: {
+      blocked: 'It builds on a change that did not go through.',
+      idTaken: 'Its id already belongs to something else.',
+      twoPlans: 'One change cannot touch two plans.',
+      unknownFields: 'It holds more than the server can keep of fields that it does not know.',
+      notAssigned: 'The plan is not assigned to you.',
+    },
     fixed: mapValues(FIXED_MESSAGES, (message) => `${message}.`),
     writeFailed: (problem: string) =>
       `The device could not store this (${problem}). Free some space and try again.`,
@@ -73,6 +81,14 @@ export const refusals = bilingual(
     invalid: (why) => `Det här går inte att spara. ${why}`,
     badValues: (fields) => `Otillåtet värde för ${fields}.`,
     quoted: (message) => `Tekniskt meddelande: ”${message}”.`,
+    status: (code) => `Felkod ${code}.`,
+    kinds: {
+      blocked: 'Det bygger på en ändring som inte gick igenom.',
+      idTaken: 'Dess id hör redan till något annat.',
+      twoPlans: 'En ändring kan inte gälla två planer.',
+      unknownFields: 'Det innehåller fler okända uppgifter än servern kan spara.',
+      notAssigned: 'Planen är inte tilldelad dig.',
+    },
     fixed: {
       diskFull: 'Serverns disk är full.',
       diskFails: 'Serverns disk går inte att läsa eller skriva. Den kan vara full.',
