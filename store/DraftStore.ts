@@ -1,6 +1,7 @@
 import omit from 'lodash/omit';
 import { create } from 'zustand';
 
+import { outlastPage } from '@/services/database/outlast-page';
 import { userItems, type UserItems } from '@/services/database/user-items';
 import { DRAFT_ITEMS } from '@/services/replica/replica-storage';
 import type { Draft } from '@/types/draft.types';
@@ -11,8 +12,10 @@ export const useDraftStore = create<{ readonly drafts: Readonly<Record<string, D
   drafts: {},
 }));
 
-const storedDrafts = (): UserItems<Draft> =>
-  userItems(workspace().db, workspace().userId, DRAFT_ITEMS);
+function storedDrafts(): UserItems<Draft> {
+  const { db, userId } = workspace();
+  return outlastPage(userItems(db, userId, DRAFT_ITEMS), `drafts/${userId}`);
+}
 
 export async function loadDrafts(): Promise<void> {
   useDraftStore.setState({ drafts: await storedDrafts().all() });
