@@ -14,3 +14,6 @@ export function useBackButton(onBack: () => void): void {
     }, [onBack]),
   );
 }
+
+/** A phone has no Escape, and the dialog takes Android's back button by itself. */
+export function useDialogEscape(_onDismiss: () => unknown): void {}

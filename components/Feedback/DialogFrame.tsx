@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/Text/AppText';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, softShadow, spacing } from '@/constants/theme';
+import { useDialogEscape } from '@/hooks/useBackButton';
+import { useTexts } from '@/hooks/useTexts';
 import { guardTap } from '@/store/TapGuardStore';
 import { showToast } from '@/store/ToastStore';
 
@@ -25,13 +27,20 @@ export function DialogFrame({
   footer,
   children,
 }: Props): ReactElement {
+  const { common } = useTexts();
+  useDialogEscape(onDismiss);
   // The keyboard could cover its buttons.
   useEffect(() => Keyboard.dismiss(), []);
   // The last save's Undo could change what it asks about.
   useEffect(() => showToast(null), []);
   return (
     <Portal>
-      <Dialog visible onDismiss={() => guardTap(onDismiss)} style={styles.dialog}>
+      <Modal
+        visible
+        overlayAccessibilityLabel={common.closeDialog}
+        onDismiss={() => guardTap(onDismiss)}
+        contentContainerStyle={styles.dialog}
+      >
         <View role={role} aria-label={title} style={styles.body}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText variant="section" role="heading">
@@ -41,7 +50,7 @@ export function DialogFrame({
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
@@ -54,8 +63,9 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: radii.dialog,
     backgroundColor: colors.card,
+    ...softShadow,
   },
   body: { flexShrink: 1 },
   footer: { padding: spacing.card, borderTopWidth: 1, borderTopColor: colors.divider },
-  content: { gap: spacing.gap, padding: spacing.card, paddingTop: 0 },
+  content: { gap: spacing.gap, padding: spacing.card, paddingTop: spacing.gutter },
 });
