@@ -44,7 +44,7 @@ export function HistoryCard({ action, standId, onTakeBack }: Props): ReactElemen
   const texts = useTexts();
   const format = useFormat();
   const { history } = texts;
-  const { at, by, state } = action;
+  const { at, madeAt, by, state } = action;
   const records = currentRecords();
   const changes = standId
     ? partition(action.changes, (change) => concernsStand(change, standId, records)).flat()
@@ -67,9 +67,10 @@ export function HistoryCard({ action, standId, onTakeBack }: Props): ReactElemen
       <View style={styles.foot}>
         <View style={styles.about}>
           <AppText variant="secondary">
-            {format.dateAndTime(at)}
+            {format.dateAndTime(madeAt ?? at)}
             {'\n'}
             {by ?? history.you}
+            {madeAt && `\n${history.synced(format.dateAndTime(at))}`}
           </AppText>
           {state !== 'synced' && (
             <Pill

@@ -20,7 +20,10 @@ export interface PastChange extends Change {
 /** An action in History, whether the server told of it or the device kept it. */
 export interface PastAction {
   readonly key: string;
+  /** When the server applied it, which gives the order. Until then, when it was made. */
   readonly at: string;
+  /** When it was made, if its device's clock puts that well before `at`. */
+  readonly madeAt?: string;
   /** An e-mail address; null for the planner's own. */
   readonly by: string | null;
   readonly state: ActionState | 'synced';
@@ -39,9 +42,16 @@ export interface Sources {
   readonly myEmail: string;
 }
 
+/** An action that is synced within this time was made in coverage. */
+const AT_ONCE_MS = 2 * 60 * 1000;
+
+const ifEarlier = (madeAt: string | undefined, at: string): string | undefined =>
+  Date.parse(at) - Date.parse(madeAt ?? '') > AT_ONCE_MS ? madeAt : undefined;
+
 const isKnown = ({ entity }: HistoryChange): boolean => Object.hasOwn(ENTITIES, entity);
 
-function fromEntry({ version, at, by, kind, changes }: HistoryEntry, myEmail: string): PastAction {
+function fromEntry(entry: HistoryEntry, myEmail: string): PastAction {
+  const { version, at, madeAt, by, kind, changes } = entry;
   const known = changes.filter(isKnown);
   const statuses = known.flatMap(({ entity, entityId, before, after }) =>
     entity === 'stand' && before?.status && after ? [[entityId, before.status]] : [],
@@ -49,6 +59,7 @@ function fromEntry({ version, at, by, kind, changes }: HistoryEntry, myEmail: st
   return {
     key: `version ${version}`,
     at,
+    madeAt: ifEarlier(madeAt, at),
     by: by === myEmail ? null : by,
     state: 'synced',
     kind: (kind ?? 'edit') as ActionKind,
@@ -65,6 +76,7 @@ const fromOwn = (action: QueuedAction, at: string, state: PastAction['state']): 
   ...action,
   key: action.id,
   at,
+  madeAt: ifEarlier(action.createdAt, at),
   by: null,
   state,
 });

@@ -4,7 +4,7 @@ import { editStand, setStandStatus } from '@/domain/commands/edit-stand';
 import { mergeStands } from '@/domain/commands/merge-stand';
 import { savePlot } from '@/domain/commands/save-plot';
 import { splitStand } from '@/domain/commands/split-stand';
-import { at, plotAt } from '@/domain/testing/fixtures';
+import { at, environment, plotAt } from '@/domain/testing/fixtures';
 import { seededRandom } from '@/server/demo/seeded-random';
 import { setPlanWanted } from '@/services/replica/store-answers';
 import { randomEdit } from '@/services/testing/simulation/planner';
@@ -34,6 +34,32 @@ async function history({ isOnline = true } = {}) {
     myEmail: `${me.userId}@example.com`,
   });
 }
+
+it('shows when work was made, and orders it by the server’s clock alone', async () => {
+  const run = (device, ageYears, time) =>
+    device.run(age(ageYears), { environment: { ...environment, now: () => time } });
+  const times = [
+    '2027-04-26T09:00:00.000Z',
+    '2031-01-01T00:00:00.000Z',
+    '1970-01-01T00:00:00.000Z',
+  ];
+  for (const [index, time] of times.entries()) await run(colleague, 50 + index, time);
+  await colleague.sync();
+  await me.sync();
+  await run(me, 60, times[0]);
+  const shown = (await history()).map(({ changes, madeAt }) => [
+    changes[0].payload.ageYears,
+    madeAt,
+  ]);
+  // A clock that is ahead gives way to the time of sync.
+  expect(shown).toEqual([
+    [60, times[0]],
+    [52, times[2]],
+    [51, undefined],
+    [50, times[0]],
+  ]);
+  expect(await history({ isOnline: false })).toMatchObject([{ madeAt: times[0] }]);
+});
 
 it('lists each action once, newest first, and offline the device’s own', async () => {
   await me.runAndSync(age(50));

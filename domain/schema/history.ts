@@ -42,6 +42,8 @@ export interface HistoryEntry extends Applied {
   readonly by: string;
   /** `split`, `merge` and so on, if the client named it. */
   readonly kind?: string;
+  /** When the planner made it, by their device's clock. It is only ever shown. */
+  readonly madeAt?: string;
   readonly origin?: Origin;
   readonly changes: readonly HistoryChange[];
 }
@@ -54,6 +56,7 @@ export const historyEntrySchema = z.looseObject({
   epoch: z.string(),
   by: z.string(),
   kind: z.string().optional(),
+  madeAt: z.string().optional(),
   origin: originSchema.optional(),
   changes: z.array(
     z.looseObject({

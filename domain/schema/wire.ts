@@ -27,6 +27,7 @@ export const wireChangeSchema = z.object({
   after: z.array(changeIdSchema).max(100).optional(),
   // For the history, and read from an action's first change only.
   kind: z.string().max(40).optional(),
+  madeAt: z.string().max(40).optional(),
   origin: originSchema.optional(),
 });
 export type WireChange = z.infer<typeof wireChangeSchema>;

@@ -20,6 +20,7 @@ import { parseKnownFields, writableFields } from '@/domain/schema/payload';
 import type { StandStatus } from '@/domain/schema/stand';
 import { keepUnknownKeys } from '@/domain/schema/unknown-values';
 import type { Refusal } from '@/domain/schema/wire';
+import { noteSeenStands } from './keep-hectares';
 import type { LocalView, Seen } from './local-view';
 import {
   BLOCKED,
@@ -176,6 +177,7 @@ export function buildAction(
     state: refused ? 'conflict' : 'pending',
     changes: refused ? changes.map(withRefusal) : changes,
     statusesBefore: statusesBefore(view.records, after),
+    seenStands: noteSeenStands(effects, view.records, after),
   };
   return { type: 'saved', action };
 }

@@ -28,7 +28,7 @@ export interface RecordRef {
 }
 
 /** A border that was only adjusted leaves a treatment about the same ground. */
-const SAME_GROUND_WITHIN = 0.05;
+export const SAME_GROUND_WITHIN = 0.05;
 
 export function markForReview({ id, status }: Stand): Adjustment[] {
   if (status === 'needsReview') return [];

@@ -5,8 +5,9 @@ import type { Origin } from '@/domain/schema/history';
 import { pointOf, type Point } from '@/domain/schema/standing';
 import type { StandStatus } from '@/domain/schema/stand';
 import type { WireChange, Refusal } from '@/domain/schema/wire';
+import type { SeenStand } from './keep-hectares';
 
-export interface QueuedChange extends Omit<WireChange, 'groupId' | 'kind' | 'origin'> {
+export interface QueuedChange extends Omit<WireChange, 'groupId' | 'kind' | 'madeAt' | 'origin'> {
   readonly id: string;
   /** The values that the user saw in the changed fields; null for a new record. */
   readonly before: Payload | null;
@@ -33,6 +34,8 @@ export interface QueuedAction {
   readonly changes: readonly QueuedChange[];
   /** The earlier status of each stand that the action touched, for undo. */
   readonly statusesBefore: Readonly<Record<string, StandStatus>>;
+  /** The stands in which it proposed a treatment, or whose outline it changed. */
+  readonly seenStands?: Readonly<Record<string, SeenStand>>;
   /** Set while it is being sent again, after a restore of the server. */
   readonly origin?: Origin;
 }
@@ -81,9 +84,10 @@ export function listBaseTimes({ changes }: QueuedAction, copy: PlanRecords): str
 
 export function wireChangesOf(action: QueuedAction): WireChange[] {
   const groupId = action.changes.length > 1 ? action.id : undefined;
-  const { kind, origin } = action;
+  const { kind, createdAt: madeAt, origin } = action;
   const about = {
     kind: kind === 'edit' ? undefined : kind,
+    madeAt,
     origin,
   };
   return action.changes.map(({ id, entity, entityId, op, payload, baseVersion, after }, index) => ({

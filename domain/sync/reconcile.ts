@@ -9,6 +9,7 @@ import type { Stand } from '@/domain/schema/stand';
 import { buildAction } from './build-action';
 import type { Consequence } from './consequence';
 import { adjustToOutlines, listPlaced, markForReview, renumberNewStands } from './crossed-work';
+import { keepHectares } from './keep-hectares';
 import { LocalView, type CopyEntry } from './local-view';
 import { changesOf, isRefused, type QueuedAction } from './queued-action';
 
@@ -79,6 +80,7 @@ export async function reconcilePull(pull: Pull): Promise<Reconciled | undefined>
   const adjustments = [
     ...adjustToOutlines(records, listPlaced(mine), seenByMe),
     ...adjustToOutlines(records, madeByThem, new Map(firstOutlines(mine, 'before'))),
+    ...keepHectares(records, mine),
     ...renumberNewStands(records, mine, rivals),
     ...listNewCutsInNo(view.records, records, changesOf(mine)).flatMap(markForReview),
   ];

@@ -1,4 +1,6 @@
 import type { Environment } from '@/domain/commands/command';
+import { dropAgreed } from '@/domain/sync/conflicts/agreed-cards';
+import { cardsOf } from '@/domain/sync/conflicts/cards';
 import {
   resolve,
   type Decision,
@@ -8,6 +10,7 @@ import {
 } from '@/domain/sync/conflicts/resolve';
 import { isSweeping, takeApart } from '@/domain/sync/conflicts/take-apart';
 import { listTouchedIds, undoChoice, type MadeChoice } from '@/domain/sync/conflicts/undo-choice';
+import { isRefused } from '@/domain/sync/queued-action';
 
 import type { Replica } from './replica';
 
@@ -49,6 +52,24 @@ export async function queueUndisputed(
 ): Promise<boolean> {
   if (!replica.queueOf(planId).some(isSweeping)) return false;
   return (await settleCard(replica, planId, environment, takeApart)).type === 'resolved';
+}
+
+/** Settles the cards that leave nothing to choose. `weighed` spares those that have not changed. */
+export async function dropAgreedWork(
+  replica: Replica,
+  planId: string,
+  environment: Environment,
+  weighed: Set<string>,
+): Promise<void> {
+  if (!replica.queueOf(planId).some(isRefused)) return;
+  await settleCard(replica, planId, environment, (now) => {
+    const cards = cardsOf(now.view, now.queue).filter(
+      ({ waiting, revision }) => !waiting && !weighed.has(revision),
+    );
+    if (now.local.awaitsPull || cards.length === 0) return { type: 'changed' };
+    cards.forEach(({ revision }) => weighed.add(revision));
+    return dropAgreed(cards, now);
+  });
 }
 
 export function queueUndoChoice(

@@ -122,11 +122,10 @@ describe('a colleague has surveyed the stand', () => {
     ['a merge', () => mergeStands(first, second)],
     ['a patch', () => cutOutStand(square(30, 30, 40))],
     ['bringing all forward', () => bringForwardNow(plan.standIds)],
-  ])('"Keep mine" writes nothing of %s that I undid', async (_, edit) => {
+  ])('nothing is written or asked of %s that I undid', async (_, edit) => {
     await colleague.runAndSync(surveyFirst, editStand(first, { status: 'done' }));
     const before = await bundle();
     await me.runAndSync(undo((await me.run(edit())).action));
-    await me.choose('keepMine');
     expect(await me.cards()).toEqual([]);
     expect(await bundle()).toEqual(before);
   });
@@ -167,7 +166,9 @@ it.each([
   async (_, work, volumeM3ha) => {
     await colleague.runAndSync(markDone(await colleague.records(), first, work));
     await me.runAndSync(bringForwardNow([first]));
-    await me.choose('keepMine');
+    // A felled stand is this year's, which leaves nothing to choose.
+    if (volumeM3ha > 0) await me.choose('keepMine');
+    expect(me.replica.queue).toEqual([]);
     expect(await stand(first)).toMatchObject({ inventoryYear: 2027, volumeM3ha });
   },
 );

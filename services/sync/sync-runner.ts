@@ -6,7 +6,7 @@ import { canContinueFrom } from '@/domain/sync/bundle';
 import { isRefused } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
-import { queueUndisputed } from '@/services/replica/queue-decision';
+import { dropAgreedWork, queueUndisputed } from '@/services/replica/queue-decision';
 import type { Replica } from '@/services/replica/replica';
 import {
   dropUnusedPlans,
@@ -72,6 +72,7 @@ export class SyncRunner {
   private readonly heldWork: HeldWork;
   /** By action, the tries that the server has failed on. */
   private readonly tries = new Map<string, number>();
+  private readonly weighedCards = new Set<string>();
 
   constructor(private readonly dependencies: Dependencies) {
     this.recovery = new Recovery({ ...dependencies, isStopped: () => this.stopped });
@@ -159,8 +160,11 @@ export class SyncRunner {
     // Small updates go before whole downloads.
     for (const local of sortBy(behind, ({ cursor }) => !cursor))
       await attempt(local.plan.id, () => this.pull(local));
-    for (const local of replica.plans.filter((each) => each.assigned))
-      await attempt(local.plan.id, () => this.recovery.weighClashes(local));
+    for (const local of replica.plans.filter((each) => each.assigned)) {
+      const { id } = local.plan;
+      await attempt(id, () => this.recovery.weighClashes(local));
+      await attempt(id, () => dropAgreedWork(replica, id, this.dependencies, this.weighedCards));
+    }
     for (const local of replica.plans)
       await attempt(local.plan.id, () => this.heldWork.release(local));
     if (errors.size > 0) throw [...errors.values()][0];

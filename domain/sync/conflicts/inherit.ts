@@ -8,6 +8,7 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { ENTITIES, type Entry } from '@/domain/schema/entities';
 import type { Treatment } from '@/domain/schema/treatment';
 import { handTo, markForReview } from '@/domain/sync/crossed-work';
+import { shareOfPart } from '@/domain/sync/keep-hectares';
 import { findHeir, weighIn, weighOut, type Heir } from './heirs';
 import type { ResolutionDraft } from './resolution-draft';
 
@@ -48,7 +49,7 @@ export function reviveDeleted(draft: ResolutionDraft, createdIds: ReadonlySet<st
 
 /** A treatment keeps its hectares, which are a smaller share of the heir. */
 function inheritTreatment(draft: ResolutionDraft, heir: Heir, treatment: Treatment): void {
-  const areaSharePct = Math.max(Math.round(treatment.areaSharePct * heir.share), 1);
+  const areaSharePct = shareOfPart(treatment, heir.share);
   if (treatment.category === 'noAction') draft.drop('treatment', treatment.id);
   else {
     draft.adjust([handTo(heir.stand, { entity: 'treatment', entityId: treatment.id })]);

@@ -10,6 +10,7 @@ import { findViolation } from '@/domain/rules/find-violation';
 import type { Polygon } from '@/domain/schema/polygon';
 import type { Consequence } from '@/domain/sync/consequence';
 import { adjustToOutlines, listPlaced, renumberNewStands } from '@/domain/sync/crossed-work';
+import { keepHectares } from '@/domain/sync/keep-hectares';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
@@ -115,6 +116,7 @@ export function planKeepMine(
   const merges = actions.map(findMerged).filter((pair) => pair !== undefined);
   const mergedInto = new Map(merges.map(([keptId, otherId]) => [otherId, keptId]));
   dropRepeatedWork(draft, yielding);
+  draft.adjust(keepHectares(draft.result(), actions, base.records));
   const parties = fit(draft, { yielding, environment, mergedInto });
   fitWorkToGround(draft);
   markRivalCuts(draft);

@@ -66,7 +66,7 @@ export function historyOf(
   before: PlanRecords,
   after: PlanRecords,
 ): Pick<HistoryWrite, 'action' | 'standIds'> {
-  const { kind, origin } = action[0];
+  const { kind, madeAt, origin } = action[0];
   const isSentAgain = !!origin;
   const sent = new Map<string, Sent>();
   for (const { id, entityId, payload } of action) {
@@ -88,5 +88,5 @@ export function historyOf(
     ...standIdsOf(entry, before),
     ...standIdsOf(entry, after),
   ]);
-  return { action: { kind, origin, changes }, standIds: [...new Set(standIds)] };
+  return { action: { kind, madeAt, origin, changes }, standIds: [...new Set(standIds)] };
 }

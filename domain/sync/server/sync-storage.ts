@@ -37,7 +37,7 @@ export interface HistoryWrite {
   /** The plan version that the action made. */
   readonly version: number;
   readonly at: string;
-  readonly action: Pick<HistoryEntry, 'kind' | 'origin' | 'changes'>;
+  readonly action: Pick<HistoryEntry, 'kind' | 'madeAt' | 'origin' | 'changes'>;
   /** The stands whose history shows it. */
   readonly standIds: readonly string[];
 }

@@ -114,15 +114,36 @@ export function judgeUseServer({ namedIds, before, after, copy }) {
   }
 }
 
+const isWorkedOut = ({ kind }) =>
+  ['merge', 'split', 'splitOffWork', 'bringForward', 'reshape'].includes(kind);
+const ownActionsIn = (actions) => actions.flatMap((action) => [action, ...(action.kept ?? [])]);
+
+/** A card may go by itself only if the server already has all that its planner changed. */
+export function judgeAgreed(removed, copy) {
+  const actions = removed.flatMap((action) => action.kept ?? action);
+  const changesById = Object.groupBy(changesOf(actions), ({ entityId }) => entityId);
+  for (const [id, changes] of Object.entries(changesById)) {
+    const { entity, op, payload } = changes.at(-1);
+    const record = copy.get(entity, id);
+    const isDeleted = op === 'delete' || payload.deleted;
+    const first = Object.assign({}, ...changes.map(({ before }) => before).reverse());
+    const last = Object.assign({}, ...changes.map((change) => change.payload));
+    // A forecast yields to this year's figures, and what was undone is nobody's wish.
+    const isForecast = actions.some(({ kind }) => kind === 'bringForward');
+    const isUndone = changes[0].op === 'delete' ? !isDeleted : first.deleted && isDeleted;
+    const changed = differing(first, last).filter((field) => field in last && field !== 'deleted');
+    if (isUndone || (isForecast && entity === 'stand')) continue;
+    const isThere = isDeleted
+      ? !record
+      : changed.every((field) => isEqual(record?.[field] ?? null, last[field] ?? null));
+    assert(isThere, `1: a change to a ${entity} was dropped unasked`);
+  }
+}
+
 /** Of the user's own records, only the fields that they changed are written unasked. */
 export function judgeOnlyMyFields({ removed: chosen, added }, question) {
-  const removed = chosen.flatMap((action) => [action, ...(action.kept ?? [])]);
-  if (
-    removed.some(({ kind }) =>
-      ['merge', 'split', 'splitOffWork', 'bringForward', 'reshape'].includes(kind),
-    )
-  )
-    return;
+  const removed = ownActionsIn(chosen);
+  if (removed.some(isWorkedOut)) return;
   // A patch is cut out of the stands that lie under it now, which the card shows.
   const isCutOut = removed.some(
     ({ kind, changes }) =>

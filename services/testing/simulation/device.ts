@@ -15,7 +15,7 @@ import { setPlanWanted } from '@/services/replica/store-answers';
 import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
 import { syncStateOf } from '@/services/sync/sync-state';
 
-import { judgeKeepMine, judgeOnlyMyFields, judgeUseServer } from './card-judge';
+import { judgeAgreed, judgeKeepMine, judgeOnlyMyFields, judgeUseServer } from './card-judge';
 
 export const fingerprint = (entries) =>
   entries
@@ -31,7 +31,7 @@ export const fingerprint = (entries) =>
 
 /** One user on one device: the app's real queue and runner, with the referee told of each save. */
 export async function simulatedDevice({ db, userId, planId, api, environment, referee }) {
-  let replica, runner, status;
+  let replica, runner, status, isDeciding;
   const view = () => replica.view(planId);
   const copiesIn =
     ({ copy }) =>
@@ -47,13 +47,18 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     }
   }
 
-  /** The runner itself tries held and undisputed work again, much as "Try again" does. */
+  /** The runner itself tries held and undisputed work again, and drops what the server agrees with. */
   function watchHeldWork(opened) {
     let last = opened.queue;
     opened.subscribe(() => {
       const removed = differenceBy(last, opened.queue, 'id');
       const added = differenceBy(opened.queue, last, 'id');
       last = opened.queue;
+      const isDropped = added.length === 0 && removed.length > 0 && removed.every(isRefused);
+      if (isDropped && !isDeciding && !removed.some(({ origin }) => origin)) {
+        judgeAgreed(removed, opened.views.get(planId).copy);
+        removed.forEach((action) => referee.withdrawn(action));
+      }
       const wasHeld = changesOf(removed).some(({ refusal }) => refusal?.reason === 'forbidden');
       const isReissued = changesOf(added).every(({ id }) => firstIdOf(id) === id);
       const isTakenApart =
@@ -118,9 +123,14 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
       const shown = await view();
       const [screen, base] = [shown.records, withPendingOnly(shown, replica.queue)];
       const preview = card.kind === 'conflict' && previewCard(card, shown, base, environment);
-      let outcome = await queueDecision(replica, { card, choice }, environment);
+      const answer = (agreed) => {
+        isDeciding = true;
+        const decision = { card, choice, agreed };
+        return queueDecision(replica, decision, environment).finally(() => (isDeciding = false));
+      };
+      let outcome = await answer();
       const agreed = outcome.question;
-      if (agreed) outcome = await queueDecision(replica, { card, choice, agreed }, environment);
+      if (agreed) outcome = await answer(agreed);
       if (outcome.type !== 'resolved') return outcome;
       if (choice === 'drop') {
         const named = card.kind === 'failed' || holdsOtherWork(card) ? changesOf(card.actions) : [];
