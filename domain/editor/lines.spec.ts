@@ -120,6 +120,10 @@ describe('a trim to the property', () => {
     ['two parcels side by side', [square(0, 0), square(100, 0)], [20_000]],
     ['two parcels apart', [square(0, 0), square(150, 0, 50)], [10_000, 2_500]],
     ["somebody else's plot inside", [square(0, 0), square(20, 20, 50)], [7_500]],
+    ['a subdivision at the edge', [square(0, 0), square(0, 0, 50)], [10_000]],
+    ['one that only another leads to', [square(0, 0), square(0, 20, 20), square(20, 20, 50)], [10_000]],
+    ['a plot inside a subdivision', [square(0, 0), square(0, 0, 50), square(10, 10, 20)], [9_600]],
+    ['an island in such a plot', [square(0, 0), square(20, 20, 50), square(30, 30, 10)], [7_500, 100]],
     ['a boundary drawn twice', [square(0, 0), square(0, 0)], [10_000]],
     ['one drawn clockwise', [shape('0,0 0,100 100,100 100,0')], [10_000]],
   ])('handles %s', (_, outlines, areas) => {

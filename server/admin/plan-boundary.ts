@@ -1,6 +1,9 @@
-import { areaM2 } from '@/domain/geometry/area';
+import partition from 'lodash/partition';
+
+import { areaHa } from '@/domain/geometry/area';
 import { boxesMeet, boxOf } from '@/domain/geometry/box';
 import { isClosed, lengthM } from '@/domain/geometry/line';
+import { judgeBoundaries, type BoundaryRole } from '@/domain/geometry/property';
 import { polygonOf } from '@/domain/geometry/ring';
 import type { LineString } from '@/domain/schema/plan-line';
 import type { Stand } from '@/domain/schema/stand';
@@ -21,14 +24,29 @@ export async function readBoundaryOption(options: BoundaryOptions): Promise<Line
   return [];
 }
 
-function describeLine({ coordinates }: LineString): string {
-  const length = `${lengthM(coordinates).toFixed(0)} m`;
-  if (isClosed(coordinates))
-    return `Boundary: ${length} round ${(areaM2(polygonOf([coordinates])) / 10_000).toFixed(2)} ha`;
+const describeLength = ({ coordinates }: LineString): string =>
+  `${lengthM(coordinates).toFixed(0)} m`;
+
+const INSIDE_IS: Record<BoundaryRole, string> = {
+  outer: '',
+  enclave: " of somebody else's ground, which Trim cuts away",
+  subdivision: ', a subdivision of the property',
+};
+
+function describeClosed(lines: readonly LineString[]): string[] {
+  const areas = lines.map(({ coordinates }) => polygonOf([coordinates]));
+  return judgeBoundaries(areas, areas).map((role, index) => {
+    const hectares = areaHa(areas[index]).toFixed(2);
+    return `Boundary: ${describeLength(lines[index])} round ${hectares} ha${INSIDE_IS[role]}`;
+  });
+}
+
+function describeOpen(line: LineString): string {
+  const { coordinates } = line;
   const [from, to] = [coordinates[0], coordinates[coordinates.length - 1]].map((end) =>
     end.map((degrees) => degrees.toFixed(6)).join(', '),
   );
-  return `Boundary: ${length} from ${from} to ${to}. It is not closed, so Trim does not cut to it`;
+  return `Boundary: ${describeLength(line)} from ${from} to ${to}. It is not closed, so Trim does not cut to it`;
 }
 
 /** A line of text for each of the boundary's lines, and a warning if it misses the stands. */
@@ -36,8 +54,10 @@ export function reportBoundary(lines: readonly LineString[], stands: readonly St
   const isBeside = ({ geometry }: Stand): boolean =>
     lines.some((line) => boxesMeet(boxOf(line), boxOf(geometry)));
   const isAstray = lines.length > 0 && stands.length > 0 && !stands.some(isBeside);
+  const [closed, open] = partition(lines, ({ coordinates }) => isClosed(coordinates));
   return [
-    ...lines.map(describeLine),
+    ...describeClosed(closed),
+    ...open.map(describeOpen),
     ...(isAstray ? ['The boundary lies apart from every stand'] : []),
   ];
 }

@@ -1,6 +1,6 @@
 import RBush from 'rbush';
 
-import { boxOf } from '@/domain/geometry/box';
+import { boundsOf, boxOf } from '@/domain/geometry/box';
 import { overlapM2 } from '@/domain/geometry/overlap';
 import { MAX_OVERLAP_M2 } from '@/domain/rules/overlap-rule';
 import type { Stand } from '@/domain/schema/stand';
@@ -9,10 +9,9 @@ import { DOUBTS, type Doubt } from './doubts';
 
 /** For each stand that overlaps others by more than the app allows, one of those overlaps. */
 export function findOverlaps(stands: readonly Stand[], onStep: () => void): Map<string, Doubt> {
-  const items = stands.map((stand, index) => {
-    const [minX, minY, maxX, maxY] = boxOf(stand.geometry);
-    return { minX, minY, maxX, maxY, stand, index };
-  });
+  const items = stands.map((stand, index) =>
+    Object.assign(boundsOf(boxOf(stand.geometry)), { stand, index }),
+  );
   const tree = new RBush<(typeof items)[number]>().load(items);
   const found = new Map<string, Doubt>();
   for (const item of items) {

@@ -1,10 +1,13 @@
+import { flatAreaM2 } from '@/domain/geometry/area';
 import { isClosed, lengthM, lineThrough } from '@/domain/geometry/line';
+import { clipToProperty } from '@/domain/geometry/property';
 import { square } from '@/domain/testing/fixtures';
 import { line, shape } from '@/domain/testing/shapes';
 
 import { readBoundary } from './read-boundary';
 import { feature, geoJsonFile, newPath, savedAs } from './testing/files';
 
+const HOLED = shape('0,0 100,0 100,100 0,100', '10,10 10,40 40,40 40,10');
 const fileOf = (...geometries) => geoJsonFile(geometries.map((each) => feature({ a: 1 }, each)));
 const linesFile = (...courses) => fileOf(...courses.map((course) => lineThrough(line(course))));
 const read = async (path, options = {}) =>
@@ -13,10 +16,25 @@ const read = async (path, options = {}) =>
     .sort();
 
 it("gives a line for each of the polygons' rings", async () => {
-  const holed = shape('0,0 100,0 100,100 0,100', '10,10 10,40 40,40 40,10');
-  const coordinates = [holed.coordinates, square(500, 0, 50).coordinates];
+  const coordinates = [HOLED.coordinates, square(500, 0, 50).coordinates];
   // prettier-ignore
   expect(await read(fileOf({ type: 'MultiPolygon', coordinates }))).toEqual([[120, true], [200, true], [400, true]]);
+});
+
+const lineOf = (course) => lineThrough(line(course));
+
+// prettier-ignore
+it.each([
+  ['a polygon inside', [square(0, 0), square(20, 20, 50)], 10_000],
+  ['a hole that another polygon fills', [HOLED, square(10, 10, 30)], 10_000],
+  ['a hole beside a subdivision', [HOLED, shape('40,0 100,0 100,100 40,100')], 9_100],
+  ['a holed polygon twice', [HOLED, HOLED], 9_100],
+  ['dividers that cross, and end on an edge', ['0,0 100,0 100,100 0,100 0,0', '30,0.1 30,100', '60,0 60,100', '0,30 100,30', '0,60 100,60'].map(lineOf), 10_000],
+  ['a closed line along the edge', ['0,0 100,0 100,100 0,100 0,0', '20,0.05 50,-0.05 50,50 20,0.05'].map(lineOf), 10_000],
+  ['a closed line alone inside', ['0,0 100,0 100,100 0,100 0,0', '20,20 50,20 50,50 20,50 20,20'].map(lineOf), 9_100],
+])('trims to the property in a file with %s', async (_, geometries, areaM2) => {
+  const lines = (await readBoundary(fileOf(...geometries), {})).map((geometry) => ({ kind: 'propertyBoundary', geometry }));
+  expect(clipToProperty(square(-50, -50, 200), lines).map(flatAreaM2)).toEqual([expect.closeTo(areaM2, -1)]);
 });
 
 // prettier-ignore

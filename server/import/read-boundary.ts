@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { upsert } from '@/domain/commands/command';
 import { joinLines } from '@/domain/geometry/join-lines';
 import { lineThrough } from '@/domain/geometry/line';
-import { ringThrough, withoutRepeats } from '@/domain/geometry/ring';
+import { ringsOf } from '@/domain/geometry/pieces';
+import { polygonOf, ringThrough, withoutRepeats } from '@/domain/geometry/ring';
 import { findPlaceAbroad } from '@/domain/geometry/sweden';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
@@ -18,6 +19,7 @@ import { moveToWgs84 } from './coordinate-system';
 import { isPosition, partsOf } from './geometry-parts';
 import { chooseLayer, layersAt } from './read-source';
 import type { SourceFeature, SourceOptions } from './source';
+import { uniteParcels } from './unite-parcels';
 
 /** A whole municipality's properties are not one plan's boundary. */
 const MOST_PARTS = 5_000;
@@ -28,22 +30,31 @@ function readPath(path: unknown): Position[] {
   return withoutRepeats(path.map(([lon, lat]) => [lon, lat]));
 }
 
-/** Each ring of the polygons, or in a file without any, the lines joined end to end. */
+function readPaths(paths: unknown): Position[][] {
+  return [paths]
+    .flat()
+    .map(readPath)
+    .filter((path) => path.length > 1);
+}
+
+/** The rings round the polygons' ground, or in a file without any, the lines joined end to end. */
 function coursesOf(features: readonly SourceFeature[]): Position[][] {
   const all = (type: 'Polygon' | 'LineString'): unknown[] =>
     features.flatMap(({ geometry }) => partsOf(geometry, type));
-  const rings = all('Polygon').flat();
-  const paths = (rings.length > 0 ? rings : all('LineString'))
-    .map(readPath)
-    .filter((path) => path.length > 1);
+  const polygons = all('Polygon')
+    .map(readPaths)
+    .filter((rings) => rings.length > 0);
+  const paths = polygons.length > 0 ? polygons.flat() : readPaths(all('LineString'));
   if (paths.length === 0) throw new UserError('The file holds no polygons or lines');
   if (paths.length > MOST_PARTS)
     throw new UserError(`It has ${paths.length} parts, and the limit is ${MOST_PARTS}`);
   const abroad = paths.map(findPlaceAbroad).find(Boolean);
   if (abroad) throw new UserError(`It is not within Sweden, at ${abroad.join(', ')}`);
-  return rings.length > 0
-    ? paths.map((ring) => withoutRepeats(ringThrough(ring)))
-    : joinLines(paths);
+  if (polygons.length === 0) return joinLines(paths);
+  const closed = (ring: Position[]): Position[] => withoutRepeats(ringThrough(ring));
+  const parcels = uniteParcels(polygons.map((rings) => polygonOf(rings.map(closed))));
+  if (parcels.length === 0) throw new UserError('Its polygons enclose no ground');
+  return ringsOf(parcels);
 }
 
 async function readCourses(
