@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { ConflictCard } from '@/domain/sync/conflicts/cards';
-import { previewCard, withPendingOnly, type CardPreview } from '@/domain/sync/conflicts/preview';
+import { previewCard, type CardPreview } from '@/domain/sync/conflicts/preview';
 import type { LocalView } from '@/domain/sync/local-view';
 import { environment } from '@/services/environment';
 import { usePlanStore } from '@/store/PlanStore';
@@ -12,6 +12,6 @@ export function useCardPreview(card: ConflictCard, view: LocalView): CardPreview
   return useMemo(() => {
     if (card.kind === 'failed') return undefined;
     const own = queue.filter(({ planId }) => planId === view.planId);
-    return previewCard(card, view, withPendingOnly(view, own), environment);
+    return previewCard(card, view, own, environment);
   }, [card, view, queue]);
 }

@@ -11,7 +11,7 @@ import { colors, spacing } from '@/constants/theme';
 import { olderSideOf } from '@/domain/schema/api-level';
 import type { LocalPlan } from '@/domain/schema/plan';
 import { standIdOf, type ConflictCard } from '@/domain/sync/conflicts/cards';
-import { obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/compare';
+import { obstaclesTo, outlinesOf } from '@/domain/sync/conflicts/card-sides';
 import { isRestOfSweep } from '@/domain/sync/conflicts/take-apart';
 import type { LocalView } from '@/domain/sync/local-view';
 import { useCardPreview } from '@/hooks/useCardPreview';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
 import { boxAroundBoxes, boxOf } from '@/domain/geometry/box';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
-import type { OutlineSides } from '@/domain/sync/conflicts/compare';
+import type { OutlineSides } from '@/domain/sync/conflicts/card-sides';
 import { useTexts } from '@/hooks/useTexts';
 
 const [WIDTH, HEIGHT, MARGIN] = [300, 170, 8];

@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
-import uniq from 'lodash/uniq';
 
 import {
   changedFields,
@@ -22,13 +21,7 @@ import { keepUnknownKeys } from '@/domain/schema/unknown-values';
 import type { Refusal } from '@/domain/schema/wire';
 import { noteSeenStands } from './keep-hectares';
 import type { LocalView, Seen } from './local-view';
-import {
-  BLOCKED,
-  NO_VERSION,
-  withRefusal,
-  type QueuedAction,
-  type QueuedChange,
-} from './queued-action';
+import { asQueued, type QueuedAction, type QueuedChange } from './queued-action';
 
 export type BuiltAction =
   | { readonly type: 'saved'; readonly action: QueuedAction }
@@ -117,23 +110,15 @@ function chained(
   const seenVersion = options.seen?.[entityId];
   const overtaken = seenVersion !== undefined && seenVersion !== view.foreignVersionOf(entityId);
   const parent = parentOf(entity, after.getEvenIfDeleted(entity, entityId) ?? {});
-  const buildsOn = [
-    overtaken ? undefined : view.lastChangeTo(entityId),
-    parent && view.creationOf(parent.id),
-  ].filter((change) => change !== undefined);
+  const links = view.chain(change, parent?.id, overtaken);
   // What the server is sure to refuse waits here unsent.
   const stale = overtaken || (shown?.deleted && change.payload?.deleted !== false);
-  const blocked = buildsOn.some((change) => change.refusal) ? BLOCKED : undefined;
-
   return {
     ...change,
+    ...links,
     id: options.environment.newId(),
-    baseVersion: overtaken
-      ? NO_VERSION
-      : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
-    after: buildsOn.length > 0 ? uniq(buildsOn.map((change) => change.id)) : undefined,
     before: shown ? valuesBefore(change, shown) : null,
-    refusal: stale ? OVERTAKEN : blocked,
+    refusal: stale ? OVERTAKEN : links.refusal,
   };
 }
 
@@ -166,7 +151,6 @@ export function buildAction(
   if (violation && !isColleaguesDeletion(violation, view)) return { type: 'violation', violation };
 
   const changes = effects.map((change) => chained(change, view, after, options));
-  const refused = changes.some((change) => change.refusal);
   const action: QueuedAction = {
     id: options.environment.newId(),
     seq: options.seq,
@@ -174,8 +158,7 @@ export function buildAction(
     kind,
     answer,
     createdAt,
-    state: refused ? 'conflict' : 'pending',
-    changes: refused ? changes.map(withRefusal) : changes,
+    ...asQueued(changes),
     statusesBefore: statusesBefore(view.records, after),
     seenStands: noteSeenStands(effects, view.records, after),
   };

@@ -80,6 +80,18 @@ export function adjustToOutlines(
   });
 }
 
+/** Each stand's first outline in these changes' `before` or `serverBefore`. */
+export function listFirstOutlines(
+  actions: readonly QueuedAction[],
+  side: 'before' | 'serverBefore',
+): [string, Polygon][] {
+  return changesOf(actions)
+    .reverse()
+    .flatMap(({ entity, entityId, [side]: values }) =>
+      entity === 'stand' && values?.geometry ? [[entityId, values.geometry as Polygon]] : [],
+    );
+}
+
 /** What the planner added or put in place, leaving out what a split only copied. */
 export function listPlaced(actions: readonly QueuedAction[]): RecordRef[] {
   return changesOf(actions.filter(({ kind }) => kind === 'edit')).filter(

@@ -1,7 +1,10 @@
-import { applyChanges } from '@/domain/records/apply-changes';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import { applyChanges, type Change } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { AnyRecord, Entity, Entry } from '@/domain/schema/entities';
-import { isRefused, type QueuedAction, type QueuedChange } from './queued-action';
+import { BLOCKED, isRefused, type QueuedAction, type QueuedChange } from './queued-action';
 
 /** The last server copy of a record. One that the server has lost is kept as deleted, at version 0. */
 export interface CopyEntry extends Entry {
@@ -18,7 +21,22 @@ export interface CopyEntry extends Entry {
  */
 export type Seen = Readonly<Record<string, number>>;
 
+/** No record has it, so "Try again" cannot get a clash through. */
+const NO_VERSION = Number.MAX_SAFE_INTEGER;
 const NONE: readonly QueuedAction[] = [];
+
+/** Applies the changes to `records` in place. Answers those that had a record to go on. */
+export function layOver(
+  records: PlanRecords,
+  changes: readonly QueuedChange[],
+  at: string,
+): QueuedChange[] {
+  const applicable = changes.filter(
+    ({ before, entity, entityId }) => !before || records.getEvenIfDeleted(entity, entityId),
+  );
+  records.putAll(applyChanges(records, applicable, at).ownEntries());
+  return applicable;
+}
 
 /** One plan on one device: the server copy, and the queue laid over it. */
 export class LocalView {
@@ -69,11 +87,7 @@ export class LocalView {
   }
 
   private overlay(action: QueuedAction): void {
-    const { records } = this;
-    const applicable = action.changes.filter(
-      (change) => !change.before || records.getEvenIfDeleted(change.entity, change.entityId),
-    );
-    records.putAll(applyChanges(records, applicable, action.createdAt).ownEntries());
+    layOver(this.records, action.changes, action.createdAt);
     for (const change of action.changes) {
       this.lastChanges.set(change.entityId, change);
       const remakes =
@@ -104,6 +118,25 @@ export class LocalView {
 
   seen(recordIds: readonly string[]): Seen {
     return Object.fromEntries(recordIds.map((id) => [id, this.foreignVersionOf(id)]));
+  }
+
+  /** Ties a change to the queued ones that it builds on. One that is known to clash has no base. */
+  chain(
+    { entity, entityId }: Change,
+    parentId: string | undefined,
+    clashes: boolean,
+  ): Pick<QueuedChange, 'baseVersion' | 'after' | 'refusal'> {
+    const buildsOn = compact([
+      !clashes && this.lastChangeTo(entityId),
+      parentId && this.creationOf(parentId),
+    ]);
+    return {
+      baseVersion: clashes
+        ? NO_VERSION
+        : (this.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
+      after: buildsOn.length > 0 ? uniq(buildsOn.map(({ id }) => id)) : undefined,
+      refusal: buildsOn.some(({ refusal }) => refusal) ? BLOCKED : undefined,
+    };
   }
 
   /** The newest queued change to a record. */

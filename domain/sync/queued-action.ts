@@ -47,9 +47,6 @@ export interface SentAction extends QueuedAction {
   readonly reached: Point;
 }
 
-/** The base of a change that is known to clash. No record has it, so "Try again" cannot pass. */
-export const NO_VERSION = Number.MAX_SAFE_INTEGER;
-
 export const BLOCKED: Refusal = {
   reason: 'blocked',
   message: 'It builds on a change that was refused',
@@ -58,6 +55,36 @@ export const BLOCKED: Refusal = {
 /** An action is refused whole, so a change with no fault of its own is blocked by the others. */
 export function withRefusal(change: QueuedChange): QueuedChange {
   return { ...change, refusal: change.refusal ?? BLOCKED };
+}
+
+/** The state and changes of an action that may be known to be refused before it is sent. */
+export function asQueued(
+  changes: readonly QueuedChange[],
+): Pick<QueuedAction, 'state' | 'changes'> {
+  return changes.some(({ refusal }) => refusal)
+    ? { state: 'conflict', changes: changes.map(withRefusal) }
+    : { state: 'pending', changes };
+}
+
+export function withChangeIds(action: QueuedAction, renamed: (id: string) => string): QueuedAction {
+  const changes = action.changes.map((change) => ({
+    ...change,
+    id: renamed(change.id),
+    after: change.after?.map(renamed),
+  }));
+  return { ...action, changes };
+}
+
+/** Each field as it was before the first of these changes to one record, or a colleague's. */
+export function firstValues(
+  changes: readonly QueuedChange[],
+  side: 'before' | 'serverBefore',
+): Payload {
+  return Object.assign({}, ...changes.map((change) => change[side]).reverse());
+}
+
+export function lastValues(changes: readonly QueuedChange[]): Payload {
+  return Object.assign({}, ...changes.map((change) => change.payload));
 }
 
 export function isRefused(action: QueuedAction): boolean {

@@ -8,7 +8,13 @@ import type { Stand } from '@/domain/schema/stand';
 
 import { buildAction } from './build-action';
 import type { Consequence } from './consequence';
-import { adjustToOutlines, listPlaced, markForReview, renumberNewStands } from './crossed-work';
+import {
+  adjustToOutlines,
+  listFirstOutlines,
+  listPlaced,
+  markForReview,
+  renumberNewStands,
+} from './crossed-work';
 import { keepHectares } from './keep-hectares';
 import { LocalView, type CopyEntry } from './local-view';
 import { changesOf, isRefused, type QueuedAction } from './queued-action';
@@ -30,18 +36,6 @@ export interface Reconciled {
   readonly consequences: readonly Consequence[];
 }
 
-/** Each stand's first outline in these changes' `before` or `serverBefore`. */
-function firstOutlines(
-  actions: readonly QueuedAction[],
-  side: 'before' | 'serverBefore',
-): [string, Polygon][] {
-  return changesOf(actions)
-    .reverse()
-    .flatMap(({ entity, entityId, [side]: values }) =>
-      entity === 'stand' && values?.geometry ? [[entityId, values.geometry as Polygon]] : [],
-    );
-}
-
 /**
  * The action that sets right what went amiss where my latest work crossed a colleague's. It falls
  * to the device that syncs later, since that one is the first to see both.
@@ -57,7 +51,7 @@ export async function reconcilePull(pull: Pull): Promise<Reconciled | undefined>
       : [],
   );
   // A refusal has brought its record ahead of the pull.
-  const refusedOutlines = firstOutlines(queue, 'serverBefore');
+  const refusedOutlines = listFirstOutlines(queue, 'serverBefore');
   if (theirs.length + refusedOutlines.length === 0) return undefined;
   const pending = queue.filter((action) => !isRefused(action));
   const mine = [...(await pull.readSent()), ...pending];
@@ -79,7 +73,7 @@ export async function reconcilePull(pull: Pull): Promise<Reconciled | undefined>
   const rivals = stands.flatMap(({ stand, held }) => (stand.number === held?.number ? [] : stand));
   const adjustments = [
     ...adjustToOutlines(records, listPlaced(mine), seenByMe),
-    ...adjustToOutlines(records, madeByThem, new Map(firstOutlines(mine, 'before'))),
+    ...adjustToOutlines(records, madeByThem, new Map(listFirstOutlines(mine, 'before'))),
     ...keepHectares(records, mine),
     ...renumberNewStands(records, mine, rivals),
     ...listNewCutsInNo(view.records, records, changesOf(mine)).flatMap(markForReview),

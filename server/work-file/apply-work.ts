@@ -9,6 +9,7 @@ import {
   changesOf,
   isRefused,
   wireChangesOf,
+  withChangeIds,
   type QueuedAction,
 } from '@/domain/sync/queued-action';
 import { nextIdOf } from '@/domain/sync/restore/attempt-ids';
@@ -52,14 +53,7 @@ async function recovered(db: Database, work: PlanWork): Promise<readonly QueuedA
 function withFreshIdsIfRefused(queue: readonly QueuedAction[]): QueuedAction[] {
   const refusedIds = new Set(changesOf(queue.filter(isRefused)).map(({ id }) => id));
   const renamed = (id: string): string => (refusedIds.has(id) ? nextIdOf(id) : id);
-  return queue.map((action) => ({
-    ...action,
-    changes: action.changes.map((change) => ({
-      ...change,
-      id: renamed(change.id),
-      after: change.after?.map(renamed),
-    })),
-  }));
+  return queue.map((action) => withChangeIds(action, renamed));
 }
 
 function describeLeft({ createdAt, changes }: QueuedAction, why: string, work: PlanWork): string {

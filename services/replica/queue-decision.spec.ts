@@ -5,7 +5,7 @@ import { mergeStands } from '@/domain/commands/merge-stand';
 import { savePlot } from '@/domain/commands/save-plot';
 import { deleteTreatment, saveTreatment } from '@/domain/commands/save-treatment';
 import { undo } from '@/domain/commands/undo';
-import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
+import { previewCard } from '@/domain/sync/conflicts/preview';
 import { environment, plotAt, square, treatment } from '@/domain/testing/fixtures';
 import { FAULTS } from '@/services/testing/simulation/network';
 import { twoPlanners } from '@/services/testing/two-planners';
@@ -121,8 +121,7 @@ it('shows a restore that I undid as the deletion that it is', async () => {
   await me.runAndSync(undo(added[0]));
 
   const view = await me.view();
-  const base = withPendingOnly(view, me.replica.queue);
-  const { comparisons } = previewCard((await me.cards())[0], view, base, environment);
+  const { comparisons } = previewCard((await me.cards())[0], view, me.replica.queue, environment);
   expect(comparisons).toContainEqual(expect.objectContaining({ id: first, mine: undefined }));
 });
 

@@ -9,7 +9,7 @@ import { savePlot } from '@/domain/commands/save-plot';
 import { saveTreatment } from '@/domain/commands/save-treatment';
 import { splitStand } from '@/domain/commands/split-stand';
 import { holdsOtherWork } from '@/domain/sync/conflicts/cards';
-import { measurePlanVolumeM3, previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
+import { measurePlanVolumeM3, previewCard } from '@/domain/sync/conflicts/preview';
 import { at, environment, plotAt, square, treatment } from '@/domain/testing/fixtures';
 import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { twoPlanners } from '@/services/testing/two-planners';
@@ -42,7 +42,7 @@ async function agreeOnVolumes(firstM3ha, secondM3ha) {
 
 async function shownCard() {
   const [[card], view] = [await me.cards(), await me.view()];
-  const preview = previewCard(card, view, withPendingOnly(view, me.replica.queue), environment);
+  const preview = previewCard(card, view, me.replica.queue, environment);
   const cause = wordConflict(card, preview, view, await wording());
   return { card, ...preview, cause: cause.replace(colleague.userId, 'b') };
 }

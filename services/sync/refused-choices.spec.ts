@@ -81,3 +81,13 @@ it('an outline that I had adjusted to fit still gives way', async () => {
   await me.choose('keepMine');
   expect((await numbered('4')).areaHa).toBe(1);
 });
+
+it('unless a colleague’s stand now covers it whole', async () => {
+  await colleague.runAndSync(volume(first, 200));
+  await me.runAndSync(splitStand(first, line('80,-10 80,110')));
+  await me.decide('fitMine');
+  await colleague.runAndSync(splitStand(first, line('60,-10 60,110')));
+  await me.sync();
+  await me.choose('keepMine');
+  expect(me.replica.queue).toEqual([]);
+});

@@ -1,29 +1,24 @@
 import sortBy from 'lodash/sortBy';
 
-import { FIXED_MESSAGES } from '@/domain/schema/fixed-messages';
 import { reachedOf, type LocalPlan } from '@/domain/schema/plan';
 import { canContinueFrom } from '@/domain/sync/bundle';
 import { isRefused } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
-import { dropAgreedWork, queueUndisputed } from '@/services/replica/queue-decision';
+import { dropAgreedWork } from '@/services/replica/queue-decision';
 import type { Replica } from '@/services/replica/replica';
 import {
   dropUnusedPlans,
   isUpToDate,
   storeBundle,
   storePlanList,
-  storeResults,
-  storeUnsendable,
 } from '@/services/replica/store-answers';
 
-import { Batcher, exceedsLimits, type Batch } from './batcher';
 import { HeldWork } from './held-work';
+import { Pusher } from './pusher';
 import { Recovery } from './recovery';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-/** An action that the server fails on in this many rounds is marked failed. */
-const MOST_TRIES = 3;
 const POLL_MS = 30_000;
 /** After these, a call about another plan would fare no better. */
 const LINK_FAILURES = ['network', 'unauthorized', 'rateLimited', 'badAnswer', 'appTooOld'];
@@ -60,7 +55,6 @@ type Step = () => Promise<boolean | void>;
 
 /** One loop, one request at a time: push the queue, then pull the plans that changed. */
 export class SyncRunner {
-  private readonly batcher = new Batcher();
   private status = IDLE;
   private loop?: Promise<void>;
   private wanted = false;
@@ -68,15 +62,16 @@ export class SyncRunner {
   private failedRounds = 0;
   private timer?: ReturnType<typeof setTimeout>;
 
+  private readonly pusher: Pusher;
   private readonly recovery: Recovery;
   private readonly heldWork: HeldWork;
-  /** By action, the tries that the server has failed on. */
-  private readonly tries = new Map<string, number>();
   private readonly weighedCards = new Set<string>();
 
   constructor(private readonly dependencies: Dependencies) {
-    this.recovery = new Recovery({ ...dependencies, isStopped: () => this.stopped });
-    this.heldWork = new HeldWork(dependencies.replica, dependencies, () => this.stopped);
+    const isStopped = (): boolean => this.stopped;
+    this.pusher = new Pusher({ ...dependencies, isStopped });
+    this.recovery = new Recovery({ ...dependencies, isStopped });
+    this.heldWork = new HeldWork(dependencies.replica, dependencies, isStopped);
   }
 
   /** Resolves, and never rejects, when a round that began after this call has ended. */
@@ -145,7 +140,7 @@ export class SyncRunner {
     };
 
     for (const { plan, isLost } of replica.plans)
-      if (!isLost) await attempt(plan.id, () => this.push(plan.id));
+      if (!isLost) await attempt(plan.id, () => this.pusher.push(plan.id));
     if (this.stopped) return;
     const assigned = await api.listPlans();
     await this.recovery.keepLostPlans(assigned);
@@ -168,51 +163,6 @@ export class SyncRunner {
     for (const local of replica.plans)
       await attempt(local.plan.id, () => this.heldWork.release(local));
     if (errors.size > 0) throw [...errors.values()][0];
-  }
-
-  private async push(planId: string): Promise<void> {
-    const { replica } = this.dependencies;
-    let batch: Batch | undefined;
-    while (!this.stopped && (batch = this.batcher.next(replica.queue, planId))) {
-      if (exceedsLimits(batch))
-        await storeUnsendable(replica, batch.actions[0], FIXED_MESSAGES.tooLarge);
-      else await this.send(batch);
-    }
-    if (!this.stopped && (await queueUndisputed(replica, planId, this.dependencies)))
-      await this.push(planId);
-  }
-
-  private async send(batch: Batch): Promise<void> {
-    const { api, replica } = this.dependencies;
-    const { actions, changes, timeoutMs } = batch;
-    const local = replica.plan(actions[0].planId);
-    const reached = local && reachedOf(local);
-    const startedAt = Date.now();
-    let results;
-    try {
-      results = await api.postChanges(changes, { timeoutMs, reached, minimal: true });
-    } catch (error) {
-      this.batcher.failed(batch, Date.now() - startedAt, error);
-      if (!(await this.isToBlame(batch, error)) || this.stopped) throw error;
-      // Halving narrows such a request down to the one action at fault.
-      if (actions.length === 1)
-        await storeUnsendable(replica, actions[0], (error as Error).message);
-      return;
-    }
-    this.batcher.answered(batch, Date.now() - startedAt);
-    if (!this.stopped) await storeResults(replica, actions, results);
-  }
-
-  /** Whether something in the batch, and not the link or the server as a whole, made it fail. */
-  private async isToBlame({ actions }: Batch, error: unknown): Promise<boolean> {
-    if (this.stopped || !(error instanceof ApiError)) return false;
-    if (error.status !== 500) return error.failure === 'rejected';
-    // This throws in turn if the server fails whatever it is sent.
-    await this.dependencies.api.postChanges([]);
-    if (actions.length > 1) return true;
-    const tries = (this.tries.get(actions[0].id) ?? 0) + 1;
-    this.tries.set(actions[0].id, tries);
-    return tries >= MOST_TRIES;
   }
 
   private async pull(local: LocalPlan): Promise<void> {

@@ -30,7 +30,7 @@ export function dropAgreed(cards: readonly ConflictCard[], situation: Situation)
       ({ mine, server, fields }) => !mine !== !server || fields.length > 0,
     );
     if (differs) return [];
-    const plan = planKeepMine(card.actions, { view, base, otherCards: [], environment });
+    const plan = planKeepMine(card, { view, base, cards: [], environment });
     const built = buildAction(base, propose('keepMine', plan.changes), { seq, environment });
     return plan.consequences.length === 0 && built.type === 'unchanged' ? card.actions : [];
   });

@@ -1,23 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import uniqBy from 'lodash/uniqBy';
 
 import { changedFields } from '@/domain/commands/command';
-import { hasGeometry, type Geometry } from '@/domain/records/geometry-apart';
-import {
-  parentOf,
-  type AnyRecord,
-  type Entity,
-  type Entry,
-  type Payload,
-} from '@/domain/schema/entities';
+import { parentOf, type AnyRecord, type Entity, type Payload } from '@/domain/schema/entities';
 import type { LocalView } from '@/domain/sync/local-view';
-import { changesOf, type QueuedChange } from '@/domain/sync/queued-action';
-import type { ConflictCard } from './cards';
-import { firstValues, sumActions, type Mine } from './my-changes';
+import { changesOf, firstValues, type QueuedChange } from '@/domain/sync/queued-action';
+import type { Mine } from './my-changes';
 
 /** One record as this device wants it, beside the server's. A side that lacks it is undefined. */
 export interface Comparison {
@@ -36,10 +26,10 @@ export interface Comparison {
 
 /** What I saw of a record in the fields that a colleague may have changed since. */
 function listSeenValues(changes: readonly QueuedChange[]): Payload {
-  const noticed = Object.assign({}, ...changes.map((change) => change.serverBefore).reverse());
+  const noticed = firstValues(changes, 'serverBefore');
   const isDeleted = changes.at(-1)?.op === 'delete';
   // The status moves by itself, and is no loss in a record that goes.
-  return isDeleted ? omit({ ...firstValues(changes), ...noticed }, 'status') : noticed;
+  return isDeleted ? omit({ ...firstValues(changes, 'before'), ...noticed }, 'status') : noticed;
 }
 
 /** The records in which the actions differ from the server, or in which it has moved. */
@@ -65,46 +55,4 @@ export function compare(
     const deletedOnServer = !!held?.deleted;
     return [{ entity, id, mine, server, deletedOnServer, fields, serverBefore, theirs }];
   });
-}
-
-/** The server's treatments, plots and the like that stand in the way of a card's changes. */
-export function obstaclesTo({ actions, cause }: ConflictCard, view: LocalView): Entry[] {
-  const violation = cause?.violation;
-  const mine = new Set(changesOf(actions).map((change) => change.entityId));
-  const others = (parentId: string): Entry[] =>
-    view.copy.childrenOfAnyKind(parentId).filter(({ record }) => !mine.has(record.id));
-  if (violation?.rule === 'childrenRemain') return others(violation.entityId);
-  if (violation?.rule !== 'noAction' && violation?.rule !== 'shareTotal') return [];
-  return others(violation.standId).filter(({ entity }) => entity === 'treatment');
-}
-
-export interface OutlineSides {
-  readonly mine: readonly Geometry[];
-  readonly server: readonly Geometry[];
-}
-
-/** The outlines or lines to draw for a card: those that differ, and the server's stands that mine overlap. */
-export function outlinesOf({ actions }: ConflictCard, view: LocalView): OutlineSides | undefined {
-  const { changes, records } = sumActions(actions, view.copy);
-  const pairs = changes
-    .filter(
-      ({ entity, op, payload }) => hasGeometry(entity) && (op === 'delete' || payload?.geometry),
-    )
-    .map(({ entity, entityId, op }) => {
-      const drawn = entity as 'stand' | 'planLine';
-      return {
-        mine: op === 'delete' ? undefined : records.getEvenIfDeleted(drawn, entityId),
-        server: view.copy.get(drawn, entityId),
-      };
-    })
-    .filter(({ mine, server }) => !isEqual(mine?.geometry, server?.geometry));
-  const mine = pairs.flatMap((pair) => pair.mine?.geometry ?? []);
-  const overlapped = changesOf(actions).map(({ refusal }) =>
-    refusal?.violation?.rule === 'overlap'
-      ? view.copy.get('stand', refusal.violation.otherId)
-      : undefined,
-  );
-  const stands = [...pairs.map((pair) => pair.server), ...overlapped].filter((stand) => !!stand);
-  const server = uniqBy(stands, 'id').map((stand) => stand.geometry);
-  return mine.length > 0 ? { mine, server } : undefined;
 }

@@ -3,10 +3,9 @@ import pick from 'lodash/pick';
 
 import { DATED_FIGURES, forecastFigures } from '@/domain/rules/figures-this-year';
 import { readProductiveHa } from '@/domain/rules/productive-area';
-import type { Payload } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import { markForReview } from '@/domain/sync/crossed-work';
-import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
+import { changesOf, firstValues, lastValues, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ResolutionDraft } from './resolution-draft';
 
 /**
@@ -19,13 +18,12 @@ export function fitFiguresToYear(draft: ResolutionDraft, actions: readonly Queue
   for (const { entity, entityId, payload } of draft.changes) {
     const stand = entity === 'stand' && result.get(entity, entityId);
     const changes = changesById[entityId] ?? [];
-    const typed: Payload = Object.assign({}, ...changes.map((change) => change.payload));
+    const typed = lastValues(changes);
     const names = DATED_FIGURES.filter(
       (name) => typeof typed[name] === 'number' && typed[name] === payload?.[name],
     );
     if (!stand || names.length === 0) continue;
-    const noticed = changes.map((change) => change.serverBefore).reverse();
-    const seen: Stand = Object.assign({}, stand, ...noticed, typed);
+    const seen: Stand = { ...stand, ...firstValues(changes, 'serverBefore'), ...typed };
     const [myYear, year] = [seen.inventoryYear, stand.inventoryYear];
     if (!myYear || !year || myYear === year) continue;
 

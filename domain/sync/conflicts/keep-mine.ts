@@ -1,5 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
@@ -7,30 +7,20 @@ import type { Environment } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { findViolation } from '@/domain/rules/find-violation';
-import type { Polygon } from '@/domain/schema/polygon';
 import type { Consequence } from '@/domain/sync/consequence';
-import { adjustToOutlines, listPlaced, renumberNewStands } from '@/domain/sync/crossed-work';
-import { keepHectares } from '@/domain/sync/keep-hectares';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
 import type { ConflictCard } from './cards';
 import { compare, type Comparison } from './compare';
-import { fitFiguresToYear } from './figures-year';
-import { reviveDeleted } from './inherit';
+import { fitMine, type Fitted } from './fit-mine';
 import { sumActions, type Mine } from './my-changes';
-import { findMerged } from './redo-actions';
-import { partiesTo, repair, type RepairContext } from './repairs';
-import { ResolutionDraft } from './resolution-draft';
-import { dropRepeatedWork, fitWorkToGround, markRivalCuts } from './work-once';
-
-/** Far more than any real clash needs; it only guards against two repairs undoing each other. */
-const MAX_REPAIRS = 500;
 
 export interface KeepMineOptions {
   readonly view: LocalView;
   /** The copy under the pending actions only. */
   readonly base: LocalView;
-  readonly otherCards: readonly ConflictCard[];
+  /** The cards that it may take along. */
+  readonly cards: readonly ConflictCard[];
   /** Whether the choice is "Adjust mine to fit". */
   readonly isFitting?: boolean;
   readonly environment: Environment;
@@ -38,56 +28,16 @@ export interface KeepMineOptions {
 
 export interface KeepMinePlan {
   readonly replaced: readonly QueuedAction[];
-  readonly mine: Mine;
-  readonly yielding: RepairContext['yielding'];
+  /** The planner's own actions behind those. */
+  readonly kept: readonly QueuedAction[];
+  readonly yielding: Fitted['yielding'];
   readonly changes: readonly Change[];
+  /** What the card shows. */
+  readonly comparisons: readonly Comparison[];
+  /** What the planner is asked about. */
   readonly consequences: readonly Consequence[];
   /** The plan after those changes. */
   readonly result: PlanRecords;
-}
-
-/** Repairs the draft until it breaks no rule or no repair helps. Answers the records involved. */
-function fit(draft: ResolutionDraft, context: Omit<RepairContext, 'draft' | 'result'>): string[] {
-  const involved: string[] = [];
-  for (let round = 0; round < MAX_REPAIRS; round++) {
-    const result = draft.result();
-    const violation = findViolation(draft.base, result);
-    if (!violation) break;
-    involved.push(...partiesTo(violation, result));
-    const before = draft.changes;
-    repair(violation, { ...context, draft, result });
-    if (isEqual(draft.changes, before)) break;
-  }
-  return involved;
-}
-
-function adjustToColleagues(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
-  const seenOutlines = new Map<string, Polygon>();
-  for (const { entity, entityId, serverBefore } of changesOf(actions).reverse())
-    if (entity === 'stand' && serverBefore?.geometry)
-      seenOutlines.set(entityId, serverBefore.geometry as Polygon);
-  draft.adjust(adjustToOutlines(draft.result(), listPlaced(actions), seenOutlines));
-
-  const result = draft.result();
-  const rivals = draft.base.all('stand').filter(({ id }) => result.get('stand', id));
-  draft.adjust(renumberNewStands(result, actions, rivals));
-}
-
-function tellLosses(draft: ResolutionDraft, comparisons: readonly Comparison[]): void {
-  for (const { entity, id, server, serverBefore: from, theirs } of comparisons) {
-    if (theirs === 'lost' && !isEmpty(from))
-      draft.tell({ type: 'loseTheirs', entity, id, from, to: pick(server, Object.keys(from)) });
-  }
-}
-
-/** Completed work is shared out with its ground, also a colleague's record that I never saw. */
-function tellSharedWork(draft: ResolutionDraft, actions: readonly QueuedAction[]): void {
-  const ownIds = new Set(changesOf(actions).map(({ entityId }) => entityId));
-  for (const { entity, entityId, payload } of draft.changes) {
-    const work = entity === 'completedTreatment' && draft.base.get(entity, entityId);
-    if (work && !ownIds.has(entityId) && !payload?.recordedAt)
-      draft.set(entity, work, pick(payload, 'areaHa', 'removedM3'));
-  }
 }
 
 /** A card that breaks no rule does not ask whose side gives way, so an earlier answer stands. */
@@ -98,51 +48,67 @@ function wasFitted(actions: readonly QueuedAction[]): boolean {
   );
 }
 
+function fitAsChosen(
+  replaced: readonly QueuedAction[],
+  mine: Mine,
+  { base: { records }, isFitting, environment }: KeepMineOptions,
+): Fitted {
+  if (isFitting || wasFitted(replaced)) {
+    const fitted = fitMine(mine, records, 'mine', environment);
+    // An outline that is wholly covered cannot give way.
+    if (isFitting || !findViolation(records, fitted.draft.result())) return fitted;
+  }
+  return fitMine(mine, records, 'theirs', environment);
+}
+
+function listLosses(comparisons: readonly Comparison[]): Consequence[] {
+  return comparisons
+    .filter(({ theirs, serverBefore }) => theirs === 'lost' && !isEmpty(serverBefore))
+    .map(({ entity, id, server, serverBefore: from }) => ({
+      type: 'loseTheirs',
+      entity,
+      id,
+      from,
+      to: pick(server, Object.keys(from)),
+    }));
+}
+
 /**
- * One action that carries the actions' changes onto the server's present records, repaired to fit
+ * One action that carries the card's changes onto the server's present records, repaired to fit
  * the rules. A repair that involves another card's record takes that card along.
  */
 export function planKeepMine(
-  replaced: readonly QueuedAction[],
+  card: ConflictCard,
   options: KeepMineOptions,
+  joined: readonly QueuedAction[] = [],
 ): KeepMinePlan {
-  const { view, base, otherCards, isFitting, environment } = options;
-  const yielding = isFitting || wasFitted(replaced) ? 'mine' : 'theirs';
+  const { view, base, cards } = options;
+  const replaced = sortBy([...card.actions, ...joined], 'seq');
   const mine = sumActions(replaced, base.records);
-  const { actions } = mine;
-  const draft = new ResolutionDraft(base.records, mine.changes, environment.now());
-  const created = changesOf(actions).filter(({ before }) => !before);
-  reviveDeleted(draft, new Set(created.map(({ entityId }) => entityId)));
-  const merges = actions.map(findMerged).filter((pair) => pair !== undefined);
-  const mergedInto = new Map(merges.map(([keptId, otherId]) => [otherId, keptId]));
-  dropRepeatedWork(draft, yielding);
-  draft.adjust(keepHectares(draft.result(), actions, base.records));
-  const parties = fit(draft, { yielding, environment, mergedInto });
-  fitWorkToGround(draft);
-  markRivalCuts(draft);
-  fitFiguresToYear(draft, actions);
-  adjustToColleagues(draft, actions);
-  tellSharedWork(draft, actions);
-  tellLosses(draft, compare(mine, view));
-
-  const { changes, consequences } = draft;
-  const involved = new Set([...parties, ...changes.map(({ entityId }) => entityId)]);
-  const joined = otherCards.find(
-    (card) =>
-      !card.waiting && changesOf(card.actions).some(({ entityId }) => involved.has(entityId)),
+  const { draft, yielding, involvedIds } = fitAsChosen(replaced, mine, options);
+  const next = cards.find(
+    ({ id, waiting, actions }) =>
+      !waiting &&
+      changesOf(actions).some(({ entityId }) => involvedIds.has(entityId)) &&
+      !replaced.some((action) => action.id === id),
   );
-  if (!joined) return { replaced, mine, yielding, changes, consequences, result: draft.result() };
+  if (next) return planKeepMine(card, options, sortBy([...joined, ...next.actions], 'seq'));
 
-  const plan = planKeepMine(sortBy([...replaced, ...joined.actions], 'seq'), {
-    ...options,
-    otherCards: otherCards.filter((card) => card !== joined),
-  });
-  const joins = compare(sumActions(joined.actions, base.records), view).map(
-    (comparison): Consequence => ({
+  const joinedIds = new Set(
+    sumActions(joined, base.records).changes.map(({ entityId }) => entityId),
+  );
+  const compared = compare(mine, view);
+  const [joins, comparisons] = partition(compared, ({ id }) => joinedIds.has(id));
+  const consequences = [
+    ...joins.map((comparison): Consequence => ({
       type: 'join',
       ...pick(comparison, 'entity', 'id'),
       comparison,
-    }),
-  );
-  return { ...plan, consequences: [...joins, ...plan.consequences] };
+    })),
+    ...draft.consequences,
+    ...listLosses(compared),
+  ];
+  const { changes } = draft;
+  const result = draft.result();
+  return { replaced, kept: mine.actions, yielding, changes, comparisons, consequences, result };
 }

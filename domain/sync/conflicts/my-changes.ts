@@ -5,8 +5,12 @@ import omitBy from 'lodash/omitBy';
 import { remove } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import type { Payload } from '@/domain/schema/entities';
-import type { QueuedAction, QueuedChange } from '@/domain/sync/queued-action';
+import {
+  firstValues,
+  lastValues,
+  type QueuedAction,
+  type QueuedChange,
+} from '@/domain/sync/queued-action';
 import { redoActions, type Redone } from './redo-actions';
 import { reopenChoices } from './reopen-choices';
 import { dropUndone } from './undone-actions';
@@ -20,19 +24,14 @@ export interface Mine extends Omit<Redone, 'changes'> {
   readonly changes: readonly Change[];
 }
 
-/** Each field as it was before the first of these changes to one record. */
-export function firstValues(changes: readonly QueuedChange[]): Payload {
-  return Object.assign({}, ...changes.map((change) => change.before).reverse());
-}
-
 function sumOf(changes: readonly QueuedChange[], records: PlanRecords): Change {
   const { entity, entityId, op } = changes[changes.length - 1];
-  const latest: Payload = Object.assign({}, ...changes.map((change) => change.payload));
+  const latest = lastValues(changes);
   // Undoing a restore writes the mark back as a field, and is a delete like any other.
   if (op === 'delete' || latest.deleted) return remove(entity, entityId);
 
   const created = changes.some((change) => !change.before);
-  const first = firstValues(changes);
+  const first = firstValues(changes, 'before');
   // A value that was changed and changed back is not mine to write.
   const payload = omitBy(latest, (value, field) => !created && isEqual(value, first[field]));
   // A later edit may have moved the status on from the one that was set.

@@ -7,8 +7,8 @@ import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, isRefused, type QueuedAction } from '@/domain/sync/queued-action';
-import { standIdOf, type ConflictCard } from './cards';
-import { compare, type Comparison } from './compare';
+import { cardsOf, standIdOf, type ConflictCard } from './cards';
+import type { Comparison } from './compare';
 import { findHeir, type Heir } from './heirs';
 import { planKeepMine } from './keep-mine';
 
@@ -46,14 +46,15 @@ export function withPendingOnly(view: LocalView, queue: readonly QueuedAction[])
 }
 
 export function previewCard(
-  { actions }: ConflictCard,
+  card: ConflictCard,
   view: LocalView,
-  base: LocalView,
+  queue: readonly QueuedAction[],
   environment: Environment,
 ): CardPreview {
-  const options = { view, base, otherCards: [], environment };
-  const { mine, result } = planKeepMine(actions, options);
-  const comparisons = compare(mine, view).map((each) => {
+  const base = withPendingOnly(view, queue);
+  const plan = planKeepMine(card, { view, base, cards: cardsOf(view, queue), environment });
+  const { result } = plan;
+  const comparisons = plan.comparisons.map((each) => {
     // A repair may write over a colleague's value too, and then says so itself.
     const after = result.get(each.entity, each.id);
     if (each.theirs !== 'kept' || isEmpty(each.serverBefore)) return each;
@@ -61,7 +62,9 @@ export function previewCard(
     const kept = Object.entries(each.serverBefore).filter(([field]) => !(field in overruled));
     return { ...each, serverBefore: Object.fromEntries(kept) };
   });
-  const standIds = new Set(changesOf(actions).flatMap((change) => standIdOf(change, view) ?? []));
+  const standIds = new Set(
+    changesOf(card.actions).flatMap((change) => standIdOf(change, view) ?? []),
+  );
   const heir = [...standIds].map((id) => findHeir(view.copy, id)).find(Boolean);
   return { comparisons, volumes: compareVolumes(base.records, result), heir };
 }

@@ -3,12 +3,13 @@ import pick from 'lodash/pick';
 
 import { upsert, type Environment } from '@/domain/commands/command';
 import { mergeStands } from '@/domain/commands/merge-stand';
-import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import type { Change } from '@/domain/records/apply-changes';
 import { deriveIds } from '@/domain/records/derive-ids';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { hasCut } from '@/domain/rules/treatment-steps';
 import type { Payload } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
+import { layOver } from '@/domain/sync/local-view';
 import { changesOf, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
 import { redoGround } from './redo-ground';
 import { redoBringForward, redoWorkInPart } from './redo-work';
@@ -83,7 +84,7 @@ function isBuiltOn(action: QueuedAction, later: readonly QueuedAction[]): boolea
   return changesOf(later).some(({ entityId }) => ids.has(entityId));
 }
 
-function asQueued(change: Change, records: PlanRecords): QueuedChange {
+function withBefore(change: Change, records: PlanRecords): QueuedChange {
   const held = records.getEvenIfDeleted(change.entity, change.entityId) as Payload | undefined;
   const before = held ? mapValues(change.payload, (_, field) => held[field] ?? null) : null;
   return { id: change.entityId, baseVersion: 0, ...change, before };
@@ -105,16 +106,12 @@ export function redoActions(actions: readonly QueuedAction[], base: PlanRecords)
     // The same ids each time, so that what the planner agrees to is about the records that are made.
     const environment = { newId: deriveIds(action.id), now: () => action.createdAt };
     let redone = REDOS[action.kind]?.(action, records, environment)?.map((change) =>
-      asQueued(change, records),
+      withBefore(change, records),
     );
     if (redone) mergedIds.push(...(findMerged(action) ?? []));
     if (redone && isBuiltOn(action, actions.slice(index + 1)))
       redone = [...redone.filter(isStand), ...action.changes.filter((each) => !isStand(each))];
-    const applicable = (redone ?? action.changes).filter(
-      ({ before, entity, entityId }) => !before || records.getEvenIfDeleted(entity, entityId),
-    );
-    records.putAll(applyChanges(records, applicable, action.createdAt).ownEntries());
-    return applicable;
+    return layOver(records, redone ?? action.changes, action.createdAt);
   });
   return { changes, records, mergedIds };
 }

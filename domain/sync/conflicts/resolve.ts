@@ -5,7 +5,7 @@ import type { LocalPlan } from '@/domain/schema/plan';
 import { buildAction, isSaved } from '@/domain/sync/build-action';
 import type { Consequence } from '@/domain/sync/consequence';
 import type { LocalView } from '@/domain/sync/local-view';
-import { changesOf, type QueuedAction } from '@/domain/sync/queued-action';
+import { changesOf, withChangeIds, type QueuedAction } from '@/domain/sync/queued-action';
 import { cardsOf, type ConflictCard } from './cards';
 import { planKeepMine } from './keep-mine';
 import { compareVolumes, withPendingOnly, type Volumes } from './preview';
@@ -57,16 +57,10 @@ export function reissued(
   { nextSeq, environment }: Pick<Situation, 'nextSeq' | 'environment'>,
 ): QueuedAction[] {
   const newIds = new Map(changesOf(actions).map((change) => [change.id, environment.newId()]));
-  const renamed = (id: string): string => newIds.get(id) ?? id;
   return actions.map((action, index) => ({
-    ...action,
+    ...withChangeIds(action, (id) => newIds.get(id) ?? id),
     id: environment.newId(),
     seq: nextSeq + index,
-    changes: action.changes.map((change) => ({
-      ...change,
-      id: renamed(change.id),
-      after: change.after?.map(renamed),
-    })),
   }));
 }
 
@@ -93,10 +87,10 @@ export function resolve(
   if (local.awaitsPull) return { type: 'waiting' };
 
   const base = withPendingOnly(view, queue);
-  const { replaced, mine, yielding, changes, consequences, result } = planKeepMine(card.actions, {
+  const { replaced, kept, yielding, changes, consequences, result } = planKeepMine(card, {
     view,
     base,
-    otherCards: cards.filter((other) => other !== card),
+    cards,
     isFitting: choice === 'fitMine',
     environment,
   });
@@ -109,7 +103,6 @@ export function resolve(
   return {
     type: 'resolved',
     removed: replaced,
-    added:
-      built.type === 'saved' ? [{ ...built.action, kept: mine.actions, answer: yielding }] : [],
+    added: built.type === 'saved' ? [{ ...built.action, kept, answer: yielding }] : [],
   };
 }

@@ -1,19 +1,10 @@
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
-
 import { applyChanges } from '@/domain/records/apply-changes';
 import { parentOf } from '@/domain/schema/entities';
 import type { Origin } from '@/domain/schema/history';
 import type { Refusal } from '@/domain/schema/wire';
 import { isCopiedStand } from '@/domain/sync/conflicts/read-ground';
 import type { LocalView } from '@/domain/sync/local-view';
-import {
-  BLOCKED,
-  NO_VERSION,
-  withRefusal,
-  type QueuedAction,
-  type QueuedChange,
-} from '@/domain/sync/queued-action';
+import { asQueued, type QueuedAction, type QueuedChange } from '@/domain/sync/queued-action';
 import { firstIdOf, nextIdOf } from './attempt-ids';
 import type { LaterHistory } from './later-history';
 import { weighChange, type Weighed } from './weigh-change';
@@ -80,21 +71,14 @@ function rechained(
   const { entity, entityId, payload } = change;
   const held = view.records.getEvenIfDeleted(entity, entityId);
   const parent = parentOf(entity, { ...held, ...payload });
-  const buildsOn = compact([
-    !clashes && view.lastChangeTo(entityId),
-    parent && view.creationOf(parent.id),
-  ]);
+  const links = view.chain(change, parent?.id, clashes);
   const fault = (!action.origin && change.refusal) || CLASH;
-  const blocked = buildsOn.some(({ refusal }) => refusal) ? BLOCKED : undefined;
   return {
     ...change,
+    ...links,
     id: nextIdOf(change.id),
     payload: held?.deleted && !change.before ? { ...payload, deleted: false } : payload,
-    baseVersion: clashes
-      ? NO_VERSION
-      : (view.copy.getEvenIfDeleted(entity, entityId)?.version ?? 0),
-    after: buildsOn.length > 0 ? uniq(buildsOn.map(({ id }) => id)) : undefined,
-    refusal: clashes ? fault : blocked,
+    refusal: clashes ? fault : links.refusal,
     serverBefore: undefined,
   };
 }
@@ -112,13 +96,7 @@ export function sendAgain(
   return actions.flatMap((action) => {
     const changes = weighAction(action, view, history).map((each) => rechained(each, action, view));
     if (changes.length === 0) return [];
-    const isRefused = changes.some(({ refusal }) => refusal);
-    const again: QueuedAction = {
-      ...action,
-      id: nextIdOf(action.id),
-      state: isRefused ? 'conflict' : 'pending',
-      changes: isRefused ? changes.map(withRefusal) : changes,
-    };
+    const again = { ...action, id: nextIdOf(action.id), ...asQueued(changes) };
     view.append(again);
     return again;
   });

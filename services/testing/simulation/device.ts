@@ -60,10 +60,11 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
         removed.forEach((action) => referee.withdrawn(action));
       }
       const wasHeld = changesOf(removed).some(({ refusal }) => refusal?.reason === 'forbidden');
-      const isReissued = changesOf(added).every(({ id }) => firstIdOf(id) === id);
+      // A recovery also replaces the queue, but with further attempts at the same actions.
+      if (added.some(({ id }) => firstIdOf(id) !== id)) return;
       const isTakenApart =
         removed.filter(isRefused).some(isSweeping) && added.length > removed.length;
-      if (!(isTakenApart || (wasHeld && added.length === removed.length && isReissued))) return;
+      if (!(isTakenApart || (wasHeld && added.length === removed.length))) return;
       added.forEach(({ id }) => reported.add(id));
       removed.forEach((action) => referee.withdrawn(action));
       added.forEach((action) => referee.saved(userId, action, copiesIn(opened.views.get(planId))));
@@ -122,7 +123,8 @@ export async function simulatedDevice({ db, userId, planId, api, environment, re
     async decide(card, choice) {
       const shown = await view();
       const [screen, base] = [shown.records, withPendingOnly(shown, replica.queue)];
-      const preview = card.kind === 'conflict' && previewCard(card, shown, base, environment);
+      const preview =
+        card.kind === 'conflict' && previewCard(card, shown, replica.queue, environment);
       const answer = (agreed) => {
         isDeciding = true;
         const decision = { card, choice, agreed };
