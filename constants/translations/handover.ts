@@ -34,6 +34,10 @@ export const handover = bilingual(
       stands: 'Stand descriptions',
       standsBasis:
         'Figures per hectare, and the areas of treatments, are of productive forest. Removal is worked out from the recorded volume, with no growth added.',
+      standsRounding:
+        'Each stand’s volume is rounded by itself, so the rows can add up to a little more or less than the summary’s total.',
+      summaryRounding:
+        'Rows are rounded so that they add up to their total. A row can therefore differ by 1 in its last digit from the same figure elsewhere.',
       columns: {
         number: 'Stand',
         areaHa: 'Area',
@@ -87,6 +91,10 @@ export const handover = bilingual(
       stands: 'Avdelningsbeskrivning',
       standsBasis:
         'Uppgifter per hektar och åtgärdernas arealer gäller produktiv skogsmark. Uttaget är räknat på det registrerade virkesförrådet, utan tillväxt.',
+      standsRounding:
+        'Varje avdelnings virkesförråd är avrundat för sig, så radernas summa kan skilja sig något från sammanställningens.',
+      summaryRounding:
+        'Raderna är avrundade så att de stämmer med summan. En rad kan därför skilja sig med 1 i sista siffran från samma uppgift på annat håll.',
       columns: {
         number: 'Avd.',
         areaHa: 'Areal',

@@ -8,6 +8,7 @@ import type { Position } from '@/domain/schema/polygon';
 
 import { FRAME, standsOn, toPaper, type Sheet } from './map-sheets';
 import { NUMBER_SIZE, placeNumbers, type Numbered, type PlacedNumber } from './place-numbers';
+import { splitByTypeface } from './typefaces';
 
 export const FILL_OPACITY = 0.4;
 const SIGN_SIZE = 9;
@@ -30,7 +31,10 @@ const pathThrough = (points: readonly Position[]): string =>
 
 function drawText(text: string, [x, y]: Position, size: number, color: string): string {
   const place = `x="${x.toFixed(1)}" y="${(y + size * 0.35).toFixed(1)}" font-size="${size}" font-weight="bold" text-anchor="middle"`;
-  return `<text ${place} fill="${color}">${escape(text)}</text>`;
+  const runs = splitByTypeface(text).map((run) =>
+    run.font ? `<tspan font-family="${run.font}">${escape(run.text)}</tspan>` : escape(run.text),
+  );
+  return `<text ${place} fill="${color}">${runs.join('')}</text>`;
 }
 
 function drawNumber({ number, at, box, pointsAt, isInside }: PlacedNumber): string {

@@ -68,6 +68,19 @@ it('keeps a stand number that looks like markup as text, and prints a note of ma
   expect((await countPages(marked)) - (await countPages(loaded(plan)))).toBeGreaterThanOrEqual(5);
 });
 
+it('sets arrows and emoji in typefaces that have them', () => {
+  const plan = { ...workedPlan(), name: '1→2 ✓ 🌲👍🏽 3 m³ ©' };
+  expect(writeDocument(loaded(plan), 'sv').content[1].text).toEqual([
+    { text: '1' },
+    { text: '→', font: 'signs' },
+    { text: '2 ' },
+    { text: '✓', font: 'signs' },
+    { text: ' ' },
+    { text: '🌲👍🏽', font: 'emoji' },
+    { text: ' 3 m³ ©' },
+  ]);
+});
+
 it.each([1, 2, 3])(
   'gives each of 1200 stands its number on a sheet, touching no other: seed %i',
   (seed) => {

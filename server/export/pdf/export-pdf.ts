@@ -1,6 +1,3 @@
-// This build holds its data tables, which the other reads from files that a bundle lacks.
-import pdfmake from 'pdfmake/build/pdfmake';
-import roboto from 'pdfmake/build/vfs_fonts';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces';
 
 import { colors } from '@/constants/theme';
@@ -14,6 +11,7 @@ import { writeSummaryChapter, writeTitlePage } from './front-chapters';
 import { writeMapChapter } from './map-chapter';
 import { MARGIN, type Printing } from './page';
 import { writeStandChapter } from './stand-chapter';
+import { loadPdfmake, splitByTypeface, withTypefaces } from './typefaces';
 import { writeYearsChapter } from './years-chapter';
 
 /** The plan as its owner reads it. Every figure comes from the code that the screens use. */
@@ -40,22 +38,20 @@ export function writeDocument(loaded: LoadedPlan, language: Language): TDocument
             fontSize: 7.5,
             color: colors.mutedText,
             columns: [
-              `${title}, ${today}`,
+              { text: splitByTypeface(`${title}, ${today}`) },
               { text: `${page} / ${count}`, width: 60, alignment: 'right' },
             ],
           },
-    content: [
+    content: withTypefaces([
       ...writeTitlePage(printing),
       ...writeMapChapter(printing),
       ...writeSummaryChapter(summary, printing),
       ...writeStandChapter(printing),
       ...writeYearsChapter(summary, printing),
-    ],
+    ]),
   };
 }
 
 export function exportPdf(loaded: LoadedPlan, language: Language): Promise<Uint8Array> {
-  pdfmake.addVirtualFileSystem(roboto);
-  pdfmake.setUrlAccessPolicy(() => false);
-  return pdfmake.createPdf(writeDocument(loaded, language)).getBuffer();
+  return loadPdfmake().createPdf(writeDocument(loaded, language)).getBuffer();
 }

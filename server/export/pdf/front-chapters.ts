@@ -92,6 +92,7 @@ export function writeSummaryChapter(
       ]),
     })),
     ...notes.map(({ text }) => quietly(text)),
+    quietly(texts.handover.pdf.summaryRounding),
     ...pairs.map((pair): Content => ({
       unbreakable: true,
       marginTop: 16,

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import range from 'lodash/range';
 import RBush, { type BBox } from 'rbush';
 
-import { boxHolds, boxOf, centreOf, commonBox, type Box } from '@/domain/geometry/box';
+import { boundsOf, boxHolds, boxOf, centreOf, commonBox, type Box } from '@/domain/geometry/box';
 import { contains } from '@/domain/geometry/contains';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 
@@ -34,8 +34,6 @@ function boxAt(number: string, [x, y]: Position): Box {
   const width = NUMBER_SIZE * (digits * DIGIT_WIDTH + (number.length - digits) * LETTER_WIDTH) + 2;
   return [x - width / 2, y - NUMBER_SIZE / 2 - 0.5, x + width / 2, y + NUMBER_SIZE / 2 + 0.5];
 }
-
-const asBBox = ([minX, minY, maxX, maxY]: Box): BBox => ({ minX, minY, maxX, maxY });
 
 function fitsInside({ number, outline }: Numbered, [x, y]: Position): boolean {
   const [left, top, right, bottom] = boxAt(number, [x, y]);
@@ -70,14 +68,14 @@ export function placeNumbers(
   frame: Box,
   taken: readonly Box[],
 ): PlacedNumber[] {
-  const occupied = new RBush<BBox>().load(taken.map(asBBox));
+  const occupied = new RBush<BBox>().load(taken.map(boundsOf));
   const placed: PlacedNumber[] = [];
   function place(stand: Numbered, at: Position, pointsAt?: Position): boolean {
     const { number } = stand;
     const box = boxAt(number, at);
     const isOnPaper = boxHolds(frame, [box[0], box[1]]) && boxHolds(frame, [box[2], box[3]]);
-    if (!isOnPaper || occupied.collides(asBBox(box))) return false;
-    occupied.insert(asBBox(box));
+    if (!isOnPaper || occupied.collides(boundsOf(box))) return false;
+    occupied.insert(boundsOf(box));
     const isInside = fitsInside(stand, at);
     placed.push({ number, at, box, isInside, pointsAt: isInside ? undefined : pointsAt });
     return true;

@@ -110,7 +110,7 @@ function fitsOnePage(row: readonly TableCell[]): boolean {
 
 export function writeStandChapter(printing: Printing): Content[] {
   const { texts, listed } = printing;
-  const { stands: title, standsBasis, columns } = texts.handover.pdf;
+  const { stands: title, standsBasis, standsRounding, columns } = texts.handover.pdf;
   const { ha, m3 } = texts.terms.units;
   const headings = [
     [columns.areaHa, ha],
@@ -132,7 +132,7 @@ export function writeStandChapter(printing: Printing): Content[] {
   const rows = listed.map((each) => writeRow(each, printing));
   return [
     startChapter(title),
-    quietly(standsBasis),
+    ...[standsBasis, standsRounding].map(quietly),
     {
       layout: RULED,
       fontSize: 7.5,
