@@ -1,5 +1,9 @@
+import fc from 'fast-check';
+import sumBy from 'lodash/sumBy';
+
 import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
+import { measureProductiveHa } from '@/domain/rules/productive-area';
 import { environment, NOW, square } from '@/domain/testing/fixtures';
 import { line, planOf, shape } from '@/domain/testing/shapes';
 
@@ -7,6 +11,7 @@ import { upsert } from './command';
 import { cutOutStand } from './cut-out-stand';
 import { redrawBorder } from './redraw-border';
 import { reshapeStands } from './reshape-stand';
+import { splitStand } from './split-stand';
 
 const row = (standId, kind, areaHa) =>
   upsert('landUseArea', `${standId} ${kind}`, { standId, class: kind, areaHa });
@@ -89,4 +94,43 @@ describe('a moved border', () => {
       2: [[1.2, 72]],
     });
   });
+});
+
+it('keeps all the wood, and never more hectares than the forest, through any edits', () => {
+  const metres = fc.integer({ min: 5, max: 95 });
+  const edit = fc.oneof(
+    fc
+      .tuple(metres, metres, metres)
+      .map(([x, y, side]) => cutOutStand(square(1.5 * x, y / 2, side / 2))),
+    fc
+      .tuple(metres, metres)
+      .map(([x, y]) => redrawBorder('1', line(`100,0 ${2 * x},${y} 100,100`))),
+    fc.tuple(metres, metres).map(([from, to]) => splitStand('1', line(`${from},-5 ${to},105`))),
+  );
+  const held = [
+    row('1', 'productiveForest', 0.7),
+    row('1', 'mire', 0.3),
+    row('2', 'productiveForest', 1),
+  ];
+  const start = planOf({ 1: square(0, 0), 2: square(100, 0) }, [
+    ...held,
+    thinned('1', 0.7, 61),
+    thinned('2', 1, 87),
+  ]);
+  const property = fc.property(fc.array(edit, { maxLength: 4 }), (commands) => {
+    let records = start;
+    for (const command of commands) {
+      const after = applyChanges(records, command(records, environment).changes ?? [], NOW);
+      expect(findViolation(records, after)?.rule).not.toBe('recordedTwice');
+      records = after;
+    }
+    expect(sumBy(records.all('completedTreatment'), 'removedM3')).toBe(148);
+    for (const stand of records.all('stand')) {
+      const forestHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+      const workHa = sumBy(records.children('completedTreatment', stand.id), 'areaHa');
+      // The parts of a split, each rounded, can total an are less than the whole.
+      expect(workHa).toBeLessThan(forestHa + 0.015);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 100 });
 });

@@ -1,5 +1,8 @@
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
@@ -22,16 +25,21 @@ const SAME_WORK = ['category', 'year', 'recordedAt', 'proposalKey'];
 const toAres = (hectares: number): number => Math.round(hectares * 100);
 
 /** The ares that work can cover before and after: the forest, or all of a stand that has none. */
-function measureRoom(records: PlanRecords, stand: Stand, pieces: readonly Polygon[]): number[] {
+function measureRoom(
+  records: PlanRecords,
+  stand: Stand,
+  pieces: readonly Polygon[],
+): { hadAres: number; leftAres: number } {
   const leftHa = totalHa(pieces.map((piece) => ({ areaHa: areaHa(piece) })));
   const rows = records.children('landUseArea', stand.id);
   const forestHa = measureProductiveHa(stand, rows);
-  if (rows.length === 0 || forestHa === 0) return [stand.areaHa, leftHa].map(toAres);
+  if (rows.length === 0 || forestHa === 0)
+    return { hadAres: toAres(stand.areaHa), leftAres: toAres(leftHa) };
   const resized = resizedHa(rows, leftHa - stand.areaHa).map((hectares, index) => ({
     ...rows[index],
     areaHa: hectares,
   }));
-  return [forestHa, measureProductiveHa(stand, resized)].map(toAres);
+  return { hadAres: toAres(forestHa), leftAres: toAres(measureProductiveHa(stand, resized)) };
 }
 
 function findSameWork(
@@ -42,6 +50,42 @@ function findSameWork(
   return records
     .children('completedTreatment', standId)
     .find((each) => isEqual(pick(each, SAME_WORK), pick(work, SAME_WORK)));
+}
+
+interface Giving {
+  readonly work: CompletedTreatment;
+  /** The ares that the work's stand had room for, and those of them that it has lost. */
+  readonly hadAres: number;
+  readonly lostAres: number;
+  /** The square metres that each stand which shares the work has taken. */
+  readonly takenM2: Readonly<Record<string, number>>;
+}
+
+function handOver(records: PlanRecords, giving: Giving, newId: () => string): Change[] {
+  const { work, hadAres, lostAres, takenM2 } = giving;
+  const weights = Object.values(takenM2).map(Math.round);
+  const movedShare = Math.min(lostAres, Math.ceil(sum(weights) / 100)) / hadAres;
+  const given = largestRemainder(weights, Math.round(toAres(work.areaHa) * movedShare));
+  if (sum(given) === 0) return [];
+  const keptAres = toAres(work.areaHa) - sum(given);
+  const [keptM3, ...givenM3] = largestRemainder([keptAres, ...given], work.removedM3 ?? 0);
+  const describe = (
+    ares: number,
+    removedM3: number,
+  ): Pick<CompletedTreatment, 'areaHa' | 'removedM3'> => ({
+    areaHa: ares / 100,
+    ...(typeof work.removedM3 === 'number' && { removedM3 }),
+  });
+  const shares = Object.keys(takenM2).flatMap((standId, index) => {
+    if (given[index] === 0) return [];
+    const same = findSameWork(records, standId, work);
+    const ares = toAres(same?.areaHa ?? 0) + given[index];
+    const share = describe(ares, (same?.removedM3 ?? 0) + givenM3[index]);
+    return same
+      ? upsert('completedTreatment', same.id, share)
+      : copy('completedTreatment', work, newId(), { ...share, standId });
+  });
+  return [upsert('completedTreatment', work.id, describe(keptAres, keptM3)), ...shares];
 }
 
 /**
@@ -56,50 +100,32 @@ export function moveWorkWithGround(
   patch?: Stand,
 ): Change[] {
   const changes: Change[] = [];
+  const soFar = (): PlanRecords => applyChanges(records, changes, now());
   const outlines = { ...pieces, ...(patch && { [patch.id]: [patch.geometry] }) };
-  for (const stand of Object.keys(pieces).flatMap((id) => records.get('stand', id) ?? [])) {
-    const held = records.children('completedTreatment', stand.id);
-    const [hadAres, leftAres] = measureRoom(records, stand, pieces[stand.id]);
-    if (held.length === 0 || leftAres >= hadAres) continue;
-    const takenM2 = (id: string): number =>
-      sumBy(outlines[id], (piece) => overlapM2(piece, stand.geometry));
+  const rooms = Object.keys(outlines)
+    .flatMap((id) => records.get('stand', id) ?? [])
+    .map((stand) => ({ stand, ...measureRoom(records, stand, outlines[stand.id]) }));
 
-    for (const { id } of held) {
-      const soFar = applyChanges(records, changes, now());
-      const work = soFar.get('completedTreatment', id) as CompletedTreatment;
-      const takers = Object.keys(outlines).filter(
-        (each) => each !== stand.id && (each === patch?.id || findSameWork(soFar, each, work)),
+  for (const { stand, hadAres, leftAres } of rooms.filter((room) => room.leftAres < room.hadAres)) {
+    for (const work of soFar().children('completedTreatment', stand.id)) {
+      const takers = pickBy(
+        omit(outlines, stand.id),
+        (_, id) => id === patch?.id || findSameWork(records, id, work),
       );
-      const weights = takers.map((each) => Math.round(takenM2(each)));
-      const lostAres = Math.min(hadAres - leftAres, Math.ceil(sum(weights) / 100));
-      const workAres = toAres(work.areaHa);
-      const given = largestRemainder(weights, Math.round((workAres * lostAres) / hadAres));
-      const [keptM3, ...givenM3] = largestRemainder(
-        [workAres - sum(given), ...given],
-        work.removedM3 ?? 0,
+      const takenM2 = mapValues(takers, (ground) =>
+        sumBy(ground, (piece) => overlapM2(piece, stand.geometry)),
       );
-      const withWood = (removedM3: number): object | false =>
-        typeof work.removedM3 === 'number' && sum(given) > 0 && { removedM3 };
-
-      const keptAres = Math.min(workAres - sum(given), leftAres);
-      if (keptAres === workAres) continue;
-      changes.push(
-        upsert('completedTreatment', id, { areaHa: keptAres / 100, ...withWood(keptM3) }),
-      );
-      takers.forEach((standId, index) => {
-        if (given[index] === 0) return;
-        const same = findSameWork(soFar, standId, work);
-        const share = {
-          areaHa: (toAres(same?.areaHa ?? 0) + given[index]) / 100,
-          ...withWood((same?.removedM3 ?? 0) + givenM3[index]),
-        };
-        changes.push(
-          same
-            ? upsert('completedTreatment', same.id, share)
-            : copy('completedTreatment', work, newId(), { ...share, standId }),
-        );
-      });
+      const giving = { work, hadAres, lostAres: hadAres - leftAres, takenM2 };
+      changes.push(...handOver(soFar(), giving, newId));
     }
   }
-  return changes;
+
+  const shared = soFar();
+  const cuts = rooms.flatMap(({ stand, leftAres }) =>
+    shared
+      .children('completedTreatment', stand.id)
+      .filter((work) => toAres(work.areaHa) > leftAres)
+      .map(({ id }) => upsert('completedTreatment', id, { areaHa: leftAres / 100 })),
+  );
+  return [...changes, ...cuts];
 }
