@@ -3,15 +3,21 @@ import assert from 'node:assert/strict';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 
+import { propose } from '@/domain/commands/command';
 import { cutOutStand } from '@/domain/commands/cut-out-stand';
+import { mergeStands } from '@/domain/commands/merge-stand';
+import { moveGround, outlinesById } from '@/domain/commands/move-ground';
 import { redrawBorder } from '@/domain/commands/redraw-border';
 import { boxAround } from '@/domain/geometry/box';
 import { contains } from '@/domain/geometry/contains';
 import { edgesOf } from '@/domain/geometry/edges';
 import { innerPoint } from '@/domain/geometry/inner-point';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
+import { moveAgain } from '@/domain/geometry/move-again';
+import { redrawStretch } from '@/domain/geometry/redraw';
 import { polygonOf, ringThrough } from '@/domain/geometry/ring';
 import { rulerAt } from '@/domain/geometry/ruler';
+import { applyChanges } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import type { Polygon, Position } from '@/domain/schema/polygon';
 import type { Stand } from '@/domain/schema/stand';
@@ -21,6 +27,8 @@ import { turfCrossesItself, turfUncoveredM2 } from '@/domain/testing/turf-oracle
 import { neighboursAlong, pick, runTrials, stepFrom, type Trial } from './estate-trials';
 
 const MIN_SUCCESS_SHARE = 0.97;
+/** Many stands have no neighbour to spare for the merge. */
+const MIN_MERGED_SHARE = 0.7;
 const STRETCH_M = 200;
 const TAP_EVERY_M = 30;
 const SHIFT_M = 15;
@@ -104,18 +112,44 @@ function confirmedRefusal(
   return refusal.reason;
 }
 
+const loopOf = (line: Position[], stretch: Position[]): Position[] => [
+  ...line,
+  ...stretch.slice(1, -1).reverse(),
+];
+
+function findLine(records: PlanRecords, stretch: Position[], spin: number): Position[] | undefined {
+  return SCALES.map((scale) => lineBeside(stretch, spin, scale)).find((each) =>
+    liesOnStands(records, loopOf(each, stretch)),
+  );
+}
+
 const redraw: Trial = (records, stand, spin) => {
   const stretch = sharedStretch(records, stand, spin);
   if (stretch.length < 2) return undefined;
-  const loopOf = (line: Position[]): Position[] => [...line, ...stretch.slice(1, -1).reverse()];
-  const line = SCALES.map((scale) => lineBeside(stretch, spin, scale)).find((each) =>
-    liesOnStands(records, loopOf(each)),
-  );
+  const line = findLine(records, stretch, spin);
   if (!line) return 'without room';
   const outcome = redrawBorder(stand.id, line)(records, environment);
   if (outcome.type === 'action') return judgeEdit(records, outcome);
   assert.ok('reason' in outcome);
-  return confirmedRefusal(records, outcome, polygonOf([ringThrough(loopOf(line))]));
+  return confirmedRefusal(records, outcome, polygonOf([ringThrough(loopOf(line, stretch))]));
+};
+
+/** A colleague has merged the stand into a neighbour that my line leaves alone. */
+const redrawAfterMerge: Trial = (records, stand, spin) => {
+  const stretch = sharedStretch(records, stand, spin);
+  const line = stretch.length > 1 && findLine(records, stretch, spin);
+  const stands = outlinesById(records.all('stand'));
+  const mine = line && redrawStretch(stand.id, line, stands);
+  if (!mine || mine.type !== 'redrawn') return 'not redrawn';
+  const other = neighboursAlong(records, stand).find((each) => each && !(each.id in mine.pieces));
+  const merge = other && mergeStands(other.id, stand.id, 'spread')(records, environment);
+  if (merge?.type !== 'action') return undefined;
+
+  const merged = applyChanges(records, merge.changes, environment.now());
+  const moves = Object.entries(mine.pieces).map(([id, pieces]) => ({ old: stands[id], pieces }));
+  const pieces = moveAgain(moves, outlinesById(merged.all('stand')));
+  if (!pieces) return 'not moved';
+  return judgeEdit(merged, propose('reshape', moveGround(merged, pieces, environment)));
 };
 
 function cutOutAround(records: PlanRecords, centres: readonly Position[], spin: number): string {
@@ -151,6 +185,7 @@ const cutOutAcross: Trial = (records, stand, spin) => {
 export function checkEstateBorders(folder: string): void {
   runTrials(folder, [
     { name: 'Redrawn stretch', trial: redraw, minShare: MIN_SUCCESS_SHARE },
+    { name: 'Stretch redrawn across a merge', trial: redrawAfterMerge, minShare: MIN_MERGED_SHARE },
     { name: 'Patch cut out of the middle', trial: cutOutInside, minShare: MIN_SUCCESS_SHARE },
     { name: 'Patch cut out across a border', trial: cutOutAcross, minShare: MIN_SUCCESS_SHARE },
   ]);

@@ -3,7 +3,6 @@ import sumBy from 'lodash/sumBy';
 
 import type { Polygon, Ring } from '@/domain/schema/polygon';
 import { areaM2, MIN_AREA_M2 } from './area';
-import { boxAroundBoxes, boxesMeet, boxOf } from './box';
 import { clip } from './clip';
 import { contains } from './contains';
 import { edgesOf, nearestEdge, type Edge } from './edges';
@@ -12,7 +11,7 @@ import { findOutlineFault } from './outline-fault';
 import { overlapM2 } from './overlap';
 import { ringsOf, totalM2 } from './pieces';
 import { BORDER_TOLERANCE_M, rulerAt, type Ruler } from './ruler';
-import { pointBetween } from './segment';
+import { keyOf, pointBetween } from './segment';
 import { shareOut, type Across } from './share-out';
 import type { OutlinesById } from './shared-border';
 import { weld } from './weld';
@@ -31,6 +30,9 @@ interface Holder {
   /** The moves whose stands it is, is a part of, or has taken over. */
   readonly moves: readonly Move[];
 }
+
+const overlapAllM2 = (pieces: readonly Polygon[], outline: Polygon): number =>
+  sumBy(pieces, (piece) => overlapM2(piece, outline));
 
 const isSameGround = (a: Polygon, b: Polygon): boolean =>
   overlapM2(a, b) > Math.min(areaM2(a), areaM2(b)) / 2;
@@ -61,8 +63,14 @@ function acrossFinder(
  */
 export function moveAgain(moves: readonly Move[], stands: OutlinesById): PiecesById | undefined {
   const drawn = moves.flatMap(({ old, pieces }) => [old, ...pieces]);
-  const reach = boxAroundBoxes(drawn.map(boxOf));
-  const near = Object.entries(stands).filter(([, outline]) => boxesMeet(reach, boxOf(outline)));
+  // A stand that only borders on them is left out, or its corners would pull at theirs.
+  const near = Object.entries(stands).filter(
+    ([, outline]) =>
+      moves.some(({ old }) => isSameGround(old, outline)) ||
+      moves.some(
+        ({ old, pieces }) => overlapAllM2(pieces, outline) - overlapM2(old, outline) >= MIN_AREA_M2,
+      ),
+  );
   // The present outlines come first, so that their corners stay.
   const welded = weld([...near.map(([, outline]) => outline), ...drawn]);
   const weldedOf = (outlines: readonly Polygon[]): Ring[] =>
@@ -88,16 +96,23 @@ export function moveAgain(moves: readonly Move[], stands: OutlinesById): PiecesB
     weldedOf(moves.flatMap(({ pieces }) => pieces)),
   );
 
-  const changed = holders.flatMap(({ id, outline, rings }): [string, Polygon[]][] => {
+  // Away from the moved ground, a corner of an old outline must not bend a present border.
+  const needed = [
+    ...near.map(([, outline]) => outline),
+    ...freed,
+    ...shares.map(({ ground }) => ground),
+  ];
+  const neededKeys = new Set(ringsOf(needed).flat().map(keyOf));
+  const changed = holders.flatMap(({ id, outline, rings: weldedRings }): [string, Polygon[]][] => {
     const gained = shares.flatMap(({ heirId, ground }) => (heirId === id ? ground : []));
     const lost = [
       ...freed,
       ...shares.flatMap(({ heirId, ground }) => (heirId === id ? [] : ground)),
     ];
-    const heldM2 = (pieces: Polygon[]): number => sumBy(pieces, (each) => overlapM2(each, outline));
     // Areas are measured in two ways, which differ by a little.
-    const isGaining = heldM2(gained) < 0.99 * totalM2(gained);
-    if (!isGaining && heldM2(lost) < MIN_AREA_M2) return [];
+    const isGaining = overlapAllM2(gained, outline) < 0.99 * totalM2(gained);
+    if (!isGaining && overlapAllM2(lost, outline) < MIN_AREA_M2) return [];
+    const rings = weldedRings.map((ring) => ring.filter((corner) => neededKeys.has(keyOf(corner))));
     return [[id, clip(ClipType.Difference, [...rings, ...ringsOf(gained)], ringsOf(lost))]];
   });
   const results = changed.map(([, pieces]) => pieces);
