@@ -25,7 +25,11 @@ function collect(node, key) {
     ...Object.values(node).flatMap((each) => collect(each, key)),
   ];
 }
-const wordsIn = (cell) => (typeof cell === 'string' ? cell : collect(cell, 'text').join(' '));
+function wordsIn(node) {
+  if (typeof node === 'string') return node;
+  if (Array.isArray(node)) return node.map(wordsIn).join(' ');
+  return 'text' in node ? [node.text].flat().map(wordsIn).join('') : wordsIn(node.stack ?? []);
+}
 const rowsIn = (document) =>
   collect(document.content, 'body')
     .flat()
