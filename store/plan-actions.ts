@@ -1,5 +1,5 @@
 import type { LocalView } from '@/domain/sync/local-view';
-import { setPlanWanted } from '@/services/replica/store-answers';
+import { setPlanWanted } from '@/services/replica/held-plans';
 
 import { usePlanStore } from './PlanStore';
 import { selectStand } from './SelectionStore';

@@ -1,7 +1,7 @@
 import { WORK_FILE_FORMAT, type WorkFile } from '@/domain/sync/work-file';
 import { environment } from '@/services/environment';
+import { changePlan, removeLostPlan } from '@/services/replica/held-plans';
 import { readWork } from '@/services/replica/read-work';
-import { changePlan, removeLostPlan } from '@/services/replica/store-answers';
 import { saveFile } from '@/services/save-file';
 
 import { useSessionStore } from './SessionStore';

@@ -6,7 +6,7 @@ import { savePlot } from '@/domain/commands/save-plot';
 import { splitStand } from '@/domain/commands/split-stand';
 import { at, environment, plotAt } from '@/domain/testing/fixtures';
 import { seededRandom } from '@/server/demo/seeded-random';
-import { setPlanWanted } from '@/services/replica/store-answers';
+import { setPlanWanted } from '@/services/replica/held-plans';
 import { randomEdit } from '@/services/testing/simulation/planner';
 import { twoPlanners } from '@/services/testing/two-planners';
 

@@ -5,7 +5,7 @@ import { savePlot } from '@/domain/commands/save-plot';
 import { splitStand } from '@/domain/commands/split-stand';
 import { entriesOf } from '@/domain/sync/bundle';
 import { at, plotAt } from '@/domain/testing/fixtures';
-import { removeLostPlan, setPlanWanted } from '@/services/replica/store-answers';
+import { removeLostPlan, setPlanWanted } from '@/services/replica/held-plans';
 import { fingerprint } from '@/services/testing/simulation/device';
 import { twoPlanners } from '@/services/testing/two-planners';
 

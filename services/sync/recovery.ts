@@ -7,8 +7,8 @@ import { readHistoryFor } from '@/domain/sync/restore/read-history';
 import { originsOf, recover, weighAgain, type Held } from '@/domain/sync/restore/recover';
 import { ApiError } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
+import { changePlan, isUpToDate } from '@/services/replica/held-plans';
 import type { Replica } from '@/services/replica/replica';
-import { changePlan, isUpToDate } from '@/services/replica/store-answers';
 
 interface Dependencies {
   readonly replica: Replica;

@@ -2,7 +2,7 @@ import { editStand } from '@/domain/commands/edit-stand';
 import { environment, NOW, rowOfStands } from '@/domain/testing/fixtures';
 import { ApiError } from '@/services/api/api-error';
 import { createStandIn } from '@/services/api/stand-in';
-import { setPlanWanted } from '@/services/replica/store-answers';
+import { setPlanWanted } from '@/services/replica/held-plans';
 import { apiOver } from '@/services/testing/simulation/network';
 import { testDevice } from '@/services/testing/test-device';
 

@@ -5,14 +5,10 @@ import { canContinueFrom } from '@/domain/sync/bundle';
 import { isRefused } from '@/domain/sync/queued-action';
 import { ApiError, type ApiFailure } from '@/services/api/api-error';
 import type { PlanApi } from '@/services/api/plan-api';
+import { dropUnusedPlans, isUpToDate, storePlanList } from '@/services/replica/held-plans';
 import { dropAgreedWork } from '@/services/replica/queue-decision';
 import type { Replica } from '@/services/replica/replica';
-import {
-  dropUnusedPlans,
-  isUpToDate,
-  storeBundle,
-  storePlanList,
-} from '@/services/replica/store-answers';
+import { storeBundle } from '@/services/replica/store-answers';
 
 import { HeldWork } from './held-work';
 import { Pusher } from './pusher';

@@ -1,8 +1,8 @@
 import { environment } from '@/domain/testing/fixtures';
 import { connect } from '@/services/database/connect';
+import { setPlanWanted } from '@/services/replica/held-plans';
 import { queueCommand } from '@/services/replica/queue-command';
 import { Replica } from '@/services/replica/replica';
-import { setPlanWanted } from '@/services/replica/store-answers';
 import { SyncRunner } from '@/services/sync/sync-runner';
 
 import { sqliteFile } from './sqlite-file';

@@ -9,6 +9,10 @@ import { simulatedServer } from './simulation/server';
 import { failingFile } from './sqlite-file';
 import { testDevice } from './test-device';
 
+/** The id of the stand that a save made. */
+export const createdBy = ({ action }) =>
+  action.changes.find((each) => each.entity === 'stand' && !each.before).entityId;
+
 /** Two devices on one plan of three stands. Set a device's `link` to meddle with its requests. */
 export async function twoPlanners() {
   const plan = rowOfStands();

@@ -8,10 +8,10 @@ import { previewCard, withPendingOnly } from '@/domain/sync/conflicts/preview';
 import { isSweeping } from '@/domain/sync/conflicts/take-apart';
 import { changesOf, isRefused } from '@/domain/sync/queued-action';
 import { firstIdOf } from '@/domain/sync/restore/attempt-ids';
+import { setPlanWanted } from '@/services/replica/held-plans';
 import { queueCommand } from '@/services/replica/queue-command';
 import { queueDecision, queueUndoChoice } from '@/services/replica/queue-decision';
 import { Replica } from '@/services/replica/replica';
-import { setPlanWanted } from '@/services/replica/store-answers';
 import { IDLE, SyncRunner } from '@/services/sync/sync-runner';
 import { syncStateOf } from '@/services/sync/sync-state';
 
