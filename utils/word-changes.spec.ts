@@ -69,3 +69,8 @@ it.each([
   };
   expect(describeRefusal(refusal, texts, format)).toBe(`It overlaps stand 2 ${words}`);
 });
+
+it('says how far a marker was moved', () => {
+  const [from, to] = [at(0, 0), at(30, 40)].map(([lon, lat]) => ({ lon, lat }));
+  expect(wordDifferences(['lat', 'lon'], [from, to], wordingIn(true))).toMatch(/^moved 50\sm$/);
+});

@@ -3,6 +3,7 @@ import truncate from 'lodash/truncate';
 
 import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
+import { lengthM } from '@/domain/geometry/line';
 import type { PastAction, PastChange } from '@/domain/history/past-action';
 import type { PlanRecords } from '@/domain/records/plan-records';
 import { readProductiveHa } from '@/domain/rules/productive-area';
@@ -84,6 +85,12 @@ function shortenBoth(from: string, to: string): string[] {
   return [from, to].map((text) => truncate(`…${lead}${text.slice(same)}`, SHORT_TEXT));
 }
 
+/** "moved 12 m", where both sides have a whole position. */
+function wordMove(sides: readonly object[], { texts, format }: Wording): string | undefined {
+  const movedM = lengthM((sides as Payload[]).map(({ lon, lat }) => [Number(lon), Number(lat)]));
+  return Number.isFinite(movedM) ? texts.sync.moved(format.length(movedM)) : undefined;
+}
+
 /** "age 45 → 50, mean height 12 → 14". */
 export function wordDifferences(
   fields: readonly string[],
@@ -93,7 +100,11 @@ export function wordDifferences(
   const wordSides = (field: string): string =>
     shortenBoth(wordValue(field, from, wording), wordValue(field, to, wording)).join(' → ');
   return listShownFields(fields)
-    .map((field) => `${lowerFirst(nameField(field, wording.texts, to))} ${wordSides(field)}`)
+    .map(
+      (field) =>
+        (field === 'position' && wordMove([from, to], wording)) ||
+        `${lowerFirst(nameField(field, wording.texts, to))} ${wordSides(field)}`,
+    )
     .join(', ');
 }
 

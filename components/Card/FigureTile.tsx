@@ -10,11 +10,14 @@ interface Props {
   readonly value: string;
   readonly unit?: string;
   readonly small?: boolean;
+  /** Tiles with the same least width stand in columns. */
+  readonly width?: number;
   readonly onPress?: () => void;
 }
 
 /** A grey label-over-value tile. Tiles share a wrapping `Inline` row between them. */
-export function FigureTile({ label, value, unit, small, onPress }: Props): ReactElement {
+export function FigureTile({ label, value, unit, small, width, onPress }: Props): ReactElement {
+  const style = [styles.tile, small && styles.small, { flexBasis: width }];
   const content = (
     <>
       <AppText variant="secondary">{label}</AppText>
@@ -24,12 +27,12 @@ export function FigureTile({ label, value, unit, small, onPress }: Props): React
       </AppText>
     </>
   );
-  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       aria-label={`${label} ${value} ${unit ?? ''}`.trim()}
       onPress={onPress}
-      style={styles.tile}
+      style={style}
     >
       {content}
     </Touchable>
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gap,
     paddingVertical: 8,
   },
+  small: { paddingHorizontal: 8 },
 });

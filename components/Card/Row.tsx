@@ -39,7 +39,7 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
-      <View style={styles.words}>
+      <View style={[styles.words, !!detail && styles.lines]}>
         <AppText color={color}>{label}</AppText>
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}
         {badge && <View style={styles.badge}>{badge}</View>}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
   },
   words: { flex: 1 },
+  lines: { gap: 1, paddingVertical: 3 },
   badge: { flexDirection: 'row' },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -44,7 +44,8 @@ export function FormScreen<Values>({
   const { marked, scrollRef, contentRef } = useRevealError(form.formState.submitCount);
   const { width, fontScale } = useWindowDimensions();
   const hasExtras = extraActions.length > 0;
-  const hasRoom = extraActions.length === 1 || width / fontScale >= ONE_ROW_WIDTH;
+  const isRoomy = width / fontScale >= ONE_ROW_WIDTH;
+  const hasRoom = extraActions.length === 1 || isRoomy;
   const between = hasExtras && !cramped && hasRoom && extraActions;
   const extraRow = hasExtras && !between && <Inline>{extraActions}</Inline>;
   const footer = (
@@ -59,7 +60,11 @@ export function FormScreen<Values>({
           style={styles.red}
         />
         {between}
-        <Button label={common.save} onPress={onSave} style={!between && styles.wide} />
+        <Button
+          label={common.save}
+          onPress={onSave}
+          style={between ? isRoomy && styles.main : styles.wide}
+        />
       </Inline>
     </>
   );
@@ -79,5 +84,6 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.gap },
   buttons: { justifyContent: 'flex-end' },
   red: { marginRight: 'auto' },
+  main: { minWidth: 160 },
   wide: { flexGrow: 1, maxWidth: 180 },
 });

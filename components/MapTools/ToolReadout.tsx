@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/Text/AppText';
@@ -7,6 +7,7 @@ import type { Sketch, SketchedStand } from '@/domain/editor/sketch';
 import { pathsOf, standIdsOf, type Tool } from '@/domain/editor/tool';
 import { areaM2, flatAreaM2 } from '@/domain/geometry/area';
 import { lengthM } from '@/domain/geometry/line';
+import { findOutlineFault } from '@/domain/geometry/outline-fault';
 import { currentRecords, useRecord } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { useDragStore } from '@/store/DragStore';
@@ -26,6 +27,14 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
   const format = useFormat();
   const dragged = useDragStore((drag) => drag.sketch);
   const stand = useRecord('stand', standIdsOf(tool)[0]);
+
+  // The loops of such an outline cancel each other, so any area would be wrong.
+  const isCrossed = useMemo(
+    () =>
+      sketch.results.length === 1 &&
+      findOutlineFault(sketch.results[0].outline)?.fault === 'selfIntersection',
+    [sketch],
+  );
 
   const nameOfStand = (id: string | undefined): string => {
     const number = id && currentRecords().get('stand', id)?.number;
@@ -61,7 +70,7 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
   const corners = stand ? '' : ` · ${map.corners(pathsOf(tool).flat().length)}`;
   const [name, size] = lineKind
     ? [nameOf(terms.lineKinds, lineKind), format.length(lengthM(line))]
-    : [nameOfStand(stand?.id), area];
+    : [nameOfStand(stand?.id), isCrossed ? UNKNOWN : area];
   return (
     <View style={styles.readout}>
       <AppText variant="label">{name + corners}</AppText>

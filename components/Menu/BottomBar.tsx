@@ -46,7 +46,7 @@ export function BottomBar({
             aria-selected={active}
             aria-label={count ? `${tabs[name]}, ${count}` : tabs[name]}
             onPress={() => navigation.navigate(route)}
-            style={styles.tab}
+            style={[styles.tab, insets.bottom > 0 && styles.overHomeBar]}
           >
             <Icon name={icon} color={color} />
             <AppText
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 3,
   },
+  // The home bar's own room is the margin below.
+  overHomeBar: { minHeight: sizes.target + 4, paddingTop: 6 },
   badge: {
     position: 'absolute',
     top: 4,

@@ -166,7 +166,7 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
     <FormScreen
       title={namePlot(stand, texts)}
       form={form}
-      problem={problem ?? ((form.formState.isSubmitted && lacking) || undefined)}
+      problem={problem}
       extraActions={plot ? [applyButton] : [applyButton, nextButton]}
       onSave={saveAndClose}
       onDelete={plot && (() => save(deletePlot(plot.id), wordLeaving(common.deleted)))}
@@ -192,7 +192,7 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
           )}
         </CountCard>
       ))}
-      <SiteCard site={site} />
+      <SiteCard site={site} error={(form.formState.isSubmitted && lacking) || undefined} />
       <DetailsCard />
       {applying && stand && (
         <ApplyDialog

@@ -3,8 +3,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
+import { Labelled } from '@/components/Input/Labelled';
 import { LocationPrompt } from '@/components/Location/LocationPrompt';
-import { AppText } from '@/components/Text/AppText';
 import { useFreshFix, useLocationPermission } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
 
@@ -30,7 +30,12 @@ function RetakeButton({ onPlace }: { readonly onPlace: (place: Place) => void })
   );
 }
 
-export function SiteCard({ site }: { readonly site: PlotSite }): ReactElement {
+interface Props {
+  readonly site: PlotSite;
+  readonly error?: string;
+}
+
+export function SiteCard({ site, error }: Props): ReactElement {
   const { plots, terms } = useTexts();
   const { setValue } = useFormContext();
   const radiusM = plotFormSchema.shape.radiusM.safeParse(useWatch({ name: 'radiusM' })).data;
@@ -39,14 +44,13 @@ export function SiteCard({ site }: { readonly site: PlotSite }): ReactElement {
 
   return (
     <Card>
-      <AppText variant="label">
-        {terms.fields.position} · {plots.mapHint}
-      </AppText>
-      <PlotMap
-        site={site}
-        radiusM={radiusM}
-        onTap={(position) => setPlace({ source: 'map', position })}
-      />
+      <Labelled label={`${terms.fields.position} · ${plots.mapHint}`} error={error} isTall>
+        <PlotMap
+          site={site}
+          radiusM={radiusM}
+          onTap={(position) => setPlace({ source: 'map', position })}
+        />
+      </Labelled>
       {otherStand && (
         <Button
           tone="accent"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FigureTile } from '@/components/Card/FigureTile';
 import { Inline } from '@/components/Layout/Inline';
@@ -8,16 +9,21 @@ import { describeValue, nameUnit } from '@/utils/describe-field';
 
 import { openStandForm } from './stand-links';
 
+/** Holds the longest Swedish label, and three fit across a phone. */
+const TILE_WIDTH = 116;
+
 /** Each tile opens the form at its own field. */
 export function StandFigures({ stand }: { readonly stand: Stand }): ReactElement {
   const texts = useTexts();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   return (
     <Inline>
       {STAND_FIGURES.map((name) => (
         <FigureTile
           key={name}
           small
+          width={TILE_WIDTH * fontScale}
           label={texts.terms.fields[name]}
           value={describeValue(STAND_FIELDS[name], stand[name], texts, format)}
           unit={nameUnit(STAND_FIELDS[name], texts)}

@@ -21,6 +21,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useForestCheck } from '@/hooks/useForestCheck';
 import { useChildren, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+import { nameInStand } from '@/utils/describe-draft';
 
 import { GoneScreen } from './GoneScreen';
 
@@ -31,7 +32,7 @@ function LandUseForm({ stand }: { readonly stand: Stand }): ReactElement {
   const checkForest = useForestCheck(stand);
   const { form, title, initial, problem, submit, save } = useDraftForm({
     href: `/stand-land-use?id=${stand.id}`,
-    title: (texts) => texts.stands.landUseOf(stand.number),
+    title: (texts) => nameInStand(texts.terms.entities.landUseArea, stand, texts),
     schema: landUseFormSchema,
     initial: { rows: rowsOf(stored) },
     recordIds: stored.map((row) => row.id),

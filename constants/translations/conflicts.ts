@@ -85,7 +85,11 @@ export const conflicts = bilingual(
     confirmTitle: 'Detta ändrar också',
     droppedTitle: 'Detta arbete försvinner också',
     discardTitle: 'Slänga dessa ändringar?',
-    chosen: { keepMine: 'Din behålls', fitMine: 'Din anpassas och behålls', drop: 'Din är slängd' },
+    chosen: {
+      keepMine: 'Din ändring behålls',
+      fitMine: 'Din ändring anpassas',
+      drop: 'Din ändring är slängd',
+    },
     cannotUndo: 'Valet går inte att ångra, eftersom detta har ändrats igen.',
     reconciled: 'Ditt arbete korsade en kollegas och har anpassats:',
   },

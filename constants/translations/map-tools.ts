@@ -120,7 +120,7 @@ export const mapTools = bilingual(
         start: 'Tryck på avdelningens brytpunkter',
         ready: 'Tryck på fler brytpunkter, eller spara',
       },
-      reshape: { start: 'Dra en brytpunkt, eller tryck på gränsen för en ny' },
+      reshape: { start: 'Dra en brytpunkt, eller tryck dit en ny' },
       redraw: {
         start: 'Rita den nya sträckan, från gräns till gräns',
         ready: 'Fortsätt, justera linjen eller spara',

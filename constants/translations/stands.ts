@@ -44,7 +44,6 @@ export const stands = bilingual(
       clear: 'Leave empty',
     },
 
-    landUseOf: (number: string) => `Land use, stand ${number}`,
     editLandUse: 'Edit land use',
     addLandUse: 'Add land use',
     removeLandUse: (name: string) => `Remove ${name}`,
@@ -122,7 +121,6 @@ export const stands = bilingual(
       clear: 'Lämna tomma',
     },
 
-    landUseOf: (number) => `Ägoslag, avdelning ${number}`,
     editLandUse: 'Ändra ägoslag',
     addLandUse: 'Lägg till ägoslag',
     removeLandUse: (name) => `Ta bort ${name.toLowerCase()}`,

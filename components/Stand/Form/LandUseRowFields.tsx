@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,9 @@ import { colors, spacing } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
 import { LAND_USE_CLASSES, LAND_USE_FIELDS } from '@/domain/schema/land-use';
 import { useFormat, useTexts } from '@/hooks/useTexts';
+
+/** As a Swedish plan lists them, which also takes a row less on a phone. */
+const LISTED_CLASSES = union(['productiveForest', 'mire', 'rock'] as const, LAND_USE_CLASSES);
 
 interface Props {
   readonly index: number;
@@ -35,7 +39,7 @@ export function LandUseRowFields({
       <ChoiceField
         name={`rows.${index}.class`}
         label={terms.fields.class}
-        choices={LAND_USE_CLASSES.map((value) => ({ value, label: terms.landUse[value] }))}
+        choices={LISTED_CLASSES.map((value) => ({ value, label: terms.landUse[value] }))}
       />
       <View style={styles.line}>
         <NumberField
