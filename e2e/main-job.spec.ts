@@ -72,6 +72,10 @@ test('a half-filled form asks before it is left, and is offered again after a ki
   await page.getByLabel('Mean height (m)').pressSequentially('12,5');
   await planner.tap('Back');
   await planner.tap('Keep editing');
+  await planner.tap('Back');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toBeHidden();
 
   await page.goto('/');
   await planner.tap('Continue');

@@ -70,9 +70,16 @@ test('at 390x844, 70% of the screen is free map, and 45% with a stand selected',
   const withStand = await freePercent();
   await expectInView(planner, stand);
 
+  const cdp = await context.newCDPSession(page);
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await expect(page.getByRole('tablist')).toBeHidden();
+  const withHomeBar = await freePercent();
+  await expectInView(planner, stand);
+
   await planner.tap(common.close);
   const withoutStand = await freePercent();
-  expect(withStand).toBeGreaterThanOrEqual(45);
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+  expect(Math.min(withStand, withHomeBar)).toBeGreaterThanOrEqual(45);
   expect(Math.min(withNotice, withoutStand)).toBeGreaterThanOrEqual(70);
 
   await planner.tap(map.planMenu);

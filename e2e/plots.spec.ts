@@ -156,6 +156,7 @@ test('without location a plot is placed on the map, then changed and deleted', a
   await expect(page.getByRole('button', { name: 'Use my position' })).toBeDisabled();
   await planner.tap('Save');
   await expect(page.getByText('The plot needs a position')).toBeVisible();
+  await expect(page.getByTestId('plot-map')).toBeInViewport({ ratio: 1 });
   await page.getByTestId('plot-map').click();
   await page.getByLabel('Radius (m)').fill('7,98');
   await page.getByLabel('Date').fill('2026-10-05');

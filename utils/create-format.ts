@@ -13,6 +13,8 @@ export interface Format {
   count(value: number): string;
   /** In the unit that Settings asks for. */
   area(squareMetres: number, hectareDecimals?: number): string;
+  /** With its sign, between the two as `area` rounds them. Undefined if they read the same. */
+  areaChange(fromM2: number, toM2: number): string | undefined;
   /** Always in hectares with two decimals. */
   hectares(areaHa: number): string;
   /** In whole metres. */
@@ -42,6 +44,11 @@ export function createFormat(language: Language, unitsHa: boolean): Format {
       unitsHa
         ? `${format.number(squareMetres / 10_000, hectareDecimals)} ha`
         : `${format.count(squareMetres)} m²`,
+    areaChange(fromM2, toM2) {
+      const [from, to] = [fromM2, toM2].map((each) => roundCleanly(each, unitsHa ? -2 : 0));
+      if (from === to) return undefined;
+      return `${to < from ? '−' : '+'}${format.area(Math.abs(to - from))}`;
+    },
     hectares: (areaHa) => `${format.number(areaHa, 2)} ha`,
     length: (metres) => `${format.count(metres)}${NO_BREAK_SPACE}m`,
     bytes: (count) =>

@@ -6,7 +6,7 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/Button/RoundButton';
 import { keyboardInScroll } from '@/components/Input/keyboard-in-scroll';
@@ -43,8 +43,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const texts = useTexts();
+  const { bottom } = useSafeAreaInsets();
   return (
     <SafeAreaView style={styles.page} edges={subPage ? undefined : ['top', 'left', 'right']}>
+      {footer && <View style={[styles.underFooter, { height: bottom }]} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[!isWide && styles.column, styles.header]}>
           <View style={subPage ? undefined : styles.blank}>
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.tight,
   },
   footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
+  underFooter: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.card },
   footer: { gap: spacing.gap, paddingHorizontal: spacing.formGutter, paddingVertical: spacing.gap },
 });
 

@@ -46,9 +46,8 @@ export function ToolReadout({ tool, sketch }: Props): ReactElement {
   };
   const describeChange = ({ standId, outline }: SketchedStand): string => {
     const saved = standId && currentRecords().get('stand', standId);
-    if (!saved) return '';
-    const changeM2 = areaM2(outline) - areaM2(saved.geometry);
-    return ` (${changeM2 < 0 ? '−' : '+'}${format.area(Math.abs(changeM2))})`;
+    const change = saved && format.areaChange(areaM2(saved.geometry), areaM2(outline));
+    return change ? ` (${change})` : '';
   };
   const { results, line = [], lineKind } = dragged ?? sketch;
   const measure = dragged ? flatAreaM2 : areaM2;
