@@ -16,7 +16,7 @@ import { useTexts } from './useTexts';
 
 interface Options<Values extends FieldValues> extends DraftOptions {
   readonly schema: z.ZodType<Values, FieldValues>;
-  readonly initial: DefaultValues<Values>;
+  readonly initial: NoInfer<{ [Name in keyof Values]?: Values[Name] | null }>;
 }
 
 export interface DraftForm<Values extends FieldValues> {

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import isNil from 'lodash/isNil';
 import type { Language } from '@/constants/translations/catalogue';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 
@@ -10,7 +11,7 @@ export interface Format {
   /** With `decimals`, exactly that many; without, as many as it has. */
   number(value: number | null | undefined, decimals?: number): string;
   /** A large whole number, with its thousands set apart. */
-  count(value: number): string;
+  count(value: number | null | undefined): string;
   /** In the unit that Settings asks for. */
   area(squareMetres: number, hectareDecimals?: number): string;
   /** With its sign, between the two as `area` rounds them. Undefined if they read the same. */
@@ -34,12 +35,15 @@ const isToday = (timestamp: string): boolean => dayjs(timestamp).isSame(dayjs(),
 export function createFormat(language: Language, unitsHa: boolean): Format {
   const format: Format = {
     number(value, decimals) {
-      if (value === null || value === undefined) return UNKNOWN;
+      if (isNil(value)) return UNKNOWN;
       const text =
         decimals === undefined ? String(value) : roundCleanly(value, decimals).toFixed(decimals);
       return language === 'sv' ? text.replace('.', ',') : text;
     },
-    count: (value) => String(roundCleanly(value, 0)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
+    count: (value) =>
+      isNil(value)
+        ? UNKNOWN
+        : String(roundCleanly(value, 0)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE),
     area: (squareMetres, hectareDecimals = 2) =>
       unitsHa
         ? `${format.number(squareMetres / 10_000, hectareDecimals)} ha`

@@ -8,7 +8,7 @@ import type { Share } from '@/domain/summary/divide';
 import type { CategoryWork, Work } from '@/domain/summary/proposed-work';
 import type { ClassRow, PlanSummary, Stock } from '@/domain/summary/summarise-plan';
 
-import { UNKNOWN, type Format } from './create-format';
+import type { Format } from './create-format';
 import { describeAgeClass, describeClass } from './describe-class';
 
 /** A sentence under a figure, and the stands that it is about, if any. */
@@ -56,10 +56,9 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
   const { summary, stands, terms } = texts;
   const { fields, units } = terms;
   const ha = (areaHa: number): string => format.number(areaHa, 2);
-  const whole = (value: number | null): string => (value === null ? UNKNOWN : format.count(value));
   /** A total that leaves out what is unknown must not read as the whole. */
   const atLeast = (total: number | null, lacking: readonly string[]): string =>
-    (total !== null && lacking.length > 0 ? '≥\u00a0' : '') + whole(total);
+    (total !== null && lacking.length > 0 ? '≥\u00a0' : '') + format.count(total);
   const wordTotal = ({ total, lacking }: Stock): string => atLeast(total, lacking);
   const lacks = (figure: string, standIds: readonly string[] = []): SummaryNote[] =>
     about(standIds, (count) => summary.lacks(figure, count));
@@ -89,7 +88,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
     rows: readonly ClassRow<Key>[],
     name: (key: Key, texts: Texts) => string,
   ): SummaryTable {
-    const volumeCells = (stock: Stock): string[] => [wordTotal(stock), whole(stock.perHa)];
+    const volumeCells = (stock: Stock): string[] => [wordTotal(stock), format.count(stock.perHa)];
     return {
       id,
       title,
@@ -150,7 +149,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
         unit: units.percent,
       },
       { label: stands.totalVolume, value: wordTotal(plan.volume), unit: units.m3 },
-      { label: summary.meanVolume, value: whole(plan.volume.perHa), unit: units.m3PerHa },
+      { label: summary.meanVolume, value: format.count(plan.volume.perHa), unit: units.m3PerHa },
       { label: summary.growth, value: wordTotal(plan.growth), unit: summary.perYear },
       {
         label: summary.meanGrowth,
@@ -180,7 +179,9 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
         id: 'species',
         title: summary.volumeBySpecies,
         columns: [units.m3, units.percent],
-        rows: plan.species.map((row) => wordShare(row, (key) => nameOf(terms.species, key), whole)),
+        rows: plan.species.map((row) =>
+          wordShare(row, (key) => nameOf(terms.species, key), format.count),
+        ),
         totals: [wordTotal(plan.volume), totalPct(plan.species)],
         notes: [
           ...lacks(fields.speciesMix, unrecorded(plan.species)),

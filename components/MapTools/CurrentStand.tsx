@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { radii, softShadow } from '@/constants/theme';
 import { standAt } from '@/domain/geometry/stand-at';
-import { useLocation } from '@/hooks/useLocation';
+import { useFreshFix } from '@/hooks/useLocation';
 import { useRecords } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
 import { selectStand } from '@/store/SelectionStore';
@@ -12,7 +12,7 @@ import { selectStand } from '@/store/SelectionStore';
 /** Names the stand that the user is in, and opens it. */
 export function CurrentStand(): ReactElement | null {
   const texts = useTexts().map;
-  const { fix } = useLocation();
+  const fix = useFreshFix();
   const stand = useRecords((records) => fix && standAt(records, fix.position));
   if (!stand) return null;
   return (

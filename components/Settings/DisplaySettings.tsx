@@ -4,14 +4,10 @@ import { Group } from '@/components/Card/Group';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { spacing } from '@/constants/theme';
+import { LANGUAGES } from '@/constants/translations/catalogue';
 import { useLanguage, useTexts } from '@/hooks/useTexts';
 import { chooseLanguage } from '@/store/LanguageStore';
 import { changeSetting, useSettingsStore } from '@/store/SettingsStore';
-
-const LANGUAGES = [
-  { value: 'sv', label: 'Svenska' },
-  { value: 'en', label: 'English' },
-] as const;
 
 export function DisplaySettings(): ReactElement {
   const texts = useTexts().settings;

@@ -32,6 +32,7 @@ export function UrgentTreatment({ ground, numberOfLines }: Props): ReactElement 
       <AppText
         variant="label"
         color={colors.secondaryText}
+        numberOfLines={numberOfLines}
         maxFontSizeMultiplier={1.3}
         style={styles.text}
       >

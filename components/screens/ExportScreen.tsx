@@ -7,7 +7,7 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { Screen } from '@/components/Layout/Screen';
 import { Icon } from '@/components/Text/Icon';
-import type { Language } from '@/constants/translations/catalogue';
+import { LANGUAGES } from '@/constants/translations/catalogue';
 import { EXPORT_FORMATS } from '@/domain/schema/export';
 import type { Plan } from '@/domain/schema/plan';
 import { useExport } from '@/hooks/useExport';
@@ -16,8 +16,6 @@ import { useIsOffline } from '@/hooks/useSync';
 import { useLanguage, useTexts } from '@/hooks/useTexts';
 
 import { GoneScreen } from './GoneScreen';
-
-const LANGUAGES: readonly Language[] = ['sv', 'en'];
 
 function ExportChoices({ plan }: { readonly plan: Plan }): ReactElement {
   const texts = useTexts().handover;
@@ -39,12 +37,7 @@ function ExportChoices({ plan }: { readonly plan: Plan }): ReactElement {
         ))}
       </Group>
       <Labelled label={texts.language}>
-        <Chips
-          label={texts.language}
-          choices={LANGUAGES.map((value) => ({ value, label: texts.languages[value] }))}
-          selected={[lang]}
-          onPress={setLang}
-        />
+        <Chips label={texts.language} choices={LANGUAGES} selected={[lang]} onPress={setLang} />
       </Labelled>
       {isOffline && <Notice tone="warning" text={texts.offline} />}
       {unsynced > 0 && <Notice tone="warning" text={texts.unsynced(unsynced)} />}

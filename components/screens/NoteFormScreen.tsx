@@ -43,7 +43,7 @@ function NoteForm({ href, target, existing }: Props): ReactElement {
       return `${existing ? entities.note : newNote} · ${owner}`;
     },
     schema,
-    initial: { text: existing?.text, templateId: existing?.templateId ?? null },
+    initial: { text: existing?.text ?? null, templateId: existing?.templateId ?? null },
     recordIds: existing ? [existing.id] : [],
   });
   const onSave = submit((values) =>

@@ -20,7 +20,7 @@ import { signOut } from '@/store/session-actions';
 import { useSessionStore } from '@/store/SessionStore';
 
 export function SettingsScreen(): ReactElement {
-  const { settings: texts, common, privacy } = useTexts();
+  const { settings: texts, common, privacy, offlineMaps } = useTexts();
   const email = useSessionStore((session) => session.email);
   const queued = useQueueLength();
   const isOffline = useIsOffline();
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
       <Group>
         <Row
           icon="map-outline"
-          label={texts.offlineMaps}
+          label={offlineMaps.title}
           onPress={() => router.push('/offline-maps')}
         />
         <Row

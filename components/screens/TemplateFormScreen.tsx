@@ -23,7 +23,7 @@ export function TemplateFormScreen(): ReactElement {
     href: id ? `/template?id=${id}` : '/template',
     title: (texts) => texts.notes.template,
     schema,
-    initial: { title: existing?.title ?? '', body: existing?.body ?? '' },
+    initial: { title: existing?.title ?? null, body: existing?.body ?? null },
     recordIds: [],
   });
 

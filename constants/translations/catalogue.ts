@@ -59,6 +59,13 @@ const SECTIONS = {
 };
 
 export type Language = 'en' | 'sv';
+
+/** Each in its own words. */
+export const LANGUAGES = [
+  { value: 'sv', label: 'Svenska' },
+  { value: 'en', label: 'English' },
+] as const;
+
 export type Texts = { readonly [Name in keyof typeof SECTIONS]: (typeof SECTIONS)[Name]['en'] };
 
 const textsIn = (language: Language): Texts => mapValues(SECTIONS, language) as Texts;

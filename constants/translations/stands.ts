@@ -1,5 +1,6 @@
 import { bilingual } from './bilingual';
 import { percent } from './percent';
+import { standCount } from './stand-count';
 
 export const stands = bilingual(
   {
@@ -63,14 +64,13 @@ export const stands = bilingual(
 
     list: 'Stand list',
     search: 'Search stands',
-    showStands: (count: number) => `Show ${count} ${count === 1 ? 'stand' : 'stands'}`,
+    showStands: (count: number) => `Show ${standCount.en(count)}`,
     noYear: 'No year',
     clearFilters: 'Clear filters',
     progress: (done: number, all: number) => `${done} of ${all} done`,
     standCount: 'Stands',
     totalArea: 'Total area',
     totalVolume: 'Total volume',
-    volumeUnit: 'm³',
     productiveArea: (area: string) => `Volume and treatments count the productive forest, ${area}.`,
     volumeMissing: (count: number) =>
       `Volume is not recorded for ${count === 1 ? 'one stand' : `${count} stands`}.`,
@@ -139,14 +139,13 @@ export const stands = bilingual(
 
     list: 'Avdelningslista',
     search: 'Sök avdelning',
-    showStands: (count) => `Visa ${count} ${count === 1 ? 'avdelning' : 'avdelningar'}`,
+    showStands: (count) => `Visa ${standCount.sv(count)}`,
     noYear: 'Utan år',
     clearFilters: 'Rensa filter',
     progress: (done, all) => `${done} av ${all} inventerade`,
     standCount: 'Avdelningar',
     totalArea: 'Total areal',
     totalVolume: 'Totalt virkesförråd',
-    volumeUnit: 'm³sk',
     productiveArea: (area) => `Virkesförråd och åtgärder räknas på produktiv skogsmark, ${area}.`,
     volumeMissing: (count) =>
       `Virkesförråd saknas för ${count === 1 ? 'en avdelning' : `${count} avdelningar`}.`,

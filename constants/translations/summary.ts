@@ -1,8 +1,7 @@
 import { bilingual } from './bilingual';
+import { standCount } from './stand-count';
 
-const stands = (count: number): string => (count === 1 ? '1 stand' : `${count} stands`);
-const avdelningar = (count: number): string =>
-  `${count} ${count === 1 ? 'avdelning' : 'avdelningar'}`;
+const { en: stands, sv: avdelningar } = standCount;
 
 export const summary = bilingual(
   {

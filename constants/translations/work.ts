@@ -1,8 +1,7 @@
 import { bilingual } from './bilingual';
+import { standCount } from './stand-count';
 
-const stands = (count: number): string => (count === 1 ? '1 stand' : `${count} stands`);
-const avdelningar = (count: number): string =>
-  count === 1 ? '1 avdelning' : `${count} avdelningar`;
+const { en: stands, sv: avdelningar } = standCount;
 
 /** Work carried out, and figures brought forward. */
 export const work = bilingual(

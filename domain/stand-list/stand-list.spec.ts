@@ -111,6 +111,13 @@ describe('totals', () => {
     expect(doneCountOf(listed)).toBe(2);
   });
 
+  it('give no volume, rather than 0, when no forest has one recorded', () => {
+    const stands = [stand('1', { volumeM3ha: null }), stand('2')];
+    const mire = { standId: '2', class: 'mire', areaHa: 1 };
+    expect(totalsOf(listStands(stands, [], [mire]), true).volumeM3).toBeNull();
+    expect(totalsOf(listStands(stands.slice(1), [], [mire]), true).volumeM3).toBe(0);
+  });
+
   it('count only the share of a stand that the matching treatments cover', () => {
     const { treatedM2 } = totalsOf(found({ seasons: ['frozenGround'] }), true);
     expect(Object.fromEntries(treatedM2)).toEqual({ thinning: 30_000, finalFelling: 40_000 });

@@ -11,8 +11,8 @@ import { unfoldSteps, type ListedStand } from './filter-stands';
 export interface StandTotals {
   readonly areaM2: number;
   readonly productiveM2: number;
-  /** Volume per hectare times productive area, over the stands whose volume is known. */
-  readonly volumeM3: number;
+  /** Volume per hectare times productive area, where it is known. Null if no forest has one. */
+  readonly volumeM3: number | null;
   readonly unknownVolumeCount: number;
   /** Each step covers its treatment's share of its stand's productive area. */
   readonly treatedM2: ReadonlyMap<TreatmentCategory, number>;
@@ -34,6 +34,9 @@ function shownProductiveM2({ stand, productiveHa }: ListedStand, unitsHa: boolea
 
 export function totalsOf(listed: readonly ListedStand[], unitsHa: boolean): StandTotals {
   const volumes = listed.map(({ stand, productiveHa }) => measureVolumeM3(stand, productiveHa));
+  const forest = listed.filter(({ productiveHa }) => productiveHa > 0);
+  const unknownVolumeCount = volumes.filter((volume) => volume === undefined).length;
+  const isVolumeUnknown = forest.length > 0 && unknownVolumeCount === forest.length;
   const treatedM2 = new Map<TreatmentCategory, number>();
   for (const each of listed) {
     for (const { category, areaSharePct } of unfoldSteps(each.treatments)) {
@@ -48,8 +51,8 @@ export function totalsOf(listed: readonly ListedStand[], unitsHa: boolean): Stan
   return {
     areaM2: sumBy(listed, ({ stand }) => shownAreaM2(stand, unitsHa)),
     productiveM2: sumBy(listed, (each) => shownProductiveM2(each, unitsHa)),
-    volumeM3: sumBy(volumes, (volume) => volume ?? 0),
-    unknownVolumeCount: volumes.filter((volume) => volume === undefined).length,
+    volumeM3: isVolumeUnknown ? null : sumBy(volumes, (volume) => volume ?? 0),
+    unknownVolumeCount,
     treatedM2,
   };
 }

@@ -63,7 +63,7 @@ export function StandListTotals({ all, found }: Props): ReactElement {
           small
           label={stands.totalVolume}
           value={format.count(totals.volumeM3)}
-          unit={stands.volumeUnit}
+          unit={terms.units.m3}
         />
       </Inline>
       {totals.productiveM2 !== totals.areaM2 && (

@@ -56,7 +56,7 @@ export const TableRow = memo(function TableRow(props: Props): ReactElement {
     .map(({ by }) => `${nameColumn(by, texts)} ${words[by]}`);
 
   function drawCell(by: SortColumn): ReactElement {
-    if (by === 'treatment') return <UrgentTreatment ground={listed} numberOfLines={2} />;
+    if (by === 'treatment') return <UrgentTreatment ground={listed} numberOfLines={3} />;
     if (by === 'attention' && !flags.includes(by))
       return <AttentionCount count={concerns.length} />;
     const look = {

@@ -11,7 +11,6 @@ import { byLandUseClass } from '@/domain/schema/land-use';
 import { STAND_FIELDS, STAND_FIGURES } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
 import type { ListedStand } from '@/domain/stand-list/filter-stands';
-import { UNKNOWN } from '@/utils/create-format';
 import { describeFigure, describeValue, nameField, nameUnit } from '@/utils/describe-field';
 import { describeMix } from '@/utils/describe-species';
 import { describeStep, describeWork } from '@/utils/describe-treatment';
@@ -93,7 +92,7 @@ function writeRow(listed: ListedStand, printing: Printing): TableCell[] {
     format.number(stand.areaHa, 2),
     format.number(productiveHa, 2),
     ...IN_COLUMNS.map((name) => describeValue(STAND_FIELDS[name], stand[name], texts, format)),
-    volumeM3 === undefined ? UNKNOWN : format.count(volumeM3),
+    format.count(volumeM3),
   ];
   return [
     { text: stand.number, bold: true },
