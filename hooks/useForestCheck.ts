@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 import isEmpty from 'lodash/isEmpty';
 
 import type { ForestLoss } from '@/domain/commands/edit-stand';
+import type { LandUseRow } from '@/domain/forms/land-use-form';
 import { clearForestFigures, hasForestWork, needsForest } from '@/domain/rules/forest-figures';
-import type { LandUseRow } from '@/domain/schema/land-use-form';
 import type { Stand } from '@/domain/schema/stand';
 import { choose } from '@/store/QuestionStore';
 import { nameSteps } from '@/utils/describe-treatment';

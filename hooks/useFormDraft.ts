@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { inEveryLanguage, type Texts } from '@/constants/translations/catalogue';
-import { restoreDraft, type FormContent, type Restored } from '@/domain/drafts/restore-draft';
+import { restoreDraft, type FormContent, type Restored } from '@/domain/forms/restore-draft';
 import type { Seen } from '@/domain/sync/local-view';
 import { discardDraft, keepDraft, useDraftStore } from '@/store/DraftStore';
 import { usePlanStore } from '@/store/PlanStore';

@@ -1,6 +1,6 @@
+import type { StandFormValues } from '@/domain/forms/stand-form';
 import { dateTypedFigures, type ForecastFigure } from '@/domain/rules/typed-figures';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
-import type { StandFormValues } from '@/domain/schema/stand-form';
 import { choose } from '@/store/QuestionStore';
 import { describeFigure, describeValue, nameField } from '@/utils/describe-field';
 

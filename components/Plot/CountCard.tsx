@@ -11,6 +11,8 @@ import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
 import { spacing } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
+import { METHOD_SPECS, METHODS, type Method } from '@/domain/forms/plot-form';
+import { figuresOf } from '@/domain/plots/plot-figures';
 import {
   basalAreaOf,
   hasBasalArea,
@@ -19,7 +21,6 @@ import {
   stemsPerHaOf,
   type Plot,
 } from '@/domain/plots/read-plot';
-import { figuresOf } from '@/domain/rules/plot-figures';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { ask } from '@/store/QuestionStore';
@@ -28,7 +29,6 @@ import { nameUnit } from '@/utils/describe-field';
 
 import { CountRow } from './CountRow';
 import { FactorChips } from './FactorChips';
-import { METHOD_SPECS, METHODS, type Method } from './plot-form';
 import { RadiusChips } from './RadiusChips';
 import { SpeciesBar } from './SpeciesBar';
 import type { Methods } from './useMethods';

@@ -8,13 +8,13 @@ import { NumberField } from '@/components/Form/NumberField';
 import { AppText } from '@/components/Text/AppText';
 import { colors, radii, spacing, typeScale } from '@/constants/theme';
 import { nameOf } from '@/constants/translations/bilingual';
+import { METHOD_SPECS, type Method } from '@/domain/forms/plot-form';
 import { countTree } from '@/domain/rules/relascope';
 import type { Species } from '@/domain/schema/species';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { UNKNOWN } from '@/utils/create-format';
 import { speciesColor } from '@/utils/describe-species';
 
-import { METHOD_SPECS, type Method } from './plot-form';
 import { SpeciesDot } from './SpeciesDot';
 
 interface Props {

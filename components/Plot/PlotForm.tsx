@@ -11,6 +11,17 @@ import { FormScreen } from '@/components/Form/FormScreen';
 import { changedFields } from '@/domain/commands/command';
 import { deletePlot, savePlot, type PlotInput } from '@/domain/commands/save-plot';
 import { latitudeOf } from '@/domain/estimates/volume';
+import {
+  hasEntries,
+  hasMoreMeasured,
+  newPlotValues,
+  plotFields,
+  plotFormSchema,
+  plotInHand,
+  savedPlotValues,
+  type Carried,
+  type PlotFormValues,
+} from '@/domain/forms/plot-form';
 import { chooseUsualPlots } from '@/domain/plots/choose-plots';
 import type { AppliedFigures } from '@/domain/plots/propose-figures';
 import { isApplicable } from '@/domain/plots/read-plot';
@@ -27,17 +38,6 @@ import { DetailsCard } from './DetailsCard';
 import { MeanLine } from './MeanLine';
 import { Measurements } from './Measurements';
 import { namePlot, standOfPlot } from './name-plot';
-import {
-  hasEntries,
-  hasMoreMeasured,
-  newPlotValues,
-  plotFields,
-  plotFormSchema,
-  plotInHand,
-  savedPlotValues,
-  type Carried,
-  type PlotFormValues,
-} from './plot-form';
 import { standWarning } from './site-warnings';
 import { SiteCard } from './SiteCard';
 import { SiteStatus } from './SiteStatus';
@@ -77,7 +77,9 @@ export function PlotForm({ href, plot, standId, carried, onNext }: Props): React
     href,
     title: (each, values) => namePlot(standOfPlot(values as PlotFormValues), each),
     schema: plotFormSchema,
-    initial: plot ? savedPlotValues(plot) : newPlotValues(standId, settings, carried),
+    initial: plot
+      ? savedPlotValues(plot)
+      : newPlotValues(standId, settings, new Date().toISOString(), carried),
     recordIds: plot ? [plot.id] : [],
   });
   const opened = initial as PlotFormValues;

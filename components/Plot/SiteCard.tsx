@@ -5,10 +5,10 @@ import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Labelled } from '@/components/Input/Labelled';
 import { LocationPrompt } from '@/components/Location/LocationPrompt';
+import { placeOf, plotFormSchema, type Place } from '@/domain/forms/plot-form';
 import { useFreshFix, useLocationPermission } from '@/hooks/useLocation';
 import { useTexts } from '@/hooks/useTexts';
 
-import { placeOf, plotFormSchema, type Place } from './plot-form';
 import { PlotMap } from './PlotMap';
 import type { PlotSite } from './usePlotSite';
 

@@ -1,10 +1,9 @@
 import type { Texts } from '@/constants/translations/catalogue';
+import type { PlotFormValues } from '@/domain/forms/plot-form';
 import { standAt } from '@/domain/geometry/stand-at';
 import type { Stand } from '@/domain/schema/stand';
 import { currentRecords } from '@/hooks/useRecords';
-
 import { nameInStand } from '@/utils/describe-draft';
-import type { PlotFormValues } from './plot-form';
 
 export function namePlot(stand: Stand | undefined, texts: Texts): string {
   return nameInStand(texts.terms.entities.samplePlot, stand, texts);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { isUsed, METHODS, type Method, type PlotFormValues } from '@/domain/forms/plot-form';
 import { useSettingsStore } from '@/store/SettingsStore';
-import { isUsed, METHODS, type Method, type PlotFormValues } from './plot-form';
 
 export interface Methods {
   /** Those that have a card. */

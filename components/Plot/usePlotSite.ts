@@ -1,13 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import type { FieldValues, UseFormSetValue } from 'react-hook-form';
 
+import { placeOf, type Place, type PlotFormValues } from '@/domain/forms/plot-form';
 import { contains } from '@/domain/geometry/contains';
 import { standAt } from '@/domain/geometry/stand-at';
 import type { Stand } from '@/domain/schema/stand';
 import { useFirstFix, useFreshFix } from '@/hooks/useLocation';
 import { useRecordEvenIfDeleted, useRecords } from '@/hooks/useRecords';
-
-import { placeOf, type Place, type PlotFormValues } from './plot-form';
 
 export interface PlotSite {
   readonly place: Place | null;

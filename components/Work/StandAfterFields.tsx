@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -7,14 +6,13 @@ import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { SpeciesMixFields } from '@/components/Stand/Form/SpeciesMixFields';
 import { AppText } from '@/components/Text/AppText';
-import { speciesMixOf } from '@/domain/rules/species-mix';
+import { isSameMix, mixIn, percentsOf } from '@/domain/forms/stand-form';
+import { FIGURES_AFTER } from '@/domain/forms/work-form';
 import { STAND_FIELDS, type Stand } from '@/domain/schema/stand';
-import { percentsOf, sharesIn } from '@/domain/schema/stand-form';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { describeValue } from '@/utils/describe-field';
 
 import { FigureChange } from './FigureChange';
-import { FIGURES_AFTER } from './work-form';
 
 interface Props {
   readonly stand: Stand;
@@ -29,7 +27,7 @@ export function StandAfterFields({ stand, onSubmit }: Props): ReactElement {
   const [category, cuttingClass, percents] = useWatch({
     name: ['category', 'cuttingClass', 'percents'],
   });
-  const isMixChanged = !isEqual(sharesIn(percents), sharesIn(percentsOf(stand.speciesMix ?? [])));
+  const isMixChanged = !isSameMix(percents, percentsOf(stand.speciesMix ?? []));
   const describeChange = (name: 'speciesMix' | 'cuttingClass', after: unknown): string => {
     const sides = [stand[name], after].map((each) =>
       describeValue(STAND_FIELDS[name], each, texts, format),
@@ -45,9 +43,7 @@ export function StandAfterFields({ stand, onSubmit }: Props): ReactElement {
         {cuttingClass !== (stand.cuttingClass ?? null) && (
           <AppText>{describeChange('cuttingClass', cuttingClass)}</AppText>
         )}
-        {isMixChanged && (
-          <AppText>{describeChange('speciesMix', speciesMixOf(sharesIn(percents)))}</AppText>
-        )}
+        {isMixChanged && <AppText>{describeChange('speciesMix', mixIn(percents))}</AppText>}
         {FIGURES_AFTER.map((name) => (
           <FigureChange key={name} stand={stand} name={name}>
             <NumberField

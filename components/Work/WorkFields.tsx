@@ -13,6 +13,7 @@ import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { Inline } from '@/components/Layout/Inline';
 import { AppText } from '@/components/Text/AppText';
+import { buildPastYearSpec, needsSpecies, type Ground } from '@/domain/forms/work-form';
 import {
   findVolumeBefore,
   growUntilWork,
@@ -22,8 +23,6 @@ import {
 import { removesWood } from '@/domain/rules/treatment-steps';
 import { SPECIES } from '@/domain/schema/species';
 import { useTexts } from '@/hooks/useTexts';
-
-import { buildPastYearSpec, needsSpecies, type Ground } from './work-form';
 
 function PlantedSpeciesField(): ReactElement {
   const { terms, work } = useTexts();
@@ -55,8 +54,8 @@ export function WorkFields({ stand, productiveHa, plannedYear, asksShare }: Prop
   const { work } = useTexts();
   const { setValue } = useFormContext();
   const values = useWatch();
-  const yearSpec = buildPastYearSpec();
-  const thisYear = yearSpec.max;
+  const thisYear = new Date().getFullYear();
+  const yearSpec = buildPastYearSpec(thisYear);
   const years = uniq([thisYear - 1, thisYear, Math.min(plannedYear ?? thisYear, thisYear)]);
   const isCut = removesWood(values.category);
   const inventoryYear = stand.inventoryYear ?? thisYear;

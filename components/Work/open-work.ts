@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { splitOffPart, type SeenTreatment, type WorkedPart } from '@/domain/commands/carry-out';
 import type { Editor } from '@/domain/editor/editor';
 import { findLineFor } from '@/domain/editor/tools/work-part';
+import type { Ground } from '@/domain/forms/work-form';
 import { buildProposalKey } from '@/domain/rules/completed-work';
 import { readProductiveHa } from '@/domain/rules/productive-area';
 import type { Position } from '@/domain/schema/polygon';
@@ -11,8 +12,6 @@ import type { Treatment } from '@/domain/schema/treatment';
 import { currentRecords } from '@/hooks/useRecords';
 import { useDraftStore } from '@/store/DraftStore';
 import { editorDraftKey } from '@/store/EditorStore';
-
-import type { Ground } from './work-form';
 
 export type WorkParams = {
   standId: string;

@@ -11,6 +11,9 @@ import { CategoryField } from '@/components/Treatment/CategoryField';
 import { openWork, type OpenedWork, type WorkParams } from '@/components/Work/open-work';
 import { StandAfterFields } from '@/components/Work/StandAfterFields';
 import { useSuggestedValues } from '@/components/Work/useSuggestedValues';
+import { WorkFields } from '@/components/Work/WorkFields';
+import { nameOf } from '@/constants/translations/bilingual';
+import { carryOut, proposeNextStep } from '@/domain/commands/carry-out';
 import {
   buildWorkSchema,
   initialWorkValues,
@@ -18,10 +21,7 @@ import {
   readWorkForm,
   suggestValues,
   type WorkFormValues,
-} from '@/components/Work/work-form';
-import { WorkFields } from '@/components/Work/WorkFields';
-import { nameOf } from '@/constants/translations/bilingual';
-import { carryOut, proposeNextStep } from '@/domain/commands/carry-out';
+} from '@/domain/forms/work-form';
 import { WORK_CATEGORIES } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
@@ -68,12 +68,13 @@ function CarryOutForm(opened: OpenedWork): ReactElement {
   const { terms, work } = useTexts();
   const checkFigures = useFigureCheck();
   const treatment = proposal?.treatment;
-  const [schema] = useState(() => buildWorkSchema(ground));
+  const thisYear = new Date().getFullYear();
+  const [schema] = useState(() => buildWorkSchema(ground, thisYear));
   const { form, title, problem, submit, save, store } = useDraftForm<WorkFormValues>({
     href,
     title: (each) => nameInStand(each.work.title, stand, each),
     schema,
-    initial: initialWorkValues(ground, treatment, typed),
+    initial: initialWorkValues(ground, thisYear, treatment, typed),
     recordIds: treatment ? [stand.id, treatment.id] : [stand.id],
   });
   useSuggestedValues(

@@ -10,9 +10,9 @@ import { NumberField } from '@/components/Form/NumberField';
 import { TableField } from '@/components/Form/TableField';
 import { TextField } from '@/components/Form/TextField';
 import { CategoryField } from '@/components/Treatment/CategoryField';
-import { buildPastYearSpec } from '@/components/Work/work-form';
 import { deleteCompletedWork, editCompletedWork } from '@/domain/commands/carry-out';
 import { changedFields } from '@/domain/commands/command';
+import { buildPastYearSpec } from '@/domain/forms/work-form';
 import {
   completedTreatmentFieldsSchema,
   type CompletedTreatment,
@@ -23,8 +23,8 @@ import { WORK_CATEGORIES } from '@/domain/schema/treatment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
-
 import { nameInStand } from '@/utils/describe-draft';
+
 import { GoneScreen } from './GoneScreen';
 
 interface Props {
@@ -34,7 +34,7 @@ interface Props {
 
 function CompletedWorkForm({ stand, record }: Props): ReactElement {
   const { terms, work, common } = useTexts();
-  const yearSpec = buildPastYearSpec();
+  const yearSpec = buildPastYearSpec(new Date().getFullYear());
   const schema = completedTreatmentFieldsSchema
     .omit({ standId: true, proposalKey: true, recordedAt: true })
     .extend({ year: yearSpec.schema });

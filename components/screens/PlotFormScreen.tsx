@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import type { Carried } from '@/components/Plot/plot-form';
 import { PlotForm } from '@/components/Plot/PlotForm';
+import type { Carried } from '@/domain/forms/plot-form';
 import { useRecordEvenIfDeleted, useRecords } from '@/hooks/useRecords';
 
 import { GoneScreen } from './GoneScreen';

@@ -13,18 +13,17 @@ import { VolumeNotice } from '@/components/Stand/Form/VolumeNotice';
 import { nameOf } from '@/constants/translations/bilingual';
 import { changedFields } from '@/domain/commands/command';
 import { saveStandForm } from '@/domain/commands/edit-stand';
-import { speciesMixOf } from '@/domain/rules/species-mix';
-import type { FieldSpec } from '@/domain/schema/field-spec';
-import { STAND_FIELDS, STAND_FIGURES, type Stand, type StandFigure } from '@/domain/schema/stand';
 import {
   formValuesOf,
+  mixIn,
   needsScaling,
-  sharesIn,
   standFormSchema,
   totalOf,
   type Percents,
   type StandFormValues,
-} from '@/domain/schema/stand-form';
+} from '@/domain/forms/stand-form';
+import type { FieldSpec } from '@/domain/schema/field-spec';
+import { STAND_FIELDS, STAND_FIGURES, type Stand, type StandFigure } from '@/domain/schema/stand';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
 import { useInventoryCheck } from '@/hooks/useInventoryCheck';
@@ -64,7 +63,7 @@ function StandForm({ stand, focus }: Props): ReactElement {
     ask({
       title: stands.scaleMixTitle,
       message: stands.mixOff(totalOf(percents)),
-      items: speciesMixOf(sharesIn(percents)).map(
+      items: mixIn(percents).map(
         ({ species, percent }) =>
           `${nameOf(terms.species, species)} ${percents[species]} → ${common.percent(percent)}`,
       ),

@@ -7,7 +7,6 @@ import { Notice } from '@/components/Feedback/Notice';
 import { FormScreen } from '@/components/Form/FormScreen';
 import { LandUseRowFields } from '@/components/Stand/Form/LandUseRowFields';
 import { saveLandUse } from '@/domain/commands/edit-stand';
-import { landUseMismatch } from '@/domain/rules/land-use';
 import {
   fittingAreaHa,
   landUseFormSchema,
@@ -15,7 +14,8 @@ import {
   rowsOf,
   totalHaOf,
   type LandUseRow,
-} from '@/domain/schema/land-use-form';
+} from '@/domain/forms/land-use-form';
+import { landUseMismatch } from '@/domain/rules/land-use';
 import type { Stand } from '@/domain/schema/stand';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useForestCheck } from '@/hooks/useForestCheck';

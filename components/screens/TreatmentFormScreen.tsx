@@ -15,17 +15,17 @@ import { FollowUpFields, UsualChainButton } from '@/components/Treatment/FollowU
 import { PlannedYearField } from '@/components/Treatment/PlannedYearField';
 import { RemovalField } from '@/components/Treatment/RemovalField';
 import { ShareFields } from '@/components/Treatment/ShareFields';
-import {
-  initialTreatmentValues,
-  treatmentFormSchema,
-  type TreatmentFormValues,
-} from '@/components/Treatment/treatment-form';
 import { changedFields } from '@/domain/commands/command';
 import {
   deleteTreatment,
   saveTreatment,
   type TreatmentInput,
 } from '@/domain/commands/save-treatment';
+import {
+  initialTreatmentValues,
+  treatmentFormSchema,
+  type TreatmentFormValues,
+} from '@/domain/forms/treatment-form';
 import { shareTotal } from '@/domain/rules/treatment-rules';
 import { shareHolders, type Shares } from '@/domain/rules/treatment-shares';
 import { byUrgency } from '@/domain/rules/urgent-treatment';
@@ -35,8 +35,8 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useIsRemovedByMe } from '@/hooks/useIsRemovedByMe';
 import { useChildren, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useTexts } from '@/hooks/useTexts';
-
 import { nameInStand } from '@/utils/describe-draft';
+
 import { GoneScreen } from './GoneScreen';
 
 interface Props {

@@ -1,5 +1,5 @@
-import { fittingAreaHa, newRowBeside } from '@/domain/schema/land-use-form';
-import { formValuesOf, needsScaling, standFormSchema } from '@/domain/schema/stand-form';
+import { fittingAreaHa, newRowBeside } from '@/domain/forms/land-use-form';
+import { formValuesOf, needsScaling, standFormSchema } from '@/domain/forms/stand-form';
 import { environment } from '@/domain/testing/fixtures';
 
 import { saveLandUse, saveStandForm } from './edit-stand';

@@ -1,13 +1,10 @@
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
-import mapValues from 'lodash/mapValues';
 
+import type { LandUseRow } from '@/domain/forms/land-use-form';
+import { readChanges, type StandFormValues } from '@/domain/forms/stand-form';
 import { needsForest } from '@/domain/rules/forest-figures';
-import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { LandUseFields } from '@/domain/schema/land-use';
-import type { LandUseRow } from '@/domain/schema/land-use-form';
 import type { StandFields, StandStatus } from '@/domain/schema/stand';
-import { sharesIn, type StandFormValues } from '@/domain/schema/stand-form';
 import type { Treatment } from '@/domain/schema/treatment';
 
 import { changedFields, propose, remove, upsert, type Command } from './command';
@@ -23,17 +20,12 @@ export function setStandStatus(standId: string, status: StandStatus): Command {
   return editStand(standId, { status });
 }
 
-/** Saves what differs from what the form first showed. A changed mix is scaled to total 100. */
 export function saveStandForm(
   standId: string,
-  { percents: shownPercents, ...shown }: StandFormValues,
-  { percents, ...values }: StandFormValues,
+  shown: StandFormValues,
+  values: StandFormValues,
 ): Command {
-  const typed = mapValues(values, (value) => (value === '' ? null : value));
-  const changed = changedFields(shown, typed) as Partial<StandValues>;
-  if (!isEqual(sharesIn(shownPercents), sharesIn(percents)))
-    changed.speciesMix = speciesMixOf(sharesIn(percents));
-  return editStand(standId, changed);
+  return editStand(standId, readChanges(shown, values));
 }
 
 /** What goes from a stand that has no forest left, once the planner has agreed. */

@@ -7,11 +7,11 @@ import sumBy from 'lodash/sumBy';
 
 import { writeSiteIndex } from '@/domain/estimates/site-index';
 import { estimateVolume, type VolumeGap } from '@/domain/estimates/volume';
-import { figuresOf } from '@/domain/rules/plot-figures';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { Species } from '@/domain/schema/species';
 import type { StandFields } from '@/domain/schema/stand';
 
+import { figuresOf } from './plot-figures';
 import {
   basalAreaOf,
   estimatePlotSiteIndex,

@@ -3,11 +3,12 @@ import sumBy from 'lodash/sumBy';
 
 import { estimateSiteIndex, type SiteIndexEstimate } from '@/domain/estimates/site-index';
 import { toStemsPerHa } from '@/domain/estimates/stems';
-import { figuresOf } from '@/domain/rules/plot-figures';
 import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { SamplePlotFields } from '@/domain/schema/sample-plot';
 import type { Species } from '@/domain/schema/species';
 import type { SpeciesShare } from '@/domain/schema/stand';
+
+import { figuresOf } from './plot-figures';
 
 /** A saved plot, or the one on the form. */
 export type Plot = Omit<SamplePlotFields, 'standId' | 'lon'> & { readonly id: string };

@@ -1,5 +1,5 @@
+import { formValuesOf } from '@/domain/forms/stand-form';
 import { proposeFigures } from '@/domain/plots/propose-figures';
-import { formValuesOf } from '@/domain/schema/stand-form';
 
 import { dateTypedFigures } from './typed-figures';
 

@@ -1,7 +1,7 @@
 import pick from 'lodash/pick';
 
+import type { StandFormValues } from '@/domain/forms/stand-form';
 import type { Stand } from '@/domain/schema/stand';
-import type { StandFormValues } from '@/domain/schema/stand-form';
 
 import { withEarlierFigures } from './earlier-figures';
 import {

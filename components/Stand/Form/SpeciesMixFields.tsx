@@ -8,15 +8,8 @@ import { FieldGrid } from '@/components/Form/FieldGrid';
 import { NumberField } from '@/components/Form/NumberField';
 import { AppText } from '@/components/Text/AppText';
 import { nameOf } from '@/constants/translations/bilingual';
-import { speciesMixOf } from '@/domain/rules/species-mix';
+import { mixIn, needsScaling, percentsOf, totalOf, type Percents } from '@/domain/forms/stand-form';
 import { SPECIES_SHARE_FIELDS } from '@/domain/schema/stand';
-import {
-  needsScaling,
-  percentsOf,
-  sharesIn,
-  totalOf,
-  type Percents,
-} from '@/domain/schema/stand-form';
 import { useTexts } from '@/hooks/useTexts';
 
 interface Props {
@@ -31,7 +24,7 @@ export function SpeciesMixFields({ autoFocus, onSubmit }: Props): ReactElement {
   const total = Math.round(totalOf(percents));
 
   function scale(): void {
-    setValue('percents', percentsOf(speciesMixOf(sharesIn(percents))), { shouldValidate: true });
+    setValue('percents', percentsOf(mixIn(percents)), { shouldValidate: true });
   }
 
   return (

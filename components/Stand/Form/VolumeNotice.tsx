@@ -4,9 +4,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
 import { findDisagreeingEstimate, latitudeOf } from '@/domain/estimates/volume';
-import { speciesMixOf } from '@/domain/rules/species-mix';
+import { mixIn, standFormSchema } from '@/domain/forms/stand-form';
 import type { Stand } from '@/domain/schema/stand';
-import { sharesIn, standFormSchema } from '@/domain/schema/stand-form';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { describeFigure } from '@/utils/describe-field';
 
@@ -27,10 +26,7 @@ export function VolumeNotice({ stand }: { readonly stand: Stand }): ReactElement
   const { data } = stockSchema.safeParse(useWatch());
   const estimate =
     data &&
-    findDisagreeingEstimate(
-      { ...data, speciesMix: speciesMixOf(sharesIn(data.percents)) },
-      latitudeOf(stand),
-    );
+    findDisagreeingEstimate({ ...data, speciesMix: mixIn(data.percents) }, latitudeOf(stand));
   if (!data || estimate === undefined) return null;
   const [typed, estimated] = [data.volumeM3ha, estimate].map((value) =>
     describeFigure('volumeM3ha', value, texts, format),

@@ -66,6 +66,7 @@ export function placeOf({ position, accuracyM }: Fix): Place {
 export function newPlotValues(
   standId: string | undefined,
   settings: Settings,
+  takenAt: string,
   carried?: Carried,
 ): PlotFormValues {
   return {
@@ -77,7 +78,7 @@ export function newPlotValues(
     stems: BLANK_ROWS,
     relascopeFactor: settings.relascopeFactor,
     radiusM: settings.lastPlotRadiusM,
-    takenAt: new Date().toISOString(),
+    takenAt,
     ...pick(carried, 'species', 'radiusM', 'relascopeFactor'),
   };
 }

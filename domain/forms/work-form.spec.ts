@@ -2,13 +2,13 @@ import { treatment } from '@/domain/testing/fixtures';
 
 import { buildWorkSchema, initialWorkValues, readWorkForm } from './work-form';
 
-const YEAR = new Date().getFullYear();
+const YEAR = 2027;
 const stand = { number: '1', volumeM3ha: 200, ageYears: 45, inventoryYear: YEAR };
 
 function save(fields, typed?, old?) {
   const ground = { stand: { ...stand, ...old }, productiveHa: 2 };
-  const values = initialWorkValues(ground, treatment('s', fields), typed);
-  const { data, error } = buildWorkSchema(ground).safeParse(values);
+  const values = initialWorkValues(ground, YEAR, treatment('s', fields), typed);
+  const { data, error } = buildWorkSchema(ground, YEAR).safeParse(values);
   return data ? readWorkForm(ground, data) : error.issues.map(({ path }) => path.join());
 }
 
@@ -22,7 +22,7 @@ it('records 120 m³sk for a 30% thinning of 2 ha at 200, and leaves 140 per hect
 it('records half a cubic metre or half an are as the proposal showed it', () => {
   const read = (productiveHa, fields) => {
     const ground = { stand: { ...stand, volumeM3ha: 250 }, productiveHa };
-    return readWorkForm(ground, initialWorkValues(ground, treatment('s', fields))).work;
+    return readWorkForm(ground, initialWorkValues(ground, YEAR, treatment('s', fields))).work;
   };
   expect(read(2.01, { removalPct: 20 }).removedM3).toBe(101);
   expect(read(2.01, { areaSharePct: 50 }).areaHa).toBe(1.01);

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
+import { isAccurate, isFresh } from '@/domain/rules/gps-fix';
+import { countTree, RELASCOPE_FACTORS, recount } from '@/domain/rules/relascope';
 import { SPECIES } from '@/domain/schema/species';
-import { isAccurate, isFresh } from './gps-fix';
+
 import { figuresOf } from './plot-figures';
-import { countTree, RELASCOPE_FACTORS, recount } from './relascope';
 
 const plot = (...values) =>
   values.map((basalAreaM2, index) => ({ species: SPECIES[index], basalAreaM2 }));

@@ -1,10 +1,19 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import sum from 'lodash/sum';
 import { z } from 'zod';
 
-import { SPECIES, type Species } from './species';
-import { SPECIES_SHARE_FIELDS, standFieldsSchema, type SpeciesShare, type Stand } from './stand';
+import { changedFields } from '@/domain/commands/command';
+import { speciesMixOf } from '@/domain/rules/species-mix';
+import { SPECIES, type Species } from '@/domain/schema/species';
+import {
+  SPECIES_SHARE_FIELDS,
+  standFieldsSchema,
+  type SpeciesShare,
+  type Stand,
+  type StandFields,
+} from '@/domain/schema/stand';
 
 export const standFormSchema = standFieldsSchema
   .omit({ planId: true, geometry: true, status: true, speciesMix: true })
@@ -30,8 +39,27 @@ export function formValuesOf(stand: Stand): StandFormValues {
 }
 
 /** The species that have a share. */
-export function sharesIn(percents: Percents): Partial<Record<Species, number>> {
+function sharesIn(percents: Percents): Partial<Record<Species, number>> {
   return pickBy(percents, (percent) => typeof percent === 'number' && percent > 0);
+}
+
+/** Scaled to total 100. */
+export function mixIn(percents: Percents): SpeciesShare[] {
+  return speciesMixOf(sharesIn(percents));
+}
+
+export function isSameMix(a: Percents, b: Percents): boolean {
+  return isEqual(sharesIn(a), sharesIn(b));
+}
+
+/** The stand's fields that differ from what the form first showed. */
+export function readChanges(
+  { percents: shownPercents, ...shown }: StandFormValues,
+  { percents, ...values }: Partial<StandFormValues> & { readonly percents: Percents },
+): Partial<StandFields> {
+  const typed = mapValues(values, (value) => (value === '' ? null : value));
+  const changed = changedFields(shown, typed) as Partial<StandFields>;
+  return isSameMix(shownPercents, percents) ? changed : { ...changed, speciesMix: mixIn(percents) };
 }
 
 export function totalOf(percents: Percents): number {

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 
+import { speciesMixOf } from '@/domain/rules/species-mix';
 import type { BasalArea } from '@/domain/schema/sample-plot';
 import type { SpeciesShare } from '@/domain/schema/stand';
-import { speciesMixOf } from './species-mix';
 
 /** What plots tell about a stand, under the names of the stand's own fields. */
 export interface PlotFigures {

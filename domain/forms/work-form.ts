@@ -1,11 +1,9 @@
-import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CarriedOut } from '@/domain/commands/carry-out';
-import { changedFields } from '@/domain/commands/command';
 import {
   findVolumeBefore,
   growUntilWork,
@@ -14,14 +12,14 @@ import {
   type Work,
 } from '@/domain/rules/figures-after-work';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
-import { speciesMixOf } from '@/domain/rules/species-mix';
 import { measureSteps, removesWood, USUAL_REMOVAL_PCT } from '@/domain/rules/treatment-steps';
 import { completedTreatmentFieldsSchema } from '@/domain/schema/completed-treatment';
 import { field, type NumberSpec } from '@/domain/schema/field-spec';
 import { speciesSchema } from '@/domain/schema/species';
 import type { Stand } from '@/domain/schema/stand';
-import { formValuesOf, sharesIn, standFormSchema } from '@/domain/schema/stand-form';
 import { treatmentFieldsSchema, YEAR_RANGE, type Treatment } from '@/domain/schema/treatment';
+
+import { formValuesOf, readChanges, standFormSchema } from './stand-form';
 
 /** The ground that the work was done on: a stand, or the part that becomes one. */
 export interface Ground {
@@ -36,8 +34,8 @@ export const FIGURES_AFTER = [
 const STAND_VALUES = [...FIGURES_AFTER, 'cuttingClass', 'earlierFigures', 'percents'] as const;
 
 /** Work cannot have been done in a year that has not come. */
-export const buildPastYearSpec = (): NumberSpec & { schema: z.ZodNumber } =>
-  field.number({ ...YEAR_RANGE, max: new Date().getFullYear() });
+export const buildPastYearSpec = (thisYear: number): NumberSpec & { schema: z.ZodNumber } =>
+  field.number({ ...YEAR_RANGE, max: thisYear });
 
 const fieldsSchema = z.object({
   ...pick(standFormSchema.shape, STAND_VALUES),
@@ -48,9 +46,12 @@ const fieldsSchema = z.object({
 });
 export type WorkFormValues = z.infer<typeof fieldsSchema>;
 
-export function buildWorkSchema({ stand }: Ground): z.ZodType<WorkFormValues, FieldValues> {
+export function buildWorkSchema(
+  { stand }: Ground,
+  thisYear: number,
+): z.ZodType<WorkFormValues, FieldValues> {
   const checked = fieldsSchema
-    .extend({ year: buildPastYearSpec().schema })
+    .extend({ year: buildPastYearSpec(thisYear).schema })
     .refine((work) => !mayIncludeWork(stand, work) || work.isMeasuredAfter !== null, {
       path: ['isMeasuredAfter'],
     })
@@ -96,12 +97,13 @@ export function suggestValues({ stand, productiveHa }: Ground, values: FieldValu
 
 export function initialWorkValues(
   ground: Ground,
+  thisYear: number,
   treatment: Treatment | undefined,
   typed: FieldValues = {},
 ): FieldValues {
   const values = {
     category: treatment?.category ?? null,
-    year: new Date().getFullYear(),
+    year: thisYear,
     areaSharePct: treatment?.areaSharePct ?? 100,
     removalPct:
       treatment?.removalPct ?? (treatment && USUAL_REMOVAL_PCT[treatment.category]) ?? null,
@@ -123,17 +125,11 @@ export function readWorkForm(
   { stand, productiveHa }: Ground,
   values: WorkFormValues,
 ): Pick<CarriedOut, 'work' | 'figures'> {
-  const { percents: shownPercents, ...shown } = formValuesOf(stand);
-  const { percents, ...figures } = pick(values, STAND_VALUES);
-  const isSameMix = isEqual(sharesIn(shownPercents), sharesIn(percents));
   return {
     work: {
       ...pick(values, 'category', 'year', 'removedM3', 'comment'),
       areaHa: roundCleanly((productiveHa * values.areaSharePct) / 100, 2),
     },
-    figures: {
-      ...changedFields(shown, figures),
-      ...(!isSameMix && { speciesMix: speciesMixOf(sharesIn(percents)) }),
-    },
+    figures: readChanges(formValuesOf(stand), pick(values, STAND_VALUES)),
   };
 }

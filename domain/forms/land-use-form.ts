@@ -2,14 +2,13 @@ import round from 'lodash/round';
 import { z } from 'zod';
 
 import { totalHa } from '@/domain/rules/land-use';
-
 import {
   byLandUseClass,
   LAND_USE_CLASSES,
   landUseFieldsSchema,
   type LandUseArea,
-} from './land-use';
-import type { Stand } from './stand';
+} from '@/domain/schema/land-use';
+import type { Stand } from '@/domain/schema/stand';
 
 const rowSchema = landUseFieldsSchema.omit({ standId: true }).extend({
   /** Null for a row that is added. */
