@@ -4,6 +4,7 @@ import isEmpty from 'lodash/isEmpty';
 import type { ForestLoss } from '@/domain/commands/edit-stand';
 import type { LandUseRow } from '@/domain/forms/land-use-form';
 import { clearForestFigures, hasForestWork, needsForest } from '@/domain/rules/forest-figures';
+import { measureProductiveHa } from '@/domain/rules/productive-area';
 import type { Stand } from '@/domain/schema/stand';
 import { choose } from '@/store/QuestionStore';
 import { nameSteps } from '@/utils/describe-treatment';
@@ -24,8 +25,7 @@ export function useForestCheck(stand: Stand): Check {
   const treatments = useChildren('treatment', stand.id).filter(hasForestWork);
 
   return async (rows) => {
-    const isForest =
-      rows.length === 0 || rows.some((row) => row.class === 'productiveForest' && row.areaHa);
+    const isForest = measureProductiveHa(stand, rows) > 0;
     const figures = clearForestFigures(stand);
     const items = compact([
       !isEmpty(figures) && texts.stands.noForestLeft.figures,

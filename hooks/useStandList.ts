@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { filterStands } from '@/domain/stand-list/filter-stands';
+import { listStandsOf } from '@/domain/stand-list/listed-stand';
 import {
   filterByReview,
   reviewStands,
   type ReviewedStand,
 } from '@/domain/stand-list/review-stands';
 import { sortStands } from '@/domain/stand-list/sort-stands';
-import { listStandsOf } from '@/domain/summary/summarise-plan';
 import { indexChanges } from '@/domain/sync/last-change';
 import { usePlanStore } from '@/store/PlanStore';
 import { useSessionStore } from '@/store/SessionStore';

@@ -4,7 +4,7 @@ import { nameOf } from '@/constants/translations/bilingual';
 import type { Texts } from '@/constants/translations/catalogue';
 import { isOverdue, listSteps } from '@/domain/rules/treatment-steps';
 import { byLandUseClass } from '@/domain/schema/land-use';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import type { LastChange } from '@/domain/sync/last-change';
 
 export type ProposedGround = Pick<ListedStand, 'treatments' | 'landUse'>;

@@ -17,9 +17,9 @@ import {
   pathsOf,
 } from '@/domain/editor/tool';
 import { canWalk, isRecording } from '@/domain/editor/walk';
+import { closeTool } from '@/hooks/tool-actions';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSaveTool } from '@/hooks/useEditor';
-import { closeTool } from '@/hooks/useMapTool';
 import { useTexts } from '@/hooks/useTexts';
 import { dispatch } from '@/store/EditorStore';
 

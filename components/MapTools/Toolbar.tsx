@@ -9,7 +9,7 @@ import type { IconName } from '@/constants/icons';
 import { colors, radii, softShadow, spacing } from '@/constants/theme';
 import { TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
 import { TOOL_GROUPS, type ToolGroup } from '@/domain/editor/tool-module';
-import { startTool } from '@/hooks/useMapTool';
+import { startTool } from '@/hooks/tool-actions';
 import { useTexts } from '@/hooks/useTexts';
 
 import { MapMenu } from './MapMenu';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { Aim } from '@/domain/editor/snap';
 import { moduleOf, type Tool } from '@/domain/editor/tool';
 import type { Position } from '@/domain/schema/polygon';
-import { closeTool } from '@/hooks/useMapTool';
+import { closeTool } from '@/hooks/tool-actions';
 import { dispatch } from '@/store/EditorStore';
 
 export function pointFormAt(form: string, [lon, lat]: Position, accuracyM?: number | null): string {

@@ -8,7 +8,7 @@ import { deleteStand } from '@/domain/commands/delete-stand';
 import { needsStand, TOOL_KINDS, TOOLS } from '@/domain/editor/tool';
 import type { Stand } from '@/domain/schema/stand';
 import { isSaved } from '@/domain/sync/build-action';
-import { startTool } from '@/hooks/useMapTool';
+import { startTool } from '@/hooks/tool-actions';
 import { currentRecords } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';

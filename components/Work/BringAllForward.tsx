@@ -6,7 +6,7 @@ import { Button } from '@/components/Button/Button';
 import { Notice } from '@/components/Feedback/Notice';
 import { bringForward, listOldStands } from '@/domain/commands/bring-forward';
 import { hasOldFigures } from '@/domain/rules/figures-this-year';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { currentRecords } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 import { useFormat, useTexts } from '@/hooks/useTexts';

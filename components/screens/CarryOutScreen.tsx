@@ -23,9 +23,9 @@ import {
   type WorkFormValues,
 } from '@/domain/forms/work-form';
 import { WORK_CATEGORIES } from '@/domain/schema/treatment';
+import { closeTool, openTool } from '@/hooks/tool-actions';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFigureCheck } from '@/hooks/useFigureCheck';
-import { closeTool, openTool } from '@/hooks/useMapTool';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 import { restoreEditor, setEditor } from '@/store/EditorStore';
 import { selectTappedStand } from '@/store/SelectionStore';

@@ -20,8 +20,8 @@ import { findOutlineFault } from '@/domain/geometry/outline-fault';
 import { findEnclosed } from '@/domain/geometry/property';
 import { planLineFieldsSchema, type PlanLine } from '@/domain/schema/plan-line';
 import { isSaved } from '@/domain/sync/build-action';
+import { closeTool, openTool } from '@/hooks/tool-actions';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { closeTool, openTool } from '@/hooks/useMapTool';
 import { currentRecords, useRecordEvenIfDeleted } from '@/hooks/useRecords';
 import { useFormat, useTexts } from '@/hooks/useTexts';
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { areaHa } from '@/domain/geometry/area';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { scaledToHa } from '@/domain/rules/land-use';
-import { listStands } from '@/domain/stand-list/filter-stands';
+import { listStands } from '@/domain/stand-list/listed-stand';
 import { totalsOf } from '@/domain/stand-list/stand-totals';
 import { environment, NOW } from '@/domain/testing/fixtures';
 import { line, planOf, shape } from '@/domain/testing/shapes';

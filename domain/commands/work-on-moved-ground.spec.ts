@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { applyChanges } from '@/domain/records/apply-changes';
 import { findViolation } from '@/domain/rules/find-violation';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import { environment, NOW, square } from '@/domain/testing/fixtures';
 import { line, planOf, shape } from '@/domain/testing/shapes';
 
@@ -126,7 +126,7 @@ it('keeps all the wood, and never more hectares than the forest, through any edi
     }
     expect(sumBy(records.all('completedTreatment'), 'removedM3')).toBe(148);
     for (const stand of records.all('stand')) {
-      const forestHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+      const forestHa = readProductiveHa(records, stand);
       const workHa = sumBy(records.children('completedTreatment', stand.id), 'areaHa');
       // The parts of a split, each rounded, can total an are less than the whole.
       expect(workHa).toBeLessThan(forestHa + 0.015);

@@ -100,6 +100,12 @@ export class PlanRecords {
     return this.all('stand').filter((stand) => boxesMeet(box, boxOf(stand.geometry)));
   }
 
+  /** The live records of one kind that were put in this layer itself. */
+  own<E extends Entity>(entity: E): RecordOf<E>[] {
+    const records = [...(this.tables.get(entity)?.byId.values() ?? [])];
+    return records.filter((record) => !record.deleted) as RecordOf<E>[];
+  }
+
   /** What was put in this layer itself, deleted records included. */
   ownEntries(): Entry[] {
     const entries: Entry[] = [];

@@ -32,12 +32,14 @@ export function readProposalId({ proposalKey }: CompletedTreatment): string {
 
 /** A new record of work that its stand holds already, because a colleague marked it first. */
 export function findRepeatedWork(before: PlanRecords, after: PlanRecords): Violation | undefined {
-  for (const { entity, record } of after.ownEntries()) {
-    const work = entity === 'completedTreatment' && after.get(entity, record.id);
-    if (!work || !work.proposalKey || before.get('completedTreatment', work.id)) continue;
+  for (const work of after.own('completedTreatment')) {
+    if (!work.proposalKey || before.get('completedTreatment', work.id)) continue;
     const twin = before
       .children('completedTreatment', work.standId)
-      .find(({ id, proposalKey }) => proposalKey === work.proposalKey && after.get(entity, id));
+      .find(
+        ({ id, proposalKey }) =>
+          proposalKey === work.proposalKey && after.get('completedTreatment', id),
+      );
     if (twin) return { rule: 'recordedTwice', entityId: work.id, otherId: twin.id };
   }
   return undefined;

@@ -4,9 +4,8 @@ import type { Violation } from './violation';
 
 /** A line that is new or redrawn runs within Sweden. */
 export function findLineViolation(before: PlanRecords, after: PlanRecords): Violation | undefined {
-  for (const { entity, record } of after.ownEntries()) {
-    const line = entity === 'planLine' && after.get(entity, record.id);
-    if (!line || line.geometry === before.getEvenIfDeleted('planLine', line.id)?.geometry) continue;
+  for (const line of after.own('planLine')) {
+    if (line.geometry === before.getEvenIfDeleted('planLine', line.id)?.geometry) continue;
     if (findPlaceAbroad(line.geometry.coordinates))
       return { rule: 'outsideSweden', entityId: line.id };
   }

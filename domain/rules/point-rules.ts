@@ -4,11 +4,12 @@ import type { Violation } from './violation';
 
 /** A marker or symbol is placed within Sweden. One that already lay outside may stay where it is. */
 export function findPointViolation(before: PlanRecords, after: PlanRecords): Violation | undefined {
-  for (const { entity, record } of after.ownEntries()) {
-    if (entity !== 'marker' && entity !== 'planSymbol') continue;
-    const [was, now] = [before, after].map((each) => each.getEvenIfDeleted(entity, record.id));
-    if (!now || now.deleted || (was?.lon === now.lon && was.lat === now.lat)) continue;
-    if (!isInSweden([now.lon, now.lat])) return { rule: 'outsideSweden', entityId: now.id };
+  for (const entity of ['marker', 'planSymbol'] as const) {
+    for (const { id, lon, lat } of after.own(entity)) {
+      const was = before.getEvenIfDeleted(entity, id);
+      const hasMoved = was?.lon !== lon || was.lat !== lat;
+      if (hasMoved && !isInSweden([lon, lat])) return { rule: 'outsideSweden', entityId: id };
+    }
   }
   return undefined;
 }

@@ -10,7 +10,10 @@ import { totalHa } from './land-use';
  * The hectares that a stand's figures and treatments describe: its productive forest, or all of
  * it if it has no land-use rows.
  */
-export function measureProductiveHa(stand: Stand, rows: readonly LandUseArea[]): number {
+export function measureProductiveHa(
+  stand: Stand,
+  rows: readonly Pick<LandUseArea, 'class' | 'areaHa'>[],
+): number {
   if (rows.length === 0) return stand.areaHa;
   return totalHa(rows.filter((row) => row.class === 'productiveForest'));
 }

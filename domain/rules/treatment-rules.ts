@@ -25,9 +25,7 @@ export function findTreatmentViolation(
   before: PlanRecords,
   after: PlanRecords,
 ): Violation | undefined {
-  for (const { entity, record } of after.ownEntries()) {
-    const treatment = entity === 'treatment' && after.get(entity, record.id);
-    if (!treatment) continue;
+  for (const treatment of after.own('treatment')) {
     const { id: entityId, standId, category } = treatment;
     if (category === 'noAction' && treatment.followUps?.length)
       return { rule: 'noActionFollowed', entityId };

@@ -1,5 +1,6 @@
 import { filterChoices } from '@/domain/stand-list/filter-choices';
-import { filterStands, listStands, NO_FILTER } from '@/domain/stand-list/filter-stands';
+import { filterStands, NO_FILTER } from '@/domain/stand-list/filter-stands';
+import { listStands } from '@/domain/stand-list/listed-stand';
 import { totalsOf } from '@/domain/stand-list/stand-totals';
 import { square, treatment } from '@/domain/testing/fixtures';
 

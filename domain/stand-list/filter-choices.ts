@@ -6,7 +6,8 @@ import union from 'lodash/union';
 import { CUTTING_CLASSES, GOAL_CLASSES } from '@/domain/schema/stand';
 import { SEASONS, TREATMENT_CATEGORIES } from '@/domain/schema/treatment';
 
-import { unfoldSteps, type ListedStand, type StandFilter } from './filter-stands';
+import type { StandFilter } from './filter-stands';
+import { unfoldSteps, type ListedStand } from './listed-stand';
 import { countingKey } from './stand-number';
 
 export type ChoiceName =

@@ -1,23 +1,11 @@
-import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
-import { measureProductiveHa } from '@/domain/rules/productive-area';
-import { listSteps } from '@/domain/rules/treatment-steps';
-import { byUrgency } from '@/domain/rules/urgent-treatment';
-import type { LandUseArea } from '@/domain/schema/land-use';
 import type { Stand, StandStatus } from '@/domain/schema/stand';
 import type { Season, Treatment, TreatmentCategory } from '@/domain/schema/treatment';
 
+import { unfoldSteps, type ListedStand } from './listed-stand';
 import type { ReviewFlag } from './review-stands';
-import { byStandNumber, plainText } from './stand-number';
-
-export interface ListedStand {
-  readonly stand: Stand;
-  readonly landUse: readonly LandUseArea[];
-  readonly productiveHa: number;
-  /** The most urgent first. */
-  readonly treatments: readonly Treatment[];
-}
+import { plainText } from './stand-number';
 
 /** An empty list allows every value. */
 export interface StandFilter {
@@ -53,21 +41,6 @@ export const NO_FILTER: StandFilter = {
 /** The list says "Stand 12" or "Avdelning 12", so that is typed too. */
 const STAND_WORD = /^(stand|avdelning|avd\.?)/;
 
-export function listStands(
-  stands: readonly Stand[],
-  treatments: readonly Treatment[],
-  landUse: readonly LandUseArea[],
-): ListedStand[] {
-  const byStand = groupBy(treatments, 'standId');
-  const rowsByStand = groupBy(landUse, 'standId');
-  return byStandNumber(stands).map((stand) => ({
-    stand,
-    landUse: rowsByStand[stand.id] ?? [],
-    productiveHa: measureProductiveHa(stand, rowsByStand[stand.id] ?? []),
-    treatments: byUrgency(byStand[stand.id] ?? []),
-  }));
-}
-
 export function choosesTreatments({ categories, seasons, years }: StandFilter): boolean {
   return categories.length + seasons.length + years.length > 0;
 }
@@ -84,18 +57,6 @@ function matchesSearch(stand: Stand, search: string): boolean {
   const codes = [stand.siteIndex, stand.cuttingClass, stand.goalClass];
   return (
     plainText(stand.number).includes(search) || codes.some((code) => code?.toLowerCase() === search)
-  );
-}
-
-/** Each step as a treatment of its own, on the same share of the stand. */
-export function unfoldSteps(treatments: readonly Treatment[]): Treatment[] {
-  return treatments.flatMap((treatment) =>
-    treatment.followUps?.length
-      ? listSteps(treatment).map(({ category, season, year: plannedYear, removalPct }) => ({
-          ...treatment,
-          ...{ category, season, plannedYear, removalPct, followUps: [] },
-        }))
-      : treatment,
   );
 }
 

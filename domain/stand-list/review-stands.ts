@@ -4,7 +4,7 @@ import countBy from 'lodash/countBy';
 import { listConcerns, type Concern } from '@/domain/rules/needs-attention';
 import type { LastChange, StandChanges } from '@/domain/sync/last-change';
 
-import type { ListedStand } from './filter-stands';
+import type { ListedStand } from './listed-stand';
 import { plainText } from './stand-number';
 
 export const REVIEW_FLAGS = ['attention', 'today', 'thisWeek', 'colleague'] as const;

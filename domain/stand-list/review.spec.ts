@@ -1,8 +1,9 @@
-import { listStandsOf, summarisePlan } from '@/domain/summary/summarise-plan';
+import { summarisePlan } from '@/domain/summary/summarise-plan';
 import { workedPlan } from '@/domain/testing/worked-plan';
 
 import { filterChoices } from './filter-choices';
 import { filterStands, narrowsList, NO_FILTER } from './filter-stands';
+import { listStandsOf } from './listed-stand';
 import { addFlag, filterByReview, reviewStands } from './review-stands';
 import { BY_NUMBER, nextOrder, sortStands } from './sort-stands';
 import { totalsOf } from './stand-totals';

@@ -2,7 +2,8 @@ import { areaM2 } from '@/domain/geometry/area';
 import { square, treatment } from '@/domain/testing/fixtures';
 
 import { filterChoices } from './filter-choices';
-import { filterStands, listStands, narrowsList, NO_FILTER } from './filter-stands';
+import { filterStands, narrowsList, NO_FILTER } from './filter-stands';
+import { listStands } from './listed-stand';
 import { byStandNumber, isNumberRepeated } from './stand-number';
 import { doneCountOf, totalsOf } from './stand-totals';
 

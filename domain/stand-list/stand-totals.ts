@@ -6,7 +6,7 @@ import { measureVolumeM3 } from '@/domain/rules/productive-area';
 import type { Stand } from '@/domain/schema/stand';
 import type { TreatmentCategory } from '@/domain/schema/treatment';
 
-import { unfoldSteps, type ListedStand } from './filter-stands';
+import { unfoldSteps, type ListedStand } from './listed-stand';
 
 export interface StandTotals {
   readonly areaM2: number;

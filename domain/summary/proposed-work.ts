@@ -12,7 +12,7 @@ import {
   type Treatment,
   type TreatmentCategory,
 } from '@/domain/schema/treatment';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 
 /** Rounded as it is printed, to 0.01 ha and whole m³sk, so that any list of steps adds up. */
 export interface ProposedStep extends MeasuredStep {

@@ -5,15 +5,14 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import type { PlanRecords } from '@/domain/records/plan-records';
 import { isClearCut } from '@/domain/rules/figures-this-year';
 import { landUseMismatch, totalHa } from '@/domain/rules/land-use';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { LAND_USE_CLASSES, type LandUseArea } from '@/domain/schema/land-use';
 import { SPECIES, type Species } from '@/domain/schema/species';
 import { CUTTING_CLASSES, GOAL_CLASSES, type Stand } from '@/domain/schema/stand';
-import { listStands, type ListedStand } from '@/domain/stand-list/filter-stands';
 
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { AGE_CLASSES, ageClassOf, type AgeClass } from './age-class';
 import { divide, roundTogether, type Part, type RowOrder, type Share } from './divide';
 import { summariseWork, type ProposedWork } from './proposed-work';
@@ -130,10 +129,6 @@ function totalSetAside(forest: readonly ListedStand[]): PlanSummary['setAside'] 
     amount,
     pct: amount && roundCleanly((100 * amount) / productiveHaOf(forest), 1),
   };
-}
-
-export function listStandsOf(records: PlanRecords): ListedStand[] {
-  return listStands(records.all('stand'), records.all('treatment'), records.all('landUseArea'));
 }
 
 /** All but land use describes productive forest only, as Swedish plans do. */

@@ -3,11 +3,11 @@ import sumBy from 'lodash/sumBy';
 
 import { SPECIES } from '@/domain/schema/species';
 import { CUTTING_CLASSES, GOAL_CLASSES } from '@/domain/schema/stand';
-import { listStands } from '@/domain/stand-list/filter-stands';
+import { listStands, listStandsOf } from '@/domain/stand-list/listed-stand';
 import { WORKED, workedPlan } from '@/domain/testing/worked-plan';
 
 import { ageClassOf } from './age-class';
-import { listStandsOf, summarisePlan } from './summarise-plan';
+import { summarisePlan } from './summarise-plan';
 
 describe('the plan worked on paper', () => {
   const { records } = workedPlan();

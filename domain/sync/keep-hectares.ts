@@ -6,7 +6,7 @@ import pick from 'lodash/pick';
 import { upsert } from '@/domain/commands/command';
 import type { Change } from '@/domain/records/apply-changes';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { measureProductiveHa } from '@/domain/rules/productive-area';
+import { readProductiveHa } from '@/domain/rules/productive-area';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
@@ -33,7 +33,7 @@ const isOutline = ({ entity, payload }: Change): boolean =>
   entity === 'stand' && !!payload?.geometry;
 
 function measure(records: PlanRecords, stand: Stand): Size {
-  const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+  const productiveHa = readProductiveHa(records, stand);
   return { areaHa: stand.areaHa, productiveHa };
 }
 

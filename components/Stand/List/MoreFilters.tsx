@@ -5,7 +5,7 @@ import { Card } from '@/components/Card/Card';
 import { Chips } from '@/components/Input/Chips';
 import { Labelled } from '@/components/Input/Labelled';
 import { filterChoices } from '@/domain/stand-list/filter-choices';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { useTexts } from '@/hooks/useTexts';
 import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { statusColors } from '@/constants/theme';
 import { STAND_STATUSES } from '@/domain/schema/stand';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { useTexts } from '@/hooks/useTexts';
 import { changeStandFilter, useStandFilterStore } from '@/store/StandFilterStore';
 

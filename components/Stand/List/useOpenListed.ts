@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { selectListedStand, useSelectionStore } from '@/store/SelectionStore';
 import { useStandFilterStore, useStandOrderStore } from '@/store/StandFilterStore';
 

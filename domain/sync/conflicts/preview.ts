@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { changedFields, type Environment } from '@/domain/commands/command';
 import type { PlanRecords } from '@/domain/records/plan-records';
-import { measureProductiveHa, measureVolumeM3 } from '@/domain/rules/productive-area';
+import { measureVolumeM3, readProductiveHa } from '@/domain/rules/productive-area';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import type { LocalView } from '@/domain/sync/local-view';
 import { changesOf, isRefused, type QueuedAction } from '@/domain/sync/queued-action';
@@ -29,7 +29,7 @@ export interface CardPreview {
 
 export function measurePlanVolumeM3(records: PlanRecords): number {
   const volumeM3 = sumBy(records.all('stand'), (stand) => {
-    const productiveHa = measureProductiveHa(stand, records.children('landUseArea', stand.id));
+    const productiveHa = readProductiveHa(records, stand);
     return measureVolumeM3(stand, productiveHa) ?? 0;
   });
   return roundCleanly(volumeM3, 0);

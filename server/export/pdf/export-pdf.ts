@@ -2,7 +2,8 @@ import type { TDocumentDefinitions } from 'pdfmake/interfaces';
 
 import { colors } from '@/constants/theme';
 import { CATALOGUE, type Language } from '@/constants/translations/catalogue';
-import { listStandsOf, summarisePlan } from '@/domain/summary/summarise-plan';
+import { listStandsOf } from '@/domain/stand-list/listed-stand';
+import { summarisePlan } from '@/domain/summary/summarise-plan';
 import type { LoadedPlan } from '@/server/export/load-plan';
 import { createFormat } from '@/utils/create-format';
 import { wordSummary } from '@/utils/word-summary';

@@ -1,7 +1,7 @@
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 
 import { colors } from '@/constants/theme';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import type { LoadedPlan } from '@/server/export/load-plan';
 import type { Wording } from '@/utils/word-changes';
 

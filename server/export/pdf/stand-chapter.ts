@@ -10,7 +10,7 @@ import { measureSteps } from '@/domain/rules/treatment-steps';
 import { byLandUseClass } from '@/domain/schema/land-use';
 import { STAND_FIELDS, STAND_FIGURES } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
-import type { ListedStand } from '@/domain/stand-list/filter-stands';
+import type { ListedStand } from '@/domain/stand-list/listed-stand';
 import { describeFigure, describeValue, nameField, nameUnit } from '@/utils/describe-field';
 import { describeMix } from '@/utils/describe-species';
 import { describeStep, describeWork } from '@/utils/describe-treatment';
