@@ -22,9 +22,9 @@ import { describeClass } from '@/utils/describe-class';
 
 export type ColorBy = Settings['colorStandsBy'];
 
-const NO_TREATMENT = 'noTreatment';
-const NOT_RECORDED = 'notRecorded';
-const NOT_FOREST = 'notForest';
+export const NO_TREATMENT = 'noTreatment';
+export const NOT_RECORDED = 'notRecorded';
+export const NOT_FOREST = 'notForest';
 const WITHOUT_CLASS = { [NOT_RECORDED]: notRecordedColor, [NOT_FOREST]: notForestColor };
 
 /** Not a bare number, which an object would put before the other keys. */

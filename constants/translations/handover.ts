@@ -9,7 +9,7 @@ export const handover = bilingual(
       geojson: ['GeoJSON', 'Everything, in WGS84'],
       csv: ['CSV', 'The stand table, for a spreadsheet'],
     },
-    language: 'The PDF’s language',
+    language: 'Language of the PDF and GeoPackage',
     languages: { sv: 'Svenska', en: 'English' },
     offline: 'The server makes the files, so exporting needs a connection.',
     unsynced: (count: number) =>
@@ -66,7 +66,7 @@ export const handover = bilingual(
       geojson: ['GeoJSON', 'Allt, i WGS84'],
       csv: ['CSV', 'Avdelningstabellen, för kalkylprogram'],
     },
-    language: 'PDF-filens språk',
+    language: 'Språk i PDF och GeoPackage',
     languages: { sv: 'Svenska', en: 'English' },
     offline: 'Filerna skapas på servern, så exporten kräver uppkoppling.',
     unsynced: (count) =>

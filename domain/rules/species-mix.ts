@@ -18,3 +18,8 @@ export function speciesMixOf(amounts: Partial<Record<Species, number>>): Species
     .map((species, index) => ({ species, percent: percents[index] }))
     .filter((share) => share.percent > 0);
 }
+
+/** Null where the mix is not recorded. */
+export function percentOf(species: Species, mix?: readonly SpeciesShare[] | null): number | null {
+  return mix?.length ? (mix.find((share) => share.species === species)?.percent ?? 0) : null;
+}

@@ -9,6 +9,7 @@ import type { PlanRecords } from '@/domain/records/plan-records';
 import { byLatestWork } from '@/domain/rules/completed-work';
 import { measureVolumeM3, readProductiveHa } from '@/domain/rules/productive-area';
 import { roundCleanly } from '@/domain/rules/round-cleanly';
+import { percentOf } from '@/domain/rules/species-mix';
 import { measureSteps, type MeasuredStep } from '@/domain/rules/treatment-steps';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
@@ -78,13 +79,7 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
   ...withUnknown(
     SPECIES,
     stands.flatMap(({ speciesMix }) => speciesMix ?? []).map((share) => share.species),
-  ).map((species): Column => [
-    species,
-    ({ speciesMix }) =>
-      speciesMix?.length
-        ? (speciesMix.find((share) => share.species === species)?.percent ?? 0)
-        : null,
-  ]),
+  ).map((species): Column => [species, ({ speciesMix }) => percentOf(species, speciesMix)]),
   ...withUnknown(
     LAND_USE_CLASSES,
     all.all('landUseArea').map((row) => row.class),

@@ -5,6 +5,7 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
+import type { Note } from '@/domain/schema/note';
 
 import type { ReadContext } from './reading';
 
@@ -53,6 +54,18 @@ export const DOUBTS = {
     en: `The file cut "${column}" short, as a Shapefile does. Whole records left: ${kept}`,
     sv: `Filen har kortat av ”${column}”, som en shapefil gör. Hela poster kvar: ${kept}`,
   }),
+  cutText: (column: string): Doubt => ({
+    en: `"${column}" is as long as a Shapefile allows, and may have lost its end`,
+    sv: `”${column}” är så lång som en shapefil tillåter och kan ha förlorat sitt slut`,
+  }),
+  missingRows: (missing: number): Doubt => ({
+    en: `The file lacks ${missing} of its land-use rows, treatments and notes. They are in the exported GeoPackage's tables`,
+    sv: `Filen saknar ${missing} av dess ägoslag, åtgärder och anteckningar. De finns i tabellerna i den exporterade GeoPackage-filen`,
+  }),
+  reshaped: (fromHa: string, toHa: string): Doubt => ({
+    en: `Its area has changed from ${fromHa} to ${toHa} ha since the export. Its land use was scaled to fit, and its completed work was not`,
+    sv: `Arealen har ändrats från ${withComma(fromHa)} till ${withComma(toHa)} ha sedan exporten. Ägoslagen har räknats om, men inte utförda åtgärder`,
+  }),
   noGround: (numbers: string): Doubt => ({
     en: `These stands have no outline of 1 m² or more, and were left out: ${numbers}`,
     sv: `Dessa avdelningar saknar gräns kring minst 1 m² och togs inte med: ${numbers}`,
@@ -61,7 +74,7 @@ export const DOUBTS = {
 
 /** The note that tells the planner why, in the app. */
 export function reviewNote(
-  target: { targetType: 'stand' | 'plan'; targetId: string },
+  target: Pick<Note, 'targetType' | 'targetId'>,
   doubts: readonly Doubt[],
   { planId, now, newId }: ReadContext,
 ): Entry[] {

@@ -1,4 +1,7 @@
+import difference from 'lodash/difference';
+
 import { nextStandNumber } from '@/domain/rules/next-stand-number';
+import { DERIVED_NAMES } from '@/server/export/derived-columns';
 
 import { isEmptyCell } from './cells';
 import { matchColumns } from './columns';
@@ -58,10 +61,10 @@ export function tableReader(
   };
 }
 
-/**
- * For what `plan export` wrote. Fields of a newer release are kept only if `isWhole` says that
- * the file still is that export, since otherwise they may be any GIS's columns.
- */
+const SAVED_ANEW =
+  "A GIS has saved this export anew, without the plan's own notes. If it had any, they are in the exported file";
+
+/** For what `plan export` wrote. If the file `isWhole`, no GIS has left anything out. */
 export function exportReader(
   features: readonly SourceFeature[],
   isWhole: boolean,
@@ -74,20 +77,20 @@ export function exportReader(
       const entity = exportedEntityOf(feature)!;
       const restored = restoreProperties(entity, feature.properties, {
         names,
-        keepsUnknown: isWhole,
+        isWhole,
       });
       return [feature, { entity, id: context.newId(), ...restored }];
     }),
   );
   const stands = [...records.values()].filter(({ entity }) => entity === 'stand');
   const standIds = new Map(stands.map(({ id, properties }) => [properties.id, id]));
-  const unknown = isWhole ? columns.filter((column) => !names.has(column)) : [];
+  const unknown = isWhole ? difference(columns, [...names.keys()], DERIVED_NAMES) : [];
   return {
     uses: [
       ...[...names].map(([column, field]) => ({ column, field })),
       ...unknown.map((column) => ({ column, field: 'a field that the app does not show' })),
     ],
-    remarks: [],
+    remarks: isWhole || features.length === 0 ? [] : [SAVED_ANEW],
     read(feature, ground) {
       if (ground.problems.length > 0) return {};
       const { entity, id, properties, doubts } = records.get(feature)!;
@@ -97,7 +100,7 @@ export function exportReader(
         { entity, id, ground },
         { ...context, standIds },
       );
-      return { ...reading, doubts };
+      return { ...reading, doubts: [...doubts, ...(reading.doubts ?? [])] };
     },
   };
 }

@@ -33,7 +33,7 @@ export function foldTables(source: Source): Source {
       );
     }
     const names = new Map(Object.keys(properties).map((name) => [name, name]));
-    const restored = restoreProperties(entity, properties, { names, keepsUnknown: true });
+    const restored = restoreProperties(entity, properties, { names, isWhole: true });
     (own[bundleKey] ??= []).push(omit(restored.properties, LINKS));
   }
   return {

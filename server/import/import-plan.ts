@@ -7,7 +7,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { deriveIds } from '@/domain/records/derive-ids';
-import type { Entry } from '@/domain/schema/entities';
+import { parentOf, type Entry } from '@/domain/schema/entities';
 import type { Stand } from '@/domain/schema/stand';
 import { UserError } from '@/server/user-error';
 
@@ -18,7 +18,7 @@ import { findOverlaps } from './find-overlaps';
 import { partsOf } from './geometry-parts';
 import { readGrounds } from './outlines';
 import { exportedEntityOf, readPlanNotes } from './read-exported';
-import type { ReadContext, Reading } from './reading';
+import { recordsAmong, type ReadContext, type Reading } from './reading';
 import { columnsOf, type Source, type SourceFeature } from './source';
 
 export interface ImportOptions {
@@ -45,7 +45,7 @@ interface NamedReading extends Reading {
 }
 
 export const standsAmong = (entries: readonly Entry[] = []): Stand[] =>
-  entries.flatMap(({ entity, record }) => (entity === 'stand' ? [record as Stand] : []));
+  recordsAmong('stand', entries);
 
 function numberOf({ properties }: SourceFeature, { uses }: FeatureReader): string | undefined {
   const use = uses.find(({ field }) => field === 'number');
@@ -58,6 +58,17 @@ function refuseProblems(readings: readonly NamedReading[]): void {
     problems?.length ? [`${name}: ${problems.join('; ')}`] : [],
   );
   if (lines.length > 0) throw new UserError(['Nothing was imported.', ...lines].join('\n'));
+}
+
+/** A plot, symbol or line holds no notes, so its doubts go to its stand or the plan. */
+function noteOnOther(
+  { entity, record }: Entry,
+  doubts: readonly Doubt[],
+  context: ReadContext,
+): Entry[] {
+  const parent = parentOf(entity, record) ?? { entity: 'plan', id: context.planId };
+  const target = entity === 'marker' ? { entity, id: record.id } : parent;
+  return reviewNote({ targetType: target.entity, targetId: target.id }, doubts, context);
 }
 
 /** A reading's records, with its doubtful stands marked and explained, and its line in the report. */
@@ -81,6 +92,9 @@ function review(
       ...reviewNote({ targetType: 'stand', targetId: entry.record.id }, reasons, context),
     ];
   });
+  if (!isMarked && doubts.length > 0 && entries.length > 0) {
+    reviewed.push(...noteOnOther(entries[0], doubts, context));
+  }
   const line = `${name}: ${uniq(said).join('; ')}${isMarked ? '. Marked needsReview' : ''}`;
   return { entries: reviewed, warnings: said.length > 0 ? [line] : [] };
 }
@@ -142,6 +156,10 @@ export async function importPlan(
     ignoredColumns: columnsOf(features).filter(
       (name) => !usedColumns.some(({ column }) => column === name),
     ),
-    warnings: [...ofTable.remarks, ...reviewed.flatMap(({ warnings }) => warnings)],
+    warnings: [
+      ...ofTable.remarks,
+      ...ofExport.remarks,
+      ...reviewed.flatMap(({ warnings }) => warnings),
+    ],
   };
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
 import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
+import { landUseMismatch, scaledToHa } from '@/domain/rules/land-use';
 import { findLineViolation } from '@/domain/rules/line-rules';
 import { findTreatmentViolation } from '@/domain/rules/treatment-rules';
 import { describeViolation } from '@/domain/rules/violation';
@@ -18,9 +19,10 @@ import {
 import { parsePayload } from '@/domain/schema/payload';
 import { NESTED, PLACED } from '@/server/export/layout';
 
+import { DOUBTS } from './doubts';
 import { isPosition, partsOf } from './geometry-parts';
 import type { Ground } from './outlines';
-import type { ReadContext, Reading } from './reading';
+import { recordsAmong, type ReadContext, type Reading } from './reading';
 import type { Properties, SourceFeature } from './source';
 
 const listSchema = z.array(z.record(z.string(), z.unknown())).nullish();
@@ -94,6 +96,30 @@ function placeOf(entity: Entity, geometry: unknown, { outlines }: Ground): Prope
   return { lon, lat };
 }
 
+/** A stand that a GIS has reshaped or split still has the land use of its old area. */
+function fitLandUse(reading: Reading, exportedHa: unknown): Reading {
+  const { entries = [] } = reading;
+  const [stand] = recordsAmong('stand', entries);
+  if (
+    !stand ||
+    typeof exportedHa !== 'number' ||
+    !landUseMismatch(stand, [{ areaHa: exportedHa }])
+  ) {
+    return reading;
+  }
+  const rows = recordsAmong('landUseArea', entries);
+  const hectares = scaledToHa(rows, stand.areaHa);
+  const scaled = new Map(rows.map((row, index) => [row.id, { ...row, areaHa: hectares[index] }]));
+  return {
+    ...reading,
+    entries: entries.map(({ entity, record }) => ({
+      entity,
+      record: scaled.get(record.id) ?? record,
+    })),
+    doubts: [DOUBTS.reshaped(exportedHa.toFixed(2), stand.areaHa.toFixed(2))],
+  };
+}
+
 /** One record of an exported plan, with those listed in it. */
 export function readExportedFeature(
   { properties, geometry }: SourceFeature,
@@ -110,7 +136,8 @@ export function readExportedFeature(
   }
   const nested = nestedDrafts(properties, { entity, id } as ParentRef, context);
   if (typeof nested === 'string') return { problems: [nested] };
-  return readDrafts([{ entity, id, fields }, ...nested], context);
+  const reading = readDrafts([{ entity, id, fields }, ...nested], context);
+  return entity === 'stand' ? fitLandUse(reading, properties.areaHa) : reading;
 }
 
 export function readPlanNotes(plan: Properties, context: ReadContext): Reading {

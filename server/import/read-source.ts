@@ -89,8 +89,10 @@ export function readSource(path: string, options: SourceOptions = {}): Promise<S
   return withScratchFolder(async (scratch) => {
     const layers = await layersAt(path, scratch, options.encoding);
     // An exported plan may have no stands yet.
-    const isEmptyExport = layers.every((layer) => isExported(layer) && !layer.hasPolygons);
-    const stands = isEmptyExport ? layers[0] : chooseLayer(layers, options.layer, 'stands');
+    const isEmptyExport = layers.some(isExported) && !layers.some((layer) => layer.hasPolygons);
+    const stands = isEmptyExport
+      ? layers.find(isExported)!
+      : chooseLayer(layers, options.layer, 'stands');
     // A GIS saves an exported plan's plots, markers, symbols and lines in layers of their own.
     const others = layers.filter(
       (layer) => layer !== stands && !layer.hasPolygons && isExported(layer) && isExported(stands),

@@ -1,4 +1,4 @@
-import type { Entry } from '@/domain/schema/entities';
+import type { Entity, Entry, RecordOf } from '@/domain/schema/entities';
 
 import type { Doubt } from './doubts';
 
@@ -17,4 +17,11 @@ export interface Reading {
   readonly doubts?: readonly Doubt[];
   /** What was put right or left out, for the operator. */
   readonly remarks?: readonly string[];
+}
+
+export function recordsAmong<E extends Entity>(
+  entity: E,
+  entries: readonly Entry[],
+): RecordOf<E>[] {
+  return entries.flatMap((entry) => (entry.entity === entity ? [entry.record as RecordOf<E>] : []));
 }

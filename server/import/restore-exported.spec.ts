@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import uniq from 'lodash/uniq';
@@ -8,7 +9,8 @@ import { applyChanges } from '@/domain/records/apply-changes';
 import { PlanRecords } from '@/domain/records/plan-records';
 import { USUAL_CHAIN } from '@/domain/rules/treatment-steps';
 import { FIELD_TABLES } from '@/domain/schema/field-tables';
-import { at, NOW, rowOfStands, treatment } from '@/domain/testing/fixtures';
+import { SPECIES } from '@/domain/schema/species';
+import { at, NOW, rowOfStands, square, treatment } from '@/domain/testing/fixtures';
 import { exportGeoJson } from '@/server/export/export-geojson';
 import { PLACED } from '@/server/export/layout';
 import { comparablePlan } from '@/server/testing/comparable-plan';
@@ -105,9 +107,46 @@ it('finds the cut names and the points of Shapefiles, and marks what they cut sh
       },
     },
   ]);
-  expect(again.warnings).toEqual([expect.stringMatching(/stand 2.*cut "treatments".*needsReview/)]);
+  expect(again.warnings).toEqual([
+    expect.stringMatching(/without the plan's own notes/),
+    expect.stringMatching(/stand 2.*cut "treatments".*needsReview/),
+  ]);
   expect(recordsOf('treatment')).toMatchObject([{ record: { areaSharePct: 50 } }]);
   expect(again.notes).toMatchObject([{ targetId: again.stands[1].id }]);
+});
+
+/** The export with some of its features' properties, and the first stand's outline, replaced. */
+function edited(changes, outline) {
+  const file = JSON.parse(readFileSync(EXPORT, 'utf8'));
+  for (const { properties } of file.features) Object.assign(properties, changes[properties.entity]);
+  if (outline) file.features[0].geometry = outline;
+  return written('edited.geojson', JSON.stringify(file));
+}
+
+it("never takes some of a plot's species for all, and notes a cut text", async () => {
+  const basalAreas = SPECIES.map((species) => ({ species, basalAreaM2: 2.5 }));
+  const source = edited({ samplePlot: { basalAreas, note: 'Blött. '.repeat(40) } });
+  const shp = await savedAs(source, newPath('a.shp'), ...only('='));
+  await savedAs(source, shp.replace('a.shp', 'points.shp'), ...only('<>'));
+  const {
+    entries,
+    notes,
+    stands: [first],
+  } = await imported(dirname(shp));
+  expect(entries.find(({ entity }) => entity === 'samplePlot').record.basalAreas).toEqual([]);
+  const { text } = notes.find(({ targetId }) => targetId === first.id);
+  expect(text).toMatch(/cut "basalAreas" short/);
+  expect(text).toMatch(/"note" .* may have lost its end/);
+});
+
+it('scales the land use of a stand that a GIS has reshaped, and marks it', async () => {
+  const landUseAreas = [
+    { class: 'productiveForest', areaHa: 0.8 },
+    { class: 'mire', areaHa: 0.2 },
+  ];
+  const again = await imported(edited({ stand: { landUseAreas } }, square(0, 0, 50)));
+  expect(again.stands[0]).toMatchObject({ areaHa: 0.25, status: 'needsReview' });
+  expect(again.landUse.slice(0, 3).map(({ areaHa }) => areaHa)).toEqual([0.2, 0.05, 0.8]);
 });
 
 it('has no two names that a Shapefile would cut to the same', () => {

@@ -1,6 +1,11 @@
+import inRange from 'lodash/inRange';
+import sumBy from 'lodash/sumBy';
+
 import { ENTITIES, type Entity } from '@/domain/schema/entities';
 import type { FieldSpec, FieldTable } from '@/domain/schema/field-spec';
 import { FIELD_TABLES } from '@/domain/schema/field-tables';
+import { listRows } from '@/domain/schema/unknown-values';
+import { DERIVED_NAMES, ROW_COUNT } from '@/server/export/derived-columns';
 import { NESTED, PLACED } from '@/server/export/layout';
 import { UserError } from '@/server/user-error';
 
@@ -15,7 +20,11 @@ import type { Properties } from './source';
 const LISTS: readonly string[] = NESTED.map((entity) => ENTITIES[entity].bundleKey);
 const COMMON_NAMES = ['entity', 'id', 'updatedAt', 'areaHa', ...LISTS];
 const NAMES = [
-  ...new Set([...COMMON_NAMES, ...PLACED.flatMap((entity) => Object.keys(FIELD_TABLES[entity]))]),
+  ...new Set([
+    ...COMMON_NAMES,
+    ROW_COUNT.name,
+    ...PLACED.flatMap((entity) => Object.keys(FIELD_TABLES[entity])),
+  ]),
 ];
 /** How GDAL writes a list that is empty in every row. */
 const EMPTY_LIST = '(0:)';
@@ -38,9 +47,9 @@ export function matchExportedColumns(columns: readonly string[]): Map<string, st
   return names;
 }
 
-/** A Shapefile keeps only the day. */
+/** A Shapefile keeps only the day, or leaves out that the time is UTC. */
 function restoreDate(text: string): string {
-  const date = new Date(text.replaceAll('/', '-'));
+  const date = new Date(text.replaceAll('/', '-').replace(/ [\d:.]+$/, '$&Z'));
   return Number.isNaN(date.getTime()) ? text : date.toISOString();
 }
 
@@ -61,35 +70,60 @@ function wholeRecordsIn(text: string): unknown[] {
   return [];
 }
 
+/** A Shapefile cuts a text at 254 bytes of its own encoding, less half a letter or a last space. */
+const mayBeCut = (value: unknown): boolean =>
+  typeof value === 'string' &&
+  [value.length, Buffer.byteLength(value)].some((size) => inRange(size, 251, 255));
+
+const isCutList = (value: unknown): value is string =>
+  typeof value === 'string' && value.startsWith('[');
+
+function restoreField(name: string, spec: FieldSpec, cell: unknown, doubts: Doubt[]): unknown {
+  const value = restoreValue(spec, cell);
+  if (spec.kind !== 'rows' || !isCutList(value)) return value;
+  // Some of a plot's or a mix's species would pass for all of them.
+  doubts.push(DOUBTS.cutList(name, 0));
+  return [];
+}
+
+function restoreList(name: string, cell: unknown, doubts: Doubt[]): unknown {
+  const list = parsedOrAsItIs(cell ?? undefined);
+  if (!isCutList(list)) return list;
+  const records = wholeRecordsIn(list);
+  doubts.push(DOUBTS.cutList(name, records.length));
+  return records;
+}
+
+/** Fields of a newer release are kept only if the file `isWhole`, and so still is the export. */
 export function restoreProperties(
   entity: Entity,
   saved: Properties,
-  { names, keepsUnknown }: { names: ReadonlyMap<string, string>; keepsUnknown: boolean },
+  { names, isWhole }: { names: ReadonlyMap<string, string>; isWhole: boolean },
 ): { properties: Properties; doubts: Doubt[] } {
   const table: FieldTable = FIELD_TABLES[entity];
   const properties: Record<string, unknown> = {};
   const doubts: Doubt[] = [];
+  let rowCount = 0;
   for (const [column, cell] of Object.entries(saved)) {
-    const name = names.get(column);
-    const value = cell === '' && !keepsUnknown ? null : cell;
-    let restored: unknown = value ?? undefined;
-    if (name === undefined) {
-      if (!keepsUnknown) continue;
-    } else if (name in table) {
-      restored = restoreValue(table[name], value);
+    const name = names.get(column) ?? column;
+    const value = cell === '' && !isWhole ? null : cell;
+    let restored: unknown;
+    if (name === ROW_COUNT.name) {
+      rowCount = Number(value);
+    } else if (Object.hasOwn(table, name)) {
+      restored = restoreField(name, table[name], value, doubts);
+      if (!isWhole && table[name].kind === 'text' && mayBeCut(value))
+        doubts.push(DOUBTS.cutText(name));
     } else if (name === 'updatedAt' && typeof value === 'string') {
       restored = restoreDate(value);
     } else if (LISTS.includes(name)) {
-      restored = parsedOrAsItIs(restored);
-      if (typeof restored === 'string' && restored.startsWith('[')) {
-        const records = wholeRecordsIn(restored);
-        doubts.push(DOUBTS.cutList(name, records.length));
-        restored = records;
-      }
-    } else if (!COMMON_NAMES.includes(name) && !keepsUnknown) {
-      continue;
+      restored = restoreList(name, value, doubts);
+    } else if (COMMON_NAMES.includes(name) || (isWhole && !DERIVED_NAMES.includes(name))) {
+      restored = value ?? undefined;
     }
-    if (restored !== undefined) properties[name ?? column] = restored;
+    if (restored !== undefined) properties[name] = restored;
   }
+  const missing = rowCount - sumBy(LISTS, (name) => listRows(properties[name]).length);
+  if (!isWhole && missing > 0) doubts.push(DOUBTS.missingRows(missing));
   return { properties, doubts };
 }

@@ -5,15 +5,13 @@ import { lookOfLine } from '@/constants/line-looks';
 import { colors } from '@/constants/theme';
 import { boxHolds, type Box } from '@/domain/geometry/box';
 import type { Position } from '@/domain/schema/polygon';
+import { FILL_OPACITY, LINE_SCALE } from '@/server/export/legend';
 
 import { FRAME, standsOn, toPaper, type Sheet } from './map-sheets';
 import { NUMBER_SIZE, placeNumbers, type Numbered, type PlacedNumber } from './place-numbers';
 import { splitByTypeface } from './typefaces';
 
-export const FILL_OPACITY = 0.4;
 const SIGN_SIZE = 9;
-/** The screen's line widths are for a map that is seen from further off. */
-const LINE_SCALE = 0.45;
 
 /** All that the map shows, in metres east and north. */
 export interface Scenery {

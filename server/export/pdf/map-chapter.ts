@@ -1,17 +1,16 @@
 import truncate from 'lodash/truncate';
-import uniq from 'lodash/uniq';
 import type { Content } from 'pdfmake/interfaces';
 
 import { lineSvg } from '@/constants/line-looks';
 import { markerSvg, symbolSvg } from '@/constants/symbol-catalogue';
 import { colors } from '@/constants/theme';
-import { nameOf } from '@/constants/translations/bilingual';
 import { boxAround, centreOf } from '@/domain/geometry/box';
 import { innerPoint } from '@/domain/geometry/inner-point';
 import { localPlaneAt } from '@/domain/geometry/local-plane';
-import { colorKeyOf, colorOf, describeColorKey, PALETTES, type ColorBy } from '@/utils/stand-look';
+import { FILL_OPACITY, listLegend, type Legend } from '@/server/export/legend';
+import { colorKeyOf, colorOf, type ColorBy } from '@/utils/stand-look';
 
-import { drawSheet, FILL_OPACITY, type Scenery } from './draw-sheet';
+import { drawSheet, type Scenery } from './draw-sheet';
 import { FRAME, measurePoints, movePolygon, planSheets, type Sheet } from './map-sheets';
 import { PAGE_WIDTH, quietly, startChapter, type Printing } from './page';
 
@@ -48,25 +47,12 @@ function buildScenery({ records, stands }: Printing, colorBy: ColorBy): Scenery 
 const swatchSvg = (color: string): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 24"><rect x="1" y="1" width="46" height="22" fill="${color}" fill-opacity="${FILL_OPACITY}" stroke="${colors.text}"/></svg>`;
 
-/** Only what the plan has. */
-function writeLegend({ records, stands, texts }: Printing, colorBy: ColorBy): Content {
-  const keys = uniq(stands.map((stand) => colorKeyOf(stand, colorBy, records)));
+function writeLegend({ colorBy, stands, lines, markers, symbols }: Legend): Content {
   const entries = [
-    ...uniq([...Object.keys(PALETTES[colorBy]), ...keys])
-      .filter((key) => keys.includes(key))
-      .map((key) => [swatchSvg(colorOf(key, colorBy)), describeColorKey(key, texts)]),
-    ...uniq(records.all('planLine').map(({ kind }) => kind)).map((kind) => [
-      lineSvg(kind, 48),
-      nameOf(texts.terms.lineKinds, kind),
-    ]),
-    ...uniq(records.all('marker').map(({ type }) => type)).map((type) => [
-      markerSvg(type),
-      nameOf(texts.terms.markerTypes, type),
-    ]),
-    ...uniq(records.all('planSymbol').map(({ symbolCode }) => symbolCode)).map((code) => [
-      symbolSvg(code),
-      nameOf(texts.points.symbols, code),
-    ]),
+    ...stands.map(({ value, label }) => [swatchSvg(colorOf(value, colorBy)), label]),
+    ...lines.map(({ value, label }) => [lineSvg(value, 48), label]),
+    ...markers.map(({ value, label }) => [markerSvg(value), label]),
+    ...symbols.map(({ value, label }) => [symbolSvg(value), label]),
   ];
   const rowHeight = Math.min(13, LEGEND_HEIGHT / entries.length);
   return entries.map(([svg, text]) => ({
@@ -102,13 +88,11 @@ function drawScaleAndNorth({ scale }: Sheet, { texts, format }: Printing): Conte
   };
 }
 
-/** Coloured by cutting class, as Swedish forest maps are, or by treatment in a plan without any. */
 export function writeMapChapter(printing: Printing): Content[] {
   const { pdf } = printing.texts.handover;
   const { fields, entities } = printing.texts.terms;
-  const hasClasses = printing.stands.some(({ cuttingClass }) => cuttingClass);
-  const colorBy = hasClasses ? 'cuttingClass' : 'treatment';
-  const scenery = buildScenery(printing, colorBy);
+  const legend = listLegend(printing, printing.texts);
+  const scenery = buildScenery(printing, legend.colorBy);
   if (!scenery) return [];
 
   const writePage = (title: string, sheet: Sheet, svg: string): Content[] => [
@@ -122,11 +106,11 @@ export function writeMapChapter(printing: Printing): Content[] {
           stack: [
             drawScaleAndNorth(sheet, printing),
             {
-              text: hasClasses ? fields.cuttingClass : entities.treatment,
+              text: legend.colorBy === 'cuttingClass' ? fields.cuttingClass : entities.treatment,
               bold: true,
               margin: [0, 4],
             },
-            writeLegend(printing, colorBy),
+            writeLegend(legend),
             { stack: [quietly(pdf.credit(printing.today))], marginTop: 8 },
           ],
         },

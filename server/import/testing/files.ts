@@ -37,12 +37,12 @@ export const geoJsonFile = (features, extra) =>
   written('stands.geojson', JSON.stringify({ type: 'FeatureCollection', features, ...extra }));
 
 /** Saves a GeoJSON file anew, as a GIS would. The options are those of ogr2ogr. */
-export async function savedAs(geoJson, target, ...options) {
+export async function savedAs(source, target, ...options) {
   const gdal = await startGdal();
   // The program sets this open option by itself.
   const input = {
-    path: gdal.pathOf(geoJson),
-    drivers: ['GeoJSON'],
+    path: gdal.pathOf(source),
+    drivers: ['GeoJSON', 'GPKG'],
     openOptions: ['NATIVE_DATA=YES'],
   };
   ogr2ogr(gdal, input, gdal.pathOf(target), options);

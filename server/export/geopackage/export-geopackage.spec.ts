@@ -6,7 +6,7 @@ import { upsert } from '@/domain/commands/command';
 import { ENTITIES, ENTITY_NAMES } from '@/domain/schema/entities';
 import { at, NOW, plotAt } from '@/domain/testing/fixtures';
 import { workedPlan } from '@/domain/testing/worked-plan';
-import { imported, newPath } from '@/server/import/testing/files';
+import { imported, newPath, savedAs } from '@/server/import/testing/files';
 import { comparablePlan } from '@/server/testing/comparable-plan';
 
 import { exportGeoPackage } from './export-geopackage';
@@ -43,7 +43,7 @@ function planWithEverything() {
 
 async function exported({ plan, records }) {
   const path = newPath('plan.gpkg');
-  await exportGeoPackage({ plan, records, stands: records.all('stand') }, path);
+  await exportGeoPackage({ plan, records, stands: records.all('stand') }, path, 'sv');
   return path;
 }
 
@@ -99,4 +99,27 @@ it('names the rows that a GIS has left without their stand', async () => {
   await expect(imported(path)).rejects.toThrow(
     /in landUseAreas belongs to .*, which is not in the file/,
   );
+});
+
+it('gives a GIS the figures, stand numbers and styles that it cannot work out', async () => {
+  const db = new DatabaseSync(await exported(planWithEverything()));
+  const one = (sql) => ({ ...db.prepare(sql).get() });
+  expect(
+    one("SELECT productiveHa, volumeM3, nextTreatment, nextYear FROM stands WHERE number = '1'"),
+  ).toEqual({ productiveHa: 3.5, volumeM3: 1050, nextTreatment: 'finalFelling', nextYear: 2040 });
+  expect(one('SELECT standNumber, totalM2PerHa FROM samplePlots')).toEqual({
+    standNumber: '1',
+    totalM2PerHa: 12.5,
+  });
+  const { styleQML } = one("SELECT styleQML FROM layer_styles WHERE f_table_name = 'stands'");
+  expect(styleQML).toContain('<alias field="ageYears" name="Ålder (år)">');
+  db.close();
+});
+
+it('marks the stands of a layer that was saved without its tables', async () => {
+  const path = await savedAs(await exported(planWithEverything()), newPath('a.shp'), 'stands');
+  const { stands, notes } = await imported(path);
+  expect(stands[0]).toMatchObject({ number: '1', status: 'needsReview' });
+  expect(stands[0]).not.toHaveProperty('volumeM3');
+  expect(notes[0].text).toMatch(/lacks 5 of its land-use rows/);
 });
