@@ -25,6 +25,8 @@ interface Pull {
   readonly incoming: readonly CopyEntry[];
   /** My actions that the server has taken since the last pull. */
   readonly readSent: () => Promise<readonly QueuedAction[]>;
+  /** The last bundle came with a restore, and so went past this step. */
+  readonly isAfterRestore: boolean;
   /** The plan's queue. */
   readonly queue: readonly QueuedAction[];
   readonly nextSeq: number;
@@ -52,7 +54,7 @@ export async function reconcilePull(pull: Pull): Promise<Reconciled | undefined>
   );
   // A refusal has brought its record ahead of the pull.
   const refusedOutlines = listFirstOutlines(queue, 'serverBefore');
-  if (theirs.length + refusedOutlines.length === 0) return undefined;
+  if (theirs.length + refusedOutlines.length === 0 && !pull.isAfterRestore) return undefined;
   const pending = queue.filter((action) => !isRefused(action));
   const mine = [...(await pull.readSent()), ...pending];
   if (mine.length === 0) return undefined;

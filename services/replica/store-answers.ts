@@ -79,6 +79,7 @@ export function storeBundle(
           view,
           incoming,
           readSent: () => readSentSincePull(replica, local),
+          isAfterRestore: local.weighedAtVersion === local.cursor?.version,
           queue: replica.queueOf(plan.id),
           nextSeq: replica.nextSeq,
           environment,

@@ -9,9 +9,9 @@ import { twoPlanners } from '@/services/testing/two-planners';
 
 // Stand 1 has 0.6 ha of forest and stand 2 has 1 ha, so all of 1 is 37.5% of the two.
 
-let plan, me, colleague, bundle, stand, first, second;
+let plan, server, me, colleague, bundle, stand, first, second;
 beforeEach(async () => {
-  ({ plan, me, colleague, bundle, stand } = await twoPlanners());
+  ({ plan, server, me, colleague, bundle, stand } = await twoPlanners());
   [first, second] = plan.standIds;
   await me.runAndSync(() =>
     propose('edit', [
@@ -85,6 +85,15 @@ describe('a felling keeps its hectares', () => {
     expect(await sharesAtRest()).toEqual([38]);
   });
 
+  it('when it was unsent at a restore', async () => {
+    const restore = await server.backUp();
+    await me.runAndSync(editStand(plan.standIds[2], { ageYears: 90 }));
+    await me.run(felling());
+    await restore();
+    await colleague.runAndSync(merge());
+    expect(await sharesAtRest()).toEqual([38]);
+  });
+
   it('when the stand has grown by a moved border', async () => {
     await colleague.runAndSync(redrawBorder(first, line('100,0 160,0 160,100 100,100')));
     await me.runAndSync(felling());
@@ -97,6 +106,16 @@ describe('a felling keeps its share', () => {
     await pushOnly(me, merge());
     await colleague.sync();
     await colleague.runAndSync(felling());
+    expect(await sharesAtRest()).toEqual([100]);
+  });
+
+  it('if a restore only changes the order in which the two arrive', async () => {
+    const restore = await server.backUp();
+    await me.runAndSync(merge());
+    await colleague.sync();
+    await colleague.runAndSync(felling());
+    await restore();
+    await colleague.sync();
     expect(await sharesAtRest()).toEqual([100]);
   });
 

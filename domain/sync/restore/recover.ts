@@ -113,8 +113,9 @@ export function recover(held: Held, bundle: Bundle, entries: readonly HistoryEnt
     follows: sharedAt ? [...follows, sharedAt] : follows,
   });
   const [kept, forgotten] = partition(sent, ({ applied }) => applied.at <= sharedAt);
+  // What they crossed has been set right once, and may now arrive in another order.
   const resent = forgotten.map((action) => ({
-    ...omit(action, 'applied', 'reached'),
+    ...omit(action, 'applied', 'reached', 'seenStands'),
     origin: follow(originOf(action)),
   }));
   const unsent = queue
