@@ -10,7 +10,6 @@ export const handover = bilingual(
       csv: ['CSV', 'The stand table, for a spreadsheet'],
     },
     language: 'Language of the PDF and GeoPackage',
-    languages: { sv: 'Svenska', en: 'English' },
     offline: 'The server makes the files, so exporting needs a connection.',
     unsynced: (count: number) =>
       `${count} ${count === 1 ? 'change is' : 'changes are'} not synced yet, and will be missing from the file.`,
@@ -67,7 +66,6 @@ export const handover = bilingual(
       csv: ['CSV', 'Avdelningstabellen, för kalkylprogram'],
     },
     language: 'Språk i PDF och GeoPackage',
-    languages: { sv: 'Svenska', en: 'English' },
     offline: 'Filerna skapas på servern, så exporten kräver uppkoppling.',
     unsynced: (count) =>
       `${count} ${count === 1 ? 'ändring är inte synkad' : 'ändringar är inte synkade'} än och kommer inte med i filen.`,

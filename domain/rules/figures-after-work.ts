@@ -68,7 +68,8 @@ function mixPlanted({ speciesMix }: Stand, { species = [], areaSharePct }: Work)
 }
 
 function plant(stand: Stand, work: Work): Figures {
-  if (!work.species?.length) return {};
+  const isRestUnknown = work.areaSharePct < 100 && !!stand.volumeM3ha && !stand.speciesMix?.length;
+  if (!work.species?.length || isRestUnknown) return {};
   // The new forest's age counts from here.
   const isNewForest = stand.cuttingClass === 'K1' && work.areaSharePct === 100;
   return {

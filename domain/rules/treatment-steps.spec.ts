@@ -156,6 +156,12 @@ describe('the stand after work', () => {
     });
   });
 
+  it('does not name a standing forest of unknown mix after what was planted in a gap', () => {
+    const gap = { category: 'planting', areaSharePct: 20, species: ['spruce'] };
+    expect(after(gap, { volumeM3ha: 200 })).toEqual({});
+    expect(after(gap, { volumeM3ha: 0 }).speciesMix).toEqual([{ species: 'spruce', percent: 100 }]);
+  });
+
   it('keeps the mix of the ground that was not planted', () => {
     const { speciesMix } = after({
       category: 'planting',
