@@ -1,6 +1,7 @@
-import { addMarker, editMarker } from '@/domain/commands/edit-point';
+import { addMarker, deleteMarker, editMarker } from '@/domain/commands/edit-point';
 import { editStand } from '@/domain/commands/edit-stand';
 import { splitStand } from '@/domain/commands/split-stand';
+import { undo } from '@/domain/commands/undo';
 import { at } from '@/domain/testing/fixtures';
 import { twoPlanners } from '@/services/testing/two-planners';
 
@@ -94,5 +95,39 @@ describe('a form that is open across the restore', () => {
     await me.run(age(50), { seen });
     await me.sync();
     expect(await ageAndCards(me)).toEqual([50, 0]);
+  });
+});
+
+describe('a deleted record', () => {
+  const markers = async () => (await bundle()).markers;
+
+  it('is not deleted again over an edit that followed its Undo', async () => {
+    await me.runAndSync(addMarker(at(10, 10), { type: 'hazard' }));
+    const [{ id }] = await markers();
+    restore = await backUp();
+    await me.runAndSync(undo((await me.run(deleteMarker(id))).action));
+    await colleague.sync();
+    await colleague.runAndSync(editMarker(id, { label: 'Brant' }));
+    await restore();
+    for (const device of [colleague, me]) await device.sync();
+    const changes = (await me.api.fetchHistory(plan.id)).flatMap((entry) => entry.changes);
+    expect(changes.map(({ op }) => op)).not.toContain('delete');
+    expect([await markers(), me.replica.queue]).toMatchObject([[{ label: 'Brant' }], []]);
+  });
+
+  it('can be kept if a colleague sent it in my place just before I did', async () => {
+    await me.runAndSync(addMarker(at(10, 10), { type: 'hazard' }));
+    await colleague.sync();
+    const [{ id }] = await markers();
+    await restore();
+    me.useLink((deliver, { url }) => (url === '/sync' ? { status: 503, data: '' } : deliver()));
+    await me.sync();
+    me.useLink(undefined);
+    await colleague.runAndSync(editMarker(id, { label: 'Brant' }));
+    await colleague.choose('keepMine');
+    await colleague.runAndSync(deleteMarker(id));
+    await me.sync();
+    await me.choose('keepMine');
+    expect([await markers(), me.replica.queue]).toMatchObject([[{ id }], []]);
   });
 });

@@ -31,7 +31,8 @@ export function reviveDeleted(draft: ResolutionDraft, createdIds: ReadonlySet<st
   for (const change of draft.changes) {
     const { entity, entityId, op, payload } = change;
     const isDeleted = op === 'upsert' && draft.base.getEvenIfDeleted(entity, entityId)?.deleted;
-    if (!isDeleted || createdIds.has(entityId)) continue;
+    // A new record of mine that only an undone choice has deleted comes back unremarked.
+    if (!isDeleted || (createdIds.has(entityId) && payload?.deleted === false)) continue;
     const found = entity === 'stand' ? findHeir(draft.base, entityId) : undefined;
     const holder = found && draft.result().get('stand', found.stand.id);
     const heir = found && holder && { ...found, stand: holder };

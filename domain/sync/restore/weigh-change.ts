@@ -27,7 +27,9 @@ export function weighChange(
   // A colleague's record that the server lacks comes back when that colleague's device syncs.
   if (!held || (held.version === 0 && !view.creationOf(entityId)))
     return { change, clashes: !!before };
-  if (replacing.has('deleted') && (op === 'delete' || held.deleted)) return undefined;
+  // Whoever wrote to the record after its deletion had it back.
+  if (op === 'delete' ? replacing.size > 0 : held.deleted && replacing.has('deleted'))
+    return undefined;
   if (op === 'delete') return { change, clashes: rival.size > 0 && !held.deleted };
 
   const payload = omitBy(change.payload, (_, field) => replacing.has(field));
