@@ -6,6 +6,7 @@ import { startGdal } from '@/server/gdal/start-gdal';
 import { messageOf, UserError } from '@/server/user-error';
 
 import { MAX_IMPORT_ZOOM, MIN_IMPORT_ZOOM } from './overview-limits';
+import { CONVERT } from './raster/describe-packed';
 import { surveyGeoPackage, surveyGeoTiff, type Sheet } from './raster/sheets';
 import { openMbtiles } from './read-mbtiles';
 
@@ -57,9 +58,7 @@ export async function naming<Result>(
     const cause = messageOf(error);
     const codec = /missing codec (\w+)/.exec(cause)?.[1];
     if (codec) {
-      throw new UserError(
-        `${path} is packed with ${codec}, which cannot be read here. Save it again with "gdal_translate -co COMPRESS=LZW"`,
-      );
+      throw new UserError(`${path} is packed with ${codec}, which cannot be read here. ${CONVERT}`);
     }
     throw new UserError(`${path} ${isWorded ? cause : `could not be imported (${cause})`}`);
   }

@@ -180,17 +180,28 @@ async function cutShort() {
   return path;
 }
 
-/** Changes the value of the Compression tag from none to JPEG. */
-async function packedAsJpeg() {
+// Native GDAL made these: forest in the north-west, paper in the north-east, no data in the south.
+it.each(['jpeg', 'zstd', 'webp'])('reads a sheet that is packed as %s', async (codec) => {
+  const layer = await layerOf([join(__dirname, `../testing/packed/${codec}.tif`)]);
+  const places = [at(-6, 30), at(6, 30), at(-30, -6)];
+  expect(await Promise.all(places.map((place) => colourAt(layer, place, 16)))).toEqual([
+    opaque(FOREST),
+    opaque(PAPER),
+    CLEAR,
+  ]);
+});
+
+/** Changes the value of the Compression tag from none to LZMA. */
+async function packedAsLzma() {
   const path = await sheet();
   const bytes = readFileSync(path);
-  bytes[bytes.indexOf('03010300010000000100', 'hex') + 8] = 7;
+  bytes.writeUInt16LE(34_925, bytes.indexOf('03010300010000000100', 'hex') + 8);
   writeFileSync(path, bytes);
   return path;
 }
 
 it.each([
-  ['is packed as JPEG', packedAsJpeg, /packed with JPEG.*COMPRESS=LZW/],
+  ['is packed as LZMA', packedAsLzma, /packed with LZMA.*COMPRESS=LZW/],
   ['is cut short', cutShort, /\.tif could not be imported/],
   ['has no place', () => sheet({ isPlaced: false }), /\.tif does not say where it lies/],
   [

@@ -9,6 +9,7 @@ import type { LayerDraft } from '@/server/maps/layer-draft';
 import { blankTile, paintTile, TILES_AT_ONCE } from '@/server/maps/tile-painting';
 
 import { colourViewOf } from './colour-view';
+import { unpackSheet } from './packed-sheet';
 import { readPixels, type Workshop } from './raster-info';
 import type { Sheet } from './sheets';
 
@@ -38,10 +39,10 @@ function warpBlock(workshop: Workshop, view: Input, z: number, block: Box): Buff
 export async function paintSheet(
   workshop: Workshop,
   draft: LayerDraft,
-  { input, zoom: z, blocks }: Sheet,
+  { path, input, isPacked, zoom: z, blocks }: Sheet,
   onTiles: (count: number) => void,
 ): Promise<void> {
-  const view = colourViewOf(workshop, input);
+  const view = colourViewOf(workshop, isPacked ? await unpackSheet(workshop, path) : input);
   for (const block of blocks) {
     const [left, top, right, bottom] = block;
     const pixels = warpBlock(workshop, view, z, block);

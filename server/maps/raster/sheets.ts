@@ -9,15 +9,18 @@ import { EQUATOR_M, TILE_PIXELS, toGrid } from '@/domain/tiles/tile-grid';
 import { gdalinfo, type Input } from '@/server/gdal/programs';
 import type { Gdal } from '@/server/gdal/start-gdal';
 import { MAX_IMPORT_ZOOM, MIN_IMPORT_ZOOM, SWEDEN_BOX } from '@/server/maps/overview-limits';
-import { UserError } from '@/server/user-error';
+import { messageOf, UserError } from '@/server/user-error';
 
 import { readLevels } from './geopackage';
+import { PACKED_WITH, surveyPacked } from './packed-sheet';
 import { locatePixels, type RasterInfo } from './raster-info';
 
 /** A GeoTIFF, or one zoom level of a GeoPackage. */
 export interface Sheet {
   readonly path: string;
   readonly input: Input;
+  /** Whether it must be unpacked before GDAL can read its pixels. */
+  readonly isPacked?: boolean;
   readonly attribution: string;
   readonly zoom: number;
   /** The tiles that it reaches: first column and row, and last column and row. */
@@ -103,8 +106,7 @@ function sheetOf(
   return { path, input, zoom, blocks, attribution: info.metadata?.['']?.TIFFTAG_COPYRIGHT ?? '' };
 }
 
-export function surveyGeoTiff(gdal: Gdal, path: string): Sheet[] {
-  const input = { path: gdal.pathOf(path), drivers: ['GTiff'] };
+function surveyPicture(gdal: Gdal, path: string, input: Input): Sheet[] {
   const info = infoOf(gdal, input);
   const [width, height] = info.size;
   const patches = range(0, height, PATCH_PIXELS).flatMap((top) =>
@@ -114,6 +116,16 @@ export function surveyGeoTiff(gdal: Gdal, path: string): Sheet[] {
   );
   const sheet = sheetOf(gdal, path, input, info, patches);
   return sheet ? [sheet] : [];
+}
+
+export async function surveyGeoTiff(gdal: Gdal, path: string): Promise<Sheet[]> {
+  try {
+    return surveyPicture(gdal, path, { path: gdal.pathOf(path), drivers: ['GTiff'] });
+  } catch (error) {
+    if (!PACKED_WITH.test(messageOf(error))) throw error;
+    const sheets = surveyPicture(gdal, path, await surveyPacked(path));
+    return sheets.map((sheet) => ({ ...sheet, isPacked: true }));
+  }
 }
 
 /** Each level gives a zoom, since a topographic map is drawn anew for each scale. */
