@@ -93,6 +93,16 @@ it('marks the stand for review where my cut crosses a colleague’s NO', async (
   expect(await stand(standId)).toMatchObject({ goalClass: 'NO', status: 'needsReview' });
 });
 
+it('says so, and marks it, where keeping my NO leaves a colleague’s new cut', async () => {
+  const { me, colleague, plan, stand } = await twoPlanners();
+  const [standId] = plan.standIds;
+  const thin = saveTreatment({ values: treatment(standId) });
+  await colleague.runAndSync(editStand(standId, { goalClass: 'PG' }), thin);
+  await me.runAndSync(editStand(standId, { goalClass: 'NO' }));
+  expect(await me.choose('keepMine')).toMatchObject([{ type: 'review', id: standId }]);
+  expect(await stand(standId)).toMatchObject({ goalClass: 'NO', status: 'needsReview' });
+});
+
 it('takes forest work from a stand that becomes mire, and leaves what comes before it', async () => {
   const { me, first, bundle } = await neighbours();
   const followUps = [{ category: 'planting', yearsAfter: 2, season: 'any' }];

@@ -3,11 +3,13 @@ import pick from 'lodash/pick';
 
 import type { Environment } from '@/domain/commands/command';
 import type { PlanRecords } from '@/domain/records/plan-records';
+import { listNewCutsInNo } from '@/domain/rules/cuts-in-no';
 import { findViolation } from '@/domain/rules/find-violation';
 import {
   adjustToOutlines,
   listFirstOutlines,
   listPlaced,
+  markForReview,
   renumberNewStands,
 } from '@/domain/sync/crossed-work';
 import { keepHectares } from '@/domain/sync/keep-hectares';
@@ -84,6 +86,7 @@ export function fitMine(
   const parties = repairAll(draft, { yielding, environment, mergedInto });
   fitWorkToGround(draft);
   markRivalCuts(draft);
+  draft.adjust(listNewCutsInNo(base, draft.result(), draft.changes).flatMap(markForReview));
   fitFiguresToYear(draft, actions);
   adjustToColleagues(draft, actions);
   tellSharedWork(draft, actions);
