@@ -6,7 +6,8 @@ import { userPath } from '@/server/config';
 import { FIELDS } from '@/server/import/columns';
 import { assignPlan, findPlans, listAssignments, unassignPlan } from '@/server/plans/plans';
 
-import { createNewPlan, exportFile, importFile } from './plan-files';
+import { exportFile } from './export-plan';
+import { createNewPlan, importFile } from './new-plan';
 import { withDatabase } from './with-database';
 
 export function addPlanCommands(program: Command): void {
@@ -53,7 +54,9 @@ export function addPlanCommands(program: Command): void {
     .description('write a plan as a PDF, a GeoPackage or GeoJSON, or its stand table as CSV')
     .requiredOption('--out <file>', 'a .pdf, .gpkg, .geojson or .csv file', userPath)
     .addOption(
-      new Option('--lang <language>', "the PDF's language").choices(['sv', 'en']).default('sv'),
+      new Option('--lang <language>', 'the language of a PDF or GeoPackage')
+        .choices(['sv', 'en'])
+        .default('sv'),
     )
     .action(exportFile);
 

@@ -1,7 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 
@@ -11,6 +10,7 @@ import { measureVolumeM3, readProductiveHa } from '@/domain/rules/productive-are
 import { roundCleanly } from '@/domain/rules/round-cleanly';
 import { percentOf } from '@/domain/rules/species-mix';
 import { measureSteps, type MeasuredStep } from '@/domain/rules/treatment-steps';
+import { byUrgency } from '@/domain/rules/urgent-treatment';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { LAND_USE_CLASSES } from '@/domain/schema/land-use';
 import { SPECIES } from '@/domain/schema/species';
@@ -18,7 +18,7 @@ import { STAND_FIGURES, type Stand } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
 import { withUnknown } from '@/domain/schema/unknown-values';
 
-import type { LoadedPlan } from './load-plan';
+import { listNotes, type LoadedPlan } from './load-plan';
 
 type Cell = string | number | null | undefined;
 type Column = readonly [heading: string, cellOf: (stand: Stand, records: PlanRecords) => Cell];
@@ -64,7 +64,7 @@ function describeWork({ category, year, areaHa, removedM3, comment }: CompletedT
 }
 
 const listTreatments = (stand: Stand, records: PlanRecords): Treatment[] =>
-  sortBy(records.children('treatment', stand.id), 'priority', 'plannedYear');
+  byUrgency(records.children('treatment', stand.id));
 
 // New columns go last, so that a spreadsheet finds the older ones in their places.
 const [LAST_FIGURES, FIRST_FIGURES] = partition(without(STAND_FIGURES, 'earlierFigures'), (name) =>
@@ -94,13 +94,7 @@ const listColumns = ({ stands, records: all }: LoadedPlan): Column[] => [
     'treatments',
     (stand, records) => listTreatments(stand, records).map(describeTreatment).join(' | '),
   ],
-  [
-    'notes',
-    ({ id }, records) =>
-      sortBy(records.children('note', id), 'createdAt')
-        .map((note) => note.text)
-        .join(' | '),
-  ],
+  ['notes', ({ id }, records) => listNotes(records, id).join(' | ')],
   ['productiveHa', (stand, records) => hectares(readProductiveHa(records, stand))],
   [
     'volumeM3',

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { PlanRecords } from '@/domain/records/plan-records';
 import type { Plan } from '@/domain/schema/plan';
 import type { Stand } from '@/domain/schema/stand';
@@ -26,4 +28,9 @@ export function parsePlan(bundleJson: string): LoadedPlan {
   const records = new PlanRecords(bundle.plan.id);
   records.putAll(entriesOf(bundle));
   return { plan: bundle.plan, records, stands: byStandNumber(bundle.stands) };
+}
+
+/** The texts of a plan's, stand's or marker's notes, the oldest first. */
+export function listNotes(records: PlanRecords, parentId: string): string[] {
+  return sortBy(records.children('note', parentId), 'createdAt').map(({ text }) => text);
 }

@@ -1,13 +1,11 @@
 import truncate from 'lodash/truncate';
 
 import { upsert } from '@/domain/commands/command';
-import { applyChanges } from '@/domain/records/apply-changes';
-import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry } from '@/domain/schema/entities';
 import { LIMITS } from '@/domain/schema/limits';
 import type { Note } from '@/domain/schema/note';
 
-import type { ReadContext } from './reading';
+import { makeEntries, type ReadContext } from './reading';
 
 /** Something that a planner should look at. It is stored as a note, which has no language setting. */
 export interface Doubt {
@@ -76,13 +74,13 @@ export const DOUBTS = {
 export function reviewNote(
   target: Pick<Note, 'targetType' | 'targetId'>,
   doubts: readonly Doubt[],
-  { planId, now, newId }: ReadContext,
+  context: ReadContext,
 ): Entry[] {
   const textIn = (language: keyof Doubt): string =>
     truncate(doubts.map((doubt) => `${doubt[language]}.`).join(' '), {
       length: LIMITS.textLength / 3,
     });
   const text = `Granska efter import: ${textIn('sv')}\n\nReview after import: ${textIn('en')}`;
-  const note = upsert('note', newId(), { ...target, text });
-  return applyChanges(new PlanRecords(planId), [note], now).ownEntries();
+  const note = upsert('note', context.newId(), { ...target, text });
+  return makeEntries([note], context);
 }

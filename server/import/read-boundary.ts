@@ -6,8 +6,6 @@ import { lineThrough } from '@/domain/geometry/line';
 import { ringsOf } from '@/domain/geometry/pieces';
 import { polygonOf, ringThrough, withoutRepeats } from '@/domain/geometry/ring';
 import { findPlaceAbroad } from '@/domain/geometry/sweden';
-import { applyChanges } from '@/domain/records/apply-changes';
-import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entry } from '@/domain/schema/entities';
 import { parsePayload } from '@/domain/schema/payload';
 import type { LineString } from '@/domain/schema/plan-line';
@@ -17,7 +15,8 @@ import { UserError } from '@/server/user-error';
 
 import { moveToWgs84 } from './coordinate-system';
 import { isPosition, partsOf } from './geometry-parts';
-import { chooseLayer, layersAt } from './read-source';
+import { chooseLayer, layersAt } from './layers';
+import { makeEntries } from './reading';
 import type { SourceFeature, SourceOptions } from './source';
 import { uniteParcels } from './unite-parcels';
 
@@ -90,5 +89,5 @@ export function boundaryEntries(planId: string, lines: readonly LineString[]): E
   const changes = lines.map((geometry) =>
     upsert('planLine', randomUUID(), { planId, kind: 'propertyBoundary', geometry }),
   );
-  return applyChanges(new PlanRecords(planId), changes, new Date().toISOString()).ownEntries();
+  return makeEntries(changes, { planId, now: new Date().toISOString() });
 }

@@ -4,14 +4,12 @@ import sumBy from 'lodash/sumBy';
 import { upsert } from '@/domain/commands/command';
 import { areaHa } from '@/domain/geometry/area';
 import { insideOnTheLeft, polygonOf } from '@/domain/geometry/ring';
-import { applyChanges } from '@/domain/records/apply-changes';
-import { PlanRecords } from '@/domain/records/plan-records';
 
 import { DOUBTS, type Doubt } from './doubts';
 import type { Ground } from './outlines';
 import type { Row } from './read-cells';
 import { readProposal } from './read-proposal';
-import type { ReadContext, Reading } from './reading';
+import { makeEntries, type ReadContext, type Reading } from './reading';
 import { readMix, type SpeciesScale } from './species-shares';
 
 export interface RowContext extends ReadContext {
@@ -32,7 +30,7 @@ function doubtsAboutVolume({ values }: Row, outlines: Ground['outlines']): Doubt
 /** The stands of one row in a GIS table, one per part, each with its land use, proposal and note. */
 export function readStandRow(row: Row, { outlines }: Ground, context: RowContext): Reading {
   if (row.problems.length > 0) return { problems: row.problems };
-  const { planId, now, newId, speciesScale, takeFreeNumber } = context;
+  const { planId, newId, speciesScale, takeFreeNumber } = context;
   const { landUse = 'productiveForest', number = takeFreeNumber(), ...fields } = row.values;
   const { mix, doubts } = readMix(row, speciesScale);
   const { treatment, doubts: proposalDoubts } = readProposal(row);
@@ -56,7 +54,7 @@ export function readStandRow(row: Row, { outlines }: Ground, context: RowContext
     ];
   });
   return {
-    entries: applyChanges(new PlanRecords(planId), changes, now).ownEntries(),
+    entries: makeEntries(changes, context),
     doubts: [...row.doubts, ...doubts, ...proposalDoubts, ...doubtsAboutVolume(row, outlines)],
     remarks: [
       ...(row.values.number ? [] : [`It has no number, and became stand ${number}`]),

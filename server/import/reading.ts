@@ -1,3 +1,5 @@
+import { applyChanges, type Change } from '@/domain/records/apply-changes';
+import { PlanRecords } from '@/domain/records/plan-records';
 import type { Entity, Entry, RecordOf } from '@/domain/schema/entities';
 
 import type { Doubt } from './doubts';
@@ -17,6 +19,14 @@ export interface Reading {
   readonly doubts?: readonly Doubt[];
   /** What was put right or left out, for the operator. */
   readonly remarks?: readonly string[];
+}
+
+/** The records that these changes make in an empty plan. */
+export function makeEntries(
+  changes: readonly Change[],
+  { planId, now }: Pick<ReadContext, 'planId' | 'now'>,
+): Entry[] {
+  return applyChanges(new PlanRecords(planId), changes, now).ownEntries();
 }
 
 export function recordsAmong<E extends Entity>(

@@ -5,7 +5,7 @@ import unescape from 'lodash/unescape';
 
 import { pathOf, type Tile } from '@/domain/tiles/tile-grid';
 import { imageTypeOf, MAX_TILE_BYTES } from '@/domain/tiles/tile-image';
-import { UserError } from '@/server/user-error';
+import { messageOf, UserError } from '@/server/user-error';
 
 const VECTOR = 'holds vector tiles. Render them to PNG, JPEG or WebP tiles first';
 const GZIP = '\x1f\x8b';
@@ -47,7 +47,7 @@ export function openMbtiles(path: string): Mbtiles {
     try {
       return step();
     } catch (error) {
-      throw refusal(`is damaged, or is not an MBTiles file (${(error as Error).message})`);
+      throw refusal(`is damaged, or is not an MBTiles file (${messageOf(error)})`);
     }
   }
 

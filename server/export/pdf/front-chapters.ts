@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 
 import { colors } from '@/constants/theme';
+import { listNotes } from '@/server/export/load-plan';
 import type { SummaryTable, WordedSummary } from '@/utils/word-summary';
 
 import { measureRest, PAGE_WIDTH, quietly, RULED, startChapter, type Printing } from './page';
@@ -18,7 +18,7 @@ export function writeTitlePage({ plan, records, texts, today }: Printing): Conte
     [pdf.owner, plan.ownerRef],
     [pdf.printed, today],
   ].filter(([, value]) => value);
-  const notes = sortBy(records.children('note', plan.id), 'createdAt');
+  const notes = listNotes(records, plan.id);
   return [
     { text: pdf.title, fontSize: 20, color: colors.accentText, margin: [60, 120, 60, 6] },
     { text: plan.name, fontSize: 34, bold: true, margin: [60, 0, 60, 24] },
@@ -31,7 +31,7 @@ export function writeTitlePage({ plan, records, texts, today }: Printing): Conte
       ],
     })),
     ...(notes.length > 0 ? [startChapter(pdf.planNotes)] : []),
-    ...notes.map(({ text }): Content => ({ text, fontSize: 10, margin: [0, 0, 250, 8] })),
+    ...notes.map((text): Content => ({ text, fontSize: 10, margin: [0, 0, 250, 8] })),
   ];
 }
 

@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import sortBy from 'lodash/sortBy';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 
 import { colors } from '@/constants/theme';
@@ -11,6 +10,7 @@ import { byLandUseClass } from '@/domain/schema/land-use';
 import { STAND_FIELDS, STAND_FIGURES } from '@/domain/schema/stand';
 import type { Treatment } from '@/domain/schema/treatment';
 import type { ListedStand } from '@/domain/stand-list/listed-stand';
+import { listNotes } from '@/server/export/load-plan';
 import { describeFigure, describeValue, nameField, nameUnit } from '@/utils/describe-field';
 import { describeMix } from '@/utils/describe-species';
 import { describeStep, describeWork } from '@/utils/describe-treatment';
@@ -47,10 +47,7 @@ function writeDescription(listed: ListedStand, printing: Printing): Content[] {
   const { records, texts, format } = printing;
   const { terms, handover } = texts;
   const writeNotes = (parentId: string): Content[] =>
-    sortBy(records.children('note', parentId), 'createdAt').map(({ text }) => ({
-      text,
-      italics: true,
-    }));
+    listNotes(records, parentId).map((text) => ({ text, italics: true }));
   const facts = [
     stand.speciesMix?.length && describeMix(stand.speciesMix, texts),
     ...IN_WORDS.map(

@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { extname } from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 import sumBy from 'lodash/sumBy';
 
-import { EXPORT_FORMATS, exportQuerySchema } from '@/domain/schema/export';
-import { loadPlan } from '@/server/export/load-plan';
-import { writeExport } from '@/server/export/write-export';
 import { importPlan, standsAmong, type ImportedPlan } from '@/server/import/import-plan';
 import { boundaryEntries } from '@/server/import/read-boundary';
 import { readSource } from '@/server/import/read-source';
 import type { Source, SourceOptions } from '@/server/import/source';
 import { createPlan } from '@/server/plans/plans';
-import { UserError } from '@/server/user-error';
-import { writeThenRename } from '@/server/write-then-rename';
 
 import { readBoundaryOption, reportBoundary, type BoundaryOptions } from './plan-boundary';
 import { withDatabase } from './with-database';
@@ -82,22 +76,5 @@ export async function importFile(file: string, options: PlanOptions): Promise<vo
     });
     const ofBoundary = reportBoundary(boundary, standsAmong(imported.entries));
     console.log([...ofBoundary, ...report(imported), id].join('\n'));
-  });
-}
-
-export async function exportFile(
-  planId: string,
-  { out, lang }: { out: string; lang: string },
-): Promise<void> {
-  const query = exportQuerySchema.safeParse({
-    format: extname(out).slice(1).toLowerCase(),
-    lang,
-  }).data;
-  if (!query)
-    throw new UserError(`The file after --out must end in .${EXPORT_FORMATS.join(', .')}`);
-  await withDatabase(async (db) => {
-    const loaded = await loadPlan(db, planId);
-    await writeThenRename(out, (draft) => writeExport(loaded, draft, query));
-    console.log(`Wrote ${loaded.stands.length} stands to ${out}`);
   });
 }
