@@ -28,9 +28,9 @@ test('the summary shows the plan worked on paper, offline, and its rows list the
     '15.00 ha',
     '12.00 ha',
     '16.7 %',
-    '≥ 1 900 m³',
+    '≥1 900 m³',
     '190 m³/ha',
-    '≥ 47 m³/yr',
+    '≥47 m³/yr',
     '5.2 m³/ha/yr',
   ])
     await expect(page.getByText(figure, { exact: true })).toBeVisible();
@@ -38,11 +38,11 @@ test('the summary shows the plan worked on paper, offline, and its rows list the
   // prettier-ignore
   const tables = {
     'Land use': 'Productive forest 12.00 80.0 Mire 2.50 16.7 Rock 0.50 3.3 Total 15.00 100.0',
-    'Volume by species': 'Pine 949 49.9 Spruce 735 38.7 Birch 96 5.1 Not recorded 120 6.3 Total ≥ 1 900 100.0',
+    'Volume by species': 'Pine 949 49.9 Spruce 735 38.7 Birch 96 5.1 Not recorded 120 6.3 Total ≥1 900 100.0',
     'Age class': '40–49 years 4.00 33.3 600 150',
     'Cutting class': 'S2 Mature 3.50 29.2 1 050 300',
-    'Goal class': 'untouched 1.00 8.3 250 250 Not recorded 2.00 16.7 – – Total 12.00 100.0 ≥ 1 900 190',
-    'Proposed treatments': 'Thinning 3.50 ≥ 72 Final felling 3.50 945 Soil scarification 3.50 – Planting 5.00 – Total 15.50 ≥ 1 017',
+    'Goal class': 'untouched 1.00 8.3 250 250 Not recorded 2.00 16.7 – – Total 12.00 100.0 ≥1 900 190',
+    'Proposed treatments': 'Thinning 3.50 ≥72 Final felling 3.50 945 Soil scarification 3.50 – Planting 5.00 – Total 15.50 ≥1 017',
     'Treatments by year': '2040 5.00 1 017 Thinning 1.50 72 Final felling 3.50 945 2041 5.00 –',
   };
   for (const [name, text] of Object.entries(tables))

@@ -58,7 +58,7 @@ export function wordSummary(plan: PlanSummary, texts: Texts, format: Format): Wo
   const ha = (areaHa: number): string => format.number(areaHa, 2);
   /** A total that leaves out what is unknown must not read as the whole. */
   const atLeast = (total: number | null, lacking: readonly string[]): string =>
-    (total !== null && lacking.length > 0 ? '≥\u00a0' : '') + format.count(total);
+    (total !== null && lacking.length > 0 ? '≥' : '') + format.count(total);
   const wordTotal = ({ total, lacking }: Stock): string => atLeast(total, lacking);
   const lacks = (figure: string, standIds: readonly string[] = []): SummaryNote[] =>
     about(standIds, (count) => summary.lacks(figure, count));

@@ -40,16 +40,16 @@ it('prints the figures of the plan that was worked by hand, in either language',
     expect.arrayContaining([
       'Productive forest|12.00|80.0',
       'Pine|949|49.9',
-      'Total|12.00|100.0|≥ 1 900|190',
+      'Total|12.00|100.0|≥1 900|190',
       expect.stringMatching(
         /^1\|4\.00\|3\.50\|95\|S2\|G28\|PG\|.*\|300\|1 050\|.*Final felling 2040 · 3\.50 ha · Removal 90% · 945/,
       ),
       '2040|5.00|1 017',
       '1|Planting (follow-up)|2|3.50|–',
-      'Total|15.50|≥ 1 017',
+      'Total|15.50|≥1 017',
     ]),
   );
-  expect(rowsIn(writeDocument(loaded(workedPlan()), 'sv'))).toContain('Summa|15,50|≥ 1 017');
+  expect(rowsIn(writeDocument(loaded(workedPlan()), 'sv'))).toContain('Summa|15,50|≥1 017');
 });
 
 it('keeps a stand number that looks like markup as text, and prints a note of many pages', async () => {
