@@ -1,3 +1,5 @@
+import { accountIdOf } from '@/server/accounts/accounts';
+import { assignPlan } from '@/server/plans/plans';
 import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect, test } from './support/fixtures';
@@ -6,6 +8,7 @@ test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are 
   planner,
   page,
   server,
+  demo,
   newPlanner,
 }) => {
   await planner.signIn();
@@ -15,9 +18,19 @@ test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are 
   await expect(page.getByRole('group', { name: 'Lillmossen' })).toBeVisible();
 
   await server.addPlanner('new@example.com');
-  const newcomer = await newPlanner();
+  const newcomer = await newPlanner({ hasTouch: true });
   await newcomer.signIn('new@example.com', PASSWORD);
   await expect(newcomer.page.getByText('No plans assigned yet')).toBeVisible();
+
+  await assignPlan(server.db, demo.plan.id, await accountIdOf(server.db, 'new@example.com'));
+  const cdp = await newcomer.page.context().newCDPSession(newcomer.page);
+  const touch = (type, ...ys) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: ys.map((y) => ({ x: 20, y })) });
+  await touch('touchStart', 400);
+  for (const y of [450, 550]) await touch('touchMove', y);
+  await touch('touchEnd');
+  // Sooner than the app would look by itself.
+  await expect(newcomer.page.getByText('Lillmossen')).toBeVisible({ timeout: 20_000 });
 });
 
 test('edits made offline survive reloads and reach the server by themselves', async ({

@@ -28,14 +28,17 @@ export function RoundButton({
   style,
   ...rest
 }: Props): ReactElement {
+  // Faded as a whole, it would show the map's labels through its sign.
+  const isGreyed = look === 'floating' && !!rest.disabled;
   return (
     <Touchable
       aria-label={label}
       repeats={STEPPERS.includes(icon)}
       {...rest}
+      isOpaque={isGreyed}
       style={[styles.round, styles[look], active && styles.active, style]}
     >
-      <Icon name={icon} color={active ? colors.onDark : color} />
+      <Icon name={icon} color={isGreyed ? colors.border : active ? colors.onDark : color} />
     </Touchable>
   );
 }

@@ -15,12 +15,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   readonly onPress: () => unknown;
   /** For a counter or a stepper, where every quick tap is meant. It must not move when tapped. */
   readonly repeats?: boolean;
+  /** For one that shows by itself that it is disabled. */
+  readonly isOpaque?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that is tapped: large enough for gloves, felt, and safe from second taps. */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { onPress, repeats, style, disabled, ...rest } = props;
+  const { onPress, repeats, isOpaque, style, disabled, ...rest } = props;
 
   function press(): unknown {
     // Not every device can vibrate.
@@ -38,7 +40,7 @@ export function Touchable(props: TouchableProps): ReactElement {
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !isOpaque && styles.disabled,
       ]}
     />
   );

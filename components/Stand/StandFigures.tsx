@@ -9,8 +9,8 @@ import { describeValue, nameUnit } from '@/utils/describe-field';
 
 import { openStandForm } from './stand-links';
 
-/** Holds the longest Swedish label, and three fit across a phone. */
-const TILE_WIDTH = 116;
+/** Holds the longest Swedish label, and three fit across a phone or the tablet's panel. */
+const TILE_WIDTH = 115;
 
 /** Each tile opens the form at its own field. */
 export function StandFigures({ stand }: { readonly stand: Stand }): ReactElement {

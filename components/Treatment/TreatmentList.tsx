@@ -68,8 +68,7 @@ function TreatmentRow({ stand, treatment }: Props): ReactElement {
           ))}
           <Button
             tone="tinted"
-            icon="checkmark"
-            label={texts.work.carriedOut}
+            label={texts.work.markCarriedOut}
             onPress={() => router.navigate(buildWorkHref(stand.id, treatment))}
           />
         </View>

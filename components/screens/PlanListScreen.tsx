@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { RoundButton } from '@/components/Button/RoundButton';
 import { Group } from '@/components/Card/Group';
@@ -8,6 +7,7 @@ import { Row } from '@/components/Card/Row';
 import { DraftNotices } from '@/components/Feedback/DraftNotices';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { SearchField } from '@/components/Input/SearchField';
+import { PullToRefresh } from '@/components/Layout/PullToRefresh';
 import { Screen } from '@/components/Layout/Screen';
 import { InstallNotice } from '@/components/Plan/InstallNotice';
 import { PlanCard } from '@/components/Plan/PlanCard';
@@ -52,7 +52,7 @@ export function PlanListScreen(): ReactElement {
           onPress={refresh}
         />
       }
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+      refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
     >
       <SyncProblemNotice />
       <DraftNotices />

@@ -139,7 +139,7 @@ export const mapTools = bilingual(
       },
       marker: { start: 'Tryck där markeringen ska stå' },
       symbol: { start: 'Tryck där karttecknet ska stå' },
-      line: { start: 'Tryck ut linjen, eller gå längs den' },
+      line: { start: 'Rita linjen, eller gå längs den' },
     },
     cornerHint: 'Dra brytpunkten, eller använd knapparna',
     standDeleted: 'Avdelningen har tagits bort, så verktyget stängdes.',

@@ -7,6 +7,7 @@ const { en: stands, sv: avdelningar } = standCount;
 export const work = bilingual(
   {
     carriedOut: 'Carried out',
+    markCarriedOut: 'Record as carried out',
     title: 'Carried out',
     heading: 'Work carried out',
     add: 'Record other work',
@@ -80,6 +81,7 @@ export const work = bilingual(
   },
   {
     carriedOut: 'Utförd',
+    markCarriedOut: 'Registrera som utförd',
     title: 'Utförd åtgärd',
     heading: 'Utförda åtgärder',
     add: 'Registrera annan åtgärd',
