@@ -17,8 +17,8 @@ const FILES = {
 
 /** With what joins them into one. A digit is an emoji only on a keycap. */
 const EMOJI = /(?:(?![\d#*©®™])\p{Emoji}|[\d#*](?=\uFE0F\u20E3)|\p{Emoji_Component}(?<![\d#*]))+/u;
-/** Rarer letters, such as Sami ones, and fractions, arrows, ticks and shapes. */
-const SIGNS = /(?:(?!\p{Emoji})[\u0180-\u02FF\u1D00-\u1FFF\u2100-\u2BFF])+/u;
+/** Rarer letters, such as Sami ones, and fractions, arrows, ticks and shapes. Figures keep their signs. */
+const SIGNS = /(?:(?![≤≥−]|\p{Emoji})[\u0180-\u02FF\u1D00-\u1FFF\u2100-\u2BFF])+/u;
 const FOREIGN = new RegExp(`(${EMOJI.source}|${SIGNS.source})`, 'u');
 
 interface Run {
