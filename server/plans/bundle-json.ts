@@ -31,10 +31,15 @@ export function readBundleJson(
         .where((eb) => (since === undefined ? eb('deleted', '=', 0) : eb('stamp', '>', since)))
         .execute();
       const byEntity = groupBy(rows, 'entity');
-      const lists = ENTITY_NAMES.map(
-        (entity) =>
-          `"${ENTITIES[entity].bundleKey}":[${(byEntity[entity] ?? []).map((row) => joinedJson(row.fields, row.geometry)).join()}]`,
-      );
-      return `{"plan":${JSON.stringify(plan)},${lists.join()}}`;
+      // Joined once, since each join copies the megabytes.
+      const lists = ENTITY_NAMES.flatMap((entity) => [
+        `,"${ENTITIES[entity].bundleKey}":[`,
+        ...(byEntity[entity] ?? []).flatMap((row, index) => [
+          index > 0 ? ',' : '',
+          joinedJson(row.fields, row.geometry),
+        ]),
+        ']',
+      ]);
+      return [`{"plan":${JSON.stringify(plan)}`, ...lists, '}'].join('');
     });
 }

@@ -19,8 +19,14 @@ export interface SqliteFile {
   closeAsync(): Promise<void>;
 }
 
-/** With 16 MB of cache, a download's pages stay in memory until its commit and are written once. */
-const PRAGMAS = 'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -16384';
+const PRAGMAS = [
+  // Most outlines then fit on a page. It applies to a new database only.
+  'pragma page_size = 8192',
+  'pragma journal_mode = wal',
+  'pragma synchronous = full',
+  // With 16 MB, a download's pages stay in memory until its commit and are written once.
+  'pragma cache_size = -16384',
+].join('; ');
 
 /** One connection; Kysely's SQLite adapter lends it to one caller at a time. */
 function driverOver(file: SqliteFile): Driver {
