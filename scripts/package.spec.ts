@@ -7,6 +7,7 @@ import { launcherOf } from './package-launcher';
 it('installs only what cannot be bundled; everything else belongs in devDependencies', () => {
   expect(Object.keys(dependencies)).toEqual([
     '@expo-google-fonts/inter',
+    '@expo-google-fonts/noto-emoji',
     '@napi-rs/canvas',
     'gdal3.js',
   ]);
