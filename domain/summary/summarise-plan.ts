@@ -68,18 +68,19 @@ const exactTotalOf = (forest: readonly ListedStand[], field: PerHaField): number
   sumBy(forest, ({ stand, productiveHa }) => (stand[field] ?? 0) * productiveHa);
 
 function measureStock(forest: readonly ListedStand[], field: PerHaField): Stock {
+  const isRecorded = ({ stand }: ListedStand): boolean => typeof stand[field] === 'number';
   // A final felling clears the growth, which is then 0 rather than unknown.
   const [known, lacking] = partition(
     forest,
-    ({ stand }) =>
-      typeof stand[field] === 'number' || (field === 'growthM3ha' && isClearCut(stand)),
+    (each) => isRecorded(each) || (field === 'growthM3ha' && isClearCut(each.stand)),
   );
   const knownHa = productiveHaOf(known);
   const exact = exactTotalOf(known, field);
-  const figures =
-    known.length > 0
-      ? { total: roundCleanly(exact, 0), perHa: exact / knownHa }
-      : { total: null, perHa: null };
+  // Clear-cuts alone say nothing of how the rest of the forest grows.
+  const hasFigure = known.some(isRecorded) || (known.length > 0 && lacking.length === 0);
+  const figures = hasFigure
+    ? { total: roundCleanly(exact, 0), perHa: exact / knownHa }
+    : { total: null, perHa: null };
   return { ...figures, knownHa, lacking: idsOf(lacking) };
 }
 
