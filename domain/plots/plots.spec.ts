@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { forecastFigures } from '@/domain/rules/figures-this-year';
 import type { CompletedTreatment } from '@/domain/schema/completed-treatment';
 import { SPECIES } from '@/domain/schema/species';
 
@@ -212,6 +213,20 @@ describe('applying', () => {
       proposeFigures({ ...old, siteIndex: 'B22', ...rest }, [plot('a', [20])]).chosen;
     expect(withoutCurve({ growthM3ha: 5 })).toMatchObject({ meanHeightM: null, volumeM3ha: 250 });
     expect(withoutCurve({})).toMatchObject({ meanHeightM: null, volumeM3ha: null });
+  });
+
+  it('leaves no newer figure under an older plot’s year, where it would grow twice', () => {
+    const newer = { ageYears: 45, inventoryYear: 2031, meanHeightM: 18, siteIndex: 'T28' };
+    const { chosen } = proposeFigures(newer, [plot('a', [20])]);
+    expect(chosen).toMatchObject({ inventoryYear: 2026, ageYears: 40, meanHeightM: 16.2 });
+    expect(forecastFigures({ ...newer, ...chosen }, 1, 2031).figures.meanHeightM).toBe(18);
+
+    const birch = { ...newer, siteIndex: 'B22', volumeM3ha: 200, growthM3ha: 6 };
+    expect(proposeFigures(birch, [plot('a', [20])]).chosen).toMatchObject({
+      volumeM3ha: 170,
+      meanHeightM: null,
+      earlierFigures: '2031: 18 m',
+    });
   });
 
   it('leaves the age of a stand with no inventory year', () => {

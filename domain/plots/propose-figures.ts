@@ -24,14 +24,11 @@ export interface FigureOffer extends Omit<Combined, 'figures'> {
   readonly carried: readonly AppliedField[];
 }
 
-/** An old figure under a new inventory year would pass for that year's, and never be brought forward. */
+/** Under another inventory year a figure would pass for that year's, and grow never or twice. */
 function carryTo(year: number, stand: Stand, plots: readonly Plot[]): AppliedFigures {
-  const years = year - (stand.inventoryYear ?? year);
-  if (years === 0) return {};
+  if (year === (stand.inventoryYear ?? year)) return {};
   const measured = pick(combinePlots(plots).figures, 'meanHeightM');
-  const grown =
-    years > 0 ? forecastFigures(stand, stand.areaHa, year, { measured }).figures : stand;
-  const figures = { ...grown, ageYears: Math.max(0, (stand.ageYears ?? 0) + years) };
+  const { figures } = forecastFigures(stand, stand.areaHa, year, { measured });
   const moved = FORECAST_FIGURES.filter(
     (name) => !isNil(stand[name]) && figures[name] !== stand[name],
   );

@@ -87,7 +87,10 @@ export interface Forecast {
   readonly lacksGrowth: boolean;
 }
 
-/** The stand's figures this year. Nothing grows on bare ground, or outside productive forest. */
+/**
+ * The stand's figures in `thisYear`, which lies before their own when an older plot is applied.
+ * Nothing grows on bare ground, or outside productive forest.
+ */
 export function forecastFigures(
   stand: Stand,
   productiveHa: number,
@@ -102,14 +105,14 @@ export function forecastFigures(
   };
   if (isClearCut(stand)) return { figures, lacksGrowth: false };
   if (isKnown(ageYears) && (ageYears > 0 || productiveHa > 0))
-    figures.ageYears = Math.min(ageYears + years, STAND_FIELDS.ageYears.max);
+    figures.ageYears = clamp(ageYears + years, 0, STAND_FIELDS.ageYears.max);
   if (productiveHa === 0) return { figures, lacksGrowth: false };
 
   const growth = given.growthM3ha ?? stand.growthM3ha;
   figures.meanHeightM = growHeight(stand, years) ?? given.meanHeightM ?? null;
   if (isKnown(volumeM3ha)) {
     figures.volumeM3ha = isKnown(growth)
-      ? Math.min(roundCleanly(volumeM3ha + growth * years, 0), STAND_FIELDS.volumeM3ha.max)
+      ? clamp(roundCleanly(volumeM3ha + growth * years, 0), 0, STAND_FIELDS.volumeM3ha.max)
       : undefined;
   }
   figures.basalAreaM2 = growBasalArea(stand, { ...figures, ...omitBy(given.measured, isNil) });
