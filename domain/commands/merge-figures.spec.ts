@@ -42,6 +42,13 @@ it('weighs figures by productive area', () => {
   expect(merged(records)).toMatchObject({ volumeM3ha: 140, meanHeightM: 14.4 });
 });
 
+it('keeps each species’ volume, and weighs seedlings by area', () => {
+  const pure = (species, volumeM3ha) => ({ volumeM3ha, speciesMix: [{ species, percent: 100 }] });
+  const percents = (...stands) => merged(pair(...stands)).speciesMix.map(({ percent }) => percent);
+  expect(percents(pure('spruce', 380), pure('birch', 20))).toEqual([95, 5]);
+  expect(percents(pure('spruce', 380), pure('birch', 0))).toEqual([50, 50]);
+});
+
 it('describes mire and forest by the forest alone, whichever is kept', () => {
   const mire = { volumeM3ha: 20, ageYears: 150, siteIndex: 'T10', landUse: { mire: 1 } };
   const forest = { volumeM3ha: 330, siteIndex: 'G28', landUse: { productiveForest: 1 } };

@@ -72,12 +72,15 @@ function weighMean({ name, voices }: Merge): unknown {
   return roundCleanly(total / sumBy(voices, 'weight'), decimals);
 }
 
+/** A mix divides the volume, so each species keeps its wood. Seedlings have none, and weigh by area. */
 function weighMix({ name, voices }: Merge): unknown {
   if (voices.length < 2) return voices[0]?.stand[name];
   const amounts: Partial<Record<Species, number>> = {};
+  const haveWood = voices.every(({ stand }) => stand.volumeM3ha);
   for (const { stand, weight } of voices) {
+    const amount = haveWood ? weight * (stand.volumeM3ha ?? 0) : weight;
     for (const { species, percent } of stand[name] as SpeciesShare[]) {
-      amounts[species] = (amounts[species] ?? 0) + percent * weight;
+      amounts[species] = (amounts[species] ?? 0) + percent * amount;
     }
   }
   return speciesMixOf(amounts);
