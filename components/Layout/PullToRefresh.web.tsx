@@ -12,7 +12,8 @@ import { colors, spacing } from '@/constants/theme';
 /** Further than a glove slips in a tap. */
 const PULL = 80;
 
-const fingerY = ({ nativeEvent }: GestureResponderEvent): number => nativeEvent.touches[0].pageY;
+const fingerY = ({ nativeEvent }: GestureResponderEvent): number =>
+  nativeEvent.changedTouches[0].pageY;
 
 /** react-native-web's RefreshControl does nothing. A ScrollView puts itself inside this. */
 export function PullToRefresh({
@@ -23,13 +24,16 @@ export function PullToRefresh({
 }: RefreshControlProps): ReactElement {
   const startY = useRef(Infinity);
   const [isPulled, setPulled] = useState(false);
+  const isFarDown = (event: GestureResponderEvent): boolean =>
+    fingerY(event) - startY.current > PULL;
 
   function start(event: GestureResponderEvent): void {
     const list = (event.currentTarget as unknown as HTMLElement).firstElementChild;
     startY.current = list && list.scrollTop <= 0 ? fingerY(event) : Infinity;
   }
-  function release(): void {
-    if (isPulled && !refreshing) onRefresh?.();
+  function release(event: GestureResponderEvent): void {
+    // A quick pull ends before `isPulled` has been rendered.
+    if (isFarDown(event) && !refreshing) onRefresh?.();
     setPulled(false);
   }
 
@@ -37,7 +41,7 @@ export function PullToRefresh({
     <View
       style={[styles.fill, style]}
       onTouchStart={start}
-      onTouchMove={(event) => setPulled(fingerY(event) - startY.current > PULL)}
+      onTouchMove={(event) => setPulled(isFarDown(event))}
       onTouchEnd={release}
       onTouchCancel={() => setPulled(false)}
     >
