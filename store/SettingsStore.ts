@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { settingsSchema, type Settings } from '@/domain/schema/settings';
 import { userItems, type UserItems } from '@/services/database/user-items';
 
+import { currentTexts } from './LanguageStore';
+import { showToast } from './ToastStore';
 import { workspace } from './workspace';
 
 export const useSettingsStore = create<Settings>(() => settingsSchema.parse({}));
@@ -16,10 +18,17 @@ export async function loadSettings(): Promise<void> {
   useSettingsStore.setState({ ...useSettingsStore.getInitialState(), ...stored }, true);
 }
 
-export async function changeSetting<Key extends keyof Settings & string>(
+export async function storeSetting<Key extends keyof Settings & string>(
   key: Key,
   value: Settings[Key],
 ): Promise<void> {
   await storedSettings().put(key, value);
   useSettingsStore.setState({ [key]: value });
 }
+
+/** For a choice that should hold while the app is open, even if the disk is full. */
+export const changeSetting: typeof storeSetting = (key, value) =>
+  storeSetting(key, value).catch(() => {
+    useSettingsStore.setState({ [key]: value });
+    showToast({ text: currentTexts().forms.settingNotKept });
+  });

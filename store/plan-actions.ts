@@ -24,6 +24,5 @@ export async function openPlan(planId: string): Promise<void> {
   const view = await loadView(planId);
   selectStand(null);
   usePlanStore.setState({ view });
-  // Only a convenience for the next start, so a full disk must not keep the plan shut.
-  await changeSetting('openPlanId', planId).catch(() => undefined);
+  await changeSetting('openPlanId', planId);
 }

@@ -1,7 +1,7 @@
 import type { NoteTemplate } from '@/domain/schema/note';
 import { environment } from '@/services/environment';
 
-import { changeSetting, useSettingsStore } from './SettingsStore';
+import { storeSetting, useSettingsStore } from './SettingsStore';
 
 const templatesExcept = (id: string): NoteTemplate[] =>
   useSettingsStore.getState().noteTemplates.filter((template) => template.id !== id);
@@ -11,12 +11,12 @@ export function saveTemplate(
   id = environment.newId(),
 ): Promise<void> {
   const templates = [...templatesExcept(id), { ...values, id }];
-  return changeSetting(
+  return storeSetting(
     'noteTemplates',
     templates.sort((a, b) => a.title.localeCompare(b.title, 'sv')),
   );
 }
 
 export function deleteTemplate(id: string): Promise<void> {
-  return changeSetting('noteTemplates', templatesExcept(id));
+  return storeSetting('noteTemplates', templatesExcept(id));
 }

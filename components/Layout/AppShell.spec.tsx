@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -59,6 +60,17 @@ it('loses no offline edit when Android mounts the app again in the same runtime'
     expect(stands.find((stand) => stand.id === id).status).toBe('needsReview');
   expect(await file.getAllAsync('select json from action', [])).toEqual([]);
   expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+it('follows a setting that a full disk cannot store, and says so', async () => {
+  await openDemoPlan();
+  await file.execAsync(
+    "create trigger full before insert on item begin select raise(fail, 'disk is full'); end",
+  );
+  act(() => router.navigate('/settings'));
+  await press('Square metres', 'radio');
+  expect(await screen.findByText(/could not store the setting/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Square metres' })).toBeChecked();
 });
 
 it.each([

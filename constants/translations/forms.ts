@@ -20,6 +20,7 @@ export const forms = bilingual(
     unsavedWork: (title: string) => `Not saved: ${title}`,
     resume: 'Continue',
     draftNotKept: 'The device could not store your draft. Free some space.',
+    settingNotKept: 'The device could not store the setting. Free some space.',
   },
   {
     required: 'Fyll i det här',
@@ -39,5 +40,6 @@ export const forms = bilingual(
     unsavedWork: (title) => `Inte sparat: ${title}`,
     resume: 'Fortsätt',
     draftNotKept: 'Enheten kunde inte spara ditt utkast. Frigör utrymme.',
+    settingNotKept: 'Enheten kunde inte spara inställningen. Frigör utrymme.',
   },
 );
