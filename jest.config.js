@@ -32,8 +32,6 @@ const phoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
-  // The other stages of `npm test` run meanwhile, and each worker loads Babel anew.
-  maxWorkers: '50%',
   projects: [
     {
       // Logic and the server: `.spec.ts`, on plain Node.

@@ -39,7 +39,7 @@ async function expectOnMap(planner, age) {
   await expect(planner.page.getByRole('button', { name: /^Mean height/ })).toContainText('33');
 }
 
-test('acceptance 8: the same stand edited twice conflicts, and "Use server" shows its values', async ({
+test('acceptance 8: the same stand edited twice conflicts, and "Use server" shows its values @quick', async ({
   planner,
   demo,
 }) => {

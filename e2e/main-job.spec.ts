@@ -4,7 +4,7 @@ import { PASSWORD } from '@/server/testing/test-server';
 
 import { expect, test } from './support/fixtures';
 
-test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are none', async ({
+test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are none @quick', async ({
   planner,
   page,
   server,
@@ -33,7 +33,7 @@ test('acceptance 1: a fresh sign-in shows the assigned plans, or that there are 
   await expect(newcomer.page.getByText('Lillmossen')).toBeVisible({ timeout: 20_000 });
 });
 
-test('edits made offline survive reloads and reach the server by themselves', async ({
+test('edits made offline survive reloads and reach the server by themselves @quick', async ({
   planner,
   page,
   demo,

@@ -8,7 +8,7 @@ const standingAt = (x, y) => {
   return { longitude, latitude, accuracy: 5 };
 };
 
-test('acceptance 11: without location the map works, and position buttons give way to a prompt', async ({
+test('acceptance 11: without location the map works, and position buttons give way to a prompt @quick', async ({
   planner,
   page,
   squares,

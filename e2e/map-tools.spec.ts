@@ -12,7 +12,7 @@ const problemMark = (page) => page.getByLabel('The problem is here');
 
 test.beforeEach(({ planner, squares }) => squares.openOn(planner));
 
-test('acceptance 2: a stand drawn offline saves, shows its area and counts as one change', async ({
+test('acceptance 2: a stand drawn offline saves, shows its area and counts as one change @quick', async ({
   planner,
   page,
   squares,
@@ -31,7 +31,7 @@ test('acceptance 2: a stand drawn offline saves, shows its area and counts as on
   await squares.expectHectares({ 1: 1, 2: 1, 3: 1, 4: 1 });
 });
 
-test('acceptance 3: a self-intersecting outline is refused, marked and kept', async ({
+test('acceptance 3: a self-intersecting outline is refused, marked and kept @quick', async ({
   planner,
   page,
   squares,

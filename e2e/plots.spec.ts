@@ -18,7 +18,7 @@ async function expectPercents(page, ...percents) {
 test.describe('with GPS in stand 1', () => {
   test.use({ permissions: ['geolocation'], geolocation: gpsAt(40, 60) });
 
-  test('acceptance 4: 12, 6 and 2 show 60/30/10, and the mean is applied with the plot', async ({
+  test('acceptance 4: 12, 6 and 2 show 60/30/10, and the mean is applied with the plot @quick', async ({
     planner,
     page,
     server,
@@ -45,7 +45,7 @@ test.describe('with GPS in stand 1', () => {
     });
   });
 
-  test('acceptance 5: one tree each shows 34/33/33, and survives a kill with its position', async ({
+  test('acceptance 5: one tree each shows 34/33/33, and survives a kill with its position @quick', async ({
     planner,
     page,
     context,
@@ -65,7 +65,7 @@ test.describe('with GPS in stand 1', () => {
     await plan.expectOnServer('samplePlots').toMatchObject([{ lon: at(40, 60)[0], radiusM: 10 }]);
   });
 
-  test('acceptance 10: a new plot starts with the default species', async ({
+  test('acceptance 10: a new plot starts with the default species @quick', async ({
     planner,
     page,
     server,

@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 const PLAIN_HTTP_HEADERS =
   /^(accept.*|connection|content-(type|length)|host|origin|referer|user-agent|sec-.*|range|if-match|prefer|api-level|plan-reached)$/;
 
-test('calls to the API carry no identifier, and no position that was not saved', async ({
+test('calls to the API carry no identifier, and no position that was not saved @quick', async ({
   planner,
   page,
   context,

@@ -3,7 +3,7 @@ import { buildNumber, version } from '@/package.json';
 
 import { expect, test } from './support/fixtures';
 
-test('acceptance 9: a template from Settings is offered in a new note and inserts its body', async ({
+test('acceptance 9: a template from Settings is offered in a new note and inserts its body @quick', async ({
   planner,
   page,
   demo,
@@ -35,7 +35,10 @@ test('acceptance 9: a template from Settings is offered in a new note and insert
     );
 });
 
-test('acceptance 12: Settings shows the version and the build', async ({ planner, page }) => {
+test('acceptance 12: Settings shows the version and the build @quick', async ({
+  planner,
+  page,
+}) => {
   await planner.startSignedIn();
   await planner.tap('Settings', 'tab');
   await expect(page.getByText(`Version ${version} (build ${buildNumber})`)).toBeVisible();

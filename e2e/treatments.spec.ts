@@ -8,7 +8,7 @@ const withTreatment =
   ([standId]) => [{ entity: 'treatment', payload: treatment(standId, fields) }];
 const like = (...records) => expect.arrayContaining(records.map(expect.objectContaining));
 
-test('acceptance 7: a frozen-ground treatment takes 5 taps offline, and syncs', async ({
+test('acceptance 7: a frozen-ground treatment takes 5 taps offline, and syncs @quick', async ({
   planner,
   page,
   server,
@@ -35,7 +35,7 @@ test('acceptance 7: a frozen-ground treatment takes 5 taps offline, and syncs', 
     .toMatchObject([{ category: 'thinning', season: 'frozenGround', areaSharePct: 100 }]);
 });
 
-test('acceptance 6: "No action" prompts to remove the thinning, and gives way in turn', async ({
+test('acceptance 6: "No action" prompts to remove the thinning, and gives way in turn @quick', async ({
   planner,
   page,
   server,

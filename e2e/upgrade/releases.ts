@@ -19,8 +19,8 @@ export function builtRelease(commit) {
   return folder;
 }
 
-/** Runs a release's demo while `use` works with its address. Port 0 takes a free one. */
-export async function whileServing(folder, { dataDir, port }, use) {
+/** Runs a release's demo while `work` is done at its address. Port 0 takes a free one. */
+export async function whileServing(folder, { dataDir, port }, work) {
   const server = spawn(process.execPath, ['--import', 'tsx', 'server/demo/start.ts'], {
     cwd: folder,
     env: { ...process.env, DATA_DIR: dataDir, PORT: String(port) },
@@ -31,7 +31,7 @@ export async function whileServing(folder, { dataDir, port }, use) {
   server.stdout.on('data', (text) => (printed += text));
   try {
     await expect.poll(() => printed).toContain('Sign in as');
-    return await use(printed.match(/running at (\S+)/)[1]);
+    return await work(printed.match(/running at (\S+)/)[1]);
   } finally {
     server.kill();
     await ended;

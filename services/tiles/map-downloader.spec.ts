@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { rowOfStands } from '@/domain/testing/fixtures';
 import { stateOf } from '@/domain/tiles/stored-map';
 import { entryLength } from '@/domain/tiles/tile-tar';
@@ -11,7 +13,7 @@ import { MapDownloader, RESERVED_BYTES } from './map-downloader';
 import { folderOf } from './map-library';
 
 const COUNTY = 'county-18';
-const edition = (name) => tilesAround({ edition: name, reachM: 3_000, size: 150_000 });
+const edition = memoize((name) => tilesAround({ edition: name, reachM: 3_000, size: 150_000 }));
 
 let server, plan, planner, imported, disk, running;
 beforeEach(async () => {
