@@ -111,3 +111,31 @@ test('a plan that is taken away with work unsynced stays readable, without tools
   await expect(page.getByRole('toolbar')).toHaveCount(0);
   await expect(page.getByTestId('stand-label')).toHaveCount(3);
 });
+
+test('a stand that was out of sight at the last zoom is drawn when it is panned to', async ({
+  planner,
+  page,
+  squares,
+}) => {
+  async function isPainted(x, y) {
+    const canvas = page.locator('.leaflet-overlay-pane canvas');
+    return canvas.evaluate(
+      (element, pixel) => {
+        const { left, top } = element.getBoundingClientRect();
+        return (
+          element.getContext('2d').getImageData(pixel.x - left, pixel.y - top, 1, 1).data[3] > 0
+        );
+      },
+      await planner.pixelOf(at(x, y)),
+    );
+  }
+  await squares.openOn(planner);
+  for (let step = 0; step < 3; step++) {
+    await planner.pixelOf(at(150, 50));
+    await planner.tap('Zoom in');
+  }
+  await page.locator('.leaflet-container').focus();
+  while ((await planner.pixelOf(at(300, 50))).x > 330)
+    await page.keyboard.press('Shift+ArrowRight');
+  expect([await isPainted(297, 50), await isPainted(303, 50)]).toEqual([true, false]);
+});

@@ -6,6 +6,7 @@ import type { SceneLine, SceneShape, SceneStand } from '@/types/map-scene.types'
 
 import type { CasedOptions } from './cased-canvas';
 import { latLngOf } from './lat-lng';
+import { StandPolygon } from './stand-polygon';
 
 export function optionsOf(look: PathLook): CasedOptions {
   return {
@@ -23,7 +24,7 @@ const ringsOf = (rings: readonly (readonly Position[])[]): L.LatLngTuple[][] =>
   rings.map((ring) => ring.map(latLngOf));
 
 export function standPath(stand: SceneStand, look: PathLook, renderer: L.Renderer): L.Path {
-  return L.polygon(ringsOf(stand.geometry.coordinates), { ...optionsOf(look), renderer });
+  return new StandPolygon(stand.geometry, { ...optionsOf(look), renderer });
 }
 
 export function linePath(line: SceneLine, renderer: L.Renderer): L.Path {
