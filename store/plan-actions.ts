@@ -3,7 +3,7 @@ import { setPlanWanted } from '@/services/replica/held-plans';
 
 import { usePlanStore } from './PlanStore';
 import { selectStand } from './SelectionStore';
-import { changeSetting } from './SettingsStore';
+import { changeSetting, useSettingsStore } from './SettingsStore';
 import { workspace } from './workspace';
 
 export function syncNow(): Promise<void> {
@@ -24,5 +24,5 @@ export async function openPlan(planId: string): Promise<void> {
   const view = await loadView(planId);
   selectStand(null);
   usePlanStore.setState({ view });
-  await changeSetting('openPlanId', planId);
+  if (useSettingsStore.getState().openPlanId !== planId) await changeSetting('openPlanId', planId);
 }

@@ -23,13 +23,13 @@ export function listStands(
   treatments: readonly Treatment[],
   landUse: readonly LandUseArea[],
 ): ListedStand[] {
-  const byStand = groupBy(treatments, 'standId');
+  const byStand = groupBy(byUrgency(treatments), 'standId');
   const rowsByStand = groupBy(landUse, 'standId');
   return byStandNumber(stands).map((stand) => ({
     stand,
     landUse: rowsByStand[stand.id] ?? [],
     productiveHa: measureProductiveHa(stand, rowsByStand[stand.id] ?? []),
-    treatments: byUrgency(byStand[stand.id] ?? []),
+    treatments: byStand[stand.id] ?? [],
   }));
 }
 

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
 
 import { geometryOf, joinedJson, jsonWithoutGeometry } from '@/domain/records/geometry-apart';
 import type { Entry } from '@/domain/schema/entities';
@@ -53,14 +54,14 @@ export class ReplicaStorage {
     return rows.map((row) => JSON.parse(row.json));
   }
 
+  /** As one text, since each row that leaves SQLite costs more than parsing it. */
   async readQueue(): Promise<QueuedAction[]> {
-    const rows = await this.db
+    const { joined } = await this.db
       .selectFrom('action')
-      .select('json')
+      .select((eb) => eb.fn<string | null>('group_concat', ['json']).as('joined'))
       .where('user_id', '=', this.userId)
-      .orderBy('seq')
-      .execute();
-    return rows.map((row) => JSON.parse(row.json));
+      .executeTakeFirstOrThrow();
+    return sortBy<QueuedAction>(JSON.parse(`[${joined ?? ''}]`), 'seq');
   }
 
   readSent(planId: string, limit?: number): Promise<SentAction[]> {
