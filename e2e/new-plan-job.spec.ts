@@ -13,6 +13,7 @@ import {
   selectStand,
   TABLET,
 } from './jobs/steps';
+import { expectEqualToServer } from './jobs/stored-plan';
 import { expect, test } from './support/fixtures';
 import { installLegs, walk } from './support/legs';
 import { gpsAt } from './support/plots';
@@ -105,8 +106,8 @@ test('a new plan is made offline from its boundary, then reviewed and handed ove
   test.slow();
   const id = randomUUID();
   await server.addPlan({ id, name: 'Åsen', entries: boundaryEntries(id, [lineThrough(BOUNDARY)]) });
-  await server.addPlanner('field@example.com', [id]);
-  await server.addPlanner('office@example.com', [id]);
+  const fieldAccount = await server.addPlanner('field@example.com', [id]);
+  const officeAccount = await server.addPlanner('office@example.com', [id]);
 
   await planner.start('Åsen', 'field@example.com');
   await planner.goOffline();
@@ -152,4 +153,6 @@ test('a new plan is made offline from its boundary, then reviewed and handed ove
   await planner.tap('Synka nu');
   await planner.tap('Karta', 'tab');
   await expectSummary(planner, SUMMARY);
+  await expectEqualToServer(planner, fieldAccount, id);
+  await expectEqualToServer(office, officeAccount, id);
 });

@@ -25,6 +25,7 @@ import {
   selectStand,
   TABLET,
 } from './jobs/steps';
+import { expectEqualToServer } from './jobs/stored-plan';
 import { expect, test } from './support/fixtures';
 
 const ground = chooseGround();
@@ -153,9 +154,10 @@ test('a ten-year-old plan is brought up to date offline, then reviewed and hande
   const file = `${server.dataDir}/old-plan.geojson`;
   writeFileSync(file, JSON.stringify(oldPlan));
   const planId = await server.addPlan({ ...(await importPlan(await readSource(file))), name: 'X' });
-  const { api } = await server.addPlanner('me@example.com', [planId]);
+  const mine = await server.addPlanner('me@example.com', [planId]);
   const account = await server.addPlanner('colleague@example.com', [planId]);
-  const live = async (key) => (await api.fetchBundle(planId))[key].filter((each) => !each.deleted);
+  const live = async (key) =>
+    (await mine.api.fetchBundle(planId))[key].filter((each) => !each.deleted);
   const findAt = async (place) =>
     (await live('stands')).find(({ geometry }) => contains(geometry, toPosition(place)));
   const imported = await live('stands');
@@ -222,6 +224,8 @@ test('a ten-year-old plan is brought up to date offline, then reviewed and hande
     `Totalt virkesförråd ${totalWood(expected.map((row) => row.slice(1)))} m³sk`,
   ];
   for (const device of [planner, office]) await expectSummary(device, summary);
+  await expectEqualToServer(planner, mine, planId);
+  await expectEqualToServer(office, account, planId);
   await planner.tap('Avdelningslista');
   const worked = stands.filter(({ status }) => status !== 'unvisited');
   for (const device of [planner, office]) {
