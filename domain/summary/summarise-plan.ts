@@ -74,14 +74,17 @@ function measureStock(forest: readonly ListedStand[], field: PerHaField): Stock 
     forest,
     (each) => isRecorded(each) || (field === 'growthM3ha' && isClearCut(each.stand)),
   );
-  const knownHa = productiveHaOf(known);
-  const exact = exactTotalOf(known, field);
   // Clear-cuts alone say nothing of how the rest of the forest grows.
   const hasFigure = known.some(isRecorded) || (known.length > 0 && lacking.length === 0);
-  const figures = hasFigure
-    ? { total: roundCleanly(exact, 0), perHa: exact / knownHa }
-    : { total: null, perHa: null };
-  return { ...figures, knownHa, lacking: idsOf(lacking) };
+  if (!hasFigure) return { total: null, perHa: null, knownHa: 0, lacking: idsOf(lacking) };
+  const knownHa = productiveHaOf(known);
+  const exact = exactTotalOf(known, field);
+  return {
+    total: roundCleanly(exact, 0),
+    perHa: exact / knownHa,
+    knownHa,
+    lacking: idsOf(lacking),
+  };
 }
 
 function divideByClass<Key>(
