@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
-import { geometryOf, joinedJson, jsonWithoutGeometry } from '@/domain/records/geometry-apart';
+import { geometryOf, jsonWithoutGeometry } from '@/domain/records/geometry-apart';
 import type { Entry } from '@/domain/schema/entities';
 import type { LocalPlan } from '@/domain/schema/plan';
 import type { CopyEntry } from '@/domain/sync/local-view';
@@ -90,11 +90,11 @@ export class ReplicaStorage {
       .select(['entity', 'foreign_version', 'record.json', 'geometry.json as geometry'])
       .where((eb) => eb.and({ 'record.user_id': this.userId, 'record.plan_id': planId }))
       .execute();
-    return rows.map((row) => ({
-      entity: row.entity,
-      record: JSON.parse(joinedJson(row.json, row.geometry)),
-      foreignVersion: row.foreign_version,
-    }));
+    return rows.map((row) => {
+      const record = JSON.parse(row.json);
+      if (row.geometry) record.geometry = JSON.parse(row.geometry);
+      return { entity: row.entity, record, foreignVersion: row.foreign_version };
+    });
   }
 
   /** Whole or not at all, and on disk before it resolves. */
